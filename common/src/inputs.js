@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import { MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH, PLACE_RADIUS_M } from './limits.js';
+
+// Each input's rules, declared once for the app's forms and the server.
+
+// PostgreSQL cannot store a NUL, and half a surrogate pair is not text.
+const UNSTORABLE = /[\p{Cc}\p{Cs}]/u;
+
+/** One line of text, trimmed, counted in characters and not in UTF-16 units. */
+export function textField(min, max, message = `Use ${min} to ${max} characters.`) {
+  return z
+    .string(message)
+    .trim()
+    .refine((text) => text.length <= max * 2 && within([...text].length, min, max), message)
+    .refine((text) => !UNSTORABLE.test(text), 'Use one line of ordinary text.');
+}
+
+function within(value, min, max) {
+  return value >= min && value <= max;
+}
+
+function numberField(min, max, message) {
+  return z.number(message).min(min, message).max(max, message);
+}
+
+export const idField = z.guid('Use an id in UUID form.').toLowerCase();
+export const nameField = textField(1, MAX_NAME_LENGTH);
+export const flagField = z.boolean('Use true or false.');
+export const latField = numberField(-90, 90, 'Use a latitude from -90 to 90.');
+export const lngField = numberField(-180, 180, 'Use a longitude from -180 to 180.');
+export const codeField = textField(1, 200, 'Use the code from the link.');
+export const platformField = z.enum(['ios', 'android', 'web', 'other']).catch('other');
+
+/** ISO 8601 on the wire, milliseconds once parsed. */
+export const timeField = z.iso
+  .datetime({ offset: true, error: 'Use an ISO 8601 time, such as 2027-03-01T15:00:00Z.' })
+  .transform(Date.parse);
+
+const YEAR_MESSAGE = 'Enter a four-digit year.';
+export const birthYearField = numberField(1900, 9999, YEAR_MESSAGE).int(YEAR_MESSAGE);
+
+const EMAIL_MESSAGE = 'Enter an email address, such as name@example.com.';
+export const emailField = textField(3, 254, EMAIL_MESSAGE)
+  .toLowerCase()
+  .regex(z.regexes.unicodeEmail, EMAIL_MESSAGE);
+
+const PASSWORD_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
+export const newPasswordField = z
+  .string(PASSWORD_MESSAGE)
+  .min(MIN_PASSWORD_LENGTH, PASSWORD_MESSAGE);
+const passwordField = z.string('Enter your password.').min(1, 'Enter your password.');
+
+export const signInInput = z.object({
+  email: emailField,
+  password: passwordField,
+  platform: platformField,
+});
+
+export const signUpInput = signInInput.extend({
+  password: newPasswordField,
+  displayName: nameField,
+});
+
+export const passwordChangeInput = z.object({
+  currentPassword: passwordField,
+  newPassword: newPasswordField,
+});
+
+export const accountDeletionInput = z.object({
+  password: passwordField,
+  deleteFamily: flagField.optional(),
+});
+
+export const familyInput = z.object({ name: nameField });
+
+export const inviteInput = z.discriminatedUnion(
+  'role',
+  [
+    z.object({ role: z.literal('guardian') }),
+    z.object({
+      role: z.literal('teen'),
+      birthYear: birthYearField,
+      hasTurned13: flagField.optional(),
+    }),
+  ],
+  'Choose guardian or teen.',
+);
+
+export const codeInput = z.object({ code: codeField });
+
+const RADIUS_MESSAGE = `Use a radius from ${PLACE_RADIUS_M.min} to ${PLACE_RADIUS_M.max} m.`;
+export const placeInput = z.object({
+  name: nameField,
+  lat: latField,
+  lng: lngField,
+  radiusM: numberField(PLACE_RADIUS_M.min, PLACE_RADIUS_M.max, RADIUS_MESSAGE)
+    .int(RADIUS_MESSAGE)
+    .default(PLACE_RADIUS_M.usual),
+  alerts: z
+    .array(z.object({ subjectMemberId: idField, onArrive: flagField, onLeave: flagField }))
+    .optional(),
+});

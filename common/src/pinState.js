@@ -1,0 +1,22 @@
+import { MINUTE, SECOND } from './time.js';
+
+// Three missed reports, and two missed check-ins of a resting Android phone.
+const LIVE_FIX_MS = 50 * SECOND;
+const SILENCE_MS = 35 * MINUTE;
+
+/**
+ * What a viewer can honestly be told about a member from `GET /members`: one of notSharing,
+ * needsConsent, paused, locationOff, noPosition, live, silent, waiting or resting.
+ */
+export function pinState({ canSee, consentStatus, sharingPaused, location, tracking }, nowMs) {
+  if (!canSee.live) return 'notSharing';
+  if (consentStatus === 'pending' || consentStatus === 'failed') return 'needsConsent';
+  if (sharingPaused) return 'paused';
+  if (['denied', 'servicesOff'].includes(tracking?.permission)) return 'locationOff';
+  if (!location) return 'noPosition';
+  const wanted = tracking?.mode === 'live';
+  if (wanted && nowMs - Date.parse(location.recordedAt) <= LIVE_FIX_MS) return 'live';
+  if (nowMs - Date.parse(tracking?.lastHeardAt ?? location.recordedAt) > SILENCE_MS)
+    return 'silent';
+  return wanted ? 'waiting' : 'resting';
+}
