@@ -134,7 +134,7 @@ function createIndexer(db) {
       const towns = nearestTowns.all(row);
       const own = folded(row.name, row.street, row.number);
       // A street comes in many pieces, and a house is often both a point and an outline.
-      if (markSeen.run(`${own}|${towns[0]?.id}`).changes === 0) continue;
+      if (markSeen.run(`${row.kind === KIND.town}|${own}|${towns[0]?.id}`).changes === 0) continue;
       // Most addresses name no town, and the nearest is not always the postal one.
       const nearby = row.kind === KIND.town ? [] : towns.map((town) => town.name);
       addEntry.run({
@@ -142,7 +142,7 @@ function createIndexer(db) {
         town: row.city || (nearby.length > 0 ? `near ${nearby[0]}` : ''),
         titleWords: folded(row.name || row.street),
         numberWords: folded(row.number),
-        townWords: folded(row.city || nearby[0]),
+        townWords: folded(row.city || towns[0]?.name),
       });
       addWords.run(row.id, own, folded(row.city, row.postcode, ...nearby));
     }

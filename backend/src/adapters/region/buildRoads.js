@@ -15,7 +15,7 @@ const STAGES = [
   [/Parsing nodes/, 'reading junctions'],
   [/Building \d+ tiles/, 'building the road graph'],
   [/\] HierarchyBuilder/, 'linking main roads'],
-  [/Validating/, 'checking the road graph'],
+  [/Validating, finishing/, 'checking the road graph'],
 ];
 
 /** Builds the road graph beside `configFile`, and writes that file. */

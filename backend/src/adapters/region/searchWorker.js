@@ -22,7 +22,7 @@ const db = new Database(Piscina.workerData.file, { readonly: true });
 const bestMatches = db.prepare(`
   select name, street, number, town, lat, lng
   from entryWords join entries on entries.id = entryWords.rowid
-  where entryWords match @match
+  where entryWords match @match and (number = '' or not @lostNumber)
   order by
     (instr(@typed, ' ' || numberWords || ' ') > 0) * length(numberWords) desc,
     (instr(@typed, ' ' || titleWords || ' ') > 0) * length(titleWords) desc,
@@ -37,10 +37,13 @@ export default function searchAddresses(text) {
   const words = wordsOf(text).slice(0, MAX_WORDS);
   const isNumberLast = words.findIndex(isNumber) > 0;
   for (const attempt of attemptsFor(words)) {
+    const hasNumber = attempt.some(isNumber);
     const rows = bestMatches.all({
       match: matchExpression(attempt),
       typed: ` ${attempt.join(' ')} `,
-      hasNumber: Number(attempt.some(isNumber)),
+      hasNumber: Number(hasNumber),
+      // For a house that is not on the map, offer its street and never another house.
+      lostNumber: Number(!hasNumber && words.some(isNumber)),
     });
     if (rows.length > 0) {
       return rows.map((row) => ({ label: labelOf(row, isNumberLast), lat: row.lat, lng: row.lng }));

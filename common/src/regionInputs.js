@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { latField, lngField, textField } from './inputs.js';
+
+export const MAX_STREET_ZOOM = 14;
+
+const POINT_MESSAGE = 'Use a latitude and a longitude, such as 47.14,9.52.';
+const pointField = z
+  .string(POINT_MESSAGE)
+  .regex(/^ *-?\d*\.?\d+(e-\d+)? *, *-?\d*\.?\d+(e-\d+)? *$/, POINT_MESSAGE)
+  .transform((text) => text.split(',').map(Number))
+  .pipe(z.tuple([latField, lngField]))
+  .transform(([lat, lng]) => ({ lat, lng }));
+
+export const etaInput = z.object({ from: pointField, to: pointField });
+
+export const addressSearchInput = z.object({
+  q: textField(1, 200, 'Type an address or the name of a place, in up to 200 characters.'),
+});
+
+const TILE_MESSAGE = `Use a map tile up to zoom ${MAX_STREET_ZOOM}.`;
+const tileNumberField = z.string().regex(/^\d+$/, TILE_MESSAGE).transform(Number);
+
+export const tileInput = z
+  .object({ z: tileNumberField, x: tileNumberField, y: tileNumberField })
+  .refine(
+    (tile) => tile.z <= MAX_STREET_ZOOM && Math.max(tile.x, tile.y) < 2 ** tile.z,
+    TILE_MESSAGE,
+  );
