@@ -1,0 +1,33 @@
+import { MAX_SCHEDULE_EVENTS } from '@family/common/limits';
+import { TOO_MANY_EVENTS } from '@family/common/schedules';
+
+/** The whole file is refused. The message is for the person who chose it. */
+export class FileProblem extends Error {
+  constructor(message, code = 'SCHEDULE_UNREADABLE') {
+    super(message);
+    this.code = code;
+  }
+}
+
+/** One row fails, and the rest are still read. */
+export class RowProblem extends Error {}
+
+export const ALL_DAY = 'It lasts all day, so there is no time to drive to.';
+
+export function tooManyEvents(message = TOO_MANY_EVENTS) {
+  return new FileProblem(message, 'SCHEDULE_TOO_LARGE');
+}
+
+export function assertWithinLimit(eventCount) {
+  if (eventCount > MAX_SCHEDULE_EVENTS) throw tooManyEvents();
+}
+
+/** The entries that `read` finds, each with `label`; or one that says why it failed. */
+export function readEntries(label, read) {
+  try {
+    return read().map((entry) => ({ ...label, ...entry }));
+  } catch (error) {
+    if (!(error instanceof RowProblem)) throw error;
+    return [{ ...label, failure: error.message }];
+  }
+}

@@ -1,0 +1,16 @@
+import { MAX_SCHEDULE_BYTES, MAX_SCHEDULE_EVENTS } from './limits.js';
+
+export const MAX_EVENT_TITLE_LENGTH = 200;
+export const MAX_EVENT_LOCATION_LENGTH = 300;
+
+/** There and back. */
+export const LEGS_PER_EVENT = 2;
+
+const TRIM_IT = 'Export one team or one season, and try again.';
+export const TOO_MANY_BYTES = `A schedule can be up to ${MAX_SCHEDULE_BYTES / 2 ** 20} MB. ${TRIM_IT}`;
+export const TOO_MANY_EVENTS = `A schedule can hold up to ${MAX_SCHEDULE_EVENTS / 1000},000 events. ${TRIM_IT}`;
+
+/** Anything outside this century is a slip of the keyboard. */
+export function isPlausibleTime(ms) {
+  return ms >= Date.UTC(2000, 0) && ms < Date.UTC(2100, 0);
+}
