@@ -1,0 +1,6 @@
+// First, because the OS can wake the app for a location task with no screen at all.
+import './src/tracking';
+import { registerRootComponent } from 'expo';
+import App from './App';
+
+registerRootComponent(App);

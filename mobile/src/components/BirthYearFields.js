@@ -1,0 +1,29 @@
+import { needsBirthdayAnswer } from '@family/common/age';
+import { useNow } from '../hooks/useNow';
+import { t } from '../i18n';
+import CheckRow from './CheckRow';
+import Field from './Field';
+
+/** For a form with `birthYear` and `hasTurned13`; the second is asked only when it decides. */
+export default function BirthYearFields({ form }) {
+  const now = useNow();
+  return (
+    <>
+      <Field
+        label={t('age.birthYear')}
+        icon="calendar-outline"
+        inputMode="numeric"
+        maxLength={4}
+        onSubmitEditing={form.submit}
+        {...form.field('birthYear')}
+      />
+      {needsBirthdayAnswer(Number(form.values.birthYear), now) && (
+        <CheckRow
+          label={t('age.hasTurned13')}
+          checked={form.values.hasTurned13}
+          onChange={(checked) => form.set('hasTurned13', checked)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Platform, Share, StyleSheet, View } from 'react-native';
+import { useAppearance } from '../context/AppearanceContext';
+import { useFeedback } from '../context/FeedbackContext';
+import { useAction } from '../hooks/useAction';
+import { useNow } from '../hooks/useNow';
+import { t } from '../i18n';
+import { radius, spacing } from '../theme';
+import { formatMoment } from '../utils/format';
+import Button from './Button';
+import Text from './Text';
+
+export default function InviteLink({ invite, message }) {
+  const { colors } = useAppearance();
+  const { toast } = useFeedback();
+  const now = useNow();
+  const canShare = Platform.OS !== 'web' || 'share' in navigator;
+
+  const copy = useAction(async () => {
+    if (!(await setStringAsync(invite.url))) throw new Error(t('inviteLink.copyFailed'));
+    toast({ title: t('inviteLink.copied') });
+  });
+  const share = useAction(async () => {
+    try {
+      await Share.share({ message: `${message} ${invite.url}` });
+    } catch (error) {
+      // A browser reports a closed share sheet as an error.
+      if (error.name !== 'AbortError') throw error;
+    }
+  });
+
+  return (
+    <View style={styles.link}>
+      <View style={[styles.box, { backgroundColor: colors.field, borderColor: colors.hairline }]}>
+        <Text variant="supporting" tone="accent" selectable testID="invite-url">
+          {invite.url}
+        </Text>
+      </View>
+      <Text variant="supporting">{t('inviteLink.terms', { when: formatMoment(invite.expiresAt, now) })}</Text>
+      {canShare && <Button label={t('inviteLink.share')} icon="share-outline" onPress={share.run} />}
+      <Button
+        label={t('inviteLink.copy')}
+        icon="copy-outline"
+        variant={canShare ? 'plain' : 'main'}
+        onPress={copy.run}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { gap: spacing.md },
+  box: { padding: spacing.md, borderRadius: radius.field, borderWidth: 1 },
+});

@@ -1,0 +1,53 @@
+const shared = {
+  gradient: ['#7C3AED', '#2563EB'],
+  onGradient: '#FFFFFF',
+  fieldBorder: '#64748B',
+  scrim: '#020617B3',
+  qrInk: '#0F172A',
+  qrPaper: '#FFFFFF',
+  // Each carries white initials at 4.5:1 or better.
+  avatars: ['#7C3AED', '#2563EB', '#0F766E', '#BE185D', '#B45309', '#0E7490', '#4F46E5', '#15803D'],
+  mutedAvatar: '#64748B',
+};
+
+export const darkPalette = {
+  ...shared,
+  page: '#0F172A',
+  card: '#1E293B',
+  glass: '#1E293BE0',
+  field: '#0F172A99',
+  text: '#FFFFFF',
+  supporting: '#94A3B8',
+  faint: '#8B9AB1',
+  accent: '#A78BFA',
+  info: '#60A5FA',
+  success: '#34D399',
+  warning: '#F59E0B',
+  danger: '#F87171',
+  hairline: '#FFFFFF14',
+  wash: ['#0F172A', '#1E1040', '#0F172A'],
+  shadow: '0 8px 24px #02061773',
+  glow: '0 8px 24px #7C3AED59',
+  map: { land: '#111B31', street: '#27354D', mainStreet: '#3D4E6C', grid: '#1A2640' },
+};
+
+export const lightPalette = {
+  ...shared,
+  page: '#F8FAFC',
+  card: '#FFFFFF',
+  glass: '#FFFFFFE6',
+  field: '#F8FAFC',
+  text: '#0F172A',
+  supporting: '#475569',
+  faint: '#5B6B82',
+  accent: '#6D28D9',
+  info: '#1D4ED8',
+  success: '#047857',
+  warning: '#B45309',
+  danger: '#B91C1C',
+  hairline: '#0F172A14',
+  wash: ['#F8FAFC', '#EDE9FE', '#F8FAFC'],
+  shadow: '0 8px 24px #0F172A1F',
+  glow: '0 8px 24px #7C3AED40',
+  map: { land: '#E9EEF6', street: '#FFFFFF', mainStreet: '#C3CCDD', grid: '#DCE3EF' },
+};
