@@ -6,7 +6,9 @@ import IconButton from './IconButton';
 export default function BackButton() {
   const navigation = useNavigation();
   const { key } = useRoute();
-  const pushed = useNavigationState(({ type, routes }) => type === 'stack' && routes[0].key !== key);
+  const pushed = useNavigationState(
+    ({ type, routes }) => type === 'stack' && routes[0].key !== key,
+  );
   if (!pushed) return null;
   return <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />;
 }

@@ -18,11 +18,7 @@ export default function BirthYearFields({ form }) {
         {...form.field('birthYear')}
       />
       {needsBirthdayAnswer(Number(form.values.birthYear), now) && (
-        <CheckRow
-          label={t('age.hasTurned13')}
-          checked={form.values.hasTurned13}
-          onChange={(checked) => form.set('hasTurned13', checked)}
-        />
+        <CheckRow label={t('age.hasTurned13')} {...form.check('hasTurned13')} />
       )}
     </>
   );

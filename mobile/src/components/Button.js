@@ -31,7 +31,12 @@ export default function Button({
       aria-busy={busy}
       disabled={disabled}
       onPress={() => !busy && onPress()}
-      style={[styles.button, (compact || variant === 'link') && styles.compact, surfaces[variant], style]}
+      style={[
+        styles.button,
+        (compact || variant === 'link') && styles.compact,
+        surfaces[variant],
+        style,
+      ]}
     >
       {variant === 'main' && <Gradient style={StyleSheet.absoluteFill} />}
       <View style={[styles.content, busy && styles.hidden]}>
@@ -40,7 +45,9 @@ export default function Button({
           {label}
         </Text>
       </View>
-      {busy && <ActivityIndicator aria-hidden color={colors[tone]} style={StyleSheet.absoluteFill} />}
+      {busy && (
+        <ActivityIndicator aria-hidden color={colors[tone]} style={StyleSheet.absoluteFill} />
+      )}
     </Touchable>
   );
 }
@@ -55,7 +62,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.md },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   hidden: { opacity: 0 },
   label: { flexShrink: 1, fontFamily: fonts.bold },
 });

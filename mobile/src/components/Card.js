@@ -5,7 +5,11 @@ import Touchable from './Touchable';
 
 export default function Card({ onPress, style, ...rest }) {
   const { colors } = useAppearance();
-  const surface = [styles.card, { backgroundColor: colors.card, borderColor: colors.hairline }, style];
+  const surface = [
+    styles.card,
+    { backgroundColor: colors.card, borderColor: colors.hairline },
+    style,
+  ];
   if (onPress) return <Touchable onPress={() => onPress()} style={surface} {...rest} />;
   return <View style={surface} {...rest} />;
 }

@@ -6,7 +6,12 @@ import Text from './Text';
 export default function Dialog({ visible, title, message, onDismiss, children }) {
   if (!visible) return null;
   return (
-    <Overlay label={title} onDismiss={onDismiss} frameStyle={styles.frame} panelStyle={styles.panel}>
+    <Overlay
+      label={title}
+      onDismiss={onDismiss}
+      frameStyle={styles.frame}
+      panelStyle={styles.panel}
+    >
       <Text variant="title" role="heading" aria-level={2}>
         {title}
       </Text>

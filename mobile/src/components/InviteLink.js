@@ -36,8 +36,12 @@ export default function InviteLink({ invite, message }) {
           {invite.url}
         </Text>
       </View>
-      <Text variant="supporting">{t('inviteLink.terms', { when: formatMoment(invite.expiresAt, now) })}</Text>
-      {canShare && <Button label={t('inviteLink.share')} icon="share-outline" onPress={share.run} />}
+      <Text variant="supporting">
+        {t('inviteLink.terms', { when: formatMoment(invite.expiresAt, now) })}
+      </Text>
+      {canShare && (
+        <Button label={t('inviteLink.share')} icon="share-outline" onPress={share.run} />
+      )}
       <Button
         label={t('inviteLink.copy')}
         icon="copy-outline"

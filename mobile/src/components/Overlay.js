@@ -19,13 +19,24 @@ export default function Overlay({ label, onDismiss, frameStyle, panelStyle, chil
   return (
     <Portal>
       <View aria-modal role="dialog" aria-label={label} style={StyleSheet.absoluteFill}>
-        <KeyboardFrame style={[{ backgroundColor: colors.scrim, paddingTop: insets.top }, frameStyle]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <KeyboardFrame
+          style={[{ backgroundColor: colors.scrim, paddingTop: insets.top }, frameStyle]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
           <View
             ref={panel}
             tabIndex={-1}
             onAccessibilityEscape={onDismiss}
-            style={[styles.panel, { backgroundColor: colors.card, borderColor: colors.hairline }, panelStyle]}
+            style={[
+              styles.panel,
+              { backgroundColor: colors.card, borderColor: colors.hairline },
+              panelStyle,
+            ]}
           >
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {/* A portal draws outside the screen, so the screen's navigation is carried along. */}

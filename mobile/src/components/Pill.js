@@ -8,7 +8,9 @@ export default function Pill({ label, tone = 'accent', icon }) {
   const { colors } = useAppearance();
   const color = colors[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: tint(color), borderColor: tint(color, 'strong') }]}>
+    <View
+      style={[styles.pill, { backgroundColor: tint(color), borderColor: tint(color, 'strong') }]}
+    >
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Text variant="caption" tone={tone} style={styles.label}>
         {label}

@@ -50,7 +50,11 @@ export default function Row({
   if (!toggle && !onPress) return <View style={styles.row}>{content}</View>;
 
   const control = toggle
-    ? { role: 'switch', 'aria-checked': toggle.value, onPress: () => toggle.onChange(!toggle.value) }
+    ? {
+        role: 'switch',
+        'aria-checked': toggle.value,
+        onPress: () => toggle.onChange(!toggle.value),
+      }
     : { onPress: () => onPress() };
   return (
     <Touchable

@@ -8,7 +8,15 @@ import BackButton from './BackButton';
 import KeyboardFrame from './KeyboardFrame';
 import Text from './Text';
 
-export default function Screen({ title, subtitle, action, footer, scroll = true, onRefresh, children }) {
+export default function Screen({
+  title,
+  subtitle,
+  action,
+  footer,
+  scroll = true,
+  onRefresh,
+  children,
+}) {
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const padding = useScreenPadding();
@@ -32,7 +40,11 @@ export default function Screen({ title, subtitle, action, footer, scroll = true,
           contentContainerStyle={[styles.content, padding, footer && styles.aboveFooter]}
           refreshControl={
             onRefresh && (
-              <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} tintColor={colors.accent} />
+              <RefreshControl
+                refreshing={refresh.busy}
+                onRefresh={refresh.run}
+                tintColor={colors.accent}
+              />
             )
           }
         >

@@ -14,7 +14,10 @@ export default function Wash({ children }) {
   return (
     <LinearGradient colors={colors.wash} style={[styles.wash, { paddingTop: insets.top }]}>
       <KeyboardFrame>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, padding]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, padding]}
+        >
           {children}
         </ScrollView>
       </KeyboardFrame>

@@ -2,9 +2,10 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
+import { logFailure } from '../api/logFailure';
+import { readStored, writeStored } from '../api/storage';
 import { fontFiles } from '../theme/fontFiles';
 import { darkPalette, lightPalette } from '../theme/palettes';
-import { readSaved, writeSaved } from '../utils/saved';
 
 const PREFERENCE_KEY = 'pref:appearance';
 
@@ -16,7 +17,9 @@ export function AppearanceProvider({ children }) {
   const [preference, setPreference] = useState(null);
 
   useEffect(() => {
-    readSaved(PREFERENCE_KEY).then((saved) => setPreference(saved ?? 'dark'));
+    readStored(PREFERENCE_KEY)
+      .catch(logFailure('read the appearance'))
+      .then((saved) => setPreference(saved ?? 'dark'));
   }, []);
 
   const isDark = (preference === 'system' ? systemScheme : preference) !== 'light';
@@ -27,7 +30,7 @@ export function AppearanceProvider({ children }) {
       preference,
       setPreference(chosen) {
         setPreference(chosen);
-        writeSaved(PREFERENCE_KEY, chosen);
+        writeStored(PREFERENCE_KEY, chosen).catch(logFailure('save the appearance'));
       },
     }),
     [isDark, preference],

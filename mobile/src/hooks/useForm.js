@@ -62,7 +62,11 @@ export function useForm({ schema, initial, onSubmit, prepare = (typed) => typed,
     return { value: values[name], error: errors[name], onChangeText: (text) => set(name, text) };
   }
 
-  return { values, errors, error, busy, dirty, set, field, reset, submit: run };
+  function check(name) {
+    return { checked: values[name], error: errors[name], onChange: (ticked) => set(name, ticked) };
+  }
+
+  return { values, errors, error, busy, dirty, set, field, check, reset, submit: run };
 }
 
 function discardQuestion() {

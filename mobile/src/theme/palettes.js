@@ -28,7 +28,7 @@ export const darkPalette = {
   wash: ['#0F172A', '#1E1040', '#0F172A'],
   shadow: '0 8px 24px #02061773',
   glow: '0 8px 24px #7C3AED59',
-  map: { land: '#111B31', street: '#27354D', mainStreet: '#3D4E6C', grid: '#1A2640' },
+  map: { land: '#111B31', street: '#27354D', mainStreet: '#3D4E6C' },
 };
 
 export const lightPalette = {
@@ -49,5 +49,5 @@ export const lightPalette = {
   wash: ['#F8FAFC', '#EDE9FE', '#F8FAFC'],
   shadow: '0 8px 24px #0F172A1F',
   glow: '0 8px 24px #7C3AED40',
-  map: { land: '#E9EEF6', street: '#FFFFFF', mainStreet: '#C3CCDD', grid: '#DCE3EF' },
+  map: { land: '#E9EEF6', street: '#FFFFFF', mainStreet: '#C3CCDD' },
 };

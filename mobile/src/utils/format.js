@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { t } from '../i18n';
 
-// Each takes an ISO 8601 string or milliseconds, and speaks in the phone's time zone.
+// A time is an ISO 8601 string or milliseconds, and is shown in the phone's time zone.
 
 const NEARBY_DAYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
 
@@ -31,4 +31,9 @@ export function formatMoment(time, nowMs) {
 /** The shortest form that is still exact after "since": the time alone if it is today. */
 export function formatSince(time, nowMs) {
   return differenceInCalendarDays(time, nowMs) === 0 ? formatTime(time) : format(time, 'MMM d, p');
+}
+
+export function formatDistance(metres) {
+  if (metres < 1000) return t('distance.metres', { count: Math.round(metres) });
+  return t('distance.kilometres', { count: Math.round(metres / 100) / 10 });
 }

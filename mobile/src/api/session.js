@@ -1,0 +1,17 @@
+import { api } from './client';
+
+export function signUp(input) {
+  return api.post('/auth/signup', input);
+}
+
+export function signIn(input) {
+  return api.post('/auth/login', input);
+}
+
+export function fetchIdentity() {
+  return api.get('/me');
+}
+
+export function signOut() {
+  return api.post('/auth/logout', {});
+}

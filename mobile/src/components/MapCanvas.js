@@ -1,0 +1,141 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Circle, Marker } from 'react-native-maps';
+import { useAppearance } from '../context/AppearanceContext';
+import { tint } from '../theme';
+import { metresAcross, PIN_SIZE } from './map/geometry';
+import MapPin from './map/MapPin';
+import PlaceName from './map/PlaceName';
+import ScaleBar from './map/ScaleBar';
+import { sceneOf } from './map/scene';
+import { useAutoFit } from './map/useAutoFit';
+
+const CENTRED = { x: 0.5, y: 0.5 };
+// The provider's logo has to stay in sight, and sits in the corner below the scale.
+const LOGO_HEIGHT = 28;
+
+/**
+ * The one map, on the phone's own provider; MapCanvas.web.js is the browser's.
+ *
+ * - `pins`: `{ id, lat, lng, title, caption?, accuracyM?, batteryPct?, icon?, tone?, muted?,
+ *   accessibilityLabel?, onPress? }`
+ * - `circles`: `{ id, lat, lng, radiusM, name? }`
+ * - The view fits `focus`, or else the pins and circles, or else `center`. It follows them until
+ *   the user moves it, and fits again when `fitKey` changes. With `onPick` it does not follow.
+ * - `insets`: `{ top, bottom }`, the parts that the screen covers.
+ */
+export default function MapCanvas({ label, onPick, fitKey, style, ...content }) {
+  const { colors, isDark } = useAppearance();
+  const map = useRef(null);
+  const [ready, setReady] = useState(false);
+  const [width, setWidth] = useState(0);
+  const [region, setRegion] = useState(null);
+  const metresPerPixel =
+    region && width > 0
+      ? metresAcross(Math.abs(region.longitudeDelta), region.latitude) / width
+      : null;
+  const { pins, discs, names, targets, insets, margins } = sceneOf(
+    content,
+    colors,
+    metresPerPixel || 1,
+  );
+
+  const noteUserMove = useAutoFit({
+    ready: ready && width > 0,
+    targets,
+    fitKey,
+    follow: !onPick,
+    layout: [width, insets],
+    fit({ west, south, east, north }) {
+      const corners = [
+        coordinateOf({ lat: south, lng: west }),
+        coordinateOf({ lat: north, lng: east }),
+      ];
+      map.current.fitToCoordinates(corners, { edgePadding: margins, animated: true });
+    },
+  });
+
+  function pick({ nativeEvent: { coordinate } }) {
+    onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+  }
+
+  return (
+    <View
+      testID="map"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.frame, style]}
+    >
+      <MapView
+        ref={map}
+        // Google's map takes its colour scheme only when it is created.
+        key={isDark}
+        aria-label={label}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
+        mapPadding={{ ...insets, left: 0, right: 0 }}
+        initialRegion={region ?? undefined}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setReady(true)}
+        onRegionChangeComplete={(shown) => setRegion(shown)}
+        onTouchMove={noteUserMove}
+        onPanDrag={noteUserMove}
+        onPress={pick}
+        onPoiClick={pick}
+        style={StyleSheet.absoluteFill}
+      >
+        {discs.map((disc) => (
+          <Circle
+            key={disc.key}
+            center={coordinateOf(disc)}
+            radius={disc.radiusM}
+            fillColor={tint(disc.color, 'strong')}
+            strokeColor={disc.color}
+            strokeWidth={disc.outline}
+          />
+        ))}
+        {names.map((circle) => (
+          <Marker
+            key={circle.id}
+            coordinate={coordinateOf(circle)}
+            anchor={CENTRED}
+            tappable={false}
+          >
+            <PlaceName name={circle.name} />
+          </Marker>
+        ))}
+        {pins.map(({ onPress, ...pin }) => (
+          <Marker
+            key={pin.id}
+            coordinate={coordinateOf(pin)}
+            zIndex={pin.zIndex}
+            accessibilityLabel={pin.accessibilityLabel ?? pin.title}
+            onPress={() => onPress?.()}
+            {...standOnDot(pin)}
+          >
+            <MapPin pin={pin} />
+          </Marker>
+        ))}
+      </MapView>
+      {metresPerPixel > 0 && (
+        <ScaleBar metresPerPixel={metresPerPixel} bottom={insets.bottom + LOGO_HEIGHT} />
+      )}
+    </View>
+  );
+}
+
+function coordinateOf({ lat, lng }) {
+  return { latitude: lat, longitude: lng };
+}
+
+// Google's map reads `anchor`, and Apple's `centerOffset`.
+function standOnDot({ lift }) {
+  const height = PIN_SIZE.height + PIN_SIZE.stem + lift + PIN_SIZE.dot;
+  const dotY = height - PIN_SIZE.dot / 2;
+  return { anchor: { x: 0.5, y: dotY / height }, centerOffset: { x: 0, y: height / 2 - dotY } };
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+});

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { t } from '../i18n';
+import { spacing } from '../theme';
+import Avatar from './Avatar';
+import Battery from './Battery';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export default function MemberRow({ member, status, isMe, onPress }) {
+  const { tone, icon, label, location, muted, hidden } = status;
+  const place = member.currentPlace?.name;
+  return (
+    <Touchable testID={`member-${member.id}`} onPress={onPress} style={styles.row}>
+      <Avatar member={member} muted={muted || hidden} />
+      <View style={styles.words}>
+        <Text variant="row" numberOfLines={2}>
+          {isMe ? t('member.me', { name: member.displayName }) : member.displayName}
+          {Boolean(place) && (
+            <Text tone="supporting">
+              {t(muted || hidden ? 'member.lastAtPlace' : 'member.atPlace', { place })}
+            </Text>
+          )}
+        </Text>
+        <View style={styles.status}>
+          <Icon name={icon} size={13} tone={tone} />
+          <Text variant="supporting" tone={tone} style={styles.label}>
+            {label}
+          </Text>
+        </View>
+      </View>
+      <Battery percent={location?.batteryPct} muted={muted} />
+      <Icon name="chevron-forward" size={18} tone="faint" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  words: { flex: 1, gap: 2 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
+});

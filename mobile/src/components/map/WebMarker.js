@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
+
+/** Keeps React children at a position on a MapLibre map. */
+export default function WebMarker({
+  view,
+  lat,
+  lng,
+  anchor = 'center',
+  drop = 0,
+  zIndex = 0,
+  children,
+}) {
+  const [marker] = useState(() => {
+    const element = document.createElement('div');
+    // The children take taps and carry the label; MapLibre would otherwise add a role of its own.
+    element.style.pointerEvents = 'none';
+    element.setAttribute('role', 'presentation');
+    return new view.maplibre.Marker({ element, anchor, offset: [0, drop] }).setLngLat([lng, lat]);
+  });
+
+  useEffect(() => {
+    marker.addTo(view.map);
+    return () => marker.remove();
+  }, [marker, view]);
+
+  useEffect(() => {
+    marker.setLngLat([lng, lat]).getElement().style.setProperty('z-index', zIndex);
+  }, [marker, lat, lng, zIndex]);
+
+  return createPortal(children, marker.getElement());
+}

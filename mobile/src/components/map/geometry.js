@@ -1,0 +1,75 @@
+import { destination } from '@family/common/geo';
+
+const METRES_PER_DEGREE = 111195;
+const LEAST_FIT_RADIUS_M = 250;
+const OUTLINE_CORNERS = 64;
+const MAX_STACKED_PINS = 5;
+
+export const PIN_SIZE = { width: 164, height: 52, stem: 8, dot: 14 };
+
+/** The box around some points and circles, never so small that the streets around are lost. */
+export function boundsAround(targets) {
+  if (targets.length === 0) return null;
+  const edges = targets.flatMap((target) => {
+    const reachM = Math.max(target.radiusM ?? 0, LEAST_FIT_RADIUS_M);
+    return [0, 90, 180, 270].map((bearing) => destination(target, reachM, bearing));
+  });
+  const lats = edges.map(({ lat }) => lat);
+  const lngs = edges.map(({ lng }) => lngNear(lng, targets[0].lng));
+  return {
+    south: Math.min(...lats),
+    north: Math.max(...lats),
+    west: Math.min(...lngs),
+    east: Math.max(...lngs),
+  };
+}
+
+/** A circle as a closed ring of [lng, lat]. */
+export function outlineOf(circle) {
+  return Array.from({ length: OUTLINE_CORNERS + 1 }, (_, corner) => {
+    const bearing = (corner % OUTLINE_CORNERS) * (360 / OUTLINE_CORNERS);
+    const { lat, lng } = destination(circle, circle.radiusM, bearing);
+    return [lngNear(lng, circle.lng), lat];
+  });
+}
+
+export function metresAcross(lngDegrees, lat) {
+  return lngDegrees * METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+}
+
+/**
+ * A family is often in one place, so each pin gets a `lift`: the pixels by which its label rises
+ * to clear the others. Its dot stays on the true position.
+ */
+export function stackPins(pins, metresPerPixel) {
+  const placed = [];
+  for (const pin of [...pins].sort((a, b) => a.lat - b.lat)) {
+    const origin = placed[0]?.pin ?? pin;
+    const x = metresAcross(lngNear(pin.lng, origin.lng) - origin.lng, origin.lat) / metresPerPixel;
+    const ground = ((pin.lat - origin.lat) * METRES_PER_DEGREE) / metresPerPixel;
+    const inColumn = placed.filter((other) => Math.abs(other.x - x) < PIN_SIZE.width);
+    const clear = Math.max(ground, ...inColumn.map((other) => other.y + PIN_SIZE.height + 4));
+    const lift = Math.round(
+      Math.min(clear - ground, (MAX_STACKED_PINS - 1) * (PIN_SIZE.height + 4)),
+    );
+    placed.push({ pin, x, y: ground + lift, lift });
+  }
+  // Lower labels are drawn over the stems of higher ones.
+  return pins.map((pin) => {
+    const order = placed.findIndex((entry) => entry.pin === pin);
+    return { ...pin, lift: placed[order].lift, zIndex: pins.length - order };
+  });
+}
+
+/** The longest round distance that fits in `maxPixels`. */
+export function scaleStep(metresPerPixel, maxPixels) {
+  const most = metresPerPixel * maxPixels;
+  const power = 10 ** Math.floor(Math.log10(most));
+  const metres = power * [5, 2, 1].find((step) => step * power <= most);
+  return { metres, pixels: metres / metresPerPixel };
+}
+
+// The same meridian, written so that shapes do not tear at the date line.
+function lngNear(lng, reference) {
+  return lng + 360 * Math.round((reference - lng) / 360);
+}

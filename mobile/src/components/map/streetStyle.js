@@ -1,0 +1,3 @@
+export async function loadStreetStyle() {
+  return null;
+}

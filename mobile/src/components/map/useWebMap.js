@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import { logFailure } from '../../api/logFailure';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useLatest } from '../../hooks/useLatest';
+import { loadMapLibre } from './loadMapLibre';
+import { loadStreetStyle } from './streetStyle';
+
+const FLAT_MAP = {
+  zoom: 1,
+  maxZoom: 19,
+  maxPitch: 0,
+  dragRotate: false,
+  touchPitch: false,
+  attributionControl: { compact: false },
+};
+
+/** Starts MapLibre in `container`. `view` is `{ maplibre, map }` once it can be drawn on. */
+export function useWebMap(container, label) {
+  const { colors } = useAppearance();
+  const [view, setView] = useState(null);
+  const [failed, setFailed] = useState(false);
+  const [streets, setStreets] = useState(null);
+  const transformRequest = useLatest((...request) => streets?.transformRequest?.(...request));
+
+  useEffect(() => {
+    let wanted = true;
+    let map;
+    loadMapLibre()
+      .then((maplibre) => {
+        if (!wanted) return;
+        map = new maplibre.Map({
+          ...FLAT_MAP,
+          container: container.current,
+          style: { version: 8, sources: {}, layers: [] },
+          transformRequest,
+        });
+        map.touchZoomRotate.disableRotation();
+        map.keyboard.disableRotation();
+        map.on('error', ({ error }) => logFailure('draw part of the map')(error));
+        map.once('style.load', () => setView({ maplibre, map }));
+      })
+      .catch((error) => {
+        logFailure('start the map')(error);
+        setFailed(true);
+      });
+    return () => {
+      wanted = false;
+      map?.remove();
+    };
+  }, [container, transformRequest]);
+
+  useEffect(() => view?.map.getCanvas().setAttribute('aria-label', label), [view, label]);
+
+  useEffect(() => {
+    let wanted = true;
+    loadStreetStyle(colors)
+      .then((loaded) => wanted && setStreets(loaded))
+      .catch(logFailure('load the streets'));
+    return () => {
+      wanted = false;
+    };
+  }, [colors]);
+
+  return { view, failed, streets };
+}

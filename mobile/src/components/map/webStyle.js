@@ -1,0 +1,34 @@
+import { outlineOf } from './geometry';
+
+const DISC_OPACITY = 0.14;
+
+/** The browser map's whole MapLibre style: any streets, then the circles. */
+export function webStyle(colors, streets, discs) {
+  const features = discs.map((disc) => ({
+    type: 'Feature',
+    properties: { color: disc.color, outline: disc.outline },
+    geometry: { type: 'Polygon', coordinates: [outlineOf(disc)] },
+  }));
+  return {
+    version: 8,
+    sources: {
+      ...streets?.sources,
+      discs: { type: 'geojson', data: { type: 'FeatureCollection', features } },
+    },
+    layers: [
+      ...(streets?.layers ?? []),
+      {
+        id: 'disc-fill',
+        type: 'fill',
+        source: 'discs',
+        paint: { 'fill-color': ['get', 'color'], 'fill-opacity': DISC_OPACITY },
+      },
+      {
+        id: 'disc-outline',
+        type: 'line',
+        source: 'discs',
+        paint: { 'line-color': ['get', 'color'], 'line-width': ['get', 'outline'] },
+      },
+    ],
+  };
+}

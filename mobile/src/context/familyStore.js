@@ -1,0 +1,134 @@
+import { SECOND } from '@family/common/time';
+import { onConnectivityChange } from '../api/connectivity';
+import { onBeforeWipe } from '../api/credentials';
+import { fetchMembersAndPlaces } from '../api/family';
+import { createListeners } from '../api/listeners';
+import { logFailure } from '../api/logFailure';
+import { connectSocket, isSocketConnected, onSocketEvent } from '../api/socket';
+import { readStored, writeStored } from '../api/storage';
+
+const FAMILY_KEY = 'family';
+const SAVE_EVERY_MS = 5 * SECOND;
+const RETRY_MS = 15 * SECOND;
+
+const MEMBER_EVENTS = {
+  'location:update': withLocation,
+  'member:status': (member, { tracking }) => ({ ...member, tracking }),
+};
+
+/** The family as one member sees it: fetched, kept current by the socket, and saved. */
+export function createFamilyStore({ memberId, deviceId }) {
+  const viewer = `${memberId} on ${deviceId}`;
+  const listeners = createListeners();
+  // Each fetch under way collects the events that its reply may be too old to include.
+  const fetches = new Set();
+  let state = { members: [], places: [], loaded: false, error: null, offline: false, stale: true };
+  let link = { network: true, socket: true, fetched: false };
+  let isOpen = false;
+  let asked = 0;
+  let answered = 0;
+  let saveTimer = null;
+  let retryTimer;
+
+  function publish(change, linkChange) {
+    link = { ...link, ...linkChange };
+    const next = { ...state, ...change };
+    const offline = !link.network || !link.socket || Boolean(next.error?.offline);
+    state = { ...next, offline, stale: offline || !link.fetched };
+    listeners.notify();
+  }
+
+  function save() {
+    clearTimeout(saveTimer);
+    saveTimer = null;
+    const { members, places } = state;
+    writeStored(FAMILY_KEY, { viewer, members, places }).catch(logFailure('save the map'));
+  }
+
+  async function restore() {
+    const saved = await readStored(FAMILY_KEY);
+    if (saved?.viewer !== viewer || state.loaded) return;
+    publish({ members: saved.members, places: saved.places, loaded: true });
+  }
+
+  /** Never rejects: a failure becomes `error`, and is retried. */
+  async function refreshFamily() {
+    if (!isOpen) return;
+    const request = ++asked;
+    const missed = [];
+    fetches.add(missed);
+    const { members, places, error } = await fetchMembersAndPlaces().catch((failure) => ({
+      error: failure,
+    }));
+    fetches.delete(missed);
+    if (!isOpen || request < answered) return;
+    answered = request;
+    clearTimeout(retryTimer);
+    if (error) {
+      retryTimer = setTimeout(refreshFamily, RETRY_MS);
+      publish({ error }, { fetched: false });
+      return;
+    }
+    const current = missed.reduce(applyEvent, members);
+    publish({ members: current, places, loaded: true, error: null }, { fetched: true });
+    save();
+  }
+
+  function hear(name, payload) {
+    const event = { name, payload };
+    fetches.forEach((missed) => missed.push(event));
+    publish({ members: applyEvent(state.members, event) });
+    if (isOpen && state.loaded) saveTimer ??= setTimeout(save, SAVE_EVERY_MS);
+  }
+
+  function noteNetwork(network) {
+    const returned = network && !link.network;
+    publish({}, { network, fetched: link.fetched && network });
+    if (!returned) return;
+    if (!isSocketConnected()) connectSocket();
+    refreshFamily();
+  }
+
+  function stopSaving() {
+    isOpen = false;
+    clearTimeout(saveTimer);
+    clearTimeout(retryTimer);
+  }
+
+  function open() {
+    isOpen = true;
+    const socketLost = () => publish({}, { socket: false, fetched: false });
+    const stops = [
+      stopSaving,
+      onBeforeWipe(stopSaving),
+      onConnectivityChange(noteNetwork),
+      onSocketEvent('connect', () => publish({}, { socket: true })),
+      ...['disconnect', 'connect_error'].map((name) => onSocketEvent(name, socketLost)),
+      ...['connect', 'family:changed', 'place:event'].map((name) =>
+        onSocketEvent(name, refreshFamily),
+      ),
+      ...Object.keys(MEMBER_EVENTS).map((name) =>
+        onSocketEvent(name, (payload) => hear(name, payload)),
+      ),
+    ];
+    restore().catch(logFailure('read the saved map'));
+    return () => stops.forEach((stop) => stop());
+  }
+
+  return { subscribe: listeners.add, read: () => state, open, refreshFamily };
+}
+
+function applyEvent(members, { name, payload }) {
+  return members.map((member) =>
+    member.id === payload.memberId && member.canSee.live
+      ? MEMBER_EVENTS[name](member, payload)
+      : member,
+  );
+}
+
+function withLocation(member, { memberId, ...location }) {
+  const isOlder = Date.parse(location.recordedAt) <= Date.parse(member.location?.recordedAt);
+  if (isOlder || member.sharingPaused) return member;
+  const tracking = { ...member.tracking, lastHeardAt: new Date().toISOString() };
+  return { ...member, location, tracking };
+}

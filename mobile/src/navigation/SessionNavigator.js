@@ -1,0 +1,56 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import AlertToasts from '../components/AlertToasts';
+import ClaimOutcomes from '../components/ClaimOutcomes';
+import ConsentResumer from '../components/ConsentResumer';
+import { useAppearance } from '../context/AppearanceContext';
+import { FeedbackProvider } from '../context/FeedbackContext';
+import { t } from '../i18n';
+import { navigationTheme } from '../theme/libraryThemes';
+import { heldInvite } from './heldInvite';
+import { linkingFor } from './linking';
+import { HOME_ROUTES, screensFor } from './registry';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+const DOCUMENT_TITLE = { formatter: () => t('app.name') };
+
+/** The screens of one state of the session, and what runs beside them inside a family. */
+export default function SessionNavigator({ status, followsLaunchLink }) {
+  const appearance = useAppearance();
+  const [linking] = useState(() => linkingFor(status));
+  const [initialState] = useState(() => (followsLaunchLink ? undefined : firstRoutes(status)));
+  const inFamily = HOME_ROUTES[status] === 'Tabs';
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme(appearance)}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      <FeedbackProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {inFamily && <Stack.Screen name="Tabs" component={Tabs} />}
+          {screensFor(status).stacked.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+        {inFamily && (
+          <>
+            <AlertToasts />
+            <ConsentResumer />
+            <ClaimOutcomes />
+          </>
+        )}
+      </FeedbackProvider>
+    </NavigationContainer>
+  );
+}
+
+function firstRoutes(status) {
+  const code = heldInvite();
+  const invite = code ? [{ name: 'Invite', params: { code } }] : [];
+  return { index: invite.length, routes: [{ name: HOME_ROUTES[status] }, ...invite] };
+}

@@ -1,0 +1,21 @@
+import { Platform } from 'react-native';
+import { serverAddress } from '../api/serverAddress';
+import { APP_SCHEME, WEB_FOLDER } from '../utils/links';
+import { HOME_ROUTES, screensFor } from './registry';
+
+/** A link opens only a screen of the present state, with that state's home screen beneath it. */
+export function linkingFor(status) {
+  const { tabs, stacked } = screensFor(status);
+  return {
+    prefixes: [APP_SCHEME, `${serverAddress}/${WEB_FOLDER}`],
+    config: {
+      path: Platform.OS === 'web' ? WEB_FOLDER : undefined,
+      initialRouteName: HOME_ROUTES[status],
+      screens: { ...pathsOf(stacked), Tabs: { screens: pathsOf(tabs) } },
+    },
+  };
+}
+
+function pathsOf(screens) {
+  return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+}

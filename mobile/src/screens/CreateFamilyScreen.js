@@ -1,0 +1,92 @@
+import { codeInput, familyInput } from '@family/common/inputs';
+import { useState } from 'react';
+import { createFamily } from '../api/family';
+import { signOut } from '../api/session';
+import { logFailure } from '../api/logFailure';
+import Button from '../components/Button';
+import CheckRow from '../components/CheckRow';
+import ErrorBanner from '../components/ErrorBanner';
+import Field from '../components/Field';
+import OnboardingFrame from '../components/OnboardingFrame';
+import Segmented from '../components/Segmented';
+import { useSession } from '../context/SessionContext';
+import { useAction } from '../hooks/useAction';
+import { useForm } from '../hooks/useForm';
+import { t } from '../i18n';
+import { adultField } from '../utils/confirmations';
+import { inviteCodeIn } from '../utils/links';
+
+const confirmedFamilyInput = familyInput.extend({ isAdult: adultField });
+
+export default function CreateFamilyScreen({ navigation }) {
+  const { account, refreshSession, endSession } = useSession();
+  const [way, setWay] = useState('create');
+
+  const creating = useForm({
+    schema: confirmedFamilyInput,
+    initial: { name: '', isAdult: false },
+    guard: false,
+    async onSubmit(input) {
+      await createFamily(input);
+      await refreshSession();
+    },
+  });
+  const joining = useForm({
+    schema: codeInput,
+    initial: { code: '' },
+    prepare: ({ code }) => ({ code: inviteCodeIn(code) }),
+    guard: false,
+    onSubmit: ({ code }) => navigation.navigate('Invite', { code }),
+  });
+  const leave = useAction(async () => {
+    await signOut().catch(logFailure('tell the server of the sign-out'));
+    await endSession();
+  });
+
+  return (
+    <OnboardingFrame
+      icon="people"
+      title={t('createFamily.title', { name: account?.displayName })}
+      subtitle={t('createFamily.subtitle')}
+      footer={
+        <Button variant="link" label={t('common.signOut')} busy={leave.busy} onPress={leave.run} />
+      }
+    >
+      <Segmented
+        label={t('createFamily.way')}
+        options={['create', 'join'].map((value) => ({ value, label: t(`createFamily.${value}`) }))}
+        value={way}
+        onChange={setWay}
+      />
+      {way === 'create' ? (
+        <>
+          <Field
+            label={t('createFamily.name')}
+            hint={t('createFamily.nameHint')}
+            icon="home-outline"
+            autoCapitalize="words"
+            onSubmitEditing={creating.submit}
+            {...creating.field('name')}
+          />
+          <CheckRow label={t('age.isAdult')} {...creating.check('isAdult')} />
+          <ErrorBanner error={creating.error} />
+          <Button label={t('createFamily.submit')} busy={creating.busy} onPress={creating.submit} />
+        </>
+      ) : (
+        <>
+          <Field
+            label={t('createFamily.link')}
+            hint={t('createFamily.linkHint')}
+            icon="link-outline"
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            onSubmitEditing={joining.submit}
+            {...joining.field('code')}
+          />
+          <Button label={t('common.continue')} onPress={joining.submit} />
+        </>
+      )}
+    </OnboardingFrame>
+  );
+}

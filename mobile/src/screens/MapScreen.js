@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AddSomeoneCard from '../components/AddSomeoneCard';
+import AlertsButton from '../components/AlertsButton';
+import Card from '../components/Card';
+import ErrorState from '../components/ErrorState';
+import IconButton from '../components/IconButton';
+import LoadingState from '../components/LoadingState';
+import MapCanvas from '../components/MapCanvas';
+import MapPanel from '../components/MapPanel';
+import MemberRow from '../components/MemberRow';
+import OfflineBanner from '../components/OfflineBanner';
+import OwnTrackingCard from '../components/OwnTrackingCard';
+import PickupBanner from '../components/PickupBanner';
+import SharingBanners from '../components/SharingBanners';
+import Text from '../components/Text';
+import { useFamily } from '../context/FamilyContext';
+import { useSession } from '../context/SessionContext';
+import { useNow } from '../hooks/useNow';
+import { usePresence } from '../hooks/usePresence';
+import { t } from '../i18n';
+import { column, radius, spacing, TOUCH_TARGET } from '../theme';
+import { memberPin, memberStatus } from '../utils/memberStatus';
+
+export default function MapScreen({ navigation }) {
+  const { family, isGuardian } = useSession();
+  const { members, places, me, loaded, error, stale, refreshFamily } = useFamily();
+  const safeTop = useSafeAreaInsets().top;
+  const now = useNow();
+  const [insets, setInsets] = useState({ top: 0, bottom: 0 });
+  const [fitKey, setFitKey] = useState(0);
+
+  const others = members.filter((member) => member !== me);
+  usePresence(others.filter(({ canSee }) => canSee.live).map(({ id }) => id));
+
+  const entries = (me ? [...others, me] : others).map((member) => ({
+    member,
+    status: memberStatus(member, { now, stale }),
+    onPress: () => navigation.navigate('MemberDetail', { memberId: member.id }),
+  }));
+  const pins = entries
+    .filter(({ status }) => status.location)
+    .map(({ member, status, onPress }) => ({ ...memberPin(member, status), onPress }));
+
+  const addSomeone = () => navigation.navigate('AddMember');
+  const measure = (edge) => (event) => {
+    const { height } = event.nativeEvent.layout;
+    setInsets((last) => ({ ...last, [edge]: height }));
+  };
+
+  return (
+    <View style={styles.screen}>
+      <MapCanvas
+        label={t('map.label')}
+        pins={pins}
+        circles={places}
+        focus={pins}
+        fitKey={fitKey}
+        insets={insets}
+        style={StyleSheet.absoluteFill}
+      />
+      <View onLayout={measure('top')} style={[styles.top, { paddingTop: safeTop + spacing.md }]}>
+        <View style={styles.header}>
+          <Card style={styles.name}>
+            <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {family?.name}
+            </Text>
+          </Card>
+          <View style={styles.space} />
+          {isGuardian && (
+            <IconButton icon="person-add-outline" label={t('map.addMember')} onPress={addSomeone} />
+          )}
+          <AlertsButton />
+        </View>
+        <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
+          <OfflineBanner />
+          <PickupBanner />
+          <SharingBanners />
+        </ScrollView>
+      </View>
+      <View style={styles.space}>
+        {pins.length + places.length > 0 && (
+          <View style={styles.fit}>
+            <IconButton
+              icon="scan-outline"
+              label={t('map.showEveryone')}
+              onPress={() => setFitKey(fitKey + 1)}
+            />
+          </View>
+        )}
+      </View>
+      <MapPanel
+        title={loaded ? t('map.members', { count: members.length }) : t('map.family')}
+        onLayout={measure('bottom')}
+      >
+        {!loaded &&
+          (error ? <ErrorState error={error} onRetry={refreshFamily} /> : <LoadingState />)}
+        {loaded && others.length === 0 && <AddSomeoneCard onAdd={addSomeone} />}
+        <View>
+          {entries.map((entry) => (
+            <MemberRow key={entry.member.id} isMe={entry.member === me} {...entry} />
+          ))}
+        </View>
+        <OwnTrackingCard />
+      </MapPanel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  top: {
+    ...column,
+    maxHeight: '44%',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  name: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingVertical: 0,
+    borderRadius: radius.full,
+  },
+  space: { flex: 1, pointerEvents: 'box-none' },
+  notices: { flexGrow: 0 },
+  noticeList: { gap: spacing.sm },
+  fit: { position: 'absolute', right: spacing.lg, bottom: spacing.xxl },
+});

@@ -1,0 +1,127 @@
+import { StyleSheet, View } from 'react-native';
+import Avatar from '../components/Avatar';
+import Battery from '../components/Battery';
+import Card from '../components/Card';
+import ChildActions from '../components/ChildActions';
+import EmptyState from '../components/EmptyState';
+import ErrorState from '../components/ErrorState';
+import LoadingState from '../components/LoadingState';
+import MapCanvas from '../components/MapCanvas';
+import OfflineBanner from '../components/OfflineBanner';
+import PickupButton from '../components/PickupButton';
+import RecentArrivals from '../components/RecentArrivals';
+import RemoveMemberRow from '../components/RemoveMemberRow';
+import Row from '../components/Row';
+import RowGroup from '../components/RowGroup';
+import Screen from '../components/Screen';
+import Text from '../components/Text';
+import { useFamily } from '../context/FamilyContext';
+import { useNow } from '../hooks/useNow';
+import { usePresence } from '../hooks/usePresence';
+import { t } from '../i18n';
+import { radius, spacing } from '../theme';
+import { formatAgo, formatDistance, formatMoment, formatSince } from '../utils/format';
+import { memberPin, memberStatus } from '../utils/memberStatus';
+
+export default function MemberDetailScreen({ route }) {
+  const { members, places, me, loaded, error, stale, refreshFamily } = useFamily();
+  const now = useNow();
+  const member = members.find(({ id }) => id === route.params.memberId);
+  usePresence(member?.canSee.live && member !== me ? [member.id] : []);
+
+  if (!member) {
+    return (
+      <Screen title={t('member.title')}>
+        {loaded && (
+          <EmptyState
+            icon="person"
+            title={t('member.goneTitle')}
+            message={t('member.goneMessage')}
+          />
+        )}
+        {!loaded &&
+          (error ? <ErrorState error={error} onRetry={refreshFamily} /> : <LoadingState />)}
+      </Screen>
+    );
+  }
+
+  const status = memberStatus(member, { now, stale });
+  const { location, muted } = status;
+  const pins = location ? [memberPin(member, status)] : [];
+  const facts = factsAbout(member, status, now);
+
+  return (
+    <Screen
+      title={member.displayName}
+      subtitle={t(`roles.${member.role}`)}
+      onRefresh={refreshFamily}
+    >
+      <OfflineBanner />
+      <Card style={styles.summary}>
+        <Avatar member={member} size={52} ring={status.tone} muted={muted || status.hidden} />
+        <View style={styles.words}>
+          <Text variant="heading" tone={status.tone} testID="member-status">
+            {status.label}
+          </Text>
+          <Text variant="supporting">{status.explanation}</Text>
+        </View>
+      </Card>
+      {location && (
+        <MapCanvas
+          label={t('member.map', { name: member.displayName })}
+          pins={pins}
+          circles={places}
+          focus={pins}
+          style={styles.map}
+        />
+      )}
+      <PickupButton member={member} />
+      {facts.length > 0 && (
+        <RowGroup>
+          {facts.map((fact) => (
+            <Row key={fact.icon} {...fact} />
+          ))}
+        </RowGroup>
+      )}
+      <RecentArrivals member={member} />
+      <ChildActions member={member} />
+      <RemoveMemberRow member={member} />
+    </Screen>
+  );
+}
+
+function factsAbout({ currentPlace, tracking }, { location, muted, hidden }, now) {
+  const accuracy = location?.accuracyM
+    ? t('member.within', { distance: formatDistance(location.accuracyM) })
+    : t('member.accuracyUnknown');
+  return [
+    currentPlace && {
+      icon: 'home',
+      title: t(muted || hidden ? 'member.lastPlace' : 'member.currentPlace', {
+        place: currentPlace.name,
+      }),
+      subtitle:
+        currentPlace.since && t('member.since', { since: formatSince(currentPlace.since, now) }),
+    },
+    location && {
+      icon: 'locate',
+      tone: 'info',
+      title: t('member.lastPosition'),
+      subtitle: `${formatMoment(location.recordedAt, now)} · ${accuracy}`,
+    },
+    !hidden &&
+      tracking?.lastHeardAt && {
+        icon: 'phone-portrait',
+        tone: 'success',
+        title: t('member.lastHeard'),
+        subtitle: formatAgo(tracking.lastHeardAt, now),
+        trailing: <Battery percent={location?.batteryPct} muted={muted} />,
+      },
+  ].filter(Boolean);
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, gap: spacing.xs / 2 },
+  map: { height: 220, borderRadius: radius.card },
+});

@@ -1,0 +1,26 @@
+import Button from '../components/Button';
+import ErrorState from '../components/ErrorState';
+import LoadingState from '../components/LoadingState';
+import Wash from '../components/Wash';
+import { useSession } from '../context/SessionContext';
+import { useAction } from '../hooks/useAction';
+import { t } from '../i18n';
+
+/** Shown until the app knows who holds the phone. */
+export default function StartingScreen() {
+  const { error, refreshSession, endSession } = useSession();
+  const startOver = useAction(endSession);
+  if (!error) {
+    return (
+      <Wash>
+        <LoadingState />
+      </Wash>
+    );
+  }
+  return (
+    <Wash>
+      <ErrorState error={error} onRetry={refreshSession} />
+      <Button variant="link" label={t('common.signOut')} onPress={startOver.run} />
+    </Wash>
+  );
+}

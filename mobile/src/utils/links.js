@@ -1,0 +1,7 @@
+export const APP_SCHEME = 'familycarpool://';
+export const WEB_FOLDER = 'app';
+
+/** The code in a pasted invite link or message, or the text itself if it is a bare code. */
+export function inviteCodeIn(text) {
+  return text.match(/\/join\/([^\s/?#]+)/)?.[1] ?? text.trim();
+}
