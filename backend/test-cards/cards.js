@@ -3,7 +3,7 @@ export const TEST_CARDS = [
   { number: '4242424242424242', outcome: 'pass', label: 'Passes' },
   { number: '4000000000000002', outcome: 'generic_decline', label: 'Is declined' },
   { number: '4000000000009995', outcome: 'insufficient_funds', label: 'Has no funds' },
-  { number: '4000000000003220', outcome: 'challenge', label: 'Asks for 3-D Secure' },
+  { number: '4000000000003220', outcome: 'challenge', label: '3-D Secure' },
 ];
 
 export const PAYMENT_ERRORS = {

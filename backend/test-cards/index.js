@@ -31,8 +31,8 @@ export async function startTestCards({ host, port, dataDir, publicUrl, clock, lo
   const secretKey = newId('sk');
   const webhookSecret = newId('whsec');
   const faults = createFaults();
-  let url;
-  const shared = { records, faults, clock, log, publicUrl: () => url };
+  const pagesUrl = () => `http://${new URL(publicUrl).hostname}:${app.server.address().port}`;
+  const shared = { records, faults, clock, log, publicUrl: pagesUrl };
   const webhooks = createWebhooks({ ...shared, secret: webhookSecret });
   const payments = createPayments({ ...shared, onEvent: webhooks.send });
 
@@ -47,10 +47,9 @@ export async function startTestCards({ host, port, dataDir, publicUrl, clock, lo
     throw error;
   }
   const bound = app.server.address();
-  url = `http://${new URL(publicUrl).hostname}:${bound.port}`;
 
   return {
-    url,
+    url: pagesUrl(),
     /** What the SDK needs to speak to this stand-in. */
     account: {
       secretKey,
