@@ -19,7 +19,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: '#0F172A',
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: process.env.WEB_BASE_PATH ?? '' },
   extra: { serverAddress: process.env.PUBLIC_URL ?? 'http://127.0.0.1:4000' },
   updates: { enabled: false },
   web: { bundler: 'metro', output: 'single' },

@@ -53,6 +53,10 @@ export async function dismissClaimOutcome(id) {
 /** Called whenever the pending claims or their outcomes change. */
 export const onClaimsChanged = claimListeners.add;
 
+export async function hasQueued() {
+  return (await pageNumbers()).length > 0;
+}
+
 export async function countQueued() {
   return (await storing.runExclusive(() => readItems())).length;
 }

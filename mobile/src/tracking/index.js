@@ -1,22 +1,141 @@
+import { DAY, SECOND } from '@family/common/time';
+import { AppState } from 'react-native';
 import { api } from '../api/client';
+import { onConnectivityChange } from '../api/connectivity';
+import { loadCredentials, onBeforeWipe } from '../api/credentials';
 import { logFailure } from '../api/logFailure';
-import { countQueued, drainQueue } from '../api/queue';
-import { onSocketEvent } from '../api/socket';
+import { countQueued, onClaimsChanged } from '../api/queue';
+import { onSocketEvent, onSocketPing, reconnectSocket } from '../api/socket';
+import { clearAlerts, receiveAlerts } from './alerts';
+import { noteLook, noteRegion } from './engine/fixes';
+import { announce, hurry, noteMode } from './engine/state';
+import { listen, readFix, requestAccess } from './os/adapter';
+import { canIgnore, recordFixes, updateTracker } from './tracker';
+import { abandonUploads, checkInIfDue, remindOfDrives } from './uploader';
 
-let stopListening;
+// Everything that can wake the engine is wired here, as the bundle loads: when the OS starts the
+// app for a location event there is no React tree.
+
+const SHORTEST_SLEEP_MS = SECOND / 4;
+
+let alarm;
+let isReadingFix = false;
+let polledAt = 0;
 
 export async function startTracking() {
-  stopListening ??= onSocketEvent('connect', flushQueue);
-  await flushQueue();
+  const credentials = await loadCredentials();
+  await wake((state, now) => {
+    if (state.enabled) return;
+    state.enabled = true;
+    state.isChildDevice = Boolean(credentials?.deviceToken);
+    announce(state, now);
+  });
 }
 
 export async function stopTracking() {
-  stopListening?.();
-  stopListening = undefined;
+  abandonUploads();
+  clearTimeout(alarm);
+  await updateTracker((state) => {
+    state.enabled = false;
+  });
+  await clearAlerts().catch(logFailure('clear notifications'));
 }
 
 /** Uploads what is queued, and resolves to the number of items still waiting. */
 export async function flushQueue() {
-  await drainQueue((points) => api.post('/check-ins', { points })).catch(logFailure('upload'));
+  await updateTracker(hurry);
+  await checkInIfDue();
+  wake();
   return countQueued();
 }
+
+/** Shows the OS's prompt for 'location' or 'always', and resolves to whether it was granted. */
+export async function askForLocation(step) {
+  const granted = await requestAccess(step);
+  wake();
+  return granted;
+}
+
+/** Makes this the device that its member shares from. */
+export async function shareFromThisDevice() {
+  await api.post('/devices/current/share');
+  await flushQueue();
+}
+
+/** Applies a change, then does whatever is due. An OS task waits for it, to keep the app awake. */
+async function wake(change, link) {
+  try {
+    const outlook = await updateTracker(change, link);
+    setAlarm(outlook);
+    const work = [];
+    if (outlook.checkInAt <= Date.now()) work.push(checkInIfDue(link));
+    if (nextFixAt(outlook) <= Date.now()) work.push(takeFix(outlook));
+    // Either can make more work: a reply may ask for a fix, and a fix may need uploading.
+    await Promise.all(work.map((done) => done.then((next) => wake(next))));
+  } catch (error) {
+    logFailure('update tracking')(error);
+  }
+}
+
+function nextFixAt({ plan, pollEveryMs }) {
+  if (isReadingFix) return Infinity;
+  const pollAt = pollEveryMs ? Math.min(polledAt, Date.now()) + pollEveryMs : Infinity;
+  return Math.min(plan.lookAt, pollAt);
+}
+
+/** Reads one fix, and resolves to the change that records it. */
+async function takeFix({ pollEveryMs }) {
+  const askedAt = Date.now();
+  const precise = Boolean(pollEveryMs);
+  if (precise) polledAt = askedAt;
+  isReadingFix = true;
+  const fix = await readFix({ precise }).catch(logFailure('read the position'));
+  return (state, now) => {
+    isReadingFix = false;
+    noteLook(state, askedAt);
+    return recordFixes(fix ? [fix] : [], { polled: precise })(state, now);
+  };
+}
+
+// Timers do not run while the app sleeps, so every wake checks the deadlines as well.
+function setAlarm(outlook) {
+  clearTimeout(alarm);
+  const now = Date.now();
+  const times = [outlook.plan.changesAt, outlook.checkInAt, nextFixAt(outlook)];
+  const nextAt = Math.min(...times.filter((time) => time > now));
+  if (nextAt === Infinity) return;
+  alarm = setTimeout(wake, Math.min(Math.max(nextAt - now, SHORTEST_SLEEP_MS), DAY));
+}
+
+listen({
+  onFixes: (fixes) => (canIgnore(fixes) ? undefined : wake(recordFixes(fixes))),
+  onRegion: (event) => wake((state, now) => noteRegion(state, event, now)),
+  onChange: () => wake(),
+});
+AppState.addEventListener('change', () => wake());
+onConnectivityChange((online) => {
+  if (!online) return;
+  reconnectSocket();
+  wake((state) => state.failures > 0 && hurry(state));
+});
+onClaimsChanged(() => {
+  wake(hurry);
+});
+onBeforeWipe(stopTracking);
+
+onSocketPing(() => wake(undefined, { radioOn: true }));
+// Whatever was said while the socket was down has to be asked for.
+onSocketEvent('connect', () => wake(hurry));
+onSocketEvent('tracking:sync', () => wake(hurry));
+onSocketEvent('tracking:mode', (message) =>
+  wake((state, now) => {
+    noteMode(state, message, now);
+    return state.enabled && remindOfDrives(state);
+  }),
+);
+onSocketEvent('alert:new', (alert) =>
+  wake((state) => {
+    hurry(state);
+    return state.enabled && receiveAlerts([alert]);
+  }),
+);

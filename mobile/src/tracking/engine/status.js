@@ -1,0 +1,17 @@
+import { MINUTE } from '@family/common/time';
+import { isLive, planFor } from './plan';
+import { openWindows } from './state';
+
+/** What this phone is doing and why, for its owner to read. */
+export function statusOf(state, now) {
+  const legs = openWindows(state, now).map(({ name }) => ({ kind: 'leg', name }));
+  const reasons = state.reasons.filter(({ until }) => until === 0 || now < until);
+  return {
+    level: planFor(state, now).level,
+    permission: state.permission,
+    sharing: state.sharing,
+    reasons: isLive(state, now) ? [...reasons, ...legs] : [],
+    preciseMinutes: Math.ceil(state.precise.ms / MINUTE),
+    uploadFailed: state.failures > 0,
+  };
+}

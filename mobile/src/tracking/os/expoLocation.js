@@ -1,0 +1,97 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { logFailure } from '../../api/logFailure';
+import { readStored, writeStored } from '../../api/storage';
+
+// What the iOS and Android adapters have in common.
+
+const REGION_TASK = 'places';
+const REGIONS_KEY = 'tracking:regions';
+
+/** Must run as the bundle loads: an event for a task that is not defined unregisters the task. */
+export function defineTasks(locationTasks, { onFixes, onRegion, onChange }) {
+  const define = (name, handle) =>
+    TaskManager.defineTask(name, ({ data, error }) => {
+      if (!error) return handle(data);
+      logFailure(`run the ${name} task`)(error);
+      return onChange();
+    });
+  for (const name of locationTasks) define(name, ({ locations }) => onFixes(locations.map(toFix)));
+  define(REGION_TASK, ({ eventType, region }) =>
+    onRegion({
+      placeId: region.identifier,
+      inside: eventType === Location.GeofencingEventType.Enter,
+    }),
+  );
+}
+
+export async function readAccess() {
+  const [servicesOn, inUse, background] = await Promise.all([
+    Location.hasServicesEnabledAsync(),
+    Location.getForegroundPermissionsAsync(),
+    Location.getBackgroundPermissionsAsync(),
+  ]);
+  const always = background.granted;
+  if (!servicesOn) return { permission: 'servicesOff', always };
+  if (!inUse.granted) return { permission: inUse.status, always };
+  // Approximate location still reads as granted.
+  if (inUse.ios?.accuracy === 'reduced' || inUse.android?.accuracy === 'coarse') {
+    return { permission: 'approximate', always };
+  }
+  return { permission: always ? 'always' : 'whileUsing', always };
+}
+
+/** `step` is 'location' or 'always'. Resolves to whether it was granted. */
+export async function requestAccess(step) {
+  const answer = await (step === 'always'
+    ? Location.requestBackgroundPermissionsAsync()
+    : Location.requestForegroundPermissionsAsync());
+  return answer.granted;
+}
+
+export async function readFix({ precise }) {
+  const accuracy = precise ? Location.Accuracy.High : Location.Accuracy.Balanced;
+  return toFix(
+    await Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: false }),
+  );
+}
+
+export async function stopUpdates(task) {
+  if (await Location.hasStartedLocationUpdatesAsync(task)) {
+    await Location.stopLocationUpdatesAsync(task);
+  }
+}
+
+/** Registers only a changed list, because each registration wakes the app for every region. */
+export async function monitorRegions(regions) {
+  if (JSON.stringify(await readStored(REGIONS_KEY)) === JSON.stringify(regions)) return;
+  if (regions.length > 0) {
+    await Location.startGeofencingAsync(
+      REGION_TASK,
+      regions.map(({ id, lat, lng, radiusM }) => ({
+        identifier: id,
+        latitude: lat,
+        longitude: lng,
+        radius: radiusM,
+      })),
+    );
+  } else if (await TaskManager.isTaskRegisteredAsync(REGION_TASK)) {
+    // Unlike stopGeofencingAsync, this works after the permission has gone.
+    await TaskManager.unregisterTaskAsync(REGION_TASK);
+  }
+  await writeStored(REGIONS_KEY, regions);
+}
+
+/** Makes the next `monitorRegions` register again, for when the OS may have dropped them. */
+export function distrustRegions() {
+  return writeStored(REGIONS_KEY, null);
+}
+
+function toFix({ coords, timestamp }) {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy || null,
+    recordedAt: Math.round(timestamp),
+  };
+}

@@ -1,0 +1,116 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { toIso } from '@family/common/time';
+import { Mutex } from 'async-mutex';
+import { getBatteryLevelAsync } from 'expo-battery';
+import { createListeners } from '../api/listeners';
+import { logFailure } from '../api/logFailure';
+import { hasQueued, queuePoint } from '../api/queue';
+import { isSocketConnected, steerSocket } from '../api/socket';
+import { readStored, writeStored } from '../api/storage';
+import { isForeground } from './appState';
+import { nextCheckInAt } from './engine/checkIns';
+import { expireBurst, noteFix } from './engine/fixes';
+import { FIX_INTERVAL_MS, planFor } from './engine/plan';
+import { announce, initialState, notePermission, notePrecision, noteTime } from './engine/state';
+import { statusOf } from './engine/status';
+import { applyPlan, readAccess } from './os/adapter';
+
+// Holds the engine's state, keeps it on disk, and keeps the OS doing what the plan says. Nothing
+// here waits for the network or for a fix, so a lease can always end on time.
+
+const STATE_KEY = 'tracking:state';
+
+const changing = new Mutex();
+const statusListeners = createListeners();
+let state = null;
+let status = null;
+let wasForeground = false;
+let outlook = null;
+
+/**
+ * Runs `change(state, now)` and acts on the result. Resolves to what is left to do:
+ * `{ plan, pollEveryMs, checkInAt }`, where `pollEveryMs` is set if the OS will not stream fixes.
+ */
+export function updateTracker(change = () => {}, { radioOn = false } = {}) {
+  return changing.runExclusive(async () => {
+    state ??= { ...initialState(), ...(await readStored(STATE_KEY)) };
+    const access = await readAccess();
+    const now = Date.now();
+    const foreground = isForeground();
+    const justOpened = foreground && !wasForeground;
+    wasForeground = foreground;
+
+    noteTime(state, now);
+    notePermission(state, access.permission, now);
+    if (justOpened) announce(state, now);
+    expireBurst(state, now);
+    await change(state, now);
+    if (!state.enabled) state = initialState();
+
+    const plan = planFor(state, now);
+    const intervalMs = FIX_INTERVAL_MS[plan.level];
+    notePrecision(state, Boolean(intervalMs), now);
+    // The OS is told even if the disk is full, or high accuracy could never be turned off.
+    await saveState().catch(logFailure('save the tracking state'));
+    const applied = await applyPlan(plan, { always: access.always, foreground, justOpened }).catch(
+      logFailure('apply the location plan'),
+    );
+    steerSocket({
+      background: !foreground,
+      keepOpen: state.enabled && Boolean(applied?.reachable),
+    });
+    publishStatus(statusOf(state, now));
+
+    const link = { hasQueued: await hasQueued(), connected: isSocketConnected(), radioOn };
+    outlook = {
+      plan,
+      pollEveryMs: applied?.streaming ? undefined : intervalMs,
+      checkInAt: nextCheckInAt(state, now, link),
+    };
+    return outlook;
+  });
+}
+
+/** A change for `updateTracker` that queues the fixes worth keeping, before anything is sent. */
+export function recordFixes(readings, options) {
+  return async (current, now) => {
+    for (const reading of readings) {
+      const fix = noteFix(current, reading, now, options);
+      if (!fix) continue;
+      const point = { ...fix, recordedAt: toIso(fix.recordedAt), batteryPct: await readBattery() };
+      await queuePoint(point);
+    }
+  };
+}
+
+/** iOS streams a fix each second in high accuracy. Most can be dropped without touching the disk. */
+export function canIgnore(readings) {
+  if (!FIX_INTERVAL_MS[outlook?.plan.level]) return false;
+  const now = Date.now();
+  const dueAt = Math.min(outlook.plan.changesAt, outlook.checkInAt);
+  if (now < state.seenAt || now >= dueAt) return false;
+  const trial = JSON.parse(JSON.stringify(state));
+  return readings.every((reading) => !noteFix(trial, reading, now));
+}
+
+export async function readBattery() {
+  const level = await getBatteryLevelAsync().catch(logFailure('read the battery'));
+  return level >= 0 ? Math.round(level * 100) : null;
+}
+
+/** Null until the state has been read. The same object until something in it changes. */
+export function getTrackingStatus() {
+  return status;
+}
+
+export const onTrackingStatus = statusListeners.add;
+
+function saveState() {
+  return state.enabled ? writeStored(STATE_KEY, state) : AsyncStorage.removeItem(STATE_KEY);
+}
+
+function publishStatus(next) {
+  if (JSON.stringify(next) === JSON.stringify(status)) return;
+  status = next;
+  statusListeners.notify();
+}

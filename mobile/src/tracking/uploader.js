@@ -1,0 +1,76 @@
+import { toIso } from '@family/common/time';
+import { Mutex } from 'async-mutex';
+import { api } from '../api/client';
+import { wipeDevice } from '../api/credentials';
+import { logFailure } from '../api/logFailure';
+import { drainQueue, hasQueued } from '../api/queue';
+import { listAlertsToAck, noteAlertsAcked, receiveAlerts } from './alerts';
+import { isForeground } from './appState';
+import { noteCheckIn, noteFailedCheckIn } from './engine/checkIns';
+import { noteReply } from './engine/state';
+import { scheduleDriveReminders } from './notifications';
+import { readBattery, updateTracker } from './tracker';
+
+const uploading = new Mutex();
+// Rises when tracking stops, so that a reply to one family's phone never lands in the next's state.
+let era = 0;
+
+export function abandonUploads() {
+  era += 1;
+}
+
+/** Uploads the queue, or checks in with nothing, if that is due. One runs at a time. */
+export function checkInIfDue(link) {
+  return uploading.runExclusive(async () => {
+    const startedIn = era;
+    const isCurrent = () => era === startedIn;
+    let news;
+    const { checkInAt } = await updateTracker((state) => (news = state.news), link);
+    if (checkInAt > Date.now()) return;
+    try {
+      if (await hasQueued()) await drainQueue((points) => checkIn(points, isCurrent));
+      else await checkIn([], isCurrent);
+      await updateTracker((state, now) => isCurrent() && noteCheckIn(state, news, now));
+    } catch (error) {
+      if (!error.offline) logFailure('check in')(error);
+      await updateTracker(
+        (state, now) => isCurrent() && noteFailedCheckIn(state, now, isForeground()),
+      );
+    }
+  });
+}
+
+async function checkIn(points, isCurrent) {
+  let known;
+  await updateTracker((state) => (known = { ...state }));
+  const ackAlertIds = await listAlertsToAck();
+  const batteryPct = await readBattery();
+  const sentAt = Date.now();
+  const reply = await api
+    .post('/check-ins', {
+      points,
+      sentAt: toIso(sentAt),
+      permission: known.permission === 'undetermined' ? 'denied' : known.permission,
+      batteryPct,
+      placesVersion: known.placesVersion,
+      ackAlertIds,
+    })
+    .catch(async (error) => {
+      if (error.code === 'NO_FAMILY' && isCurrent()) await wipeDevice({ keepCredentials: true });
+      throw error;
+    });
+
+  const newest = points[points.length - 1];
+  const sentFixAt = newest ? Date.parse(newest.recordedAt) : known.lastFix?.recordedAt;
+  await updateTracker(async (state) => {
+    if (!isCurrent()) return;
+    noteReply(state, reply, { sentAt, sentFixAt });
+    await noteAlertsAcked(ackAlertIds);
+    await receiveAlerts(reply.alerts);
+    await remindOfDrives(state);
+  });
+}
+
+export function remindOfDrives(state) {
+  return scheduleDriveReminders(state.windows).catch(logFailure('schedule drive reminders'));
+}
