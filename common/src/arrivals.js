@@ -1,7 +1,7 @@
 import { distanceM } from './geo.js';
 import { MINUTE } from './time.js';
 
-const WORST_USABLE_ACCURACY_M = 150;
+export const WORST_USABLE_ACCURACY_M = 150;
 const GOOD_ACCURACY_M = 50;
 const LEAVE_MARGIN_M = 50;
 const REPEAT_GAP_MS = 5 * MINUTE;

@@ -1,0 +1,69 @@
+import { join } from 'node:path';
+import { fastifyAutoload } from '@fastify/autoload';
+import Fastify from 'fastify';
+import { createLocalPushSender } from './adapters/push.js';
+import { guardRoutes } from './http/access.js';
+import { failureSender } from './http/failures.js';
+import { webApp } from './http/webApp.js';
+import { acceptConnections } from './realtime/connections.js';
+import { createSockets, createSocketServer } from './realtime/sockets.js';
+import { createRateLimits } from './services/rateLimits.js';
+import { createTokens, loadSigningKey } from './services/tokens.js';
+import { createBackground } from './services/work.js';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+/**
+ * Builds the app from its parts, and starts nothing. `parts` holds `settings`, `db`, `clock`,
+ * `log`, `processor` and `region`, and may hold another `push`.
+ */
+export async function buildApp(parts) {
+  const { settings, db, clock, log } = parts;
+  const http = createHttpServer(settings, log);
+  const io = createSocketServer(http.server);
+  const sockets = createSockets(io);
+  const ctx = {
+    push: createLocalPushSender(sockets),
+    ...parts,
+    sockets,
+    tokens: createTokens(settings.signingKey ?? (await loadSigningKey(db)), clock),
+    limits: createRateLimits(settings.rateLimitScale),
+    background: createBackground(log),
+  };
+
+  const routes = [];
+  acceptConnections(io, ctx);
+  await http.register(webApp);
+  await http.register(async (api) => {
+    guardRoutes(api, ctx);
+    api.addHook('onRoute', ({ method, url, config }) => routes.push({ method, url, ...config }));
+    await api.register(fastifyAutoload, {
+      dir: join(import.meta.dirname, 'routes'),
+      options: { ctx },
+    });
+  });
+  return { http, io, ctx, routes };
+}
+
+function createHttpServer(settings, log) {
+  const sendFailure = failureSender(log);
+  const http = Fastify({
+    // Fastify's own log lines hold addresses, and with them codes and coordinates.
+    logger: false,
+    trustProxy: settings.trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 60_000,
+    exposeHeadRoutes: false,
+    return503OnClosing: false,
+    frameworkErrors: sendFailure,
+  });
+  http.setErrorHandler(sendFailure);
+  http.setNotFoundHandler((request, reply) => sendFailure({ statusCode: 404 }, request, reply));
+
+  // Many clients name the JSON type on a call that has no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+  return http;
+}

@@ -1,0 +1,79 @@
+import { idsIn, locking } from './dialect.js';
+import { prepared } from './prepared.js';
+
+export async function insertDevice(db, device) {
+  await db.insertInto('devices').values(device).execute();
+}
+
+export function lockDevice(db, id) {
+  return db
+    .selectFrom('devices')
+    .selectAll()
+    .where('id', '=', id)
+    .$call(locking(db))
+    .executeTakeFirst();
+}
+
+export async function updateDevice(db, id, changes) {
+  await db.updateTable('devices').set(changes).where('id', '=', id).execute();
+}
+
+/** An active device and the member who uses it, if there is one. */
+export const selectCaller = prepared((db, { deviceId }) =>
+  db
+    .selectFrom('devices')
+    .leftJoin('members', 'members.id', 'devices.memberId')
+    .select(['devices.id as deviceId', 'devices.platform', 'devices.accountId', 'devices.memberId'])
+    .select(['members.familyId', 'members.role', 'members.displayName'])
+    .where('devices.id', '=', deviceId)
+    .where('devices.status', '=', 'active'),
+);
+
+export function listActiveDevices(db, memberIds) {
+  return db
+    .selectFrom('devices')
+    .select(['id', 'memberId', 'platform'])
+    .where('memberId', 'in', idsIn(db, JSON.stringify(memberIds)))
+    .where('status', '=', 'active')
+    .execute();
+}
+
+export async function listActiveDeviceIds(db, ids) {
+  const rows = await db
+    .selectFrom('devices')
+    .select('id')
+    .where('id', 'in', idsIn(db, JSON.stringify(ids)))
+    .where('status', '=', 'active')
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export async function attachDevicesToMember(db, accountId, memberId) {
+  await db
+    .updateTable('devices')
+    .set({ memberId })
+    .where('accountId', '=', accountId)
+    .where('status', '=', 'active')
+    .execute();
+}
+
+/** Revokes the active devices whose columns equal `match`, and returns them. */
+export async function revokeDeviceRows(db, match, exceptId = '') {
+  const revoked = await db
+    .updateTable('devices')
+    .set({ status: 'revoked' })
+    .where((eb) => eb.and({ ...match, status: 'active' }))
+    .where('id', '!=', exceptId)
+    .returning(['id', 'memberId'])
+    .execute();
+  for (const { id, memberId } of revoked) {
+    await db
+      .updateTable('members')
+      .set({ deviceId: null })
+      .where('id', '=', memberId)
+      .where('deviceId', '=', id)
+      .execute();
+    await db.deleteFrom('alertDeliveries').where('deviceId', '=', id).execute();
+  }
+  return revoked;
+}

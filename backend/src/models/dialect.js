@@ -1,0 +1,38 @@
+import { PostgresAdapter, sql } from 'kysely';
+
+// The few places where SQLite and PostgreSQL differ, so that every query is written once.
+
+export function isPostgres(db) {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+/** Locks the selected rows until the transaction ends. SQLite has one writer, so it needs none. */
+export function locking(db, table) {
+  return (query) => (isPostgres(db) ? query.forUpdate(table) : query);
+}
+
+/** The right side of an `in`, from a JSON array of ids: one parameter however long the list. */
+export function idsIn(db, json) {
+  return isPostgres(db)
+    ? sql`(select json_array_elements_text(${json}::json))`
+    : sql`(select value from json_each(${json}))`;
+}
+
+export function isUniqueViolation(error) {
+  return ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(error.code);
+}
+
+/** PostgreSQL gave up on a transaction because of another: a deadlock, or a parent row just gone. */
+export function isLostRace(error) {
+  return ['40P01', '40001', '23503'].includes(error.code);
+}
+
+const OUTAGE_CODE =
+  /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|08|53|57P|58|ECONN|EPIPE|ETIMEDOUT|ENOSPC)/;
+// pg reports a lost or slow connection with no code.
+const OUTAGE_MESSAGE = /Connection terminated|connection error|timeout exceeded|read timeout/;
+
+/** The database is down, full or out of reach, so the same call may well work later. */
+export function isOutage(error) {
+  return OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
+}

@@ -1,0 +1,62 @@
+import { idsIn } from './dialect.js';
+import { overwriting, prepared, preparedInsert } from './prepared.js';
+
+export async function insertPlace(db, place) {
+  await db.insertInto('places').values(place).execute();
+}
+
+export async function updatePlaceRow(db, id, changes) {
+  await db.updateTable('places').set(changes).where('id', '=', id).execute();
+}
+
+export async function deletePlaceRow(db, id) {
+  await db.deleteFrom('places').where('id', '=', id).execute();
+}
+
+export function findFamilyPlace(db, familyId, id) {
+  return db
+    .selectFrom('places')
+    .selectAll()
+    .where('id', '=', id)
+    .where('familyId', '=', familyId)
+    .executeTakeFirst();
+}
+
+export const selectPlacesOfFamilies = prepared((db, { familyIds }) =>
+  db.selectFrom('places').selectAll().where('familyId', 'in', idsIn(db, familyIds)),
+);
+
+export const savePlaceAlerts = preparedInsert(
+  'placeAlerts',
+  ['placeId', 'subjectMemberId', 'watcherMemberId', 'onArrive', 'onLeave'],
+  overwriting(['placeId', 'subjectMemberId', 'watcherMemberId'], ['onArrive', 'onLeave']),
+);
+
+/** The toggles whose `column` (watcherMemberId or subjectMemberId) is one of these members. */
+export function listPlaceAlerts(db, column, memberIds) {
+  return db
+    .selectFrom('placeAlerts')
+    .selectAll()
+    .where(column, 'in', idsIn(db, JSON.stringify(memberIds)))
+    .execute();
+}
+
+export const insertPlaceEvents = preparedInsert('placeEvents', [
+  'id',
+  'memberId',
+  'placeId',
+  'type',
+  'at',
+]);
+
+export function listPlaceEventRows(db, memberId, since) {
+  return db
+    .selectFrom('placeEvents')
+    .innerJoin('places', 'places.id', 'placeEvents.placeId')
+    .selectAll('placeEvents')
+    .select('places.name as placeName')
+    .where('memberId', '=', memberId)
+    .where('at', '>', since)
+    .orderBy('at')
+    .execute();
+}

@@ -1,0 +1,60 @@
+import { isPostgres } from './dialect.js';
+
+// Building a query's SQL costs more than running it, so the queries on a point's way are built
+// once, with slots where their values go.
+
+const ROWS_PER_STATEMENT = 50;
+
+class Slot {
+  constructor(name) {
+    this.name = name;
+  }
+}
+const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
+
+/**
+ * Turns `build(db, slots)` into `(db, values) => rows`. An array among the values is sent as JSON,
+ * for `idsIn`.
+ */
+export function prepared(build) {
+  const byDialect = new Map();
+  return async (db, values) => {
+    const dialect = isPostgres(db);
+    if (!byDialect.has(dialect)) byDialect.set(dialect, build(db, slots).compile());
+    const query = byDialect.get(dialect);
+    const parameters = query.parameters.map((parameter) => {
+      if (!(parameter instanceof Slot)) return parameter;
+      const value = values[parameter.name];
+      return Array.isArray(value) ? JSON.stringify(value) : value;
+    });
+    return (await db.executeQuery({ ...query, parameters })).rows;
+  };
+}
+
+/** Gives `(db, rows) => void`, which inserts any number of rows. `finish` may add a conflict rule. */
+export function preparedInsert(table, columns, finish = (query) => query) {
+  const byShape = new Map();
+  const slotRow = Object.fromEntries(columns.map((column) => [column, new Slot(column)]));
+  return async (db, rows) => {
+    for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+      const count = Math.min(ROWS_PER_STATEMENT, rows.length - start);
+      const shape = isPostgres(db) ? -count : count;
+      if (!byShape.has(shape)) {
+        const query = finish(db.insertInto(table).values(Array(count).fill(slotRow)));
+        byShape.set(shape, query.compile());
+      }
+      const parameters = [];
+      for (let index = start; index < start + count; index++) {
+        for (const column of columns) parameters.push(rows[index][column]);
+      }
+      await db.executeQuery({ ...byShape.get(shape), parameters });
+    }
+  };
+}
+
+/** The conflict rule that overwrites `columns` in a row whose `key` is already there. */
+export function overwriting(key, columns) {
+  const fromNewRow = (eb) =>
+    Object.fromEntries(columns.map((column) => [column, eb.ref(`excluded.${column}`)]));
+  return (query) => query.onConflict((conflict) => conflict.columns(key).doUpdateSet(fromNewRow));
+}

@@ -1,0 +1,63 @@
+import { closeSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+
+const MAX_KEPT_STATEMENTS = 500;
+
+export function sqliteFile(dataDir) {
+  return join(dataDir, 'family.db');
+}
+
+export function sqliteDialect(file) {
+  // SQLite gives its WAL the database's own permissions.
+  closeSync(openSync(file, 'a', 0o600));
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('secure_delete = ON');
+  database.pragma('foreign_keys = ON');
+
+  class Driver extends SqliteDriver {
+    // A deferred transaction fails at once if an operator's command writes after its first read.
+    async beginTransaction(connection) {
+      await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    }
+
+    // A full disk rolls back by itself, and a second rollback would hide that error.
+    async rollbackTransaction(connection) {
+      if (database.inTransaction) await super.rollbackTransaction(connection);
+    }
+  }
+
+  // SQLite can roll a migration back, though Kysely does not count on it.
+  class Adapter extends SqliteAdapter {
+    get supportsTransactionalDdl() {
+      return true;
+    }
+  }
+
+  const config = { database: keepingStatements(database) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new Driver(config),
+    createAdapter: () => new Adapter(),
+  });
+}
+
+// Kysely prepares a statement for every query, which costs more than running it.
+function keepingStatements(database) {
+  const statements = new Map();
+  return {
+    close: () => database.close(),
+    prepare(text) {
+      let statement = statements.get(text);
+      if (!statement) {
+        if (statements.size >= MAX_KEPT_STATEMENTS) statements.clear();
+        statement = database.prepare(text);
+        // A pragma takes effect when it is prepared.
+        if (!text.startsWith('pragma')) statements.set(text, statement);
+      }
+      return statement;
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { Server } from 'socket.io';
+import { MINUTE, SECOND } from '@family/common/time';
+
+// A device's sockets are in its room, and those in the foreground in a second one as well.
+export const deviceRoom = (deviceId) => deviceId;
+export const screenRoom = (deviceId) => `${deviceId}:screen`;
+
+export function createSocketServer(httpServer) {
+  return new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+    // Each ping keeps a resting phone's radio on for 10 s.
+    pingInterval: 4 * MINUTE,
+    pingTimeout: 30 * SECOND,
+    maxHttpBufferSize: 8192,
+  });
+}
+
+/** How services reach devices, on whichever server they are connected to. */
+export function createSockets(io) {
+  function emit(rooms, event, payload) {
+    // To Socket.IO, no rooms means everyone.
+    if (rooms.length > 0) io.to(rooms).emit(event, payload);
+  }
+  return {
+    toScreens: (deviceIds, event, payload) => emit(deviceIds.map(screenRoom), event, payload),
+    toDevices: (deviceIds, event, payload) => emit(deviceIds.map(deviceRoom), event, payload),
+    remove(deviceIds) {
+      if (deviceIds.length === 0) return;
+      emit(deviceIds.map(deviceRoom), 'device:removed', {});
+      io.in(deviceIds.map(deviceRoom)).disconnectSockets(true);
+    },
+    connectedDeviceIds: () =>
+      Array.from(io.sockets.sockets.values(), (socket) => socket.data.deviceId),
+  };
+}

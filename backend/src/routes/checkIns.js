@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { idField, latField, lngField, timeField } from '@family/common/inputs';
+import { MAX_POINTS_PER_UPLOAD } from '@family/common/limits';
+import { parse } from '../errors.js';
+import { createCheckIns } from '../services/checkIns.js';
+
+const batteryField = z
+  .number()
+  .min(0)
+  .max(100)
+  .transform(Math.round)
+  .nullable()
+  .default(null)
+  .catch(null);
+
+const pointInput = z.object({
+  lat: latField,
+  lng: lngField,
+  accuracyM: z.number().min(0).nullable().default(null),
+  batteryPct: batteryField,
+  recordedAt: timeField,
+});
+
+const checkInInput = z.object({
+  points: z
+    .array(z.unknown(), 'Send a list of points, which may be empty.')
+    .max(MAX_POINTS_PER_UPLOAD, `Send at most ${MAX_POINTS_PER_UPLOAD} points at a time.`),
+  sentAt: timeField.optional(),
+  permission: z.enum(['always', 'whileUsing', 'approximate', 'denied', 'servicesOff']).optional(),
+  batteryPct: batteryField,
+  placesVersion: z.number().optional(),
+  ackAlertIds: z.array(idField).optional(),
+});
+
+export default async function checkInRoutes(api, { ctx }) {
+  const checkIn = createCheckIns(ctx);
+
+  api.post('/check-ins', { config: { access: 'device', limit: 'upload' } }, ({ caller, body }) => {
+    const upload = parse(checkInInput, body);
+    // A bad point is dropped alone, so that it never blocks the phone's queue.
+    upload.points = upload.points.map((point) => pointInput.safeParse(point).data).filter(Boolean);
+    upload.deviceId = caller.deviceId;
+    upload.receivedAt = ctx.clock.now();
+    return checkIn(upload);
+  });
+}

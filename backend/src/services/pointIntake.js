@@ -1,0 +1,32 @@
+import { RETENTION_MS } from '@family/common/limits';
+import { MINUTE, SECOND } from '@family/common/time';
+
+// Wider than any delay of a request, so that a resent point gets the same time and is stored once.
+const CLOCK_SLACK_MS = 45 * SECOND;
+const FUTURE_SLACK_MS = MINUTE;
+
+/** How far the phone's clock is behind ours. The `known` figure stands until it is clearly wrong. */
+export function clockOffset(known, sentAt, now) {
+  if (sentAt === undefined) return 0;
+  const measured = now - sentAt;
+  if (Math.abs(measured - known) <= CLOCK_SLACK_MS) return known;
+  return Math.abs(measured) <= CLOCK_SLACK_MS ? 0 : measured;
+}
+
+/**
+ * An upload's points on our clock, oldest first, without those from the future, which would hide
+ * later ones, from beyond what is kept, or from inside one of the member's pauses.
+ */
+export function admissiblePoints(points, { offsetMs, pauses, now }) {
+  return points
+    .map((point) =>
+      offsetMs === 0 ? point : { ...point, recordedAt: point.recordedAt + offsetMs },
+    )
+    .filter(
+      ({ recordedAt }) =>
+        recordedAt <= now + FUTURE_SLACK_MS &&
+        recordedAt > now - RETENTION_MS &&
+        !pauses.some(([start, end]) => recordedAt >= start && (end === null || recordedAt < end)),
+    )
+    .sort((a, b) => a.recordedAt - b.recordedAt);
+}

@@ -1,0 +1,71 @@
+import { openRegion } from './adapters/region.js';
+import { buildApp } from './app.js';
+import { startJobs } from './jobs/index.js';
+import { createLog } from './log.js';
+import { openDatabase } from './models/database.js';
+import { startCardProcessor } from './startCardProcessor.js';
+
+const LOOPBACK_FOR = { '0.0.0.0': '127.0.0.1', '::': '::1' };
+const IDLE_SWEEP_MS = 50;
+
+/**
+ * Opens the parts, listens and starts the scheduled jobs. `given` replaces any of the app's parts,
+ * and `jobs: false` leaves the jobs to the caller.
+ */
+export async function startServer(settings, { jobs = true, ...given } = {}) {
+  const { clock = { now: () => Date.now() }, log = createLog(settings.logLevel) } = given;
+  const closers = [];
+  async function close() {
+    while (closers.length > 0) await closers.pop()();
+  }
+
+  try {
+    const db = await openDatabase(settings, log);
+    closers.push(() => db.destroy());
+    const region = await openRegion({ dataDir: settings.dataDir, log });
+    closers.push(region.close);
+    const cards = await startCardProcessor({ settings, clock, log });
+    closers.push(cards.close);
+
+    const app = await buildApp({
+      settings,
+      db,
+      clock,
+      log,
+      region,
+      processor: cards.processor,
+      ...given,
+    });
+    if (settings.databaseUrl) {
+      const { joinCluster } = await import('./realtime/cluster.js');
+      closers.push(joinCluster(app.io, settings.databaseUrl, log));
+    }
+    closers.push(() => stopServing(app));
+    await app.http.listen({ host: settings.host, port: settings.port });
+    settings.localUrl = addressOf(settings.host, app.http.server.address().port);
+    settings.publicUrl ??= settings.localUrl;
+    cards.onListening?.();
+    if (jobs) closers.push(startJobs(app.ctx));
+    return { ...app, cards, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+function addressOf(host, port) {
+  const name = LOOPBACK_FOR[host] ?? host;
+  return `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
+}
+
+// Requests in flight finish first. Sockets are only cut, so that phones reconnect by themselves.
+async function stopServing({ http, io, ctx }) {
+  // A kept-alive connection would otherwise stay open long after its last reply.
+  const sweep = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_MS);
+  const closed = http.close();
+  io.engine.close();
+  await closed;
+  clearInterval(sweep);
+  await ctx.background.settled();
+  await io.close();
+}
