@@ -1,1 +1,10 @@
-export const scheduleScreens = [];
+import ImportScheduleScreen from '../screens/ImportScheduleScreen';
+
+export const scheduleScreens = [
+  {
+    name: 'ImportSchedule',
+    component: ImportScheduleScreen,
+    path: 'carpools/:carpoolId/import',
+    states: ['member'],
+  },
+];

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { previewSchedule } from '../api/scheduleImports';
+import EventLengthStep from '../components/schedule/EventLengthStep';
+import PreviewStep from '../components/schedule/PreviewStep';
+import SourceStep from '../components/schedule/SourceStep';
+
+export default function ImportScheduleScreen({ route }) {
+  const { carpoolId } = route.params;
+  const [reading, setReading] = useState(null);
+
+  async function read(origin, answers = {}) {
+    setReading({ origin, answers, preview: await previewSchedule(carpoolId, origin, answers) });
+  }
+
+  if (!reading) return <SourceStep onChoose={read} />;
+
+  const { origin, answers, preview } = reading;
+  const step = {
+    name: origin.name,
+    onAnswer: (answer) => read(origin, { ...answers, ...answer }),
+    onStartOver: () => setReading(null),
+  };
+  if (preview.needsLength) return <EventLengthStep {...step} />;
+  // Another day order gives other events, so the ticks start again.
+  return <PreviewStep key={answers.dayOrder} carpoolId={carpoolId} preview={preview} {...step} />;
+}
