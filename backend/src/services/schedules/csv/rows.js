@@ -5,6 +5,8 @@ import { findColumns } from './columns.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_ABOVE_HEADINGS = 100;
+const MAX_COLUMNS = 500;
+const MAX_CELL_LENGTH = 1000;
 const LOOKS_TIMED = /\d:\d\d|\d ?[ap]m\b|^\W*(?:\w+\W+)?\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}\W*$/i;
 
 const HAS_DATE = /\d[-/.]\d\d?[-/.]\d|\b20\d\d\b/;
@@ -56,7 +58,7 @@ function eachRow(text, delimiter, maxRows, visit) {
     step({ data: rawCells }) {
       row += 1;
       if (rawCells.every((cell) => cell === '')) return;
-      visit({ row, rawCells, cells: rawCells.map(toValue) });
+      visit({ row, rawCells, cells: rawCells.slice(0, MAX_COLUMNS).map(toValue) });
     },
   });
 }
@@ -75,7 +77,7 @@ function mendQuotes(text, delimiter) {
 
 /** Spreadsheets keep a value as text by writing ="09:00" or '09:00. */
 function toValue(cell) {
-  return tidy(cell).replace(/^="(.*)"$|^'(\d.*)$/, '$1$2');
+  return tidy(cell.slice(0, MAX_CELL_LENGTH).toWellFormed()).replace(/^="(.*)"$|^'(\d.*)$/, '$1$2');
 }
 
 /** A caption is a row of totals, or a lone cell such as "April" with no date or time in it. */

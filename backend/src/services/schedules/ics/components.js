@@ -1,5 +1,7 @@
 import ical from 'node-ical';
 
+const MAX_DEPTH = 8;
+
 // node-ical's own handlers merge events that share a UID, give up on the file at one bad event,
 // and read unknown zones in the server's. With only these two it still unfolds lines, splits
 // parameters and unescapes text, and leaves each value as it was written.
@@ -9,6 +11,7 @@ const nestingHandlers = {
     // Neither of these nests, so a new one also ends whatever was left open.
     if (type === 'VCALENDAR') open.length = 1;
     if (type === 'VEVENT') open.length = open[1]?.type === 'VCALENDAR' ? 2 : 1;
+    open.length = Math.min(open.length, MAX_DEPTH);
     const component = newComponent(type);
     open.at(-1).children.push(component);
     open.push(component);
