@@ -47,6 +47,7 @@ test('finds the date, times and zone wherever the columns put them', async () =>
     'When,Event\n"Tue, Sep 14, 2027 at 5:30 to 7pm",Game',
     'Start,Start Time,End,End Time\n9/14/2027,5:30 PM,9/14/2027,7:00 PM',
     'Date,Time (arrival),Time (start),Time (end)\n9/14/2027,5:00 PM,5:30 PM,7:00 PM',
+    'Date,Start,AM/PM,End,AM/PM\n9/14/2027,5:30,PM,7:00,PM',
     'Date,Start (ET),End (ET)\n9/14/2027,6:30 PM,8:00 PM',
     'Date|Start|End|Time Zone\n9/14/2027|3:30 PM|5:00 PM|America/Los_Angeles',
     'Date,Time,Duration（hours）\n9/14/2027,5:30 PM,1.5\nTotal,,1.5',

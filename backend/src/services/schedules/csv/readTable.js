@@ -17,7 +17,7 @@ import {
   splitTimes,
 } from './times.js';
 
-const YES = /^(?:true|yes|y|1|x|✓|✔|cancell?ed)$/i;
+const YES = /^(?:true|yes|y|1(?:[.,]0+)?|x|✓|✔|cancell?ed)$/i;
 
 /** One entry for each row of a CSV file, and the day order that its dates were read in. */
 export function readTable(text, { timeZone, now, dayOrder: chosenOrder }) {
@@ -37,6 +37,12 @@ export function readTable(text, { timeZone, now, dayOrder: chosenOrder }) {
 
 function cell({ cells, columns }, role) {
   return cells[columns[role]?.index] ?? '';
+}
+
+/** Some sheets keep AM or PM in the next column. */
+function timeCell(row, role) {
+  const next = row.cells[row.columns[role]?.index + 1] ?? '';
+  return /^[ap]\.?m\.?$/i.test(next) ? `${cell(row, role)} ${next}`.trim() : cell(row, role);
 }
 
 function orderInHeading({ date }) {
@@ -62,9 +68,9 @@ function locationOf(row) {
 /** Dates and times come in columns of their own, together in one, or as a range. */
 function findWhen(row) {
   const date = splitDateAndTime(cell(row, 'date'), 'date');
-  const start = splitDateAndTime(cell(row, 'start'), 'time');
+  const start = splitDateAndTime(timeCell(row, 'start'), 'time');
   const endDate = splitDateAndTime(cell(row, 'endDate'), 'date');
-  const end = splitDateAndTime(cell(row, 'end'), 'time');
+  const end = splitDateAndTime(timeCell(row, 'end'), 'time');
   const startTimes = splitTimes(row.columns.start ? start.time : date.time);
   const endTimes = splitTimes(row.columns.end ? end.time : endDate.time);
   const startDate = start.date || date.date;
