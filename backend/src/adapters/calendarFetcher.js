@@ -1,16 +1,9 @@
 import { MAX_SCHEDULE_BYTES } from '@family/common/limits';
 import { TOO_MANY_BYTES } from '@family/common/schedules';
 import { SECOND } from '@family/common/time';
+import { Refusal } from '../errors.js';
 
 const DOWNLOAD_IT = 'Download the calendar, and import that file.';
-
-/** Carries no URL and no cause, since a calendar's link is its password. */
-export class FetchProblem extends Error {
-  constructor(code, message) {
-    super(message);
-    this.code = code;
-  }
-}
 
 /**
  * Downloads calendars from public addresses. Each connection's address is checked after its
@@ -38,21 +31,22 @@ export function createCalendarFetcher({ allowedAddresses = [], timeoutMs = 15 * 
         });
         return data;
       } catch (error) {
-        throw toProblem(error);
+        throw toRefusal(error);
       }
     },
   };
 }
 
-function toProblem({ code, message, response }) {
+/** The error itself goes no further: it holds the link, which is the calendar's password. */
+function toRefusal({ code, message, response }) {
   if (/^DNS lookup .* is not allowed/.test(message)) {
     const reason = `That link leads to a private address, which is not allowed. ${DOWNLOAD_IT}`;
-    return new FetchProblem('URL_PRIVATE', reason);
+    return new Refusal(422, 'URL_PRIVATE', reason);
   }
   if (message.startsWith('maxContentLength')) {
-    return new FetchProblem('SCHEDULE_TOO_LARGE', TOO_MANY_BYTES);
+    return new Refusal(413, 'SCHEDULE_TOO_LARGE', TOO_MANY_BYTES);
   }
-  return new FetchProblem('URL_UNREACHABLE', whyUnreachable(code, response?.status));
+  return new Refusal(422, 'URL_UNREACHABLE', whyUnreachable(code, response?.status));
 }
 
 function whyUnreachable(code, status) {

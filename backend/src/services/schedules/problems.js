@@ -1,11 +1,11 @@
 import { MAX_SCHEDULE_EVENTS } from '@family/common/limits';
 import { TOO_MANY_EVENTS } from '@family/common/schedules';
+import { Refusal } from '../../errors.js';
 
 /** The whole file is refused. The message is for the person who chose it. */
-export class FileProblem extends Error {
+export class FileProblem extends Refusal {
   constructor(message, code = 'SCHEDULE_UNREADABLE') {
-    super(message);
-    this.code = code;
+    super(code === 'SCHEDULE_TOO_LARGE' ? 413 : 422, code, message);
   }
 }
 

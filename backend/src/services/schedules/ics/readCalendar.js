@@ -1,4 +1,5 @@
 import { DAY } from '@family/common/time';
+import { groupBy } from '../../groupBy.js';
 import {
   CANCELLED,
   noteSaysCancelled,
@@ -23,10 +24,10 @@ export function readCalendar(text, { timeZone, now }) {
   assertWithinLimit(events.length);
 
   const entries = [];
-  const families = groupByUid(events);
+  const byUid = groupBy(events, 'uid');
   for (const [index, event] of events.entries()) {
     const label = { row: index + 1, title: event.title, location: event.location };
-    const relatives = families.get(event.uid) ?? [];
+    const relatives = event.uid ? byUid.get(event.uid) : [];
     const series = event.changes ? relatives.find((other) => !other.changes) : null;
     // A changed date may give only what differs from its series.
     if (series && !textOf(event.component, 'summary')) label.title = series.title;
@@ -61,15 +62,6 @@ function eventsOf(calendar, timeZone) {
         readTime(property, zoneNamed, start ? () => start.zone : floatingZone),
     };
   });
-}
-
-function groupByUid(events) {
-  const families = new Map();
-  for (const event of events.filter(({ uid }) => uid)) {
-    if (!families.has(event.uid)) families.set(event.uid, []);
-    families.get(event.uid).push(event);
-  }
-  return families;
 }
 
 function readEvent(event, relatives, now) {
