@@ -16,7 +16,7 @@ async function parseForm({ headers }, bytes) {
 
 /**
  * Starts a stand-in for the card processor, which takes test cards only. Its pages are linked under
- * the host name of `publicUrl`, so a phone that reaches the backend reaches them too.
+ * the host name of `publicUrl`, if any, so a phone that reaches the backend reaches them too.
  */
 export async function startTestCards({ host, port, dataDir, publicUrl, clock, log }) {
   const app = Fastify({ forceCloseConnections: true });
@@ -31,8 +31,8 @@ export async function startTestCards({ host, port, dataDir, publicUrl, clock, lo
   const secretKey = newId('sk');
   const webhookSecret = newId('whsec');
   const faults = createFaults();
-  const pagesUrl = () => `http://${new URL(publicUrl).hostname}:${app.server.address().port}`;
-  const shared = { records, faults, clock, log, publicUrl: pagesUrl };
+  let pagesUrl = null;
+  const shared = { records, faults, clock, log, publicUrl: () => pagesUrl };
   const webhooks = createWebhooks({ ...shared, secret: webhookSecret });
   const payments = createPayments({ ...shared, onEvent: webhooks.send });
 
@@ -47,14 +47,17 @@ export async function startTestCards({ host, port, dataDir, publicUrl, clock, lo
     throw error;
   }
   const bound = app.server.address();
+  const ownHost = LOOPBACK_FOR[bound.address] ?? bound.address;
+  const ownName = ownHost.includes(':') ? `[${ownHost}]` : ownHost;
+  pagesUrl = `http://${publicUrl ? new URL(publicUrl).hostname : ownName}:${bound.port}`;
 
   return {
-    url: pagesUrl(),
+    url: pagesUrl,
     /** What the SDK needs to speak to this stand-in. */
     account: {
       secretKey,
       webhookSecret,
-      standIn: { protocol: 'http', host: LOOPBACK_FOR[host] ?? bound.address, port: bound.port },
+      standIn: { protocol: 'http', host: ownHost, port: bound.port },
     },
     sendWebhooksTo: webhooks.sendTo,
     payments,

@@ -1,1 +1,6 @@
-export const consentJobs = {};
+import { eraseOrphanedConsents, sweepConsents } from '../services/consentWatch.js';
+
+export const consentJobs = {
+  consents: { cron: '* * * * * *', run: sweepConsents },
+  orphanedConsents: { cron: '*/5 * * * * *', run: eraseOrphanedConsents },
+};

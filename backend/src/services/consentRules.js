@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@family/common/time';
+import { DAY, MINUTE, SECOND } from '@family/common/time';
 import { HOLD } from '../adapters/stripeProcessor.js';
 
 /** Just over the processor's minimum of 30 minutes, since an open page is read every few seconds. */
@@ -49,7 +49,8 @@ export function nextStep(consent, checkout, guardianIsBack) {
 
 /** How long the timer leaves between reads. A closed page is read less often as it ages. */
 export function readGapMs(consent, now) {
-  if (consent.state !== 'failed' || consent.unreachable) return OPEN_READ_GAP_MS;
+  if (now - consent.createdAt > DAY) return LONGEST_READ_GAP_MS;
+  if (consent.state !== 'failed') return OPEN_READ_GAP_MS;
   const gap = (now - consent.completedAt) / 4;
   return Math.min(Math.max(gap, OPEN_READ_GAP_MS), LONGEST_READ_GAP_MS);
 }

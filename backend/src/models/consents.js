@@ -1,0 +1,95 @@
+import { LINK_CODE_LIFETIME_MS } from '@family/common/limits';
+
+const select = (db) => db.selectFrom('consents').selectAll('consents');
+const failedLast = (eb) => eb('state', '=', 'failed');
+
+/** Gives nothing when the unique index finds that the child has a standing consent already. */
+export function insertConsent(db, consent) {
+  return db
+    .insertInto('consents')
+    .values(consent)
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function findConsent(db, id) {
+  return select(db).where('id', '=', id).executeTakeFirst();
+}
+
+/** The child's open or verified consent, or else the one that failed last. */
+export function findLatestConsent(db, childMemberId) {
+  return select(db)
+    .where('childMemberId', '=', childMemberId)
+    .orderBy(failedLast)
+    .orderBy('createdAt', 'desc')
+    .orderBy('completedAt', 'desc')
+    .executeTakeFirst();
+}
+
+/** Compare-and-set: gives the changed row, or nothing if its columns no longer equal `expected`. */
+export function moveConsent(db, id, expected, changes) {
+  return db
+    .updateTable('consents')
+    .set(changes)
+    .where((eb) => eb.and({ id, ...expected }))
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Consents whose checkout can still change, the open ones first. */
+export function listWatchedConsents(db) {
+  return select(db)
+    .where((eb) => eb('watched', '=', eb.lit(1)))
+    .orderBy(failedLast)
+    .execute();
+}
+
+export function listVerifiedTestConsents(db) {
+  return select(db).where('state', '=', 'verified').where('processorMode', '!=', 'live').execute();
+}
+
+export async function revokeLinkCodes(db, memberId) {
+  await db
+    .updateTable('deviceLinkCodes')
+    .set({ revoked: 1 })
+    .where('memberId', '=', memberId)
+    .execute();
+}
+
+function linkCodesSince(eb) {
+  return eb
+    .selectFrom('deviceLinkCodes')
+    .select('deviceLinkCodes.id')
+    .whereRef('memberId', '=', 'consents.childMemberId')
+    .where('expiresAt', '>=', eb('consents.completedAt', '+', LINK_CODE_LIFETIME_MS));
+}
+
+/** A guardian's consents that are open, or verified with no link code made since. */
+export function listUnfinishedConsents(db, guardianMemberId) {
+  return select(db)
+    .where('guardianMemberId', '=', guardianMemberId)
+    .where('childMemberId', 'is not', null)
+    .where('state', '!=', 'failed')
+    .where((eb) => eb.or([eb('state', '!=', 'verified'), eb.not(eb.exists(linkCodesSince(eb)))]))
+    .orderBy('createdAt')
+    .execute();
+}
+
+/**
+ * Deletes the finished consents of members who are gone. A consent that was given outlives its
+ * guardian, since it is the record for a child who stays.
+ */
+export async function deleteOrphanedConsents(db) {
+  const { numDeletedRows } = await db
+    .deleteFrom('consents')
+    .where('watched', '=', 0)
+    .where((eb) =>
+      eb.or([
+        eb('childMemberId', 'is', null),
+        eb.and({ guardianMemberId: null, state: 'failed', withdrawnAt: null }),
+      ]),
+    )
+    .executeTakeFirst();
+  return Number(numDeletedRows);
+}
