@@ -14,7 +14,7 @@ import {
 import { lockFamily } from '../models/families.js';
 import { findMember, updateMember } from '../models/members.js';
 import { tellFamilyChanged } from './announcements.js';
-import { ward } from './callers.js';
+import { relative, ward } from './callers.js';
 import { reconcile } from './consentReconciler.js';
 import { isBeingDeleted } from './consentRules.js';
 import { reconcileIfDue } from './consentWatch.js';
@@ -58,11 +58,13 @@ function standingConsent(ctx, caller, childMemberId) {
   return transact(ctx, async (ctx) => {
     await lockFamily(ctx.db, caller.familyId);
     await ward(ctx, caller, childMemberId);
+    // The guardian may have been removed since this request began.
+    const guardian = await relative(ctx, caller, caller.memberId);
     const now = ctx.clock.now();
     const added = await insertConsent(ctx.db, {
       id: randomUUID(),
       childMemberId,
-      guardianMemberId: caller.memberId,
+      guardianMemberId: guardian.id,
       state: 'created',
       noticeVersion: NOTICE_VERSION,
       processorMode: ctx.processor.mode,
