@@ -85,5 +85,7 @@ export function sendPage(reply, { title, body, script }) {
     .type('text/html; charset=utf-8')
     .header('content-security-policy', policy.join('; '))
     .header('cache-control', 'no-store')
+    .header('referrer-policy', 'no-referrer')
+    .header('x-content-type-options', 'nosniff')
     .send(page.text);
 }
