@@ -4,8 +4,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '@family/common/time';
-import { createStripeProcessor, ProcessorError } from '../src/adapters/stripeProcessor.js';
-import { CARDS, pay, readLedger, sdkFor, startStandIn, submit } from './support/cards.js';
+import { createStripeProcessor, ProcessorError } from '../../src/adapters/stripeProcessor.js';
+import { CARDS, pay, readLedger, sdkFor, startStandIn, submit } from '../support/cards.js';
 
 async function setUp(t, options) {
   const standIn = await startStandIn(t, options);
@@ -107,6 +107,6 @@ test('the API needs its key, and refuses anything but a manual capture', async (
 });
 
 test('the adapter has no way to capture', () => {
-  const source = readFileSync(new URL('../src/adapters/stripeProcessor.js', import.meta.url));
+  const source = readFileSync(new URL('../../src/adapters/stripeProcessor.js', import.meta.url));
   assert.doesNotMatch(source.toString(), /\.capture\b/);
 });
