@@ -100,3 +100,14 @@ export const placeInput = z.object({
     .array(z.object({ subjectMemberId: idField, onArrive: flagField, onLeave: flagField }))
     .optional(),
 });
+
+const ZONE_MESSAGE = 'Use an IANA time zone, such as America/Chicago.';
+export const timeZoneField = textField(1, 64, ZONE_MESSAGE).refine(isTimeZone, ZONE_MESSAGE);
+
+function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
+  } catch {
+    return false;
+  }
+}

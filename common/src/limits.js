@@ -22,3 +22,7 @@ export const MAX_LIVE_LEASE_MS = 90 * SECOND;
 
 /** A claimed leg's driver is seen from this long before its window starts. */
 export const LEG_LEAD_MS = 15 * MINUTE;
+
+export const MAX_CARPOOLS_PER_FAMILY = 50;
+export const MAX_FAMILIES_PER_CARPOOL = 30;
+export const MAX_LEGS_PER_CARPOOL = 5000;

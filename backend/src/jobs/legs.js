@@ -1,1 +1,3 @@
-export const legJobs = {};
+import { advanceLegs } from '../services/legProgress.js';
+
+export const legJobs = { legs: { cron: '*/2 * * * * *', run: advanceLegs } };

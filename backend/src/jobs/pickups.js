@@ -1,1 +1,3 @@
-export const pickupJobs = {};
+import { sweepPickups } from '../services/pickupProgress.js';
+
+export const pickupJobs = { pickups: { cron: '*/5 * * * * *', run: sweepPickups } };

@@ -38,6 +38,15 @@ export function listActiveDevices(db, memberIds) {
     .execute();
 }
 
+export function listDevices(db, memberId) {
+  return db
+    .selectFrom('devices')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .orderBy('linkedAt')
+    .execute();
+}
+
 export async function listActiveDeviceIds(db, ids) {
   const rows = await db
     .selectFrom('devices')

@@ -18,13 +18,9 @@ export function idsIn(db, json) {
     : sql`(select value from json_each(${json}))`;
 }
 
-export function isUniqueViolation(error) {
-  return ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(error.code);
-}
-
-/** PostgreSQL gave up on a transaction because of another: a deadlock, or a parent row just gone. */
+/** PostgreSQL gave up on a transaction because of another: a deadlock, or a row just gone or taken. */
 export function isLostRace(error) {
-  return ['40P01', '40001', '23503'].includes(error.code);
+  return ['40P01', '40001', '23503', '23505'].includes(error.code);
 }
 
 const OUTAGE_CODE =

@@ -37,6 +37,15 @@ export function listOpenInviteRows(db, familyId, now) {
     .execute();
 }
 
+export async function revokeCarpoolInvites(db, carpoolId, familyId) {
+  await db
+    .updateTable('invites')
+    .set({ revoked: 1 })
+    .where('carpoolId', '=', carpoolId)
+    .where('familyId', '=', familyId)
+    .execute();
+}
+
 export async function updateInvite(db, id, changes) {
   await db.updateTable('invites').set(changes).where('id', '=', id).execute();
 }

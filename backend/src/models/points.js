@@ -1,10 +1,25 @@
-import { preparedInsert } from './prepared.js';
+import { keepingExisting, prepared, preparedInsert } from './prepared.js';
 
 /** A member has one point for each moment, so a resent point is stored once. */
 export const insertPoints = preparedInsert(
   'locationPoints',
   ['memberId', 'recordedAt', 'id', 'lat', 'lng', 'accuracyM', 'batteryPct'],
-  (query) => query.onConflict((conflict) => conflict.doNothing()),
+  keepingExisting,
+);
+
+const pointsBetween = (db, { memberId, after, upTo }) =>
+  db
+    .selectFrom('locationPoints')
+    .where('memberId', '=', memberId)
+    .where('recordedAt', '>', after)
+    .where('recordedAt', '<=', upTo);
+
+export const selectPoints = prepared((db, slots) =>
+  pointsBetween(db, slots).selectAll().orderBy('recordedAt').limit(slots.limit),
+);
+
+export const selectPointCount = prepared((db, slots) =>
+  pointsBetween(db, slots).select((eb) => eb.fn.countAll().as('count')),
 );
 
 export function findLastPointWithin(db, memberId, { worstAccuracyM, since }) {

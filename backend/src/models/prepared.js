@@ -52,6 +52,9 @@ export function preparedInsert(table, columns, finish = (query) => query) {
   };
 }
 
+/** The conflict rule that leaves a row alone when it is already there. */
+export const keepingExisting = (query) => query.onConflict((conflict) => conflict.doNothing());
+
 /** The conflict rule that overwrites `columns` in a row whose `key` is already there. */
 export function overwriting(key, columns) {
   const fromNewRow = (eb) =>

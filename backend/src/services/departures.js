@@ -1,3 +1,4 @@
+import { confirmsName } from '@family/common/childInputs';
 import { conflict, forbidden, Refusal } from '../errors.js';
 import { deleteAccountRow, lockAccount } from '../models/accounts.js';
 import { listActiveDevices } from '../models/devices.js';
@@ -13,8 +14,6 @@ import { endPickupsOf } from './pickupProgress.js';
 import { afterCommit, transact } from './work.js';
 
 // Leaving, being removed and being deleted all erase the Member and everything about them.
-
-const fold = (name) => name.trim().normalize('NFC').toLowerCase();
 
 export function removeMember(ctx, caller, memberId, { confirmName = '' }) {
   return transact(ctx, async (ctx) => {
@@ -35,7 +34,7 @@ export function removeMember(ctx, caller, memberId, { confirmName = '' }) {
       if (member.role === 'guardian' && member.createdAt < remover.createdAt) {
         throw forbidden('You can only remove a guardian who joined after you.');
       }
-      if (member.role === 'child' && fold(confirmName) !== fold(member.displayName)) {
+      if (member.role === 'child' && !confirmsName(confirmName, member.displayName)) {
         throw new Refusal(400, 'NAME_MISMATCH', "Type the child's name to confirm.", 'confirmName');
       }
     }

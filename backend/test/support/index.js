@@ -6,3 +6,6 @@ export { fieldFile, needsFieldData } from './fieldData.js';
 export { createGuardian, invite, PASSWORD, signInAgain, signUp } from './people.js';
 export { spawnServer } from './serverProcess.js';
 export { createStorage, postgresUrl } from './storage.js';
+export { addPendingChild, cardsOf, giveConsent, readLedger } from './cards.js';
+export { addLeg, createCarpool, legSeenBy } from './carpools.js';
+export { addLinkedChild, linkDevice } from './children.js';

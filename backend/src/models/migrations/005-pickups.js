@@ -6,6 +6,7 @@ import {
   KEY,
   optional,
   ownedBy,
+  pointsAt,
   TEXT,
   TIME,
 } from '../schemaWords.js';
@@ -19,8 +20,20 @@ export async function up(db) {
     startedAt: TIME,
     sent10: FLAG,
     sent2: FLAG,
+    // With no place, the target is the rider's own position.
+    placeId: pointsAt('places'),
     lastEtaSec: optional(INTEGER),
+    approximate: FLAG,
+    // The time of the driver's fix that gave the ETA.
+    etaAt: optional(TIME),
+    endedAt: optional(TIME),
   });
+  await createIndex(db, 'pickups', ['driverMemberId', 'riderMemberId'], {
+    unique: true,
+    where: "state = 'active'",
+  });
+  await createIndex(db, 'pickups', ['state'], { where: "state = 'active'" });
+  await createIndex(db, 'pickups', ['placeId']);
   await createIndex(db, 'pickups', ['driverMemberId', 'startedAt']);
   await createIndex(db, 'pickups', ['riderMemberId', 'startedAt']);
   await createIndex(db, 'pickups', ['startedAt']);

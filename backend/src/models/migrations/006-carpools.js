@@ -33,7 +33,7 @@ export async function up(db) {
   await createTable(
     db,
     'carpoolFamilies',
-    { carpoolId: ownedBy('carpools'), familyId: ownedBy('families'), status: TEXT },
+    { carpoolId: ownedBy('carpools'), familyId: ownedBy('families'), status: TEXT, joinedAt: TIME },
     ['carpoolId', 'familyId'],
   );
   await createIndex(db, 'carpoolFamilies', ['familyId']);
@@ -73,6 +73,15 @@ export async function up(db) {
     ['legId', 'riderMemberId'],
   );
   await createIndex(db, 'legRiders', ['riderMemberId']);
+
+  // Those who ride on every leg that is still to come, and on each new one.
+  await createTable(
+    db,
+    'standingRiders',
+    { carpoolId: ownedBy('carpools'), riderMemberId: ownedBy('members') },
+    ['carpoolId', 'riderMemberId'],
+  );
+  await createIndex(db, 'standingRiders', ['riderMemberId']);
 
   await createTable(db, 'scheduleImports', {
     id: KEY,

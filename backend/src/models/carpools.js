@@ -1,0 +1,70 @@
+import { locking } from './dialect.js';
+import { overwriting, preparedInsert } from './prepared.js';
+
+export async function insertCarpool(db, carpool) {
+  await db.insertInto('carpools').values(carpool).execute();
+}
+
+export async function updateCarpoolRow(db, id, changes) {
+  await db.updateTable('carpools').set(changes).where('id', '=', id).execute();
+}
+
+export async function deleteCarpoolRow(db, id) {
+  await db.deleteFrom('carpools').where('id', '=', id).execute();
+}
+
+/** Makes changes to one carpool and its legs take turns, on every server. */
+export function lockCarpool(db, id) {
+  return db
+    .selectFrom('carpools')
+    .selectAll()
+    .where('id', '=', id)
+    .$call(locking(db))
+    .executeTakeFirst();
+}
+
+function carpoolsOf(db, familyId) {
+  return db
+    .selectFrom('carpools')
+    .innerJoin('carpoolFamilies', 'carpoolFamilies.carpoolId', 'carpools.id')
+    .selectAll('carpools')
+    .where('familyId', '=', familyId)
+    .where('status', '=', 'joined');
+}
+
+export function findJoinedCarpool(db, familyId, id) {
+  return carpoolsOf(db, familyId).where('carpools.id', '=', id).executeTakeFirst();
+}
+
+export function listJoinedCarpools(db, familyId) {
+  return carpoolsOf(db, familyId).orderBy('carpools.id').execute();
+}
+
+export const saveCarpoolFamilies = preparedInsert(
+  'carpoolFamilies',
+  ['carpoolId', 'familyId', 'status', 'joinedAt'],
+  overwriting(['carpoolId', 'familyId'], ['status', 'joinedAt']),
+);
+
+/** The families that take part, the earliest first. */
+export function listJoinedFamilies(db, carpoolId) {
+  return db
+    .selectFrom('carpoolFamilies')
+    .innerJoin('families', 'families.id', 'carpoolFamilies.familyId')
+    .select(['families.id', 'families.name', 'joinedAt'])
+    .where('carpoolId', '=', carpoolId)
+    .where('status', '=', 'joined')
+    .orderBy('joinedAt')
+    .execute();
+}
+
+export async function listParticipantIds(db, carpoolId) {
+  const rows = await db
+    .selectFrom('carpoolFamilies')
+    .innerJoin('members', 'members.familyId', 'carpoolFamilies.familyId')
+    .select('members.id')
+    .where('carpoolId', '=', carpoolId)
+    .where('status', '=', 'joined')
+    .execute();
+  return rows.map((row) => row.id);
+}

@@ -1,0 +1,96 @@
+import { LEG_LEAD_MS } from '@family/common/limits';
+import { preparedInsert } from './prepared.js';
+
+export const insertLegs = preparedInsert('legs', [
+  'id',
+  'carpoolId',
+  'eventId',
+  'direction',
+  'windowStart',
+  'windowEnd',
+  'state',
+]);
+
+export function findLeg(db, id) {
+  return db.selectFrom('legs').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** The legs whose columns equal `match`, in order, with their events and drivers. */
+export function listLegs(db, match) {
+  return db
+    .selectFrom('legs')
+    .leftJoin('events', 'events.id', 'legs.eventId')
+    .leftJoin('members as driver', 'driver.id', 'legs.driverMemberId')
+    .selectAll('legs')
+    .select(['events.title', 'events.location'])
+    .select(['driver.displayName as driverName', 'driver.familyId as driverFamilyId'])
+    .where((eb) => eb.and(match))
+    .orderBy('windowStart')
+    .orderBy('legs.id')
+    .execute();
+}
+
+/** A query for a carpool's legs that are neither over nor cancelled. */
+export function comingLegs(db, carpoolId, now) {
+  return db
+    .selectFrom('legs')
+    .where('carpoolId', '=', carpoolId)
+    .where('windowEnd', '>', now)
+    .where('state', 'not in', ['done', 'cancelled']);
+}
+
+export function listComingLegs(db, carpoolId, now) {
+  return comingLegs(db, carpoolId, now).selectAll().execute();
+}
+
+export function summarizeComingLegs(db, carpoolId, now) {
+  return comingLegs(db, carpoolId, now)
+    .select(({ fn }) => [
+      fn.countAll().as('legs'),
+      fn.count('driverMemberId').as('claimed'),
+      fn.min('windowStart').as('nextAt'),
+    ])
+    .executeTakeFirst();
+}
+
+export async function countLegs(db, carpoolId) {
+  const { count } = await db
+    .selectFrom('legs')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('carpoolId', '=', carpoolId)
+    .executeTakeFirst();
+  return count;
+}
+
+/** First come, first served: says whether this driver got the leg. */
+export async function takeOpenLeg(db, id, driverMemberId) {
+  const { numUpdatedRows } = await db
+    .updateTable('legs')
+    .set({ driverMemberId, state: 'claimed' })
+    .where('id', '=', id)
+    .where('driverMemberId', 'is', null)
+    .where('state', '=', 'open')
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+export async function updateLegRow(db, id, changes) {
+  await db.updateTable('legs').set(changes).where('id', '=', id).execute();
+}
+
+/** Stores the states that the clock has brought, and returns each changed leg's carpool id once. */
+export async function advanceLegStates(db, now) {
+  const move = (from, to, column, dueBy) =>
+    db
+      .updateTable('legs')
+      .set({ state: to })
+      .where('state', '=', from)
+      .where(column, '<=', dueBy)
+      .returning('carpoolId')
+      .execute();
+  const moved = [
+    ...(await move('claimed', 'live', 'windowStart', now + LEG_LEAD_MS)),
+    ...(await move('live', 'done', 'windowEnd', now)),
+  ];
+  return [...new Set(moved.map((leg) => leg.carpoolId))];
+}
