@@ -1,4 +1,4 @@
-import { LINK_CODE_LIFETIME_MS } from '@family/common/limits';
+import { LINK_CODE_LIFETIME_MS, RETENTION_MS } from '@family/common/limits';
 
 const select = (db) => db.selectFrom('consents').selectAll('consents');
 const failedLast = (eb) => eb('state', '=', 'failed');
@@ -65,12 +65,16 @@ function linkCodesSince(eb) {
     .where('expiresAt', '>=', eb('consents.completedAt', '+', LINK_CODE_LIFETIME_MS));
 }
 
-/** A guardian's consents that are open, or verified with no link code made since. */
-export function listUnfinishedConsents(db, guardianMemberId) {
+/**
+ * A guardian's consents that are open, or verified with no link code made since. Old link codes are
+ * purged, so an old consent cannot be told from a finished one, and is left out.
+ */
+export function listUnfinishedConsents(db, guardianMemberId, now) {
   return select(db)
     .where('guardianMemberId', '=', guardianMemberId)
     .where('childMemberId', 'is not', null)
     .where('state', '!=', 'failed')
+    .where('createdAt', '>', now - RETENTION_MS)
     .where((eb) => eb.or([eb('state', '!=', 'verified'), eb.not(eb.exists(linkCodesSince(eb)))]))
     .orderBy('createdAt')
     .execute();

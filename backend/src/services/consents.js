@@ -106,7 +106,8 @@ export async function describeChildConsent(ctx, caller, childMemberId) {
 }
 
 export async function listConsentsToResume(ctx, caller) {
-  return (await listUnfinishedConsents(ctx.db, caller.memberId)).map(consentView);
+  const consents = await listUnfinishedConsents(ctx.db, caller.memberId, ctx.clock.now());
+  return consents.map(consentView);
 }
 
 export async function withdrawConsent(ctx, caller, consentId) {
