@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { latField, lngField, textField } from './inputs.js';
 
 export const MAX_STREET_ZOOM = 14;
+export const MAX_SEARCH_LENGTH = 200;
 
 const POINT_MESSAGE = 'Use a latitude and a longitude, such as 47.14,9.52.';
 const pointField = z
@@ -14,7 +15,7 @@ const pointField = z
 export const etaInput = z.object({ from: pointField, to: pointField });
 
 export const addressSearchInput = z.object({
-  q: textField(1, 200, 'Type an address or the name of a place, in up to 200 characters.'),
+  q: textField(1, MAX_SEARCH_LENGTH),
 });
 
 const TILE_MESSAGE = `Use a map tile up to zoom ${MAX_STREET_ZOOM}.`;

@@ -1,3 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from '../i18n';
+import IconButton from './IconButton';
+
 export default function AlertsButton() {
-  return null;
+  const navigation = useNavigation();
+  return (
+    <IconButton icon="notifications-outline" label={t('inbox.title')} onPress={() => navigation.navigate('Alerts')} />
+  );
 }

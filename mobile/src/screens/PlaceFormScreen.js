@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import EmptyState from '../components/EmptyState';
+import ErrorState from '../components/ErrorState';
+import LoadingState from '../components/LoadingState';
+import PlaceEditor from '../components/PlaceEditor';
+import Screen from '../components/Screen';
+import { useFamily } from '../context/FamilyContext';
+import { useSession } from '../context/SessionContext';
+import { t } from '../i18n';
+
+export default function PlaceFormScreen({ route }) {
+  const placeId = route.params?.placeId;
+  const { isGuardian } = useSession();
+  const { places, loaded, error, refreshFamily } = useFamily();
+  const current = places.find(({ id }) => id === placeId);
+  // Remembered, so that the form does not vanish mid-edit when the place is deleted.
+  const [lastSeen, setLastSeen] = useState(current);
+  if (current && current !== lastSeen) setLastSeen(current);
+  const place = lastSeen?.id === placeId ? lastSeen : undefined;
+  const title = t(placeId ? 'placeForm.editTitle' : 'placeForm.addTitle');
+
+  if (loaded && isGuardian && (place || !placeId)) {
+    return <PlaceEditor key={placeId} title={title} place={place} />;
+  }
+  const refusal = isGuardian
+    ? { title: t('placeForm.goneTitle'), message: t('placeForm.goneMessage') }
+    : { title: t('places.guardiansOnly'), message: t('places.guardiansEdit') };
+  return (
+    <Screen title={title}>
+      {!loaded && (error ? <ErrorState error={error} onRetry={refreshFamily} /> : <LoadingState />)}
+      {loaded && <EmptyState icon="location" {...refusal} />}
+    </Screen>
+  );
+}
