@@ -26,7 +26,7 @@ export default function Avatar({ member, size = 48, icon, ring, muted }) {
   );
   if (!ring) return face;
   return (
-    <View style={[styles.ring, { borderColor: colors[ring], backgroundColor: colors.page }]}>
+    <View style={[styles.ring, { borderWidth: size < 40 ? 2 : 3, borderColor: colors[ring], backgroundColor: colors.page }]}>
       {face}
     </View>
   );
@@ -35,5 +35,5 @@ export default function Avatar({ member, size = 48, icon, ring, muted }) {
 const styles = StyleSheet.create({
   face: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
   initial: { fontFamily: fonts.heavy },
-  ring: { padding: 2, borderWidth: 3, borderRadius: radius.full },
+  ring: { padding: 2, borderRadius: radius.full },
 });

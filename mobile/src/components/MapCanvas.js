@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import { useAppearance } from '../context/AppearanceContext';
 import { tint } from '../theme';
-import { metresAcross, PIN_SIZE } from './map/geometry';
+import { metresAcross, pinFrame } from './map/geometry';
 import MapPin from './map/MapPin';
 import PlaceName from './map/PlaceName';
 import ScaleBar from './map/ScaleBar';
@@ -130,10 +130,9 @@ function coordinateOf({ lat, lng }) {
 }
 
 // Google's map reads `anchor`, and Apple's `centerOffset`.
-function standOnDot({ lift }) {
-  const height = PIN_SIZE.height + PIN_SIZE.stem + lift + PIN_SIZE.dot;
-  const dotY = height - PIN_SIZE.dot / 2;
-  return { anchor: { x: 0.5, y: dotY / height }, centerOffset: { x: 0, y: height / 2 - dotY } };
+function standOnDot(pin) {
+  const { height, shift } = pinFrame(pin);
+  return { anchor: { x: 0.5, y: 0.5 - shift / height }, centerOffset: { x: 0, y: shift } };
 }
 
 const styles = StyleSheet.create({

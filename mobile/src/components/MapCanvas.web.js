@@ -4,7 +4,7 @@ import { useAppearance } from '../context/AppearanceContext';
 import { useLatest } from '../hooks/useLatest';
 import { t } from '../i18n';
 import { spacing } from '../theme';
-import { metresAcross, PIN_SIZE } from './map/geometry';
+import { metresAcross, pinFrame } from './map/geometry';
 import MapPin from './map/MapPin';
 import PlaceName from './map/PlaceName';
 import ScaleBar from './map/ScaleBar';
@@ -101,8 +101,8 @@ export default function MapCanvas({ label, onPick, fitKey, style, ...content }) 
             view={view}
             lat={pin.lat}
             lng={pin.lng}
-            anchor="bottom"
-            drop={PIN_SIZE.dot / 2}
+            
+            shift={pinFrame(pin).shift}
             zIndex={pin.zIndex}
           >
             <MapPin pin={pin} />

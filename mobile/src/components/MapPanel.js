@@ -55,7 +55,7 @@ export default function MapPanel({ title, onLayout, children }) {
 const styles = StyleSheet.create({
   panel: {
     ...column,
-    maxHeight: '46%',
+    maxHeight: '44%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     borderWidth: 1,

@@ -14,7 +14,7 @@ export default function MemberRow({ member, status, isMe, onPress }) {
     <Touchable testID={`member-${member.id}`} onPress={onPress} style={styles.row}>
       <Avatar member={member} muted={muted || hidden} />
       <View style={styles.words}>
-        <Text variant="row" numberOfLines={2}>
+        <View style={styles.line}><Text variant="row" numberOfLines={2} style={styles.label}>
           {isMe ? t('member.me', { name: member.displayName }) : member.displayName}
           {Boolean(place) && (
             <Text tone="supporting">
@@ -22,15 +22,15 @@ export default function MemberRow({ member, status, isMe, onPress }) {
             </Text>
           )}
         </Text>
-        <View style={styles.status}>
+<Battery percent={location?.batteryPct} muted={muted} /></View>
+        <View style={styles.line}>
           <Icon name={icon} size={13} tone={tone} />
           <Text variant="supporting" tone={tone} style={styles.label}>
             {label}
           </Text>
         </View>
       </View>
-      <Battery percent={location?.batteryPct} muted={muted} />
-      <Icon name="chevron-forward" size={18} tone="faint" />
+<Icon name="chevron-forward" size={18} tone="faint" />
     </Touchable>
   );
 }
@@ -38,6 +38,6 @@ export default function MemberRow({ member, status, isMe, onPress }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   words: { flex: 1, gap: 2 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  label: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flex: 1 },
 });

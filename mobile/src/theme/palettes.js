@@ -28,7 +28,7 @@ export const darkPalette = {
   wash: ['#0F172A', '#1E1040', '#0F172A'],
   shadow: '0 8px 24px #02061773',
   glow: '0 8px 24px #7C3AED59',
-  map: { land: '#111B31', street: '#27354D', mainStreet: '#3D4E6C' },
+  map: { land: '#141E36', street: '#27354D', mainStreet: '#3D4E6C' },
 };
 
 export const lightPalette = {

@@ -7,9 +7,10 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 import { PIN_SIZE } from './geometry';
 
-const MAX_TEXT_SCALE = 1.2;
+// The list beside the map says the same at any text size.
+const MAX_TEXT_SCALE = 1.15;
 
-/** A ringed avatar and its label, on a stem above the dot that marks the position. */
+/** A ringed avatar and its label, on a stem from the dot that marks the position. */
 export default function MapPin({ pin }) {
   const { colors } = useAppearance();
   const { id, title, caption, batteryPct, icon, muted, onPress } = pin;
@@ -17,7 +18,7 @@ export default function MapPin({ pin }) {
   const Label = onPress ? Touchable : View;
 
   return (
-    <View style={styles.pin}>
+    <View style={[styles.pin, pin.below && styles.hanging]}>
       <Label
         accessible
         role={onPress ? 'button' : 'img'}
@@ -32,7 +33,7 @@ export default function MapPin({ pin }) {
       >
         <Avatar
           member={{ id, displayName: title }}
-          size={34}
+          size={28}
           icon={icon}
           ring={tone}
           muted={muted}
@@ -75,19 +76,20 @@ export default function MapPin({ pin }) {
 
 const styles = StyleSheet.create({
   pin: { alignItems: 'center', pointerEvents: 'box-none' },
+  hanging: { flexDirection: 'column-reverse' },
   label: {
     height: PIN_SIZE.height,
-    maxWidth: PIN_SIZE.width + spacing.xxl,
+    maxWidth: PIN_SIZE.width + spacing.xl,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingLeft: 3,
-    paddingRight: spacing.md,
+    gap: 5,
+    paddingLeft: 2,
+    paddingRight: 10,
     borderRadius: radius.full,
     borderWidth: 1,
   },
   words: { flexShrink: 1 },
-  title: { fontFamily: fonts.bold },
+  title: { fontFamily: fonts.bold, lineHeight: 16 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   caption: { flexShrink: 1, fontFamily: fonts.regular },
   stem: { width: 2 },

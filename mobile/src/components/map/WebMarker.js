@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
-/** Keeps React children at a position on a MapLibre map. */
+/** Keeps React children centred on a position of a MapLibre map, then moves them by `shift`. */
 export default function WebMarker({
   view,
   lat,
   lng,
-  anchor = 'center',
-  drop = 0,
+  
+  shift = 0,
   zIndex = 0,
   children,
 }) {
@@ -16,7 +16,7 @@ export default function WebMarker({
     // The children take taps and carry the label; MapLibre would otherwise add a role of its own.
     element.style.pointerEvents = 'none';
     element.setAttribute('role', 'presentation');
-    return new view.maplibre.Marker({ element, anchor, offset: [0, drop] }).setLngLat([lng, lat]);
+    return new view.maplibre.Marker({ element }).setLngLat([lng, lat]);
   });
 
   useEffect(() => {
@@ -28,5 +28,5 @@ export default function WebMarker({
     marker.setLngLat([lng, lat]).getElement().style.setProperty('z-index', zIndex);
   }, [marker, lat, lng, zIndex]);
 
-  return createPortal(children, marker.getElement());
+  return createPortal(<div style={{ transform: `translateY(${shift}px)` }}>{children}</div>, marker.getElement());
 }

@@ -3,9 +3,13 @@ import { destination } from '@family/common/geo';
 const METRES_PER_DEGREE = 111195;
 const LEAST_FIT_RADIUS_M = 250;
 const OUTLINE_CORNERS = 64;
-const MAX_STACKED_PINS = 5;
 
-export const PIN_SIZE = { width: 164, height: 52, stem: 8, dot: 14 };
+export const PIN_SIZE = { width: 144, height: 42, stem: 5, dot: 14 };
+
+// Where a label may go, nearest first: above its dot, below it, then further out each way.
+const LABEL_SLOTS = [0, 1, 2].flatMap((step) =>
+  [false, true].map((below) => ({ below, lift: step * (PIN_SIZE.height + 4) })),
+);
 
 /** The box around some points and circles, never so small that the streets around are lost. */
 export function boundsAround(targets) {
@@ -38,27 +42,45 @@ export function metresAcross(lngDegrees, lat) {
 }
 
 /**
- * A family is often in one place, so each pin gets a `lift`: the pixels by which its label rises
- * to clear the others. Its dot stays on the true position.
+ * A family is often in one place, so each label takes the nearest slot that hides no other label
+ * or dot: `below` its own dot or not, and `lift` pixels further out. The dot never moves.
  */
-export function stackPins(pins, metresPerPixel) {
-  const placed = [];
-  for (const pin of [...pins].sort((a, b) => a.lat - b.lat)) {
-    const origin = placed[0]?.pin ?? pin;
-    const x = metresAcross(lngNear(pin.lng, origin.lng) - origin.lng, origin.lat) / metresPerPixel;
-    const ground = ((pin.lat - origin.lat) * METRES_PER_DEGREE) / metresPerPixel;
-    const inColumn = placed.filter((other) => Math.abs(other.x - x) < PIN_SIZE.width);
-    const clear = Math.max(ground, ...inColumn.map((other) => other.y + PIN_SIZE.height + 4));
-    const lift = Math.round(
-      Math.min(clear - ground, (MAX_STACKED_PINS - 1) * (PIN_SIZE.height + 4)),
-    );
-    placed.push({ pin, x, y: ground + lift, lift });
+export function arrangePins(pins, metresPerPixel) {
+  const dots = pins.map(({ lat, lng }) => ({
+    x: metresAcross(lngNear(lng, pins[0].lng) - pins[0].lng, pins[0].lat) / metresPerPixel,
+    y: ((lat - pins[0].lat) * METRES_PER_DEGREE) / metresPerPixel,
+    width: PIN_SIZE.dot,
+    height: PIN_SIZE.dot,
+  }));
+  const taken = [...dots];
+  const arranged = [];
+  const northFirst = [...pins.keys()].sort((a, b) => pins[b].lat - pins[a].lat);
+  for (const index of northFirst) {
+    const isFree = (slot) => !taken.some((box) => overlap(box, labelBox(dots[index], slot)));
+    const slot = LABEL_SLOTS.find(isFree) ?? LABEL_SLOTS[0];
+    taken.push(labelBox(dots[index], slot));
+    // Near labels are drawn over the stems of far ones.
+    const zIndex = LABEL_SLOTS.length - LABEL_SLOTS.indexOf(slot);
+    arranged[index] = { ...pins[index], ...slot, zIndex };
   }
-  // Lower labels are drawn over the stems of higher ones.
-  return pins.map((pin) => {
-    const order = placed.findIndex((entry) => entry.pin === pin);
-    return { ...pin, lift: placed[order].lift, zIndex: pins.length - order };
-  });
+  return arranged;
+}
+
+/** A drawn pin's height, and how far down it shifts from centred to put its dot on the position. */
+export function pinFrame({ below, lift }) {
+  const height = PIN_SIZE.height + PIN_SIZE.stem + lift + PIN_SIZE.dot;
+  const shift = (height - PIN_SIZE.dot) / 2;
+  return { height, shift: below ? shift : -shift };
+}
+
+function labelBox({ x, y }, { below, lift }) {
+  const { width, height, stem, dot } = PIN_SIZE;
+  const reach = dot / 2 + stem + lift + height / 2;
+  return { x, y: below ? y - reach : y + reach, width, height };
+}
+
+function overlap(a, b) {
+  return Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 }
 
 /** The longest round distance that fits in `maxPixels`. */

@@ -1,5 +1,5 @@
 import { spacing } from '../../theme';
-import { PIN_SIZE, stackPins } from './geometry';
+import { arrangePins, PIN_SIZE } from './geometry';
 
 const NO_INSETS = { top: 0, bottom: 0 };
 
@@ -10,7 +10,6 @@ export function sceneOf(
   metresPerPixel,
 ) {
   const everything = [...pins, ...circles];
-  const stacked = stackPins(pins, metresPerPixel);
   const accuracyDiscs = pins
     .filter(({ accuracyM }) => accuracyM > 0)
     .map(({ id, lat, lng, accuracyM, muted }) => {
@@ -23,15 +22,15 @@ export function sceneOf(
     color: colors.accent,
     outline: 1.5,
   }));
-  const tallest = Math.max(0, ...stacked.map(({ lift }) => lift + PIN_SIZE.height + PIN_SIZE.stem));
+  const labelRoom = PIN_SIZE.height + PIN_SIZE.stem + spacing.md;
   const side = pins.length > 0 ? PIN_SIZE.width / 2 : spacing.xl;
 
   return {
-    pins: stacked,
+    pins: arrangePins(pins, metresPerPixel),
     discs: [...placeDiscs, ...accuracyDiscs],
     names: circles.filter(({ name }) => name),
     targets: [focus, everything, center && [center]].find((list) => list?.length > 0) ?? [],
     insets: { ...NO_INSETS, ...insets },
-    margins: { top: tallest + spacing.lg, bottom: spacing.xxl, left: side, right: side },
+    margins: { top: pins.length > 0 ? labelRoom : spacing.xl, bottom: pins.length > 1 ? labelRoom : spacing.xl, left: side, right: side },
   };
 }
