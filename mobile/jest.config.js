@@ -1,5 +1,12 @@
 // These ship only as ES modules or JSX, so Babel has to read them.
-const UNCOMPILED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation'];
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+];
 
 function project(platform) {
   return {
@@ -7,8 +14,13 @@ function project(platform) {
     roots: ['<rootDir>/test'],
     setupFilesAfterEnv: ['<rootDir>/test/support/phone.js'],
     moduleNameMapper: { '^axios$': 'axios/dist/node/axios.cjs' },
-    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/node_modules/@react-native/babel-preset/'],
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    },
   };
 }
 

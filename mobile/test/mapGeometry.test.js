@@ -4,7 +4,9 @@ import { arrangePins, boundsAround, outlineOf, scaleStep } from '../src/componen
 const HOME = { lat: 47.14, lng: 9.52 };
 
 const slotsOf = (pins, metresPerPixel) =>
-  arrangePins(pins, metresPerPixel).map(({ below, lift }) => `${below ? 'below' : 'above'} ${lift}`);
+  arrangePins(pins, metresPerPixel).map(
+    ({ below, lift }) => `${below ? 'below' : 'above'} ${lift}`,
+  );
 
 test('pins in one place each get a slot of their own, and keep their positions', () => {
   const pins = [HOME, HOME, HOME, HOME];

@@ -26,7 +26,12 @@ export default function Avatar({ member, size = 48, icon, ring, muted }) {
   );
   if (!ring) return face;
   return (
-    <View style={[styles.ring, { borderWidth: size < 40 ? 2 : 3, borderColor: colors[ring], backgroundColor: colors.page }]}>
+    <View
+      style={[
+        styles.ring,
+        { borderWidth: size < 40 ? 2 : 3, borderColor: colors[ring], backgroundColor: colors.page },
+      ]}
+    >
       {face}
     </View>
   );

@@ -101,7 +101,7 @@ export default function MapCanvas({ label, onPick, fitKey, style, ...content }) 
             view={view}
             lat={pin.lat}
             lng={pin.lng}
-            
+
             shift={pinFrame(pin).shift}
             zIndex={pin.zIndex}
           >

@@ -14,15 +14,17 @@ export default function MemberRow({ member, status, isMe, onPress }) {
     <Touchable testID={`member-${member.id}`} onPress={onPress} style={styles.row}>
       <Avatar member={member} muted={muted || hidden} />
       <View style={styles.words}>
-        <View style={styles.line}><Text variant="row" numberOfLines={2} style={styles.label}>
-          {isMe ? t('member.me', { name: member.displayName }) : member.displayName}
-          {Boolean(place) && (
-            <Text tone="supporting">
-              {t(muted || hidden ? 'member.lastAtPlace' : 'member.atPlace', { place })}
-            </Text>
-          )}
-        </Text>
-<Battery percent={location?.batteryPct} muted={muted} /></View>
+        <View style={styles.line}>
+          <Text variant="row" numberOfLines={2} style={styles.label}>
+            {isMe ? t('member.me', { name: member.displayName }) : member.displayName}
+            {Boolean(place) && (
+              <Text tone="supporting">
+                {t(muted || hidden ? 'member.lastAtPlace' : 'member.atPlace', { place })}
+              </Text>
+            )}
+          </Text>
+          <Battery percent={location?.batteryPct} muted={muted} />
+        </View>
         <View style={styles.line}>
           <Icon name={icon} size={13} tone={tone} />
           <Text variant="supporting" tone={tone} style={styles.label}>
@@ -30,7 +32,7 @@ export default function MemberRow({ member, status, isMe, onPress }) {
           </Text>
         </View>
       </View>
-<Icon name="chevron-forward" size={18} tone="faint" />
+      <Icon name="chevron-forward" size={18} tone="faint" />
     </Touchable>
   );
 }

@@ -4,10 +4,11 @@ import { onBeforeWipe } from '../api/credentials';
 import { fetchMembersAndPlaces } from '../api/family';
 import { createListeners } from '../api/listeners';
 import { logFailure } from '../api/logFailure';
-import { connectSocket, isSocketConnected, onSocketEvent } from '../api/socket';
+import { onSocketEvent } from '../api/socket';
 import { readStored, writeStored } from '../api/storage';
 
 const FAMILY_KEY = 'family';
+const CLOSED_BY_APP = 'io client disconnect';
 const SAVE_EVERY_MS = 5 * SECOND;
 const RETRY_MS = 15 * SECOND;
 
@@ -84,9 +85,7 @@ export function createFamilyStore({ memberId, deviceId }) {
   function noteNetwork(network) {
     const returned = network && !link.network;
     publish({}, { network, fetched: link.fetched && network });
-    if (!returned) return;
-    if (!isSocketConnected()) connectSocket();
-    refreshFamily();
+    if (returned) refreshFamily();
   }
 
   function stopSaving() {
@@ -97,7 +96,9 @@ export function createFamilyStore({ memberId, deviceId }) {
 
   function open() {
     isOpen = true;
-    const socketLost = () => publish({}, { socket: false, fetched: false });
+    // The app closes its own socket to rest or to change network, and that is not being offline.
+    const socketLost = (reason) =>
+      publish({}, { socket: reason === CLOSED_BY_APP && link.socket, fetched: false });
     const stops = [
       stopSaving,
       onBeforeWipe(stopSaving),

@@ -6,7 +6,7 @@ export default function WebMarker({
   view,
   lat,
   lng,
-  
+
   shift = 0,
   zIndex = 0,
   children,
@@ -28,5 +28,8 @@ export default function WebMarker({
     marker.setLngLat([lng, lat]).getElement().style.setProperty('z-index', zIndex);
   }, [marker, lat, lng, zIndex]);
 
-  return createPortal(<div style={{ transform: `translateY(${shift}px)` }}>{children}</div>, marker.getElement());
+  return createPortal(
+    <div style={{ transform: `translateY(${shift}px)` }}>{children}</div>,
+    marker.getElement(),
+  );
 }

@@ -80,7 +80,9 @@ function labelBox({ x, y }, { below, lift }) {
 }
 
 function overlap(a, b) {
-  return Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
+  return (
+    Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2
+  );
 }
 
 /** The longest round distance that fits in `maxPixels`. */

@@ -31,6 +31,11 @@ export function sceneOf(
     names: circles.filter(({ name }) => name),
     targets: [focus, everything, center && [center]].find((list) => list?.length > 0) ?? [],
     insets: { ...NO_INSETS, ...insets },
-    margins: { top: pins.length > 0 ? labelRoom : spacing.xl, bottom: pins.length > 1 ? labelRoom : spacing.xl, left: side, right: side },
+    margins: {
+      top: pins.length > 0 ? labelRoom : spacing.xl,
+      bottom: pins.length > 1 ? labelRoom : spacing.xl,
+      left: side,
+      right: side,
+    },
   };
 }
