@@ -1,27 +1,34 @@
 import { destination, distanceM } from '@family/common/geo';
-import { arrangePins, boundsAround, outlineOf, scaleStep } from '../src/components/map/geometry';
+import { boundsAround, outlineOf, scaleStep } from '../src/components/map/geometry';
+import { arrangePins, LABEL } from '../src/components/map/pinLayout';
 
 const HOME = { lat: 47.14, lng: 9.52 };
 
-const slotsOf = (pins, metresPerPixel) =>
-  arrangePins(pins, metresPerPixel).map(
-    ({ below, lift }) => `${below ? 'below' : 'above'} ${lift}`,
+const CAMERA = { ...HOME, metresPerPixel: 2, width: 390, height: 400 };
+
+const slotsOf = (pins, camera) =>
+  arrangePins(pins, { ...CAMERA, ...camera }).map(({ slot }) => slot);
+
+test('the labels of six people in one place do not overlap, and their dots stay put', () => {
+  const pins = Array(6).fill(HOME);
+  const slots = slotsOf(pins);
+  slots.forEach((slot, index) =>
+    slots.slice(index + 1).forEach((other) => {
+      const apart =
+        Math.abs(slot.x - other.x) >= LABEL.width || Math.abs(slot.y - other.y) >= LABEL.height;
+      expect(apart).toBe(true);
+    }),
   );
-
-test('pins in one place each get a slot of their own, and keep their positions', () => {
-  const pins = [HOME, HOME, HOME, HOME];
-  expect(new Set(slotsOf(pins, 2)).size).toBe(4);
-  arrangePins(pins, 2).forEach((pin) => expect(pin).toMatchObject(HOME));
+  arrangePins(pins, CAMERA).forEach((pin) => expect(pin).toMatchObject(HOME));
 });
 
-test('two pins make way for each other only when zoomed out', () => {
-  const pins = [HOME, destination(HOME, 1000, 90)];
-  expect(slotsOf(pins, 2)).toEqual(['above 0', 'above 0']);
-  expect(slotsOf(pins, 20).sort()).toEqual(['above 0', 'below 0']);
+test('a label stands above its dot, unless that would hide someone', () => {
+  expect(slotsOf([HOME])[0].y).toBeLessThan(0);
+  expect(slotsOf([HOME, destination(HOME, 70, 0)])[0].y).toBeGreaterThan(0);
 });
 
-test('a label does not hide the dot of someone just to the north', () => {
-  expect(slotsOf([HOME, destination(HOME, 50, 0)], 1)).toEqual(['below 0', 'above 0']);
+test('a label at the top edge hangs down into view', () => {
+  expect(slotsOf([destination(HOME, 390, 0)])[0].y).toBeGreaterThan(0);
 });
 
 test('a family on both sides of the date line is fitted the short way round', () => {

@@ -6,7 +6,7 @@ import Text from './Text';
 const LOW_PERCENT = 20;
 
 /** Draws nothing when the level is unknown. */
-export default function Battery({ percent, muted, maxFontSizeMultiplier = 1.5 }) {
+export default function Battery({ percent, muted, small }) {
   const { colors } = useAppearance();
   if (typeof percent !== 'number') return null;
   const tone = percent <= LOW_PERCENT && !muted ? 'danger' : 'supporting';
@@ -21,7 +21,7 @@ export default function Battery({ percent, muted, maxFontSizeMultiplier = 1.5 })
         <View style={[styles.charge, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
       </View>
       <View style={[styles.terminal, { backgroundColor: colors[tone] }]} />
-      <Text variant="caption" tone={tone} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+      <Text variant="caption" tone={tone} allowFontScaling={!small} style={small && styles.small}>
         {t('member.percent', { percent })}
       </Text>
     </View>
@@ -30,7 +30,8 @@ export default function Battery({ percent, muted, maxFontSizeMultiplier = 1.5 })
 
 const styles = StyleSheet.create({
   battery: { flexDirection: 'row', alignItems: 'center' },
-  cell: { width: 16, height: 9, padding: 1, borderRadius: 2.5, borderWidth: 1 },
+  small: { fontSize: 11, letterSpacing: -0.4 },
+  cell: { width: 14, height: 9, padding: 1, borderRadius: 2.5, borderWidth: 1 },
   charge: { flex: 1, borderRadius: 1 },
-  terminal: { width: 1.5, height: 3, marginRight: 3 },
+  terminal: { width: 1.5, height: 3, marginRight: 2 },
 });

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 import { useAppearance } from '../context/AppearanceContext';
 import { tint } from '../theme';
-import { metresAcross, pinFrame } from './map/geometry';
+import { metresAcross } from './map/geometry';
 import MapPin from './map/MapPin';
+import { pinFrame } from './map/pinLayout';
 import PlaceName from './map/PlaceName';
 import ScaleBar from './map/ScaleBar';
 import { sceneOf } from './map/scene';
@@ -24,28 +25,22 @@ const LOGO_HEIGHT = 28;
  *   the user moves it, and fits again when `fitKey` changes. With `onPick` it does not follow.
  * - `insets`: `{ top, bottom }`, the parts that the screen covers.
  */
-export default function MapCanvas({ label, onPick, fitKey, style, ...content }) {
+export default function MapCanvas({ label, onPick, fitKey, insets: covered, style, ...content }) {
+  const insets = { top: 0, bottom: 0, ...covered };
   const { colors, isDark } = useAppearance();
   const map = useRef(null);
   const [ready, setReady] = useState(false);
-  const [width, setWidth] = useState(0);
+  const [size, setSize] = useState(null);
   const [region, setRegion] = useState(null);
-  const metresPerPixel =
-    region && width > 0
-      ? metresAcross(Math.abs(region.longitudeDelta), region.latitude) / width
-      : null;
-  const { pins, discs, names, targets, insets, margins } = sceneOf(
-    content,
-    colors,
-    metresPerPixel || 1,
-  );
+  const camera = cameraOf(region, size, insets);
+  const { pins, discs, names, targets, margins } = sceneOf(content, colors, camera);
 
   const noteUserMove = useAutoFit({
-    ready: ready && width > 0,
+    ready: ready && size?.width > 0,
     targets,
     fitKey,
     follow: !onPick,
-    layout: [width, insets],
+    layout: [size, insets],
     fit({ west, south, east, north }) {
       const corners = [
         coordinateOf({ lat: south, lng: west }),
@@ -62,7 +57,7 @@ export default function MapCanvas({ label, onPick, fitKey, style, ...content }) 
   return (
     <View
       testID="map"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={[styles.frame, style]}
     >
       <MapView
@@ -118,11 +113,19 @@ export default function MapCanvas({ label, onPick, fitKey, style, ...content }) 
           </Marker>
         ))}
       </MapView>
-      {metresPerPixel > 0 && (
-        <ScaleBar metresPerPixel={metresPerPixel} bottom={insets.bottom + LOGO_HEIGHT} />
+      {camera && (
+        <ScaleBar metresPerPixel={camera.metresPerPixel} bottom={insets.bottom + LOGO_HEIGHT} />
       )}
     </View>
   );
+}
+
+/** The part of the map that is not covered, or null until it is known. */
+function cameraOf(region, size, { top, bottom }) {
+  if (!region?.longitudeDelta || !size?.width) return null;
+  const { latitude: lat, longitude: lng, longitudeDelta } = region;
+  const metresPerPixel = metresAcross(Math.abs(longitudeDelta), lat) / size.width;
+  return { lat, lng, metresPerPixel, width: size.width, height: size.height - top - bottom };
 }
 
 function coordinateOf({ lat, lng }) {
@@ -130,9 +133,9 @@ function coordinateOf({ lat, lng }) {
 }
 
 // Google's map reads `anchor`, and Apple's `centerOffset`.
-function standOnDot(pin) {
-  const { height, shift } = pinFrame(pin);
-  return { anchor: { x: 0.5, y: 0.5 - shift / height }, centerOffset: { x: 0, y: shift } };
+function standOnDot({ slot }) {
+  const { width, height, dotX, dotY, shift } = pinFrame(slot);
+  return { anchor: { x: dotX / width, y: dotY / height }, centerOffset: shift };
 }
 
 const styles = StyleSheet.create({

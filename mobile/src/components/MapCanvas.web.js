@@ -4,8 +4,9 @@ import { useAppearance } from '../context/AppearanceContext';
 import { useLatest } from '../hooks/useLatest';
 import { t } from '../i18n';
 import { spacing } from '../theme';
-import { metresAcross, pinFrame } from './map/geometry';
+import { metresAcross } from './map/geometry';
 import MapPin from './map/MapPin';
+import { pinFrame } from './map/pinLayout';
 import PlaceName from './map/PlaceName';
 import ScaleBar from './map/ScaleBar';
 import { sceneOf } from './map/scene';
@@ -19,18 +20,15 @@ const WORLD_PIXELS_AT_ZOOM_0 = 512;
 const LEAST_FIT_PIXELS = 48;
 const GLIDE_MS = 600;
 
-export default function MapCanvas({ label, onPick, fitKey, style, ...content }) {
+export default function MapCanvas({ label, onPick, fitKey, insets: covered, style, ...content }) {
+  const insets = { top: 0, bottom: 0, ...covered };
   const { colors } = useAppearance();
   const container = useRef(null);
   const hasFitted = useRef(false);
   const { view, failed, streets } = useWebMap(container, label);
-  const [metresPerPixel, setMetresPerPixel] = useState(null);
+  const [camera, setCamera] = useState(null);
   const [size, setSize] = useState(null);
-  const { pins, discs, names, targets, insets, margins } = sceneOf(
-    content,
-    colors,
-    metresPerPixel ?? 1,
-  );
+  const { pins, discs, names, targets, margins } = sceneOf(content, colors, camera);
 
   const noteUserMove = useAutoFit({
     // A screen that is covered by another has no size.
@@ -55,10 +53,7 @@ export default function MapCanvas({ label, onPick, fitKey, style, ...content }) 
   useEffect(() => {
     if (!view) return undefined;
     const { map } = view;
-    const measure = () => {
-      const degreesPerPixel = 360 / (WORLD_PIXELS_AT_ZOOM_0 * 2 ** map.getZoom());
-      setMetresPerPixel(metresAcross(degreesPerPixel, map.getCenter().lat));
-    };
+    const measure = () => setCamera(cameraOf(map, insets.top, insets.bottom));
     const subscriptions = [
       map.on('click', pick),
       map.on('movestart', ({ originalEvent }) => originalEvent && noteUserMove()),
@@ -67,7 +62,7 @@ export default function MapCanvas({ label, onPick, fitKey, style, ...content }) 
     ];
     measure();
     return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
-  }, [view, pick, noteUserMove]);
+  }, [view, pick, noteUserMove, insets.top, insets.bottom]);
 
   const mapStyle = JSON.stringify(webStyle(colors, streets, discs));
   useEffect(() => {
@@ -102,13 +97,13 @@ export default function MapCanvas({ label, onPick, fitKey, style, ...content }) 
             lat={pin.lat}
             lng={pin.lng}
 
-            shift={pinFrame(pin).shift}
+            shift={pinFrame(pin.slot).shift}
             zIndex={pin.zIndex}
           >
             <MapPin pin={pin} />
           </WebMarker>
         ))}
-      {metresPerPixel && <ScaleBar metresPerPixel={metresPerPixel} bottom={insets.bottom} />}
+      {camera && <ScaleBar metresPerPixel={camera.metresPerPixel} bottom={insets.bottom} />}
       {failed && (
         <View style={[styles.failure, insets]}>
           <Text tone="supporting" center>
@@ -118,6 +113,15 @@ export default function MapCanvas({ label, onPick, fitKey, style, ...content }) 
       )}
     </View>
   );
+}
+
+/** The part of the map that is not covered. */
+function cameraOf(map, top, bottom) {
+  const { clientWidth: width, clientHeight } = map.getContainer();
+  const height = clientHeight - top - bottom;
+  const { lat, lng } = map.unproject([width / 2, top + height / 2]);
+  const degreesPerPixel = 360 / (WORLD_PIXELS_AT_ZOOM_0 * 2 ** map.getZoom());
+  return { lat, lng, width, height, metresPerPixel: metresAcross(degreesPerPixel, lat) };
 }
 
 function cornersOf(bounds) {

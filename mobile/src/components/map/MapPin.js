@@ -5,20 +5,40 @@ import Avatar from '../Avatar';
 import Battery from '../Battery';
 import Text from '../Text';
 import Touchable from '../Touchable';
-import { PIN_SIZE } from './geometry';
-
-// The list beside the map says the same at any text size.
-const MAX_TEXT_SCALE = 1.15;
+import { DOT_SIZE, LABEL, pinFrame } from './pinLayout';
 
 /** A ringed avatar and its label, on a stem from the dot that marks the position. */
 export default function MapPin({ pin }) {
   const { colors } = useAppearance();
-  const { id, title, caption, batteryPct, icon, muted, onPress } = pin;
+  const { id, title, caption, batteryPct, icon, muted, slot, onPress } = pin;
   const tone = muted ? 'faint' : (pin.tone ?? 'accent');
+  const ink = { backgroundColor: colors[tone] };
+  const paper = {
+    backgroundColor: colors.card,
+    borderColor: colors.hairline,
+    boxShadow: colors.shadow,
+  };
   const Label = onPress ? Touchable : View;
 
+  const { width, height, dotX, dotY } = pinFrame(slot);
+  const boxAt = (x, y, size) => ({
+    ...size,
+    position: 'absolute',
+    left: dotX + x - size.width / 2,
+    top: dotY + y - size.height / 2,
+  });
+  const stem =
+    slot.y === 0
+      ? boxAt(slot.x / 2, 0, { width: Math.abs(slot.x), height: 2 })
+      : boxAt(0, slot.y / 2, { width: 2, height: Math.abs(slot.y) });
+
+  // A label keeps its size on a map. The list beside the map says the same at any text size.
   return (
-    <View style={[styles.pin, pin.below && styles.hanging]}>
+    <View collapsable={false} style={[styles.pin, { width, height }]}>
+      <View style={[stem, ink, styles.mark]} />
+      <View
+        style={[boxAt(0, 0, DOT), ink, styles.mark, styles.dot, { borderColor: colors.onGradient }]}
+      />
       <Label
         accessible
         role={onPress ? 'button' : 'img'}
@@ -26,10 +46,7 @@ export default function MapPin({ pin }) {
         testID={`pin-${id}`}
         dataSet={{ lat: pin.lat, lng: pin.lng, muted: Boolean(muted) }}
         onPress={onPress && (() => onPress())}
-        style={[
-          styles.label,
-          { backgroundColor: colors.card, borderColor: colors.hairline, boxShadow: colors.shadow },
-        ]}
+        style={[boxAt(slot.x, slot.y, LABEL), paper, styles.label]}
       >
         <Avatar
           member={{ id, displayName: title }}
@@ -43,55 +60,46 @@ export default function MapPin({ pin }) {
             variant="supporting"
             tone={muted ? 'supporting' : 'text'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            allowFontScaling={false}
             style={styles.title}
           >
             {title}
           </Text>
           <View style={styles.facts}>
-            {Boolean(caption) && (
-              <Text
-                variant="caption"
-                tone="supporting"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                style={styles.caption}
-              >
-                {caption}
-              </Text>
-            )}
-            <Battery percent={batteryPct} muted={muted} maxFontSizeMultiplier={MAX_TEXT_SCALE} />
+            <Text
+              variant="caption"
+              tone="supporting"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.caption}
+            >
+              {caption}
+            </Text>
+            <Battery percent={batteryPct} muted={muted} small />
           </View>
         </View>
       </Label>
-      <View
-        style={[styles.stem, { height: PIN_SIZE.stem + pin.lift, backgroundColor: colors[tone] }]}
-      />
-      <View
-        style={[styles.dot, { backgroundColor: colors[tone], borderColor: colors.onGradient }]}
-      />
     </View>
   );
 }
 
+const DOT = { width: DOT_SIZE, height: DOT_SIZE };
+
 const styles = StyleSheet.create({
-  pin: { alignItems: 'center', pointerEvents: 'box-none' },
-  hanging: { flexDirection: 'column-reverse' },
+  pin: { pointerEvents: 'box-none' },
+  mark: { pointerEvents: 'none' },
+  dot: { borderRadius: radius.full, borderWidth: 2 },
   label: {
-    height: PIN_SIZE.height,
-    maxWidth: PIN_SIZE.width + spacing.xl,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
+    gap: spacing.xs,
     paddingLeft: 2,
-    paddingRight: 10,
+    paddingRight: spacing.sm,
     borderRadius: radius.full,
     borderWidth: 1,
   },
-  words: { flexShrink: 1 },
+  words: { flex: 1 },
   title: { fontFamily: fonts.bold, lineHeight: 16 },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  caption: { flexShrink: 1, fontFamily: fonts.regular },
-  stem: { width: 2 },
-  dot: { width: PIN_SIZE.dot, height: PIN_SIZE.dot, borderRadius: radius.full, borderWidth: 2 },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  caption: { flex: 1, fontFamily: fonts.regular, fontSize: 11, letterSpacing: -0.2 },
 });

@@ -7,7 +7,7 @@ export default function WebMarker({
   lat,
   lng,
 
-  shift = 0,
+  shift = { x: 0, y: 0 },
   zIndex = 0,
   children,
 }) {
@@ -29,7 +29,7 @@ export default function WebMarker({
   }, [marker, lat, lng, zIndex]);
 
   return createPortal(
-    <div style={{ transform: `translateY(${shift}px)` }}>{children}</div>,
+    <div style={{ transform: `translate(${shift.x}px, ${shift.y}px)` }}>{children}</div>,
     marker.getElement(),
   );
 }

@@ -1,14 +1,8 @@
 import { spacing } from '../../theme';
-import { arrangePins, PIN_SIZE } from './geometry';
-
-const NO_INSETS = { top: 0, bottom: 0 };
+import { arrangePins, LABEL } from './pinLayout';
 
 /** What both maps draw, worked out from MapCanvas's props. */
-export function sceneOf(
-  { pins = [], circles = [], focus, center, insets },
-  colors,
-  metresPerPixel,
-) {
+export function sceneOf({ pins = [], circles = [], focus, center }, colors, camera) {
   const everything = [...pins, ...circles];
   const accuracyDiscs = pins
     .filter(({ accuracyM }) => accuracyM > 0)
@@ -22,15 +16,14 @@ export function sceneOf(
     color: colors.accent,
     outline: 1.5,
   }));
-  const labelRoom = PIN_SIZE.height + PIN_SIZE.stem + spacing.md;
-  const side = pins.length > 0 ? PIN_SIZE.width / 2 : spacing.xl;
+  const labelRoom = LABEL.height + spacing.xl;
+  const side = pins.length > 0 ? LABEL.width / 2 + spacing.sm : spacing.xl;
 
   return {
-    pins: arrangePins(pins, metresPerPixel),
+    pins: arrangePins(pins, camera),
     discs: [...placeDiscs, ...accuracyDiscs],
     names: circles.filter(({ name }) => name),
     targets: [focus, everything, center && [center]].find((list) => list?.length > 0) ?? [],
-    insets: { ...NO_INSETS, ...insets },
     margins: {
       top: pins.length > 0 ? labelRoom : spacing.xl,
       bottom: pins.length > 1 ? labelRoom : spacing.xl,

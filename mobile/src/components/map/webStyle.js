@@ -13,7 +13,7 @@ export function webStyle(colors, streets, discs) {
     version: 8,
     sources: {
       ...streets?.sources,
-      discs: { type: 'geojson', data: { type: 'FeatureCollection', features } },
+      discs: { type: 'geojson', tolerance: 0, data: { type: 'FeatureCollection', features } },
     },
     layers: [
       ...(streets?.layers ?? []),
