@@ -7,6 +7,8 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 import { DOT_SIZE, LABEL, pinFrame } from './pinLayout';
 
+const DOT = { width: DOT_SIZE, height: DOT_SIZE };
+
 /** A ringed avatar and its label, on a stem from the dot that marks the position. */
 export default function MapPin({ pin }) {
   const { colors } = useAppearance();
@@ -36,9 +38,6 @@ export default function MapPin({ pin }) {
   return (
     <View collapsable={false} style={[styles.pin, { width, height }]}>
       <View style={[stem, ink, styles.mark]} />
-      <View
-        style={[boxAt(0, 0, DOT), ink, styles.mark, styles.dot, { borderColor: colors.onGradient }]}
-      />
       <Label
         accessible
         role={onPress ? 'button' : 'img'}
@@ -79,11 +78,12 @@ export default function MapPin({ pin }) {
           </View>
         </View>
       </Label>
+      <View
+        style={[boxAt(0, 0, DOT), ink, styles.mark, styles.dot, { borderColor: colors.onGradient }]}
+      />
     </View>
   );
 }
-
-const DOT = { width: DOT_SIZE, height: DOT_SIZE };
 
 const styles = StyleSheet.create({
   pin: { pointerEvents: 'box-none' },

@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { PASSWORD } from '../../backend/test/support/index.js';
+
+export function press(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Waits until the text can be seen. Screens underneath the present one do not count. */
+export function shown(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
+}
+
+export async function fillSignUp(page, name, email = `${randomUUID()}@example.com`) {
+  await page.getByLabel('Your first name').fill(name);
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password').fill(PASSWORD);
+  await page.getByRole('checkbox', { name: 'I am 13 or older' }).click();
+  await press(page, 'Create account');
+}
