@@ -6,11 +6,20 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { openRegion } from '../src/adapters/region.js';
-import { MALBUN, NEEDS_EXTRACT, SAMPLE_EXTRACT, VADUZ, installSampleRegion } from './support/region.js';
+import {
+  MALBUN,
+  NEEDS_EXTRACT,
+  SAMPLE_EXTRACT,
+  VADUZ,
+  installSampleRegion,
+} from './support/region.js';
 
 const COMMAND = fileURLToPath(new URL('../src/commands/region.js', import.meta.url));
 const ADAPTER = new URL('../src/adapters/region.js', import.meta.url);
-const WITHOUT_ENGINE = ['--import', new URL('support/withoutRoutingEngine.js', import.meta.url).href];
+const WITHOUT_ENGINE = [
+  '--import',
+  new URL('support/withoutRoutingEngine.js', import.meta.url).href,
+];
 
 async function scratchFolder(t) {
   const folder = await mkdtemp(path.join(tmpdir(), 'region-test-'));

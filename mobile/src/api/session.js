@@ -15,3 +15,11 @@ export function fetchIdentity() {
 export function signOut() {
   return api.post('/auth/logout', {});
 }
+
+export function changePassword(input) {
+  return api.post('/auth/password', input);
+}
+
+export function deleteAccount(input) {
+  return api.delete('/account', { data: input });
+}

@@ -41,7 +41,12 @@ export default function AddressSearch({ onChoose }) {
         <>
           <RowGroup>
             {results.map((result, index) => (
-              <Row key={index} icon="location-outline" title={result.label} onPress={() => choose(result)} />
+              <Row
+                key={index}
+                icon="location-outline"
+                title={result.label}
+                onPress={() => choose(result)}
+              />
             ))}
           </RowGroup>
           <Text variant="caption">{t('addressSearch.credit')}</Text>

@@ -5,6 +5,10 @@ import IconButton from './IconButton';
 export default function AlertsButton() {
   const navigation = useNavigation();
   return (
-    <IconButton icon="notifications-outline" label={t('inbox.title')} onPress={() => navigation.navigate('Alerts')} />
+    <IconButton
+      icon="notifications-outline"
+      label={t('inbox.title')}
+      onPress={() => navigation.navigate('Alerts')}
+    />
   );
 }

@@ -33,7 +33,7 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
   const noteUserMove = useAutoFit({
     // A screen that is covered by another has no size.
     ready: Boolean(view) && size?.height > 0,
-    targets: targets.length > 0 ? targets : cornersOf(streets?.bounds),
+    targets,
     fitKey,
     follow: !onPick,
     layout: [size, insets],
@@ -122,15 +122,6 @@ function cameraOf(map, top, bottom) {
   const { lat, lng } = map.unproject([width / 2, top + height / 2]);
   const degreesPerPixel = 360 / (WORLD_PIXELS_AT_ZOOM_0 * 2 ** map.getZoom());
   return { lat, lng, width, height, metresPerPixel: metresAcross(degreesPerPixel, lat) };
-}
-
-function cornersOf(bounds) {
-  if (!bounds) return [];
-  const [west, south, east, north] = bounds;
-  return [
-    { lat: south, lng: west },
-    { lat: north, lng: east },
-  ];
 }
 
 // MapLibre refuses to fit when the padding leaves no room, as it can on a small screen.

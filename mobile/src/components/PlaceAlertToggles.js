@@ -41,11 +41,19 @@ export default function PlaceAlertToggles({ place, changes, onChange }) {
                 icon={icon}
                 tone={tone}
                 title={t(label, { name: member.displayName })}
-                toggle={{ value: togglesOf(member)[key], onChange: (on) => change(member, key, on) }}
+                toggle={{
+                  value: togglesOf(member)[key],
+                  onChange: (on) => change(member, key, on),
+                }}
               />
             ))
           ) : (
-            <Row icon="eye-off-outline" tone="supporting" title={member.displayName} subtitle={t('places.notShared')} />
+            <Row
+              icon="eye-off-outline"
+              tone="supporting"
+              title={member.displayName}
+              subtitle={t('places.notShared')}
+            />
           )}
         </RowGroup>
       ))}

@@ -37,7 +37,11 @@ export default function PlaceEventList({ memberId, now }) {
           ))}
         </RowGroup>
         {events.length > limit && (
-          <Button variant="link" label={t('arrivals.showAll', { total: events.length })} onPress={() => setLimit(Infinity)} />
+          <Button
+            variant="link"
+            label={t('arrivals.showAll', { total: events.length })}
+            onPress={() => setLimit(Infinity)}
+          />
         )}
       </>
     );

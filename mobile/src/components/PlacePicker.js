@@ -33,7 +33,12 @@ export default function PlacePicker({ form }) {
   return (
     <>
       <AddressSearch onChoose={jumpTo} />
-      <View style={[styles.frame, { borderColor: form.errors.lat ? colors.danger : colors.fieldBorder }]}>
+      <View
+        style={[
+          styles.frame,
+          { borderColor: form.errors.lat ? colors.danger : colors.fieldBorder },
+        ]}
+      >
         <MapCanvas
           label={t('placeForm.map')}
           circles={hasPoint ? [{ id: 'chosen', name, lat, lng, radiusM: drawable(radiusM) }] : []}
@@ -48,7 +53,9 @@ export default function PlacePicker({ form }) {
           {form.errors.lat ? (
             <FieldError message={t('placeForm.pointMissing')} />
           ) : (
-            <Text variant="supporting">{t(hasPoint ? 'placeForm.moveHint' : 'placeForm.pickHint')}</Text>
+            <Text variant="supporting">
+              {t(hasPoint ? 'placeForm.moveHint' : 'placeForm.pickHint')}
+            </Text>
           )}
         </View>
         {me?.location && (

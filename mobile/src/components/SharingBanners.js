@@ -1,4 +1,4 @@
-import { api } from '../api/client';
+import { setPaused } from '../api/sharing';
 import { useFamily } from '../context/FamilyContext';
 import { useAction } from '../hooks/useAction';
 import { usePermissionSteps } from '../hooks/usePermissionSteps';
@@ -26,7 +26,7 @@ export default function SharingBanners() {
   const settings = useAction(() => openSettings(status.permission));
   const takeOver = useAction(shareFromThisDevice);
   const resume = useAction(async () => {
-    await api.put(`/members/${me.id}/pause`, { paused: false });
+    await setPaused(me.id, false);
     await Promise.all([refreshFamily(), flushQueue()]);
   });
 

@@ -5,10 +5,20 @@ import core from './en/core';
 import pickups from './en/pickups';
 import places from './en/places';
 import schedule from './en/schedule';
+import settings from './en/settings';
 import tracking from './en/tracking';
 
 const i18n = new I18n({
-  en: { ...core, ...carpools, ...children, ...pickups, ...places, ...schedule, ...tracking },
+  en: {
+    ...core,
+    ...carpools,
+    ...children,
+    ...pickups,
+    ...places,
+    ...schedule,
+    ...settings,
+    ...tracking,
+  },
 });
 
 export function t(key, values) {

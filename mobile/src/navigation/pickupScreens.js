@@ -1,1 +1,5 @@
-export const pickupScreens = [];
+import OnMyWayScreen from '../screens/OnMyWayScreen';
+
+export const pickupScreens = [
+  { name: 'OnMyWay', component: OnMyWayScreen, path: 'on-my-way', states: ['member'] },
+];

@@ -4,6 +4,7 @@ import { coreScreens } from './coreScreens';
 import { pickupScreens } from './pickupScreens';
 import { placeScreens } from './placeScreens';
 import { scheduleScreens } from './scheduleScreens';
+import { settingsScreens } from './settingsScreens';
 
 /** Each entry is `{ name, component, path, states, tab? }`. */
 export const allScreens = [
@@ -13,6 +14,7 @@ export const allScreens = [
   ...pickupScreens,
   ...placeScreens,
   ...scheduleScreens,
+  ...settingsScreens,
 ];
 
 export const HOME_ROUTES = {

@@ -32,7 +32,11 @@ export default function AlertsScreen() {
           <Loaded resource={inbox}>
             {(alerts) =>
               alerts.length === 0 && (
-                <EmptyState icon="notifications" title={t('inbox.emptyTitle')} message={t('inbox.emptyMessage')} />
+                <EmptyState
+                  icon="notifications"
+                  title={t('inbox.emptyTitle')}
+                  message={t('inbox.emptyMessage')}
+                />
               )
             }
           </Loaded>

@@ -1,8 +1,6 @@
 import { codeInput, familyInput } from '@family/common/inputs';
 import { useState } from 'react';
 import { createFamily } from '../api/family';
-import { signOut } from '../api/session';
-import { logFailure } from '../api/logFailure';
 import Button from '../components/Button';
 import CheckRow from '../components/CheckRow';
 import ErrorBanner from '../components/ErrorBanner';
@@ -10,8 +8,8 @@ import Field from '../components/Field';
 import OnboardingFrame from '../components/OnboardingFrame';
 import Segmented from '../components/Segmented';
 import { useSession } from '../context/SessionContext';
-import { useAction } from '../hooks/useAction';
 import { useForm } from '../hooks/useForm';
+import { useSignOut } from '../hooks/useSignOut';
 import { t } from '../i18n';
 import { adultField } from '../utils/confirmations';
 import { inviteCodeIn } from '../utils/links';
@@ -19,7 +17,7 @@ import { inviteCodeIn } from '../utils/links';
 const confirmedFamilyInput = familyInput.extend({ isAdult: adultField });
 
 export default function CreateFamilyScreen({ navigation }) {
-  const { account, refreshSession, endSession } = useSession();
+  const { account, refreshSession } = useSession();
   const [way, setWay] = useState('create');
 
   const creating = useForm({
@@ -38,10 +36,7 @@ export default function CreateFamilyScreen({ navigation }) {
     guard: false,
     onSubmit: ({ code }) => navigation.navigate('Invite', { code }),
   });
-  const leave = useAction(async () => {
-    await signOut().catch(logFailure('tell the server of the sign-out'));
-    await endSession();
-  });
+  const leave = useSignOut();
 
   return (
     <OnboardingFrame
@@ -49,7 +44,19 @@ export default function CreateFamilyScreen({ navigation }) {
       title={t('createFamily.title', { name: account?.displayName })}
       subtitle={t('createFamily.subtitle')}
       footer={
-        <Button variant="link" label={t('common.signOut')} busy={leave.busy} onPress={leave.run} />
+        <>
+          <Button
+            variant="link"
+            label={t('common.signOut')}
+            busy={leave.busy}
+            onPress={leave.run}
+          />
+          <Button
+            variant="link"
+            label={t('deleteAccount.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </>
       }
     >
       <Segmented

@@ -13,7 +13,11 @@ import { t } from '../i18n';
 export default function PlacesScreen({ navigation }) {
   const { isGuardian } = useSession();
   const { places, members, loaded, error, refreshFamily } = useFamily();
-  const add = { icon: 'add', label: t('places.add'), onPress: () => navigation.navigate('PlaceForm') };
+  const add = {
+    icon: 'add',
+    label: t('places.add'),
+    onPress: () => navigation.navigate('PlaceForm'),
+  };
   const edit = (place) => navigation.navigate('PlaceForm', { placeId: place.id });
   const hasPlaces = places.length > 0;
 

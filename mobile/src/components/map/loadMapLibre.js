@@ -1,3 +1,4 @@
+import { fetchStreetTile } from '../../api/region';
 import { serverAddress } from '../../api/serverAddress';
 import { WEB_FOLDER } from '../../utils/links';
 
@@ -15,5 +16,9 @@ export async function loadMapLibre() {
   );
   const maplibre = await import(/* @metro-ignore */ `${FOLDER}/maplibre-gl.mjs`);
   maplibre.setWorkerUrl(`${FOLDER}/maplibre-gl-worker.mjs`);
+  // Tiles go through the app's own client, which adds the token and keeps it fresh.
+  maplibre.addProtocol('streets', async ({ url }, { signal }) => ({
+    data: await fetchStreetTile(url.replace('streets://', ''), signal),
+  }));
   return maplibre;
 }

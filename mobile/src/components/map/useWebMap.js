@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { logFailure } from '../../api/logFailure';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useLatest } from '../../hooks/useLatest';
 import { loadMapLibre } from './loadMapLibre';
 import { loadStreetStyle } from './streetStyle';
 
@@ -16,11 +15,10 @@ const FLAT_MAP = {
 
 /** Starts MapLibre in `container`. `view` is `{ maplibre, map }` once it can be drawn on. */
 export function useWebMap(container, label) {
-  const { colors } = useAppearance();
+  const { isDark } = useAppearance();
   const [view, setView] = useState(null);
   const [failed, setFailed] = useState(false);
   const [streets, setStreets] = useState(null);
-  const transformRequest = useLatest((...request) => streets?.transformRequest?.(...request));
 
   useEffect(() => {
     let wanted = true;
@@ -32,7 +30,6 @@ export function useWebMap(container, label) {
           ...FLAT_MAP,
           container: container.current,
           style: { version: 8, sources: {}, layers: [] },
-          transformRequest,
         });
         map.touchZoomRotate.disableRotation();
         map.keyboard.disableRotation();
@@ -47,19 +44,19 @@ export function useWebMap(container, label) {
       wanted = false;
       map?.remove();
     };
-  }, [container, transformRequest]);
+  }, [container]);
 
   useEffect(() => view?.map.getCanvas().setAttribute('aria-label', label), [view, label]);
 
   useEffect(() => {
     let wanted = true;
-    loadStreetStyle(colors)
+    loadStreetStyle(isDark)
       .then((loaded) => wanted && setStreets(loaded))
       .catch(logFailure('load the streets'));
     return () => {
       wanted = false;
     };
-  }, [colors]);
+  }, [isDark]);
 
   return { view, failed, streets };
 }

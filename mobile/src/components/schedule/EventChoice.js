@@ -1,15 +1,14 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
+import { formatInZone } from '../../utils/carpoolTimes';
 import Card from '../Card';
 import CheckRow from '../CheckRow';
 
 /** With the weekday and year, so that a misread date stands out. */
 function describeTimes({ start, end }, timeZone) {
-  const write = (time, pattern) => format(time, pattern, { in: tz(timeZone) });
+  const write = (time, pattern) => formatInZone(time, pattern, timeZone);
   const endPattern = write(start, 'P') === write(end, 'P') ? 'p' : 'EEE, MMM d, p';
   return `${write(start, 'EEE, MMM d, yyyy · p')} – ${write(end, endPattern)}`;
 }

@@ -1,5 +1,6 @@
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { zoneName } from '../../utils/carpoolTimes';
 import Banner from '../Banner';
 import Text from '../Text';
 
@@ -13,9 +14,7 @@ export default function ReadingNotes({ preview, showsFailures, onShowFailures, o
 
   return (
     <>
-      <Text variant="supporting">
-        {t('schedule.zone', { zone: timeZone.split('/').at(-1).replaceAll('_', ' ') })}
-      </Text>
+      <Text variant="supporting">{t('schedule.zone', { zone: zoneName(timeZone) })}</Text>
       {dayOrder && (
         <Banner
           tone="info"

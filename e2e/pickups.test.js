@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { destination } from '@family/common/geo';
+import { browserForFile, createGuardian, eventually, invite, stage } from './support/index.js';
+
+const browser = await browserForFile();
+const SCHOOL = { lat: 47.14, lng: 9.52 };
+
+test('acceptance check 7: a pickup sends two updates, and ends as arrived', async (t) => {
+  const { backend, phone } = await stage(t, browser);
+  const dana = await createGuardian(backend, 'Dana', { platform: 'ios' });
+  const sam = await invite(backend, dana, 'teen', 'Sam');
+  const drive = (metres) => dana.checkIn([destination(SCHOOL, metres, 90)]);
+  await sam.checkIn([SCHOOL]);
+  await drive(10000);
+  const { page: rider } = await phone({ as: sam });
+  const { page: driver } = await phone({ as: dana, path: `members/${sam.id}` });
+
+  await driver.getByRole('button', { name: 'On my way' }).first().click();
+  await driver.getByTestId('pickup-card').getByText('15 min away (approximate)').waitFor();
+  await rider.getByText('Dana is on the way').waitFor();
+  for (const [metres, minutes] of [
+    [8000, 12],
+    [6600, 10],
+    [4000, 6],
+    [1300, 2],
+    [600, 1],
+  ]) {
+    await drive(metres);
+    await rider.getByText(`${minutes} min away (approximate)`, { exact: true }).waitFor();
+    if (minutes === 10)
+      await rider.getByTestId('toast').getByText('Dana is roughly 10 min away').waitFor();
+  }
+  await drive(60);
+  await driver.getByTestId('pickup-card').getByText('Arrived').waitFor();
+  await rider.getByText('Arrived', { exact: true }).waitFor();
+  const titles = (await sam.get('/alerts')).alerts.map(({ title }) => title);
+  assert.deepEqual(titles, ['Dana is roughly 2 min away', 'Dana is roughly 10 min away']);
+});
+
+test('a driver who cannot see the rider picks a place, and can cancel', async (t) => {
+  const { backend, phone } = await stage(t, browser);
+  const dana = await createGuardian(backend);
+  const [sam, kit] = [
+    await invite(backend, dana, 'teen', 'Sam'),
+    await invite(backend, dana, 'teen', 'Kit'),
+  ];
+  await dana.post('/places', { name: 'School', ...SCHOOL });
+  const { page } = await phone({ as: sam, path: 'settings' });
+  await page.getByLabel('On my way').click();
+  await page.getByRole('button', { name: /Kit.*Choose a place/s }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /School/ })
+    .click();
+  await page.getByText('Meeting at School').waitFor();
+  await page.getByRole('button', { name: 'Cancel pickup' }).click();
+  await eventually(async () => (await kit.get('/pickups')).pickups[0].state === 'cancelled');
+  assert.equal((await kit.get('/alerts')).alerts[0].title, 'Your pickup was cancelled');
+});

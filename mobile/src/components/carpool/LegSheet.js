@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSession } from '../../context/SessionContext';
+import { t } from '../../i18n';
+import { legLabel } from '../../utils/carpoolTimes';
+import Button from '../Button';
+import SectionLabel from '../SectionLabel';
+import Sheet from '../Sheet';
+import RiderSwitches from './RiderSwitches';
+
+export default function LegSheet({ leg, carpool, onAction, onChanged, onDismiss }) {
+  const navigation = useNavigation();
+  const { family } = useSession();
+  const afterClosing = (next) => () => {
+    onDismiss();
+    next();
+  };
+  return (
+    <Sheet visible title={legLabel(leg, carpool.timeZone)} onDismiss={onDismiss}>
+      <SectionLabel>{t('riders.onThisLeg')}</SectionLabel>
+      <RiderSwitches
+        scope={`legs/${leg.id}`}
+        riderIds={leg.riders.map(({ memberId }) => memberId)}
+        onChanged={onChanged}
+      />
+      {carpool.organizerFamilyId === family.id && (
+        <>
+          <Button
+            variant="plain"
+            label={t('legs.edit')}
+            onPress={afterClosing(() =>
+              navigation.navigate('LegForm', { carpoolId: carpool.id, legId: leg.id }),
+            )}
+          />
+          <Button
+            variant="danger"
+            label={t('legs.actions.cancel')}
+            onPress={afterClosing(() => onAction(leg, 'cancel'))}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

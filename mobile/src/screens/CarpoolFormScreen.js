@@ -1,0 +1,51 @@
+import CarpoolDetailsForm from '../components/carpool/CarpoolDetailsForm';
+import CarpoolFamilies from '../components/carpool/CarpoolFamilies';
+import RiderSwitches from '../components/carpool/RiderSwitches';
+import Loaded from '../components/Loaded';
+import Screen from '../components/Screen';
+import SectionLabel from '../components/SectionLabel';
+import { useFeedback } from '../context/FeedbackContext';
+import { useSession } from '../context/SessionContext';
+import { useCarpool } from '../hooks/useCarpool';
+import { t } from '../i18n';
+
+export default function CarpoolFormScreen({ navigation, route }) {
+  const { family } = useSession();
+  const { toast } = useFeedback();
+  const carpoolId = route.params?.carpoolId;
+  const resource = useCarpool(carpoolId);
+
+  if (!carpoolId) {
+    return (
+      <Screen title={t('carpools.create')}>
+        <CarpoolDetailsForm
+          onSaved={({ id }) => navigation.replace('CarpoolDetail', { carpoolId: id })}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('carpools.manage')} subtitle={resource.data?.carpool.name}>
+      <Loaded resource={resource}>
+        {({ carpool }) => (
+          <>
+            {carpool.organizerFamilyId === family.id && (
+              <CarpoolDetailsForm
+                carpool={carpool}
+                onSaved={() => toast({ title: t('carpools.saved') })}
+              />
+            )}
+            <SectionLabel>{t('riders.standing')}</SectionLabel>
+            <RiderSwitches
+              scope={`carpools/${carpool.id}`}
+              riderIds={carpool.standingRiderIds}
+              onChanged={resource.reload}
+            />
+            <SectionLabel>{t('carpools.families')}</SectionLabel>
+            <CarpoolFamilies carpool={carpool} onChanged={resource.reload} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

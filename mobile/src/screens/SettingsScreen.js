@@ -1,0 +1,154 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { removeMember } from '../api/family';
+import { serverAddress } from '../api/serverAddress';
+import Card from '../components/Card';
+import NotificationsRow from '../components/NotificationsRow';
+import OfflineBanner from '../components/OfflineBanner';
+import Row from '../components/Row';
+import RowGroup from '../components/RowGroup';
+import Screen from '../components/Screen';
+import SectionLabel from '../components/SectionLabel';
+import Segmented from '../components/Segmented';
+import Text from '../components/Text';
+import { useAppearance } from '../context/AppearanceContext';
+import { useFamily } from '../context/FamilyContext';
+import { useFeedback } from '../context/FeedbackContext';
+import { useSession } from '../context/SessionContext';
+import { useAction } from '../hooks/useAction';
+import { useSignOut } from '../hooks/useSignOut';
+import { t } from '../i18n';
+import { shareFromThisDevice } from '../tracking';
+
+const APPEARANCES = ['dark', 'light', 'system'];
+
+export default function SettingsScreen({ navigation }) {
+  const { account, device, member, family, refreshSession } = useSession();
+  const { members } = useFamily();
+  const { preference, setPreference } = useAppearance();
+  const { confirm } = useFeedback();
+  const signOut = useSignOut();
+  const openPolicy = useAction(() => openBrowserAsync(`${serverAddress}/privacy`));
+  const share = useAction(async () => {
+    await shareFromThisDevice();
+    await refreshSession();
+  });
+  const leave = useAction(async () => {
+    const question = {
+      title: t('settings.leaveTitle', { family: family.name }),
+      message: t(members.length > 1 ? 'settings.leaveMessage' : 'settings.leaveAloneMessage'),
+    };
+    if (!(await confirm({ ...question, confirmLabel: t('settings.leaveConfirm'), danger: true })))
+      return;
+    await removeMember(member.id);
+    await refreshSession();
+  });
+  const go = (name, params) => () => navigation.navigate(name, params);
+  const sharesHere = member.deviceId === device.id;
+
+  return (
+    <Screen title={t('tabs.Settings')}>
+      <OfflineBanner />
+      <RowGroup>
+        <Row
+          avatar={member}
+          title={member.displayName}
+          subtitle={account?.email ?? family.name}
+          pill={{ label: t(`roles.${member.role}`) }}
+        />
+      </RowGroup>
+
+      <SectionLabel>{t('settings.privacy')}</SectionLabel>
+      <RowGroup>
+        <Row
+          icon="eye"
+          title={t('settings.visibility')}
+          subtitle={t('settings.visibilityHint')}
+          onPress={go('Visibility')}
+        />
+        {account && (
+          <Row
+            icon="phone-portrait"
+            tone="success"
+            title={t('settings.shareHere')}
+            subtitle={t(sharesHere ? 'settings.sharesHere' : 'settings.sharesElsewhere')}
+            busy={share.busy}
+            onPress={sharesHere ? undefined : share.run}
+          />
+        )}
+        <Row
+          icon="document-text"
+          tone="info"
+          title={t('settings.policy')}
+          onPress={openPolicy.run}
+        />
+      </RowGroup>
+
+      <SectionLabel>{t('settings.thisDevice')}</SectionLabel>
+      <RowGroup>
+        <NotificationsRow />
+      </RowGroup>
+      <Card>
+        <Segmented
+          label={t('settings.appearance')}
+          options={APPEARANCES.map((value) => ({
+            value,
+            label: t(`settings.appearances.${value}`),
+          }))}
+          value={preference}
+          onChange={setPreference}
+        />
+      </Card>
+
+      {account && members.length > 1 && (
+        <>
+          <SectionLabel>{family.name}</SectionLabel>
+          <RowGroup>
+            {members
+              .filter(({ id }) => id !== member.id)
+              .map((other) => (
+                <Row
+                  key={other.id}
+                  avatar={other}
+                  title={other.displayName}
+                  subtitle={t(`roles.${other.role}`)}
+                  onPress={go('MemberDetail', { memberId: other.id })}
+                />
+              ))}
+          </RowGroup>
+        </>
+      )}
+
+      {account && (
+        <>
+          <SectionLabel>{t('settings.account')}</SectionLabel>
+          <RowGroup>
+            <Row icon="key" title={t('password.title')} onPress={go('Password')} />
+            <Row
+              icon="log-out"
+              tone="danger"
+              title={t('common.signOut')}
+              busy={signOut.busy}
+              onPress={signOut.run}
+            />
+            <Row
+              icon="exit"
+              tone="danger"
+              title={t('settings.leave')}
+              busy={leave.busy}
+              onPress={leave.run}
+            />
+            <Row
+              icon="trash"
+              tone="danger"
+              title={t('deleteAccount.title')}
+              onPress={go('DeleteAccount')}
+            />
+          </RowGroup>
+        </>
+      )}
+      <Text variant="supporting" center>
+        {t('app.notEmergency')}
+      </Text>
+    </Screen>
+  );
+}
