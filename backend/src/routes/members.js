@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { flagField } from '@family/common/inputs';
 import { parse } from '../errors.js';
+import { assertAccount } from '../services/callers.js';
 import { removeMember } from '../services/departures.js';
 import { shareFromDevice } from '../services/devices.js';
 import { describeMembers } from '../services/members.js';
@@ -31,6 +32,7 @@ export default async function memberRoutes(api, { ctx }) {
   });
 
   api.post('/devices/current/share', asMember, async ({ caller }) => {
+    assertAccount(caller);
     await shareFromDevice(ctx, caller);
     return {};
   });

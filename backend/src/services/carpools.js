@@ -52,7 +52,7 @@ export async function describeCarpool(ctx, caller, carpoolId) {
   const carpool = await joinedCarpool(ctx, caller, carpoolId);
   return {
     carpool: await carpoolView(ctx, caller, carpool),
-    legs: await legViews(ctx, caller, { carpoolId }),
+    legs: await legViews(ctx, caller, { 'legs.carpoolId': carpoolId }),
   };
 }
 

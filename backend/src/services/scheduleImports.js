@@ -66,6 +66,8 @@ export function importSchedule(ctx, caller, carpoolId, { source, events, rowsFai
       rowsFailed,
       at: ctx.clock.now(),
     });
-    return (await legViews(ctx, caller, { carpoolId })).filter(({ id }) => legIds.has(id));
+    return (await legViews(ctx, caller, { 'legs.carpoolId': carpoolId })).filter(({ id }) =>
+      legIds.has(id),
+    );
   });
 }

@@ -9,3 +9,4 @@ export { createStorage, postgresUrl } from './storage.js';
 export { addPendingChild, cardsOf, giveConsent, readLedger } from './cards.js';
 export { addLeg, createCarpool, legSeenBy } from './carpools.js';
 export { addLinkedChild, linkDevice } from './children.js';
+export { createFullFamily, SCHOOL } from './fullFamily.js';
