@@ -5,3 +5,8 @@ export const WEB_FOLDER = 'app';
 export function inviteCodeIn(text) {
   return text.match(/\/join\/([^\s/?#]+)/)?.[1] ?? text.trim();
 }
+
+/** The code in a device setup link, or null if the text holds no such link. */
+export function deviceCodeIn(text) {
+  return text.match(/\/link\/([^\s/?#]+)/)?.[1] ?? null;
+}

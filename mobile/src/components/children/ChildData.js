@@ -1,0 +1,87 @@
+import { RETENTION_MS } from '@family/common/limits';
+import { DAY } from '@family/common/time';
+import { format } from 'date-fns';
+import { getCalendars } from 'expo-localization';
+import { useEffect, useState } from 'react';
+import { fetchChildData, fetchChildExport } from '../../api/children';
+import { logFailure } from '../../api/logFailure';
+import { useAction } from '../../hooks/useAction';
+import { useResource } from '../../hooks/useResource';
+import { t } from '../../i18n';
+import { discardSharedFiles, shareJsonFile } from '../../utils/shareFile';
+import Loaded from '../Loaded';
+import Row from '../Row';
+import RowGroup from '../RowGroup';
+import Screen from '../Screen';
+import SectionLabel from '../SectionLabel';
+import Text from '../Text';
+import DataDays from './DataDays';
+import DeleteChildDialog from './DeleteChildDialog';
+
+const KINDS = {
+  points: 'location',
+  events: 'home',
+  pickups: 'navigate',
+  rides: 'car',
+  devices: 'phone-portrait',
+  consents: 'shield-checkmark',
+};
+
+export default function ChildData({ child }) {
+  const summary = useResource(() => fetchChildData(child.id, getCalendars()[0].timeZone));
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  const share = useAction(async () => {
+    const text = JSON.stringify(await fetchChildExport(child.id), null, 2);
+    await shareJsonFile(`child-data-${format(Date.now(), 'yyyy-MM-dd')}.json`, text);
+  });
+  useEffect(() => () => void discardSharedFiles().catch(logFailure('discard an export')), []);
+
+  return (
+    <Screen
+      title={t('childData.title', { name: child.displayName })}
+      subtitle={t('childData.kept', { days: RETENTION_MS / DAY })}
+      onRefresh={summary.reload}
+    >
+      <Loaded resource={summary}>
+        {({ counts, days }) => (
+          <>
+            <RowGroup>
+              {Object.entries(KINDS).map(([kind, icon]) => (
+                <Row
+                  key={kind}
+                  icon={icon}
+                  title={t(`childData.kinds.${kind}`)}
+                  trailing={
+                    <Text variant="row" testID={`count-${kind}`}>
+                      {counts[kind].toLocaleString()}
+                    </Text>
+                  }
+                />
+              ))}
+            </RowGroup>
+            <SectionLabel>{t('childData.byDay')}</SectionLabel>
+            <DataDays memberId={child.id} days={days} />
+          </>
+        )}
+      </Loaded>
+      <RowGroup>
+        <Row
+          icon="download"
+          tone="info"
+          title={t('childData.export')}
+          subtitle={t('childData.exportHint')}
+          busy={share.busy}
+          onPress={share.run}
+        />
+        <Row
+          icon="trash"
+          tone="danger"
+          title={t('childData.delete', { name: child.displayName })}
+          onPress={() => setIsDeleting(true)}
+        />
+      </RowGroup>
+      {isDeleting && <DeleteChildDialog child={child} onDismiss={() => setIsDeleting(false)} />}
+    </Screen>
+  );
+}

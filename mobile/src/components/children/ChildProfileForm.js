@@ -1,0 +1,44 @@
+import { childProfileInput } from '@family/common/childInputs';
+import { useNavigation } from '@react-navigation/native';
+import { editChild } from '../../api/children';
+import { useFamily } from '../../context/FamilyContext';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import Button from '../Button';
+import Card from '../Card';
+import ErrorBanner from '../ErrorBanner';
+import Field from '../Field';
+import Screen from '../Screen';
+
+export default function ChildProfileForm({ child }) {
+  const navigation = useNavigation();
+  const { refreshFamily } = useFamily();
+  const form = useForm({
+    schema: childProfileInput,
+    initial: { displayName: child.displayName, birthYear: String(child.birthYear) },
+    prepare: (typed) => ({ ...typed, birthYear: Number(typed.birthYear) }),
+    async onSubmit(profile) {
+      await editChild(child.id, profile);
+      await refreshFamily();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen title={t('child.editTitle')}>
+      <Card>
+        <Field label={t('child.firstName')} icon="person-outline" {...form.field('displayName')} />
+        <Field
+          label={t('age.birthYear')}
+          icon="calendar-outline"
+          inputMode="numeric"
+          maxLength={4}
+          onSubmitEditing={form.submit}
+          {...form.field('birthYear')}
+        />
+        <ErrorBanner error={form.error} />
+        <Button label={t('common.save')} busy={form.busy} onPress={form.submit} />
+      </Card>
+    </Screen>
+  );
+}

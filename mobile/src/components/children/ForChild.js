@@ -1,0 +1,30 @@
+import { Fragment } from 'react';
+import { useFamily } from '../../context/FamilyContext';
+import { useSession } from '../../context/SessionContext';
+import { t } from '../../i18n';
+import EmptyState from '../EmptyState';
+import ErrorState from '../ErrorState';
+import LoadingState from '../LoadingState';
+import Screen from '../Screen';
+
+/** Shows `children(child)` to a guardian, or else a screen that says why it cannot. */
+export default function ForChild({ memberId, title, children }) {
+  const { isGuardian } = useSession();
+  const { members, loaded, error, refreshFamily } = useFamily();
+  const child = members.find(({ id, role }) => id === memberId && role === 'child');
+  if (child && isGuardian) return <Fragment key={child.id}>{children(child)}</Fragment>;
+
+  const problem = isGuardian ? 'gone' : 'guardiansOnly';
+  return (
+    <Screen title={title}>
+      {loaded && (
+        <EmptyState
+          icon={isGuardian ? 'person' : 'lock-closed'}
+          title={t(`child.${problem}.title`)}
+          message={t(`child.${problem}.message`)}
+        />
+      )}
+      {!loaded && (error ? <ErrorState error={error} onRetry={refreshFamily} /> : <LoadingState />)}
+    </Screen>
+  );
+}

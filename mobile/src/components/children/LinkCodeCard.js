@@ -1,0 +1,71 @@
+import { LINK_CODE_LIFETIME_MS } from '@family/common/limits';
+import { SECOND } from '@family/common/time';
+import { setStringAsync } from 'expo-clipboard';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { useAppearance } from '../../context/AppearanceContext';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useAction } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
+import { radius, spacing } from '../../theme';
+import Button from '../Button';
+import Card from '../Card';
+import EmptyState from '../EmptyState';
+import Text from '../Text';
+
+const QR_SIZE = 200;
+
+function asCountdown(ms) {
+  const seconds = Math.ceil(ms / SECOND);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export default function LinkCodeCard({ name, code: { url, expiresAt } }) {
+  const { colors } = useAppearance();
+  const { toast } = useFeedback();
+  const leftMs = Math.min(expiresAt - useNow(SECOND), LINK_CODE_LIFETIME_MS);
+
+  const copy = useAction(async () => {
+    if (!(await setStringAsync(url))) throw new Error(t('inviteLink.copyFailed'));
+    toast({ title: t('inviteLink.copied') });
+  });
+
+  if (leftMs <= 0) {
+    return (
+      <EmptyState
+        icon="timer"
+        tone="warning"
+        title={t('deviceSetup.expiredTitle')}
+        message={t('deviceSetup.expiredMessage')}
+      />
+    );
+  }
+
+  return (
+    <Card>
+      <Text center>{t('deviceSetup.howTo', { name })}</Text>
+      <View
+        accessible
+        role="img"
+        aria-label={t('deviceSetup.qrLabel', { name })}
+        style={[styles.paper, { backgroundColor: colors.qrPaper }]}
+      >
+        <QRCode value={url} size={QR_SIZE} color={colors.qrInk} backgroundColor={colors.qrPaper} />
+      </View>
+      <Text variant="row" role="timer" center style={styles.countdown}>
+        {t('deviceSetup.countdown', { time: asCountdown(leftMs) })}
+      </Text>
+      <Text variant="supporting" center selectable testID="device-link">
+        {url}
+      </Text>
+      <Button variant="link" icon="copy-outline" label={t('inviteLink.copy')} onPress={copy.run} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The white margin is the quiet zone that a scanner needs.
+  paper: { alignSelf: 'center', padding: spacing.xl, borderRadius: radius.card },
+  countdown: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,10 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { serverAddress } from '../../api/serverAddress';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import Button from '../Button';
+
+export default function PrivacyPolicyLink() {
+  const open = useAction(() => openBrowserAsync(`${serverAddress}/privacy`));
+  return <Button variant="link" icon="open-outline" label={t('notice.policy')} onPress={open.run} />;
+}

@@ -1,0 +1,50 @@
+import { newChildInput } from '@family/common/childInputs';
+import { useState } from 'react';
+import { addChild } from '../api/children';
+import BirthYearFields from '../components/BirthYearFields';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import ErrorBanner from '../components/ErrorBanner';
+import Field from '../components/Field';
+import Screen from '../components/Screen';
+import Text from '../components/Text';
+import { useFamily } from '../context/FamilyContext';
+import { useForm } from '../hooks/useForm';
+import { t } from '../i18n';
+import { newId } from '../utils/newId';
+
+export default function AddChildScreen({ navigation }) {
+  const { refreshFamily } = useFamily();
+  // Made here, so that sending again after a lost reply adds no twin.
+  const [id] = useState(newId);
+  const form = useForm({
+    schema: newChildInput,
+    initial: { displayName: '', birthYear: '', hasTurned13: false },
+    prepare: (typed) => ({ ...typed, id, birthYear: Number(typed.birthYear) }),
+    async onSubmit(input) {
+      await addChild(input);
+      await refreshFamily();
+      navigation.replace('Consent', { memberId: id });
+    },
+  });
+
+  return (
+    <Screen title={t('child.addTitle')}>
+      <Card>
+        <Field
+          label={t('child.firstName')}
+          icon="person-outline"
+          autoCapitalize="words"
+          autoComplete="off"
+          {...form.field('displayName')}
+        />
+        <BirthYearFields form={form} />
+        <ErrorBanner error={form.error} />
+        <Button label={t('common.continue')} busy={form.busy} onPress={form.submit} />
+      </Card>
+      <Text variant="supporting" center>
+        {t('child.addHint')}
+      </Text>
+    </Screen>
+  );
+}
