@@ -1,8 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Platform, Share, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
-import { useFeedback } from '../context/FeedbackContext';
 import { useAction } from '../hooks/useAction';
+import { useCopyLink } from '../hooks/useCopyLink';
 import { useNow } from '../hooks/useNow';
 import { t } from '../i18n';
 import { radius, spacing } from '../theme';
@@ -12,14 +11,10 @@ import Text from './Text';
 
 export default function InviteLink({ invite, message }) {
   const { colors } = useAppearance();
-  const { toast } = useFeedback();
   const now = useNow();
   const canShare = Platform.OS !== 'web' || 'share' in navigator;
 
-  const copy = useAction(async () => {
-    if (!(await setStringAsync(invite.url))) throw new Error(t('inviteLink.copyFailed'));
-    toast({ title: t('inviteLink.copied') });
-  });
+  const copy = useCopyLink(invite.url);
   const share = useAction(async () => {
     try {
       await Share.share({ message: `${message} ${invite.url}` });

@@ -5,7 +5,7 @@ import { t } from '../i18n';
 export default function ChildDataScreen({ route: { params } }) {
   return (
     <ForChild memberId={params.memberId} title={t('child.data')}>
-      {(child) => <ChildData child={child}  />}
+      {(child) => <ChildData child={child} />}
     </ForChild>
   );
 }

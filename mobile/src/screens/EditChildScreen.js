@@ -5,7 +5,7 @@ import { t } from '../i18n';
 export default function EditChildScreen({ route: { params } }) {
   return (
     <ForChild memberId={params.memberId} title={t('child.editTitle')}>
-      {(child) => <ChildProfileForm child={child}  />}
+      {(child) => <ChildProfileForm child={child} />}
     </ForChild>
   );
 }

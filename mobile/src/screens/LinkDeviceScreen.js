@@ -62,7 +62,11 @@ export default function LinkDeviceScreen({ navigation, route }) {
       {givenCode ? (
         <>
           <Text center>{t('linkDevice.effect')}</Text>
-          <Button label={t('linkDevice.link')} busy={link.busy} onPress={() => link.run(givenCode)} />
+          <Button
+            label={t('linkDevice.link')}
+            busy={link.busy}
+            onPress={() => link.run(givenCode)}
+          />
           {link.error && <Button variant="link" label={t('linkDevice.scan')} onPress={scanAgain} />}
         </>
       ) : (

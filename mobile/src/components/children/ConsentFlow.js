@@ -56,7 +56,13 @@ export default function ConsentFlow({ child, resumedId }) {
     if (reason) {
       const retry = { label: t('consent.retry'), busy: start.busy, onPress: start.run };
       return (
-        <EmptyState icon="card" tone="danger" title={t('consent.failed')} message={reason} action={retry} />
+        <EmptyState
+          icon="card"
+          tone="danger"
+          title={t('consent.failed')}
+          message={reason}
+          action={retry}
+        />
       );
     }
     if (isVerified) return <ConsentRecord consent={consent} />;

@@ -45,7 +45,12 @@ export default function ConsentNotice({ name, busy, onAgree }) {
       </RowGroup>
       <PrivacyPolicyLink />
       <Card>
-        <CheckRow label={t('notice.agree', values)} checked={agreed} error={problem} onChange={tick} />
+        <CheckRow
+          label={t('notice.agree', values)}
+          checked={agreed}
+          error={problem}
+          onChange={tick}
+        />
         <Button
           label={t('notice.submit')}
           busy={busy}

@@ -1,11 +1,9 @@
 import { LINK_CODE_LIFETIME_MS } from '@family/common/limits';
 import { SECOND } from '@family/common/time';
-import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useFeedback } from '../../context/FeedbackContext';
-import { useAction } from '../../hooks/useAction';
+import { useCopyLink } from '../../hooks/useCopyLink';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
 import { radius, spacing } from '../../theme';
@@ -23,13 +21,9 @@ function asCountdown(ms) {
 
 export default function LinkCodeCard({ name, code: { url, expiresAt } }) {
   const { colors } = useAppearance();
-  const { toast } = useFeedback();
   const leftMs = Math.min(expiresAt - useNow(SECOND), LINK_CODE_LIFETIME_MS);
 
-  const copy = useAction(async () => {
-    if (!(await setStringAsync(url))) throw new Error(t('inviteLink.copyFailed'));
-    toast({ title: t('inviteLink.copied') });
-  });
+  const copy = useCopyLink(url);
 
   if (leftMs <= 0) {
     return (

@@ -6,5 +6,7 @@ import Button from '../Button';
 
 export default function PrivacyPolicyLink() {
   const open = useAction(() => openBrowserAsync(`${serverAddress}/privacy`));
-  return <Button variant="link" icon="open-outline" label={t('notice.policy')} onPress={open.run} />;
+  return (
+    <Button variant="link" icon="open-outline" label={t('notice.policy')} onPress={open.run} />
+  );
 }

@@ -34,16 +34,22 @@ export default {
     },
     carpools: {
       title: 'Carpools',
-      detail: 'Other families see a first name only if you agree to that separately, and never a position.',
+      detail:
+        'Other families see a first name only if you agree to that separately, and never a position.',
     },
-    kept: { title: 'How long it is kept', detail: 'Location history is deleted after %{days} days.' },
+    kept: {
+      title: 'How long it is kept',
+      detail: 'Location history is deleted after %{days} days.',
+    },
     choices: {
       title: 'You stay in charge',
-      detail: 'From %{name}’s profile you can review, export or delete the data, or withdraw consent, at any time.',
+      detail:
+        'From %{name}’s profile you can review, export or delete the data, or withdraw consent, at any time.',
     },
     card: {
       title: 'A $1 card check',
-      detail: 'To show that you are an adult, $1 is held on your card and released at once. You are never charged.',
+      detail:
+        'To show that you are an adult, $1 is held on your card and released at once. You are never charged.',
     },
     policy: 'Read the privacy policy',
     agree: 'I am %{name}’s parent or legal guardian, and I consent.',
@@ -56,7 +62,8 @@ export default {
     testMode: 'Test mode. Only test cards work, and no money moves.',
     toPay: {
       title: 'Check your card',
-      message: '$1 is held and released at once, so you are never charged. If you are interrupted, you carry on from here with no second hold.',
+      message:
+        '$1 is held and released at once, so you are never charged. If you are interrupted, you carry on from here with no second hold.',
       unreachable: 'We keep trying, and this screen updates by itself.',
     },
     paid: {
@@ -67,7 +74,8 @@ export default {
     unreachable: 'The card processor is not answering',
     openPage: 'Continue to the payment page',
     pageIsOpen: 'Finish on the payment page, or close it to come back.',
-    popupBlocked: 'The browser blocked the payment page. Allow pop-ups for this site, and try again.',
+    popupBlocked:
+      'The browser blocked the payment page. Allow pop-ups for this site, and try again.',
     progress: 'Step %{step} of 4: %{title}',
     steps: {
       created: 'Notice accepted',
@@ -104,13 +112,15 @@ export default {
     howTo: 'On %{name}’s device, open the app, tap “Set up a child device” and scan this code.',
     qrLabel: 'QR code that links %{name}’s device',
     countdown: 'Expires in %{time}',
-    terms: 'A code works once, and whoever uses it sees your family, so keep it private. A new code cancels earlier codes and removes %{name}’s earlier device.',
+    terms:
+      'A code works once, and whoever uses it sees your family, so keep it private. A new code cancels earlier codes and removes %{name}’s earlier device.',
     generate: 'Make a code',
     regenerate: 'Regenerate',
     expiredTitle: 'This code has expired',
     expiredMessage: 'Regenerate it when the device is at hand.',
     replaceTitle: 'Remove %{name}’s current device?',
-    replaceMessage: 'Making a new code removes it at once. You will not see where %{name} is until the new device is linked.',
+    replaceMessage:
+      'Making a new code removes it at once. You will not see where %{name} is until the new device is linked.',
     replace: 'Remove it and make a code',
     linkedTitle: 'Device linked',
     linkedMessage: 'Allow location on that device, and %{name} appears on the map.',
@@ -119,7 +129,8 @@ export default {
   linkDevice: {
     howTo: 'Scan the QR code that a guardian opens from the child’s profile.',
     fromLink: 'You opened a setup link.',
-    effect: 'This device will share its location with the family that sent the link. Go on only if it came from your own family.',
+    effect:
+      'This device will share its location with the family that sent the link. Go on only if it came from your own family.',
     scan: 'Scan the QR code',
     viewfinder: 'Camera. Point it at the QR code.',
     cameraDenied: 'The camera is not allowed. Allow it, or paste the link below.',
@@ -128,7 +139,8 @@ export default {
     link: 'Link this device',
     refused: 'This device was not linked',
     notOurs: 'That is not a setup link. Use the one on the guardian’s Device setup screen.',
-    inUse: '%{name} is signed in here. Linking signs them out, and clears what this device has saved.',
+    inUse:
+      '%{name} is signed in here. Linking signs them out, and clears what this device has saved.',
     takeOverTitle: 'Make this the child’s device?',
     takeOver: 'Sign out and link',
   },
@@ -163,7 +175,8 @@ export default {
     exportHint: 'Everything, as one JSON file',
     delete: 'Delete %{name}’s data',
     deleteTitle: 'Delete %{name}’s data?',
-    deleteMessage: 'This erases the profile, all history and the consent record, and unlinks the device. It cannot be undone.',
+    deleteMessage:
+      'This erases the profile, all history and the consent record, and unlinks the device. It cannot be undone.',
     typeName: 'Type %{name} to confirm',
     deleteForGood: 'Delete for good',
     deleted: '%{name}’s data was deleted',
