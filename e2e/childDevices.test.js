@@ -166,6 +166,8 @@ test('a guardian edits a child, and a 13th birthday is asked about when adding o
   await app.page.getByLabel('First name').fill('Mila');
   await button(app.page, 'Save').click();
   await app.page.getByRole('heading', { name: 'Mila' }).waitFor();
+  await button(app.page, /Who can see them/).click();
+  await app.page.getByRole('switch').first().waitFor();
 
   const page = await app.open('add-child');
   await page.getByLabel('First name').fill('Leo');

@@ -4,7 +4,7 @@ import { t } from '../i18n';
 import CheckRow from './CheckRow';
 import Field from './Field';
 
-/** For a form with `birthYear` and `hasTurned13`; the second is asked only when it decides. */
+/** For a form with `birthYear`. If it has `hasTurned13`, that is asked only when it decides. */
 export default function BirthYearFields({ form }) {
   const now = useNow();
   return (
@@ -17,7 +17,7 @@ export default function BirthYearFields({ form }) {
         onSubmitEditing={form.submit}
         {...form.field('birthYear')}
       />
-      {needsBirthdayAnswer(Number(form.values.birthYear), now) && (
+      {'hasTurned13' in form.values && needsBirthdayAnswer(Number(form.values.birthYear), now) && (
         <CheckRow label={t('age.hasTurned13')} {...form.check('hasTurned13')} />
       )}
     </>

@@ -4,6 +4,7 @@ import { editChild } from '../../api/children';
 import { useFamily } from '../../context/FamilyContext';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+import BirthYearFields from '../BirthYearFields';
 import Button from '../Button';
 import Card from '../Card';
 import ErrorBanner from '../ErrorBanner';
@@ -28,14 +29,7 @@ export default function ChildProfileForm({ child }) {
     <Screen title={t('child.editTitle')}>
       <Card>
         <Field label={t('child.firstName')} icon="person-outline" {...form.field('displayName')} />
-        <Field
-          label={t('age.birthYear')}
-          icon="calendar-outline"
-          inputMode="numeric"
-          maxLength={4}
-          onSubmitEditing={form.submit}
-          {...form.field('birthYear')}
-        />
+        <BirthYearFields form={form} />
         <ErrorBanner error={form.error} />
         <Button label={t('common.save')} busy={form.busy} onPress={form.submit} />
       </Card>
