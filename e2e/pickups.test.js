@@ -47,7 +47,7 @@ test('a driver who cannot see the rider picks a place, and can cancel', async (t
   ];
   await dana.post('/places', { name: 'School', ...SCHOOL });
   const { page } = await phone({ as: sam, path: 'settings' });
-  await page.getByLabel('On my way').click();
+  await page.getByText('On my way').click();
   await page.getByRole('button', { name: /Kit.*Choose a place/s }).click();
   await page
     .getByRole('dialog')

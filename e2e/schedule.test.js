@@ -32,7 +32,7 @@ async function openImport(t, backendOptions) {
   };
 }
 
-test('acceptance 10: ten rows, one ending before it starts, make 18 legs', async (t) => {
+test('acceptance check 10: ten rows, one ending before it starts, make 18 legs', async (t) => {
   const { page, button, legs, choose } = await openImport(t);
   await choose('otters.csv', fixture('acceptance-10.csv').toString().replaceAll('2027', NEXT_YEAR));
 

@@ -29,7 +29,7 @@ export async function openPhone(browser, backend, { as, at, path = '', ...option
     },
     ...options,
   });
-  context.setDefaultTimeout(45_000);
+  context.setDefaultTimeout(Number(process.env.E2E_PATIENCE_MS ?? 45_000));
 
   const phone = {
     context,
