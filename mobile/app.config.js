@@ -33,7 +33,7 @@ module.exports = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
-    './plugins/withoutReporting',
+    './plugins/withoutUnusedServices',
     [
       'expo-location',
       {

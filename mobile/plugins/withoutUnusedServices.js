@@ -2,6 +2,7 @@ const {
   AndroidConfig,
   withAndroidManifest,
   withEntitlementsPlist,
+  withInfoPlist,
 } = require('expo/config-plugins');
 
 const SWITCHES_OFF = [
@@ -13,13 +14,18 @@ const SWITCHES_OFF = [
 const STATISTICS_SERVICE =
   'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery';
 
-/** Notifications and the camera link push and statistics libraries that this app never uses. */
-module.exports = function withoutReporting(config) {
+/** Expo's modules bring push, background fetch and usage statistics, which this app never uses. */
+module.exports = function withoutUnusedServices(config) {
   const withoutPush = withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];
     return mod;
   });
-  return withAndroidManifest(withoutPush, (mod) => {
+  const withoutFetch = withInfoPlist(withoutPush, (mod) => {
+    const modes = mod.modResults.UIBackgroundModes ?? [];
+    mod.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return mod;
+  });
+  return withAndroidManifest(withoutFetch, (mod) => {
     const manifest = AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
     for (const name of SWITCHES_OFF) {

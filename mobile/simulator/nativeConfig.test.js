@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, before, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
+const require = createRequire(import.meta.url);
+const { AndroidConfig, XML } = require('expo/config-plugins');
+
+const MOBILE = fileURLToPath(new URL('..', import.meta.url));
+const NOT_NEEDED = /[\\/](src|simulator|dist|ios|android|node_modules|\.expo)$/;
+
+let project;
+let manifest;
+
+// `expo prebuild --no-install` writes the native projects without either vendor's SDK.
+before(async () => {
+  project = await mkdtemp(join(tmpdir(), 'prebuild-'));
+  await cp(MOBILE, project, { recursive: true, filter: (path) => !NOT_NEEDED.test(path) });
+  await symlink(join(MOBILE, '../node_modules'), join(project, 'node_modules'));
+  await promisify(execFile)(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'],
+    { cwd: project, env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+  );
+  const path = join(project, 'android/app/src/main/AndroidManifest.xml');
+  manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(path);
+});
+
+after(() => rm(project, { recursive: true, force: true }));
+
+async function readPlist(name) {
+  const text = await readFile(join(project, 'ios/FamilyCarpool', name), 'utf8');
+  const keys = [].concat((await XML.parseXMLAsync(text)).plist.dict[0].key ?? []);
+  return { text, keys };
+}
+
+function androidPermissions({ removed }) {
+  return manifest.manifest['uses-permission']
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
+    .map(({ $ }) => $['android:name'].split('.').pop())
+    .sort();
+}
+
+test('iOS may use location in the background, and asks only for what the app uses', async () => {
+  const { text, keys } = await readPlist('Info.plist');
+  const modes = text.match(/<key>UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s)[1];
+  assert.deepEqual(modes.match(/(?<=<string>)[^<]+/g), ['location']);
+  assert.deepEqual(keys.filter((key) => key.endsWith('UsageDescription')).sort(), [
+    'NSCameraUsageDescription',
+    'NSLocationAlwaysAndWhenInUseUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+  ]);
+});
+
+test('iOS claims no push entitlement', async () => {
+  assert.deepEqual((await readPlist('FamilyCarpool.entitlements')).keys, []);
+});
+
+test('Android may use location in the background, and asks only for what the app uses', () => {
+  assert.deepEqual(androidPermissions({ removed: false }), [
+    'ACCESS_BACKGROUND_LOCATION',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'RECEIVE_BOOT_COMPLETED',
+    'VIBRATE',
+  ]);
+  const removed = androidPermissions({ removed: true });
+  for (const name of ['AD_ID', 'READ_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']) {
+    assert.ok(removed.includes(name), `${name} is blocked`);
+  }
+});
+
+test('Android backs nothing up, and its Google libraries are told not to report', () => {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+  assert.equal(application.$['android:allowBackup'], 'false');
+  const read = (name) => AndroidConfig.Manifest.getMainApplicationMetaDataValue(manifest, name);
+  assert.equal(read('firebase_messaging_auto_init_enabled'), 'false');
+  assert.equal(read('firebase_data_collection_default_enabled'), 'false');
+  const removed = application.service.filter(({ $ }) => $['tools:node'] === 'remove');
+  assert.match(removed[0].$['android:name'], /datatransport/);
+});

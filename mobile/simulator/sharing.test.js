@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { distanceM } from '@family/common/geo';
+import { pinState } from '@family/common/pinState';
+import { MINUTE, SECOND } from '@family/common/time';
+import { givePhone, storedPoints } from './family.js';
+import { FAR_AWAY, HOME, isGpsOn, phoneTest, recordQueuedPoints, SCHOOL } from './scene.js';
+
+async function seenBy(viewer, member) {
+  const { members } = await viewer.call('GET', '/members');
+  return members.find(({ id }) => id === member.id);
+}
+
+const statusOf = (phone) => phone.process.app.getTrackingStatus();
+
+phoneTest(
+  'nothing is captured before permission, and a fix is sent as soon as it is given',
+  { permission: 'undetermined' },
+  async ({ world, guardian, teen, phone }) => {
+    assert.equal(statusOf(phone).permission, 'undetermined');
+    assert.deepEqual(phone.location.taskNames, []);
+    assert.deepEqual(await storedPoints(world, teen), []);
+
+    await world.finish(phone.process.app.askForLocation('location'));
+    await world.run(5 * SECOND);
+    assert.equal(statusOf(phone).permission, 'whileUsing');
+    assert.ok((await seenBy(guardian, teen)).location);
+
+    await world.finish(phone.process.app.askForLocation('always'));
+    await world.run(5 * SECOND);
+    assert.equal((await seenBy(guardian, teen)).tracking.permission, 'always');
+    assert.equal(phone.location.optionsOf('places').length, 2);
+  },
+);
+
+for (const permission of ['denied', 'approximate']) {
+  phoneTest(`${permission} location is reported, and uses no GPS`, {}, async (scene) => {
+    const { world, guardian, teen, phone, map } = scene;
+    phone.close();
+    phone.setPermission(permission);
+    phone.open();
+    map.watch();
+    await world.run(MINUTE);
+    assert.equal(statusOf(phone).permission, permission);
+    assert.equal((await seenBy(guardian, teen)).tracking.permission, permission);
+    assert.equal(isGpsOn(phone), false);
+  });
+}
+
+phoneTest(
+  'sharing resumes by itself when location services come back on',
+  { jobsEveryMs: 30 * SECOND },
+  async ({ world, guardian, teen, phone, map }) => {
+    phone.setServices(false);
+    phone.close();
+    await world.run(10 * MINUTE);
+    assert.equal(pinState(await seenBy(guardian, teen), Date.now()), 'locationOff');
+
+    phone.setServices(true);
+    await world.run(10 * MINUTE);
+    await world.run(phone.journeys.goTo(SCHOOL) + 3 * MINUTE);
+    assert.equal(map.alerts.at(-1).data.type, 'place:arrive');
+    assert.equal(pinState(await seenBy(guardian, teen), Date.now()), 'resting');
+  },
+);
+
+phoneTest('pausing stops all capture until it is resumed', {}, async ({ world, teen, phone, map }) => {
+  const pause = (paused) => teen.call('PUT', `/members/${teen.id}/pause`, { paused });
+  map.watch();
+  await world.run(MINUTE);
+  await pause(true);
+  await world.run(2 * SECOND);
+  assert.equal(statusOf(phone).sharing, 'paused');
+  assert.deepEqual(phone.location.taskNames, []);
+
+  const captured = recordQueuedPoints(phone);
+  await world.run(phone.journeys.goTo(SCHOOL));
+  assert.equal(captured.size, 0);
+
+  await pause(false);
+  await world.run(30 * SECOND);
+  assert.ok(distanceM(map.positions.at(-1), SCHOOL) < 50);
+});
+
+phoneTest('a second phone shares only once it is told to', {}, async (scene) => {
+  const { world, guardian, teen, phone, platform } = scene;
+  const spare = await givePhone(world, teen, { platform, start: FAR_AWAY });
+  assert.equal(statusOf(spare).sharing, 'otherDevice');
+  assert.deepEqual(spare.location.taskNames, []);
+  assert.ok(distanceM((await seenBy(guardian, teen)).location, HOME) < 3000);
+
+  await world.finish(spare.process.app.shareFromThisDevice());
+  await world.run(10 * SECOND);
+  assert.ok(distanceM((await seenBy(guardian, teen)).location, FAR_AWAY) < 3000);
+  assert.deepEqual(phone.location.taskNames, []);
+});
+
+function assertWiped(phone, keptKeys) {
+  assert.deepEqual(phone.location.taskNames, []);
+  const holdsData = ([, text]) => !['[]', 'null'].includes(text);
+  assert.deepEqual([...phone.storage].filter(holdsData).map(([key]) => key), keptKeys);
+}
+
+phoneTest('a closed phone stops and wipes itself once its member is removed', {}, async (scene) => {
+  const { world, guardian, teen, phone } = scene;
+  phone.close();
+  await world.run(MINUTE);
+  await guardian.call('DELETE', `/members/${teen.id}`, {});
+  await world.run(phone.journeys.goTo(SCHOOL) + 15 * MINUTE);
+  assertWiped(phone, ['credentials']);
+});
+
+phoneTest('a closed phone stops and wipes itself once it is revoked', {}, async (scene) => {
+  const { world, teen, phone } = scene;
+  phone.close();
+  await world.run(MINUTE);
+  const change = { currentPassword: teen.account.password, newPassword: 'another password' };
+  await teen.call('POST', '/auth/password', change);
+  await world.run(phone.journeys.goTo(SCHOOL) + MINUTE);
+  assertWiped(phone, []);
+});

@@ -1,0 +1,89 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { SECOND } from '@family/common/time';
+import FakeTimers from '@sinonjs/fake-timers';
+import { buildApp } from '../../backend/src/app.js';
+import { locationJobs } from '../../backend/src/jobs/location.js';
+import { createLog } from '../../backend/src/log.js';
+import { openDatabase } from '../../backend/src/models/database.js';
+import { readSettings } from '../../backend/src/settings.js';
+import { SERVER_ADDRESS } from './nativeModules.js';
+import { Wire } from './wire.js';
+
+/** A midnight, in UTC. */
+export const WORLD_START = Date.UTC(2027, 2, 1);
+
+const FAKED = ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'];
+// The server batches its work with setImmediate, so it is done only after a few quiet turns.
+const QUIET_TURNS = 3;
+
+/**
+ * The real backend, on a new SQLite database and a virtual clock that the whole process shares.
+ * Only one world can run at a time. A long run may slow the server's 2 s jobs with `jobsEveryMs`.
+ */
+export async function startWorld({ startAt = WORLD_START, jobsEveryMs = 2 * SECOND } = {}) {
+  const clock = FakeTimers.install({ now: startAt, toFake: FAKED, shouldClearNativeTimers: true });
+  const dataDir = mkdtempSync(join(tmpdir(), 'simulator-'));
+  const settings = readSettings({ DATA_DIR: dataDir, PUBLIC_URL: SERVER_ADDRESS });
+  const log = createLog('error');
+  const db = await openDatabase(settings, log);
+  const { http, io, ctx } = await buildApp({ settings, db, log, clock: { now: () => Date.now() } });
+  await http.ready();
+  const wire = new Wire(http.server);
+
+  setInterval(() => {
+    for (const [name, job] of Object.entries(locationJobs)) {
+      if (wire.isServerUp) ctx.background.run(name, () => job.run(ctx));
+    }
+  }, jobsEveryMs);
+
+  let settledWrites = 0;
+  async function settle() {
+    await nextTurn();
+    while (wire.writes !== settledWrites || wire.openRequests > 0) {
+      settledWrites = wire.writes;
+      for (let turn = 0; turn < QUIET_TURNS; turn += 1) await nextTurn();
+    }
+  }
+
+  /** Runs the clock until `isDone()`, or for `limitMs`. Resolves to whether it became true. */
+  async function runUntil(isDone, limitMs) {
+    let isLate = false;
+    const limit = setTimeout(() => (isLate = true), limitMs);
+    await settle();
+    while (!isLate && !isDone()) {
+      clock.next();
+      await settle();
+    }
+    clearTimeout(limit);
+    return Boolean(isDone());
+  }
+
+  return {
+    db,
+    wire,
+    runUntil,
+    run: (ms) => runUntil(() => false, ms),
+
+    /** Runs the clock for as long as a promise from inside an app takes. */
+    async finish(promise) {
+      let isSettled = false;
+      const markSettled = () => (isSettled = true);
+      promise.then(markSettled, markSettled);
+      if (!(await runUntil(() => isSettled, 120 * SECOND))) throw new Error('The app never answered.');
+      return promise;
+    },
+
+    async stop() {
+      wire.setServerUp(false);
+      await settle();
+      io.engine.close();
+      await ctx.background.settled();
+      await db.destroy();
+      clock.uninstall();
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
