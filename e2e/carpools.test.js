@@ -59,7 +59,7 @@ test('a carpool is created, joined and given a leg and a rider through the scree
   await button(other, 'Join with an invite link').click();
   await other.getByLabel('Invite link', { exact: true }).fill(link);
   await button(other, 'Continue').click();
-  await button(other, /^Join (the|this) carpool|^Join Otters/).click();
+  await button(other, 'Join carpool').click();
   await other.getByText('Riders: Mia', { exact: true }).waitFor();
   await other.getByText('There · 3:00 PM – 3:45 PM').waitFor();
   const [{ nextLegAt, destination }] = (await omar.get('/carpools')).carpools;

@@ -43,6 +43,7 @@ export function shippedApp(wire) {
       setTimeout: process.setTimeout,
       clearTimeout: process.clearTimeout,
       Date: phoneDate(phone),
+      atob,
       URL,
       URLSearchParams,
       ...networkGlobals(phone, process, wire),

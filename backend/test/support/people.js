@@ -3,8 +3,7 @@ import { createClient } from './client.js';
 
 export const PASSWORD = 'correct horse';
 
-export async function signUp(backend, displayName = 'Dana', { platform } = {}) {
-  const email = `${randomUUID()}@example.com`;
+export async function signUp(backend, displayName = 'Dana', { platform, email = `${randomUUID()}@example.com` } = {}) {
   const account = { email, password: PASSWORD, displayName, platform };
   const tokens = await createClient(backend).post('/auth/signup', account);
   return createClient(backend, { ...tokens, email, displayName });
@@ -25,9 +24,9 @@ export async function signInAgain(backend, person, { platform } = {}) {
 export async function createGuardian(
   backend,
   displayName = 'Dana',
-  { familyName = 'Home', platform } = {},
+  { familyName = 'Home', ...account } = {},
 ) {
-  const guardian = await signUp(backend, displayName, { platform });
+  const guardian = await signUp(backend, displayName, account);
   const { member } = await guardian.post('/families', { name: familyName });
   return Object.assign(guardian, { id: member.id, familyId: member.familyId });
 }

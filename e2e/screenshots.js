@@ -1,0 +1,32 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { installSampleRegion, SAMPLE_EXTRACT } from '../backend/test/support/region.js';
+import { prepare, ROOT } from '../scripts/install.js';
+import { launchBrowser, openPhone, startBackend } from './support/index.js';
+import { createTour, walkTour } from './support/tour.js';
+
+// Saves every screen, or those named, dark and light, in test-results/screens.
+
+const FOLDER = join(ROOT, 'test-results/screens');
+const MAP_DRAWING_MS = 1500;
+const wanted = process.argv.slice(2);
+
+await prepare();
+mkdirSync(FOLDER, { recursive: true });
+const browser = await launchBrowser();
+for (const appearance of ['dark', 'light']) {
+  const backend = await startBackend({ sqlite: true, prepare: SAMPLE_EXTRACT ? installSampleRegion : undefined });
+  const stops = Object.entries(await createTour(backend)).filter(([name]) => wanted.length === 0 || wanted.includes(name));
+  await walkTour(
+    Object.fromEntries(stops),
+    (options) => openPhone(browser, backend, { ...options, appearance, deviceScaleFactor: 2 }),
+    async (page, name) => {
+      await page.waitForTimeout(MAP_DRAWING_MS);
+      await page.screenshot({ path: join(FOLDER, `${name}-${appearance}.png`) });
+    },
+  );
+  await Promise.all(browser.contexts().map((context) => context.close()));
+  await backend.close();
+}
+await browser.close();
+console.log(`Saved in ${FOLDER}`);
