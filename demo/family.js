@@ -1,6 +1,12 @@
 import { destination } from '@family/common/geo';
 import { DAY, MINUTE } from '@family/common/time';
-import { addLeg, addLinkedChild, createCarpool, createGuardian, invite } from '../backend/test/support/index.js';
+import {
+  addLeg,
+  addLinkedChild,
+  createCarpool,
+  createGuardian,
+  invite,
+} from '../backend/test/support/index.js';
 
 /** Near Vaduz, so that a Liechtenstein extract puts streets under the demo. */
 export const DEMO_HOME = { lat: 47.1425, lng: 9.5148 };
@@ -11,7 +17,11 @@ export const DEMO_HOME = { lat: 47.1425, lng: 9.5148 };
  */
 export async function createDemoFamily(backend, home = DEMO_HOME) {
   const onPhone = { platform: 'android' };
-  const dana = await createGuardian(backend, 'Dana', { familyName: 'Demo family', email: 'demo@example.com', ...onPhone });
+  const dana = await createGuardian(backend, 'Dana', {
+    familyName: 'Demo family',
+    email: 'demo@example.com',
+    ...onPhone,
+  });
   const lee = await invite(backend, dana, 'guardian', 'Lee', onPhone);
   const sam = await invite(backend, dana, 'teen', 'Sam', onPhone);
   const mia = await addLinkedChild(backend, dana, 'Mia');
@@ -33,7 +43,10 @@ export async function createDemoFamily(backend, home = DEMO_HOME) {
   const soon = Math.ceil(backend.clock.now() / (15 * MINUTE)) * 15 * MINUTE;
   const legs = [];
   for (const start of [soon, soon + 2 * DAY, soon + 7 * DAY]) {
-    legs.push(await addLeg(dana, carpool, start, 'to'), await addLeg(dana, carpool, start + 120 * MINUTE, 'from'));
+    legs.push(
+      await addLeg(dana, carpool, start, 'to'),
+      await addLeg(dana, carpool, start + 120 * MINUTE, 'from'),
+    );
   }
   await omar.post(`/legs/${legs[0].id}/claim`);
   await lee.post(`/legs/${legs[3].id}/claim`);

@@ -26,7 +26,9 @@ export async function playDemo({ trace: traceFile, region: extract, speed }) {
       follow(lee, roundOf([shops, home, pool], { steps: 40, rest: 10 }), 64, signal),
       follow(mia, roundOf([school, pool], { steps: 30, rest: 100 }), 18, signal),
       follow(omar, roundOf([school, pool], { steps: 60, rest: 3 }), 77, signal),
-      trace ? replay(sam, trace, speed, signal) : follow(sam, roundOf([home, school], { steps: 20, rest: 5 }), 48, signal),
+      trace
+        ? replay(sam, trace, speed, signal)
+        : follow(sam, roundOf([home, school], { steps: 20, rest: 5 }), 48, signal),
     ];
     console.log('Everyone in this demo is made up. Press Ctrl+C to stop it and delete its data.');
     console.log(`Open ${backend.url}\nSign in as ${dana.email} with the password: ${PASSWORD}`);

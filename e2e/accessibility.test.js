@@ -16,7 +16,10 @@ const VIEWS = {
 /** Text that runs off either side of the screen. Map labels move with the map. */
 function overflowingText() {
   return [...document.querySelectorAll('[dir=auto]')]
-    .filter((element) => element.checkVisibility() && !element.closest('.maplibregl-map, [aria-hidden=true]'))
+    .filter(
+      (element) =>
+        element.checkVisibility() && !element.closest('.maplibregl-map, [aria-hidden=true]'),
+    )
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
       return left < -1 || right > innerWidth + 1;
@@ -34,8 +37,14 @@ for (const [name, view] of Object.entries(VIEWS)) {
       async (page, screen) => {
         await page.evaluate(axe.source);
         const { violations } = await page.evaluate((rules) => window.axe.run(rules), RULES);
-        const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`));
-        problems.push(...[...found, ...(await page.evaluate(overflowingText))].map((problem) => `${screen}: ${problem}`));
+        const found = violations.flatMap(({ id, nodes }) =>
+          nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`),
+        );
+        problems.push(
+          ...[...found, ...(await page.evaluate(overflowingText))].map(
+            (problem) => `${screen}: ${problem}`,
+          ),
+        );
       },
     );
     assert.deepEqual(problems, []);

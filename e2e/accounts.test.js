@@ -13,7 +13,7 @@ import { fillSignUp, press, shown } from './support/steps.js';
 
 const browser = await browserForFile();
 
-test('acceptance 1: a new adult signs up, creates “Home” and sees the empty map', async (t) => {
+test('acceptance check 1: a new adult signs up, creates “Home” and sees the empty map', async (t) => {
   const { phone } = await stage(t, browser);
   const { page } = await phone();
   await shown(page, /not an emergency service/);

@@ -15,8 +15,13 @@ await prepare();
 mkdirSync(FOLDER, { recursive: true });
 const browser = await launchBrowser();
 for (const appearance of ['dark', 'light']) {
-  const backend = await startBackend({ sqlite: true, prepare: SAMPLE_EXTRACT ? installSampleRegion : undefined });
-  const stops = Object.entries(await createTour(backend)).filter(([name]) => wanted.length === 0 || wanted.includes(name));
+  const backend = await startBackend({
+    sqlite: true,
+    prepare: SAMPLE_EXTRACT ? installSampleRegion : undefined,
+  });
+  const stops = Object.entries(await createTour(backend)).filter(
+    ([name]) => wanted.length === 0 || wanted.includes(name),
+  );
   await walkTour(
     Object.fromEntries(stops),
     (options) => openPhone(browser, backend, { ...options, appearance, deviceScaleFactor: 2 }),

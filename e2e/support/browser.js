@@ -16,7 +16,11 @@ export function launchBrowser({ args = [] } = {}) {
  * it is that client's device. With `at`, `{ lat, lng }`, it has that position and may use it.
  * Other options go to Playwright's context.
  */
-export async function openPhone(browser, backend, { as, at, path = '', ...options } = {}) {
+export async function openPhone(
+  browser,
+  backend,
+  { as, at, path = '', appearance, ...options } = {},
+) {
   const context = await browser.newContext({
     viewport: PHONE,
     colorScheme: 'dark',
@@ -25,7 +29,7 @@ export async function openPhone(browser, backend, { as, at, path = '', ...option
     ...(at && { geolocation: geolocation(at), permissions: ['geolocation'] }),
     storageState: {
       cookies: [],
-      origins: as ? [{ origin: backend.url, localStorage: signedInStorage(as) }] : [],
+      origins: [{ origin: backend.url, localStorage: storageFor(as, appearance) }],
     },
     ...options,
   });
@@ -58,7 +62,10 @@ function geolocation({ lat, lng, accuracyM = 10 }) {
   return { latitude: lat, longitude: lng, accuracy: accuracyM };
 }
 
-function signedInStorage({ accessToken, refreshToken, deviceToken }) {
-  const credentials = deviceToken ? { deviceToken } : { accessToken, refreshToken };
-  return [{ name: 'credentials', value: JSON.stringify(credentials) }];
+function storageFor(client, appearance) {
+  const { accessToken, refreshToken, deviceToken } = client ?? {};
+  const credentials = client && { accessToken, refreshToken, deviceToken };
+  return Object.entries({ credentials, 'pref:appearance': appearance })
+    .filter(([, value]) => value)
+    .map(([name, value]) => ({ name, value: JSON.stringify(value) }));
 }

@@ -8,15 +8,29 @@ export async function createTour(backend) {
   const { dana, lee, sam, mia, omar, places, carpool } = await createDemoFamily(backend);
   const { home, school } = places;
   const now = backend.clock.now();
-  const visit = (place, minutesAgo) => [0, 15000].map((ms) => ({ lat: place.lat, lng: place.lng, recordedAt: now - minutesAgo * MINUTE + ms }));
-  await mia.checkIn([...visit(home, 300), ...visit(school, 280), ...visit(school, 4)].map((fix) => ({ ...fix, batteryPct: 18 })));
+  const visit = (place, minutesAgo) =>
+    [0, 15000].map((ms) => ({
+      lat: place.lat,
+      lng: place.lng,
+      recordedAt: now - minutesAgo * MINUTE + ms,
+    }));
+  await mia.checkIn(
+    [...visit(home, 300), ...visit(school, 280), ...visit(school, 4)].map((fix) => ({
+      ...fix,
+      batteryPct: 18,
+    })),
+  );
   await sam.checkIn([...visit(school, 40), { ...destination(home, 750, 20), batteryPct: 48 }]);
   await lee.checkIn([{ ...destination(home, 1000, 140), batteryPct: 64 }]);
   await dana.checkIn(visit(home, 1));
   await omar.checkIn([destination(home, 700, 0)]);
   await lee.post('/pickups', { riderMemberId: mia.id });
 
-  const [newcomer, alone, parent] = [await signUp(backend, 'Kit'), await createGuardian(backend), await createGuardian(backend)];
+  const [newcomer, alone, parent] = [
+    await signUp(backend, 'Kit'),
+    await createGuardian(backend),
+    await createGuardian(backend),
+  ];
   const pending = await addPendingChild(parent, 'Zoe');
   const { code } = (await dana.post('/invites', { role: 'guardian' })).invite;
   const stop = (as, path, shows) => ({ as, path, shows });

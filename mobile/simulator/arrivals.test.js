@@ -33,14 +33,18 @@ phoneTest(
   },
 );
 
-phoneTest('a walk there and back is told in order', SLOW_JOBS, async ({ world, guardian, phone }) => {
-  phone.close();
-  for (const place of [SCHOOL, HOME]) {
-    await world.run(phone.journeys.goTo(place, WALKING_M_PER_SEC) + 20 * MINUTE);
-  }
-  const told = typesOf(await inboxOf(guardian)).slice(-4);
-  assert.deepEqual(told, ['place:leave', 'place:arrive', 'place:leave', 'place:arrive']);
-});
+phoneTest(
+  'a walk there and back is told in order',
+  SLOW_JOBS,
+  async ({ world, guardian, phone }) => {
+    phone.close();
+    for (const place of [SCHOOL, HOME]) {
+      await world.run(phone.journeys.goTo(place, WALKING_M_PER_SEC) + 20 * MINUTE);
+    }
+    const told = typesOf(await inboxOf(guardian)).slice(-4);
+    assert.deepEqual(told, ['place:leave', 'place:arrive', 'place:leave', 'place:arrive']);
+  },
+);
 
 phoneTest(
   'the arrival still comes, once, after a reboot with the app never opened',
@@ -99,7 +103,9 @@ phoneTest(
       ROW_OF_PLACES.filter((place) =>
         phone.location
           .optionsOf('places')
-          .some(({ latitude, longitude }) => distanceM(place, { lat: latitude, lng: longitude }) < 1),
+          .some(
+            ({ latitude, longitude }) => distanceM(place, { lat: latitude, lng: longitude }) < 1,
+          ),
       );
     assert.deepEqual(monitored(), ROW_OF_PLACES.slice(0, 20));
 
@@ -134,7 +140,10 @@ phoneTest(
     await world.run(MINUTE);
     const leave = (await inboxOf(guardian)).at(-1);
     assert.equal(leave.data.type, 'place:leave');
-    assert.deepEqual(parent.notifications.map(({ id }) => id), [leave.id]);
+    assert.deepEqual(
+      parent.notifications.map(({ id }) => id),
+      [leave.id],
+    );
     assert.equal(placeAlerts().length, 1);
   },
 );

@@ -34,7 +34,8 @@ const ACTIONS = {
     map.lookAway();
   },
   move: ({ phone }, pick) => phone.journeys.goTo(SPOTS[pick % SPOTS.length]),
-  narrow: ({ phone }, pick) => phone.setPermission(['whileUsing', 'approximate', 'denied'][pick % 3]),
+  narrow: ({ phone }, pick) =>
+    phone.setPermission(['whileUsing', 'approximate', 'denied'][pick % 3]),
   servicesOff: ({ phone }) => phone.setServices(false),
   allow: ({ phone }) => {
     phone.setPermission('always');
@@ -74,9 +75,13 @@ function assertGpsKeptItsLease(phone, watching) {
     const end = until ?? Date.now();
     let reasonUntil = from;
     for (const spell of watching) {
-      if (spell.from <= reasonUntil + MAX_LIVE_LEASE_MS) reasonUntil = Math.max(reasonUntil, spell.until);
+      if (spell.from <= reasonUntil + MAX_LIVE_LEASE_MS)
+        reasonUntil = Math.max(reasonUntil, spell.until);
     }
-    assert.ok(end - reasonUntil <= MAX_LIVE_LEASE_MS, `GPS ran ${(end - reasonUntil) / SECOND} s over`);
+    assert.ok(
+      end - reasonUntil <= MAX_LIVE_LEASE_MS,
+      `GPS ran ${(end - reasonUntil) / SECOND} s over`,
+    );
   }
 }
 
@@ -103,13 +108,18 @@ async function play(scene, steps) {
   assert.equal(await world.finish(phone.process.app.flushQueue()), 0);
 
   const stored = (await storedPoints(world, teen)).slice(before.length);
-  assert.deepEqual(stored.map(({ recordedAt }) => toIso(recordedAt)), [...captured.keys()].sort());
+  assert.deepEqual(
+    stored.map(({ recordedAt }) => toIso(recordedAt)),
+    [...captured.keys()].sort(),
+  );
 
   const shown = [...parent.toasts, ...parent.notifications].map(({ id }) => id);
   assert.deepEqual(shown, [...new Set(shown)]);
   if (!steps.some(({ action }) => action === 'crashMidWriteParent')) {
     const { alerts } = await guardian.call('GET', '/alerts');
-    const missed = alerts.filter(({ id, quiet, at }) => !quiet && !shown.includes(id) && Date.parse(at) > scene.startedAt);
+    const missed = alerts.filter(
+      ({ id, quiet, at }) => !quiet && !shown.includes(id) && Date.parse(at) > scene.startedAt,
+    );
     assert.deepEqual(missed, []);
   }
 

@@ -52,7 +52,12 @@ export async function createFamily(world, places) {
 /** Signs `person` in on a new phone at `start`, and leaves the app open. `setup` sets its fields. */
 export async function givePhone(world, person, { platform, start, seed, ...setup }) {
   const route = new Route(start);
-  const phone = new Phone({ platform, seed, route: route.positionAt, program: shippedApp(world.wire) });
+  const phone = new Phone({
+    platform,
+    seed,
+    route: route.positionAt,
+    program: shippedApp(world.wire),
+  });
   Object.assign(phone, setup, { journeys: route });
   phone.open();
   const { app, onScreen } = phone.process;
@@ -72,7 +77,11 @@ export async function openMap(world, viewer, member) {
     agent: world.wire,
     transports: ['websocket'],
     forceNew: true,
-    auth: (answer) => viewer.accessToken().then((token) => answer({ token }), () => answer({})),
+    auth: (answer) =>
+      viewer.accessToken().then(
+        (token) => answer({ token }),
+        () => answer({}),
+      ),
   });
   socket.on('location:update', (position) => {
     if (position.memberId === member.id) map.positions.push({ ...position, heardAt: Date.now() });

@@ -61,7 +61,10 @@ phoneTest('watched, it is live within 2 s and reports every 15 s', {}, async (sc
   assert.ok(heard[0] - watchedAt <= 5 * SECOND, 'a first fix comes before GPS is warm');
   const gaps = heard.slice(3).map((at, index) => at - heard[index + 2]);
   assert.ok(gaps.length >= 17);
-  assert.deepEqual(gaps.filter((gap) => Math.abs(gap - 15 * SECOND) > SECOND), []);
+  assert.deepEqual(
+    gaps.filter((gap) => Math.abs(gap - 15 * SECOND) > SECOND),
+    [],
+  );
   assert.equal(phone.meter.gpsRuns.at(-1).from <= watchedAt + 2 * SECOND, true, 'one unbroken run');
 
   const status = phone.process.app.getTrackingStatus();

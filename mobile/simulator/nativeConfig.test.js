@@ -52,9 +52,16 @@ test('iOS may use location in the background, and asks only for what the app use
   assert.deepEqual(modes.match(/(?<=<string>)[^<]+/g), ['location']);
   assert.deepEqual(keys.filter((key) => key.endsWith('UsageDescription')).sort(), [
     'NSCameraUsageDescription',
+    'NSLocalNetworkUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
   ]);
+  // The development launcher asks for the local network, and release builds strip that.
+  const buildSteps = await readFile(
+    join(project, 'ios/FamilyCarpool.xcodeproj/project.pbxproj'),
+    'utf8',
+  );
+  assert.match(buildSteps, /Delete :NSLocalNetworkUsageDescription/);
 });
 
 test('iOS claims no push entitlement', async () => {

@@ -89,10 +89,22 @@ export function networkGlobals(phone, process, wire) {
       const inApp = (handle) =>
         receive((data) => process.connections.has(this) && process.deliver(() => handle(data)));
       this.#socket = new NodeWebSocket(url, { agent: wire })
-        .on('open', inApp(() => this.onopen?.()))
-        .on('message', inApp((data) => this.onmessage?.({ data: String(data) })))
-        .on('error', receive(() => this.drop()))
-        .on('close', receive(() => this.drop()));
+        .on(
+          'open',
+          inApp(() => this.onopen?.()),
+        )
+        .on(
+          'message',
+          inApp((data) => this.onmessage?.({ data: String(data) })),
+        )
+        .on(
+          'error',
+          receive(() => this.drop()),
+        )
+        .on(
+          'close',
+          receive(() => this.drop()),
+        );
     }
   }
 

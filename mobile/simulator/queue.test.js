@@ -26,10 +26,16 @@ phoneTest(
     phone.open();
     await world.run(MINUTE);
 
-    const stored = await storedSince(world, teen, startedAt);
-    assert.deepEqual(stored.map(({ recordedAt }) => toIso(recordedAt)), [...captured.keys()]);
+    // A point from before the network went may still have been waiting in the queue.
+    const stored = await storedSince(world, teen, Date.parse([...captured.keys()][0]));
+    assert.deepEqual(
+      stored.map(({ recordedAt }) => toIso(recordedAt)),
+      [...captured.keys()],
+    );
     const { events } = await guardian.call('GET', `/members/${teen.id}/place-events`);
-    const arrivals = events.filter(({ type, at }) => type === 'arrive' && Date.parse(at) > startedAt + MINUTE);
+    const arrivals = events.filter(
+      ({ type, at }) => type === 'arrive' && Date.parse(at) > startedAt + MINUTE,
+    );
     assert.equal(arrivals.length, 14);
   },
 );
@@ -54,7 +60,9 @@ phoneTest(
     phone.setNetwork('up');
     await world.run(10 * SECOND);
     assert.equal(await app.countQueued(), 0);
-    const old = (await storedPoints(world, teen)).filter(({ recordedAt }) => recordedAt < firstAt + HOUR);
+    const old = (await storedPoints(world, teen)).filter(
+      ({ recordedAt }) => recordedAt < firstAt + HOUR,
+    );
     assert.equal(old.length, 1199);
   },
 );

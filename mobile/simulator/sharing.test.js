@@ -63,23 +63,27 @@ phoneTest(
   },
 );
 
-phoneTest('pausing stops all capture until it is resumed', {}, async ({ world, teen, phone, map }) => {
-  const pause = (paused) => teen.call('PUT', `/members/${teen.id}/pause`, { paused });
-  map.watch();
-  await world.run(MINUTE);
-  await pause(true);
-  await world.run(2 * SECOND);
-  assert.equal(statusOf(phone).sharing, 'paused');
-  assert.deepEqual(phone.location.taskNames, []);
+phoneTest(
+  'pausing stops all capture until it is resumed',
+  {},
+  async ({ world, teen, phone, map }) => {
+    const pause = (paused) => teen.call('PUT', `/members/${teen.id}/pause`, { paused });
+    map.watch();
+    await world.run(MINUTE);
+    await pause(true);
+    await world.run(2 * SECOND);
+    assert.equal(statusOf(phone).sharing, 'paused');
+    assert.deepEqual(phone.location.taskNames, []);
 
-  const captured = recordQueuedPoints(phone);
-  await world.run(phone.journeys.goTo(SCHOOL));
-  assert.equal(captured.size, 0);
+    const captured = recordQueuedPoints(phone);
+    await world.run(phone.journeys.goTo(SCHOOL));
+    assert.equal(captured.size, 0);
 
-  await pause(false);
-  await world.run(30 * SECOND);
-  assert.ok(distanceM(map.positions.at(-1), SCHOOL) < 50);
-});
+    await pause(false);
+    await world.run(30 * SECOND);
+    assert.ok(distanceM(map.positions.at(-1), SCHOOL) < 50);
+  },
+);
 
 phoneTest('a second phone shares only once it is told to', {}, async (scene) => {
   const { world, guardian, teen, phone, platform } = scene;
@@ -97,7 +101,10 @@ phoneTest('a second phone shares only once it is told to', {}, async (scene) => 
 function assertWiped(phone, keptKeys) {
   assert.deepEqual(phone.location.taskNames, []);
   const holdsData = ([, text]) => !['[]', 'null'].includes(text);
-  assert.deepEqual([...phone.storage].filter(holdsData).map(([key]) => key), keptKeys);
+  assert.deepEqual(
+    [...phone.storage].filter(holdsData).map(([key]) => key),
+    keptKeys,
+  );
 }
 
 phoneTest('a closed phone stops and wipes itself once its member is removed', {}, async (scene) => {

@@ -72,7 +72,8 @@ export async function startWorld({ startAt = WORLD_START, jobsEveryMs = 2 * SECO
       let isSettled = false;
       const markSettled = () => (isSettled = true);
       promise.then(markSettled, markSettled);
-      if (!(await runUntil(() => isSettled, 120 * SECOND))) throw new Error('The app never answered.');
+      if (!(await runUntil(() => isSettled, 120 * SECOND)))
+        throw new Error('The app never answered.');
       return promise;
     },
 

@@ -3,7 +3,11 @@ import { createClient } from './client.js';
 
 export const PASSWORD = 'correct horse';
 
-export async function signUp(backend, displayName = 'Dana', { platform, email = `${randomUUID()}@example.com` } = {}) {
+export async function signUp(
+  backend,
+  displayName = 'Dana',
+  { platform, email = `${randomUUID()}@example.com` } = {},
+) {
   const account = { email, password: PASSWORD, displayName, platform };
   const tokens = await createClient(backend).post('/auth/signup', account);
   return createClient(backend, { ...tokens, email, displayName });
