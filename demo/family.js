@@ -15,7 +15,10 @@ export const DEMO_HOME = { lat: 47.1425, lng: 9.5148 };
  * Two made-up families, made through the API as the tests make theirs: places, a child with
  * consent, and a carpool whose first leg is under way.
  */
-export async function createDemoFamily(backend, home = DEMO_HOME) {
+export async function createDemoFamily(
+  backend,
+  { home = DEMO_HOME, timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone } = {},
+) {
   const onPhone = { platform: 'android' };
   const dana = await createGuardian(backend, 'Dana', {
     familyName: 'Demo family',
@@ -36,7 +39,7 @@ export async function createDemoFamily(backend, home = DEMO_HOME) {
 
   const carpool = await createCarpool([dana, omar], {
     name: 'Swim team',
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone,
     destinationPlaceId: places.pool.id,
   });
   await dana.put(`/carpools/${carpool.id}/riders/${mia.id}`, { shareName: true });

@@ -18,7 +18,9 @@ export async function playDemo({ trace: traceFile, region: extract, speed }) {
   for (const name of ['SIGINT', 'SIGTERM']) process.on(name, () => stopping.abort());
 
   try {
-    const { dana, lee, sam, mia, omar, places } = await createDemoFamily(backend, trace?.[0]);
+    const { dana, lee, sam, mia, omar, places } = await createDemoFamily(backend, {
+      home: trace?.[0],
+    });
     const { home, school, pool } = places;
     const shops = destination(home, 900, 60);
     const phones = [

@@ -103,7 +103,7 @@ test('a teen leaves, another is removed, and the last guardian deletes everythin
   await teen.getByLabel('Family name').waitFor();
 
   const { page } = await phone({ as: dana, path: 'settings' });
-  await tap(page, /Sam/);
+  await tap(page, /Sam.*Teen/s);
   await tap(page, /Remove from the family/);
   await tap(page, 'Remove');
   await eventually(async () => (await sam.get('/me')).member === null);

@@ -22,11 +22,11 @@ export function isGoodFix(fix) {
   return fix.accuracyM > 0 && fix.accuracyM <= GOOD_ACCURACY_M;
 }
 
-export function suggestsInside(fix, place) {
+function suggestsInside(fix, place) {
   return distanceM(fix, place) <= place.radiusM + (fix.accuracyM ?? 0);
 }
 
-export function suggestsOutside(fix, place) {
+function suggestsOutside(fix, place) {
   return distanceM(fix, place) > place.radiusM + Math.max(LEAVE_MARGIN_M, fix.accuracyM ?? 0);
 }
 

@@ -5,7 +5,9 @@ import { createDemoFamily } from '../../demo/family.js';
 
 /** Every screen, with something on it, as `{ name: { as, path, shows } }`. */
 export async function createTour(backend) {
-  const { dana, lee, sam, mia, omar, places, carpool } = await createDemoFamily(backend);
+  const { dana, lee, sam, mia, omar, places, carpool } = await createDemoFamily(backend, {
+    timeZone: 'America/Chicago',
+  });
   const { home, school } = places;
   const now = backend.clock.now();
   const visit = (place, minutesAgo) =>
@@ -33,6 +35,14 @@ export async function createTour(backend) {
   ];
   const pending = await addPendingChild(parent, 'Zoe');
   const { code } = (await dana.post('/invites', { role: 'guardian' })).invite;
+  await backend.settled();
+  // Otherwise each would first open under a toast, and with no position of its own.
+  for (const person of [dana, lee, sam, mia]) {
+    await person.post('/alerts/ack', {
+      ids: (await person.get('/alerts')).alerts.map(({ id }) => id),
+    });
+    person.at = (await person.sees(person)).location;
+  }
   const stop = (as, path, shows) => ({ as, path, shows });
   return {
     welcome: stop(undefined, '', 'Get started'),
@@ -70,7 +80,7 @@ export async function createTour(backend) {
 export async function walkTour(tour, open, look) {
   const phones = new Map();
   for (const [name, { as, path, shows }] of Object.entries(tour)) {
-    if (!phones.has(as)) phones.set(as, await open({ as }));
+    if (!phones.has(as)) phones.set(as, await open({ as, at: as?.at }));
     const { page } = phones.get(as);
     await page.goto(new URL(`/app/${path}`, page.url()).href);
     await page.getByText(shows).filter({ visible: true }).first().waitFor();

@@ -20,6 +20,15 @@
       #root {
         display: flex;
       }
+      #root .maplibregl-ctrl-attrib,
+      #root .maplibregl-ctrl-attrib a {
+        background: var(--credit-ground);
+        color: var(--credit-ink);
+        font:
+          11px/24px Inter_400Regular,
+          sans-serif;
+        border-top-left-radius: 10px;
+      }
     </style>
   </head>
   <body>

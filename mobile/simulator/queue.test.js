@@ -3,6 +3,9 @@ import { DAY, HOUR, MINUTE, SECOND, toIso } from '@family/common/time';
 import { storedPoints } from './family.js';
 import { FAR_AWAY, HOME, phoneTest, recordQueuedPoints, SCHOOL } from './scene.js';
 
+// A point from before the test began may still have been waiting in the queue.
+const firstTime = (captured) => Date.parse([...captured.keys()][0]);
+
 async function storedSince(world, member, time) {
   return (await storedPoints(world, member)).filter(({ recordedAt }) => recordedAt >= time);
 }
@@ -26,8 +29,7 @@ phoneTest(
     phone.open();
     await world.run(MINUTE);
 
-    // A point from before the network went may still have been waiting in the queue.
-    const stored = await storedSince(world, teen, Date.parse([...captured.keys()][0]));
+    const stored = await storedSince(world, teen, firstTime(captured));
     assert.deepEqual(
       stored.map(({ recordedAt }) => toIso(recordedAt)),
       [...captured.keys()],
@@ -72,7 +74,6 @@ for (const clockOffsetMs of [HOUR, -HOUR]) {
     `with its clock ${clockOffsetMs > 0 ? 'fast' : 'slow'} by an hour and replies lost, each point is stored once at its true time`,
     { clockOffsetMs },
     async ({ world, teen, phone, map }) => {
-      const startedAt = Date.now();
       const captured = recordQueuedPoints(phone);
       phone.journeys.goTo(FAR_AWAY);
       map.watch();
@@ -83,7 +84,7 @@ for (const clockOffsetMs of [HOUR, -HOUR]) {
       }
       assert.equal(await world.finish(phone.process.app.flushQueue()), 0);
 
-      const stored = await storedSince(world, teen, startedAt);
+      const stored = await storedSince(world, teen, firstTime(captured) - clockOffsetMs - SECOND);
       assert.equal(stored.length, captured.size);
       assert.ok(stored.length > 150);
       assert.ok(Math.abs(Date.now() - stored.at(-1).recordedAt) < 20 * SECOND);

@@ -38,10 +38,9 @@ function readable(db, since) {
     );
 }
 
-export function listInbox(db, memberId, { since, before, limit }) {
+export function listInbox(db, memberId, { since, limit }) {
   return readable(db, since)
     .where('alerts.memberId', '=', memberId)
-    .$if(before !== undefined, (query) => query.where('at', '<=', before))
     .orderBy('at', 'desc')
     .$if(limit !== undefined, (query) => query.limit(limit))
     .execute();

@@ -55,10 +55,10 @@ function alertView({ id, title, body, data, at, quiet }) {
   return { id, title, body, data: JSON.parse(data), at: toIso(at), quiet: Boolean(quiet) };
 }
 
-/** The member's inbox, newest first: all of it, or `limit` alerts from `before` back. */
-export async function readInbox(ctx, memberId, { before, limit } = {}) {
+/** The member's inbox, newest first: all of it, or the newest `limit` alerts. */
+export async function readInbox(ctx, memberId, limit) {
   const since = ctx.clock.now() - RETENTION_MS;
-  return (await listInbox(ctx.db, memberId, { since, before, limit })).map(alertView);
+  return (await listInbox(ctx.db, memberId, { since, limit })).map(alertView);
 }
 
 export async function undeliveredAlerts(ctx, deviceId) {

@@ -4,7 +4,6 @@ import { toIso } from '@family/common/time';
 import { conflict } from '../errors.js';
 import { deleteDeliveries } from '../models/alerts.js';
 import { updateMember } from '../models/members.js';
-import { selectPlacesOfFamilies } from '../models/places.js';
 import { insertPoints } from '../models/points.js';
 import { lockStatesOfDevices, saveStates } from '../models/trackingStates.js';
 import { undeliveredAlerts } from './alerts.js';
@@ -12,7 +11,8 @@ import { requestCheckIn, tellFamilyChanged } from './announcements.js';
 import { createBatcher } from './batcher.js';
 import { assertMember, identify } from './callers.js';
 import { mayTakeSharing } from './devices.js';
-import { groupBy, indexBy } from './groupBy.js';
+import { indexBy } from './groupBy.js';
+import { createPlaceCache } from './placeCache.js';
 import { recordPlaceEvents } from './placeEvents.js';
 import { admissiblePoints, clockOffset } from './pointIntake.js';
 import { deliverPositions, followJourneys } from './positionDelivery.js';
@@ -24,10 +24,14 @@ const POINTS_PER_BATCH = 2000;
 
 /** Gives `checkIn(upload)`. Uploads that arrive together share a few queries and one commit. */
 export function createCheckIns(ctx) {
-  const submit = createBatcher((uploads) => transact(ctx, (ctx) => runBatch(ctx, uploads)), {
-    maxWeight: POINTS_PER_BATCH,
-    weightOf: (upload) => upload.points.length + 1,
-  });
+  const placesOf = createPlaceCache();
+  const submit = createBatcher(
+    (uploads) => transact(ctx, (ctx) => runBatch(ctx, uploads, placesOf)),
+    {
+      maxWeight: POINTS_PER_BATCH,
+      weightOf: (upload) => upload.points.length + 1,
+    },
+  );
   return async (upload) => (await submit(upload)) ?? refuse(ctx, upload.deviceId);
 }
 
@@ -40,7 +44,7 @@ async function refuse(ctx, deviceId) {
   );
 }
 
-async function runBatch(ctx, uploads) {
+async function runBatch(ctx, uploads, placesOf) {
   const rows = await lockStatesOfDevices(ctx.db, {
     deviceIds: uploads.map((upload) => upload.deviceId),
   });
@@ -48,11 +52,10 @@ async function runBatch(ctx, uploads) {
   // Two devices of one member work on the same state.
   const states = indexBy(rows, 'memberId');
   const now = ctx.clock.now();
-  const familyIds = rows.map((row) => row.familyId);
   const batch = {
     now,
     serverTime: toIso(now),
-    places: groupBy(await selectPlacesOfFamilies(ctx.db, { familyIds }), 'familyId'),
+    places: await placesOf(ctx.db, rows),
     reasons: await reasonsByMember(ctx, [...states.keys()], now),
     points: [],
     events: [],
@@ -95,7 +98,7 @@ async function takeSharing(ctx, state, { deviceId, points }) {
 }
 
 function answer(batch, state, upload, shares) {
-  const places = batch.places.get(state.familyId) ?? [];
+  const places = batch.places.get(state.familyId);
   const visits = JSON.parse(state.visits);
   const decision = shares
     ? decideMode(state, batch.reasons.get(state.memberId), batch.now)
@@ -108,7 +111,10 @@ function answer(batch, state, upload, shares) {
   const placesAreStale =
     upload.placesVersion !== undefined && upload.placesVersion !== state.placesVersion;
   return {
-    ...decision,
+    mode: decision.mode,
+    liveForSec: decision.liveForSec,
+    reasons: decision.reasons,
+    windows: decision.windows,
     sharing: shares ? ownSharing : 'otherDevice',
     serverTime: batch.serverTime,
     insidePlaceIds: insidePlaceIds(visits),
@@ -126,7 +132,8 @@ function takePoints(batch, state, upload, visits, places) {
   const rules = { offsetMs: state.clockOffsetMs, pauses: JSON.parse(state.pauses), now };
   let moved = false;
   for (const point of admissiblePoints(upload.points, rules)) {
-    batch.points.push({ ...point, id: randomUUID(), memberId });
+    const { lat, lng, accuracyM, batteryPct, recordedAt } = point;
+    batch.points.push({ id: randomUUID(), memberId, lat, lng, accuracyM, batteryPct, recordedAt });
     if (state.recordedAt !== null && point.recordedAt <= state.recordedAt) continue;
     for (const event of applyFix(visits, places, point)) {
       batch.events.push({

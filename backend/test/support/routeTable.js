@@ -114,7 +114,7 @@ export const ROUTES = {
       placesVersion: 0,
     }),
   ],
-  'GET /alerts': [MEMBERS, () => ({ query: { limit: 5, before: tomorrow(0) } })],
+  'GET /alerts': [MEMBERS, () => ({ query: { limit: 100 } })],
   'POST /alerts/ack': [MEMBERS, sending({ ids: [randomUUID()] })],
   'GET /visibility': ['401 403 404 404 200 403 200', (f) => ({ query: { memberId: f.child.id } })],
   'PUT /visibility/:viewerMemberId': [

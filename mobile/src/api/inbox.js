@@ -1,6 +1,6 @@
 import { api } from './client';
 
 /** Newest first. */
-export async function fetchInbox() {
-  return (await api.get('/alerts')).alerts;
+export async function fetchInbox(limit) {
+  return (await api.get('/alerts', { params: { limit } })).alerts;
 }

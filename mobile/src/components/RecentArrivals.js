@@ -1,36 +1,20 @@
-import { t } from '../i18n';
 import { useNow } from '../hooks/useNow';
-import { formatMoment } from '../utils/format';
+import { t } from '../i18n';
 import PlaceEventList from './PlaceEventList';
 import Row from './Row';
 import RowGroup from './RowGroup';
-import SectionLabel from './SectionLabel';
 
 export default function RecentArrivals({ member }) {
   const now = useNow();
+  if (member.canSee.places) return <PlaceEventList memberId={member.id} now={now} />;
   return (
-    <>
-      <SectionLabel>{t('arrivals.current')}</SectionLabel>
-      <RowGroup>
-        <Row {...whereabouts(member, now)} />
-      </RowGroup>
-      {member.canSee.places && <PlaceEventList memberId={member.id} now={now} />}
-    </>
+    <RowGroup>
+      <Row
+        icon="eye-off-outline"
+        tone="supporting"
+        title={t('places.notShared')}
+        subtitle={t('arrivals.notSharedDetail', { name: member.displayName })}
+      />
+    </RowGroup>
   );
-}
-
-function whereabouts({ canSee, currentPlace, displayName }, now) {
-  if (!canSee.places) {
-    const subtitle = t('arrivals.notSharedDetail', { name: displayName });
-    return { icon: 'eye-off-outline', tone: 'supporting', title: t('places.notShared'), subtitle };
-  }
-  if (!currentPlace) {
-    return { icon: 'location-outline', tone: 'supporting', title: t('arrivals.elsewhere') };
-  }
-  const { name, since } = currentPlace;
-  return {
-    icon: 'location',
-    title: t('arrivals.at', { place: name }),
-    subtitle: since && t('arrivals.since', { moment: formatMoment(since, now) }),
-  };
 }

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { fetchInbox } from '../api/inbox';
 import EmptyState from '../components/EmptyState';
@@ -15,10 +16,21 @@ import { spacing } from '../theme';
 import { alertLook } from '../utils/alertLooks';
 import { formatDay, formatTime } from '../utils/format';
 
+const PAGE_SIZE = 100;
+
 export default function AlertsScreen() {
-  const inbox = useResource(fetchInbox, { events: ['alert:new', 'family:changed'] });
+  const limit = useRef(PAGE_SIZE);
+  const inbox = useResource(() => fetchInbox(limit.current), {
+    events: ['alert:new', 'family:changed'],
+  });
   const padding = useScreenPadding();
   const now = useNow();
+
+  function loadOlder() {
+    if (inbox.data?.length !== limit.current) return;
+    limit.current += PAGE_SIZE;
+    inbox.reload();
+  }
 
   return (
     <Screen title={t('inbox.title')} scroll={false}>
@@ -27,6 +39,7 @@ export default function AlertsScreen() {
         keyExtractor={({ day }) => day}
         renderItem={renderDay}
         initialNumToRender={3}
+        onEndReached={loadOlder}
         contentContainerStyle={padding}
         ListHeaderComponent={
           <Loaded resource={inbox}>

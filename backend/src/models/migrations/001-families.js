@@ -22,41 +22,56 @@ export async function up(db) {
     createdAt: TIME,
   });
 
-  await createTable(db, 'families', {
-    id: KEY,
-    name: TEXT,
-    createdAt: TIME,
-    placesVersion: `${INTEGER} default 1`,
-  });
+  await createTable(
+    db,
+    'families',
+    {
+      id: TEXT,
+      name: TEXT,
+      createdAt: TIME,
+      placesVersion: `${INTEGER} default 1`,
+    },
+    ['id'],
+  );
 
-  await createTable(db, 'members', {
-    id: KEY,
-    familyId: ownedBy('families'),
-    role: TEXT,
-    displayName: TEXT,
-    birthYear: optional(INTEGER),
-    accountId: `${optional(ownedBy('accounts'))} unique`,
-    // The one device that this member shares from.
-    deviceId: optional(TEXT),
-    consentStatus: TEXT,
-    sharingPaused: FLAG,
-    createdAt: TIME,
-  });
+  await createTable(
+    db,
+    'members',
+    {
+      id: TEXT,
+      familyId: ownedBy('families'),
+      role: TEXT,
+      displayName: TEXT,
+      birthYear: optional(INTEGER),
+      accountId: `${optional(ownedBy('accounts'))} unique`,
+      // The one device that this member shares from.
+      deviceId: optional(TEXT),
+      consentStatus: TEXT,
+      sharingPaused: FLAG,
+      createdAt: TIME,
+    },
+    ['id'],
+  );
   await createIndex(db, 'members', ['familyId']);
 
-  await createTable(db, 'devices', {
-    id: KEY,
-    accountId: optional(ownedBy('accounts')),
-    memberId: pointsAt('members'),
-    platform: TEXT,
-    pushToken: optional(TEXT),
-    status: TEXT,
-    linkedAt: TIME,
-    refreshCount: `${INTEGER} default 0`,
-    refreshedAt: optional(TIME),
-  });
+  await createTable(
+    db,
+    'devices',
+    {
+      id: TEXT,
+      accountId: optional(ownedBy('accounts')),
+      memberId: pointsAt('members'),
+      platform: TEXT,
+      pushToken: optional(TEXT),
+      status: TEXT,
+      linkedAt: TIME,
+      refreshCount: `${INTEGER} default 0`,
+      refreshedAt: optional(TIME),
+    },
+    ['id'],
+  );
   await createIndex(db, 'devices', ['accountId']);
-  await createIndex(db, 'devices', ['memberId']);
+  await createIndex(db, 'devices', ['memberId', 'status']);
 
   await createTable(db, 'invites', {
     id: KEY,

@@ -15,7 +15,7 @@ const FLAT_MAP = {
 
 /** Starts MapLibre in `container`. `view` is `{ maplibre, map }` once it can be drawn on. */
 export function useWebMap(container, label) {
-  const { isDark } = useAppearance();
+  const { colors, isDark } = useAppearance();
   const [view, setView] = useState(null);
   const [failed, setFailed] = useState(false);
   const [streets, setStreets] = useState(null);
@@ -47,6 +47,11 @@ export function useWebMap(container, label) {
   }, [container]);
 
   useEffect(() => view?.map.getCanvas().setAttribute('aria-label', label), [view, label]);
+
+  useEffect(() => {
+    container.current.style.setProperty('--credit-ground', colors.card);
+    container.current.style.setProperty('--credit-ink', colors.supporting);
+  }, [container, colors]);
 
   useEffect(() => {
     let wanted = true;

@@ -45,12 +45,8 @@ export default {
     credit: 'Addresses © OpenStreetMap contributors',
   },
   arrivals: {
-    current: 'Current place',
     recent: 'Last 7 days',
     notSharedDetail: 'You do not see when %{name} arrives or leaves.',
-    at: 'At %{place}',
-    since: 'Since %{moment}',
-    elsewhere: 'Not at a saved place',
     arrive: 'Arrived at %{place}',
     leave: 'Left %{place}',
     none: 'No arrivals in the last 7 days',
