@@ -2,6 +2,9 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
+/** Where this machine reaches a server that listens on every address. */
+export const LOOPBACK_FOR = { '0.0.0.0': '127.0.0.1', '::': '::1' };
+
 const PORT_MESSAGE = 'use a whole number from 0 to 65535';
 const port = z.coerce
   .number(PORT_MESSAGE)

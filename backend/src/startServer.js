@@ -3,9 +3,9 @@ import { buildApp } from './app.js';
 import { startJobs } from './jobs/index.js';
 import { createLog } from './log.js';
 import { openDatabase } from './models/database.js';
+import { LOOPBACK_FOR } from './settings.js';
 import { startCardProcessor } from './startCardProcessor.js';
 
-const LOOPBACK_FOR = { '0.0.0.0': '127.0.0.1', '::': '::1' };
 const IDLE_SWEEP_MS = 50;
 
 /**

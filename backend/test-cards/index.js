@@ -1,4 +1,5 @@
 import Fastify from 'fastify';
+import { LOOPBACK_FOR } from '../src/settings.js';
 import { addApi } from './api.js';
 import { createFaults } from './faults.js';
 import { addPaymentPage } from './paymentPage.js';
@@ -7,7 +8,6 @@ import { openRecords } from './records.js';
 import { createWebhooks } from './webhooks.js';
 
 const FORM_TYPES = ['application/x-www-form-urlencoded', 'multipart/form-data'];
-const LOOPBACK_FOR = { '0.0.0.0': '127.0.0.1', '::': '::1' };
 
 async function parseForm({ headers }, bytes) {
   const body = new Response(bytes, { headers: { 'content-type': headers['content-type'] } });

@@ -49,14 +49,6 @@ export function listVerifiedTestConsents(db) {
   return select(db).where('state', '=', 'verified').where('processorMode', '!=', 'live').execute();
 }
 
-export async function revokeLinkCodes(db, memberId) {
-  await db
-    .updateTable('deviceLinkCodes')
-    .set({ revoked: 1 })
-    .where('memberId', '=', memberId)
-    .execute();
-}
-
 function linkCodesSince(eb) {
   return eb
     .selectFrom('deviceLinkCodes')

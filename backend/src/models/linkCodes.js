@@ -15,3 +15,11 @@ export function findLinkCode(db, codeHash) {
 export async function markLinkCodeUsed(db, id, usedAt) {
   await db.updateTable('deviceLinkCodes').set({ usedAt }).where('id', '=', id).execute();
 }
+
+export async function revokeLinkCodes(db, memberId) {
+  await db
+    .updateTable('deviceLinkCodes')
+    .set({ revoked: 1 })
+    .where('memberId', '=', memberId)
+    .execute();
+}

@@ -1,5 +1,3 @@
-const MAX_GATHERING_MS = 4;
-
 /**
  * Gives `submit(item)`. Items that arrive together, or while a batch is running, go to
  * `runBatch(items)` as one. It returns one outcome for each, and an Error rejects just that item.
@@ -15,13 +13,6 @@ export function createBatcher(runBatch, { maxWeight, weightOf }) {
     return waiting.splice(0, count);
   }
 
-  // While each turn of the event loop brings more, waiting a little longer saves a whole commit.
-  function gather(seen = 0, startedAt = performance.now()) {
-    const isGrowing = waiting.length > seen && performance.now() - startedAt < MAX_GATHERING_MS;
-    if (isGrowing) setImmediate(gather, waiting.length, startedAt);
-    else drain();
-  }
-
   async function drain() {
     const batch = takeBatch();
     try {
@@ -33,13 +24,13 @@ export function createBatcher(runBatch, { maxWeight, weightOf }) {
       for (const { reject } of batch) reject(error);
     }
     scheduled = waiting.length > 0;
-    if (scheduled) gather();
+    if (scheduled) setImmediate(drain);
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (!scheduled) gather();
+      if (!scheduled) setImmediate(drain);
       scheduled = true;
     });
 }

@@ -9,9 +9,9 @@ import {
   listUnfinishedConsents,
   listVerifiedTestConsents,
   moveConsent,
-  revokeLinkCodes,
 } from '../models/consents.js';
 import { lockFamily } from '../models/families.js';
+import { revokeLinkCodes } from '../models/linkCodes.js';
 import { findMember, updateMember } from '../models/members.js';
 import { tellFamilyChanged } from './announcements.js';
 import { relative, ward } from './callers.js';

@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { LINK_CODE_LIFETIME_MS } from '@family/common/limits';
 import { toIso } from '@family/common/time';
 import { conflict } from '../errors.js';
-import { revokeLinkCodes } from '../models/consents.js';
 import { lockFamily } from '../models/families.js';
-import { findLinkCode, insertLinkCode, markLinkCodeUsed } from '../models/linkCodes.js';
+import {
+  findLinkCode,
+  insertLinkCode,
+  markLinkCodeUsed,
+  revokeLinkCodes,
+} from '../models/linkCodes.js';
 import { findMember, updateMember } from '../models/members.js';
 import { tellFamilyChanged } from './announcements.js';
 import { ward } from './callers.js';
