@@ -6,13 +6,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { openRegion } from '../src/adapters/region.js';
-import {
-  MALBUN,
-  NEEDS_EXTRACT,
-  SAMPLE_EXTRACT,
-  VADUZ,
-  installSampleRegion,
-} from './support/region.js';
+import { needsFieldData } from './support/fieldData.js';
+import { MALBUN, SAMPLE_EXTRACT, VADUZ, installSampleRegion } from './support/region.js';
 
 const COMMAND = fileURLToPath(new URL('../src/commands/region.js', import.meta.url));
 const ADAPTER = new URL('../src/adapters/region.js', import.meta.url);
@@ -58,7 +53,7 @@ test('a wrong file is refused with the reason, and nothing is written', async (t
   assert.deepEqual(await readdir(dataDir), []);
 });
 
-test('the command shows progress and replaces an earlier region', NEEDS_EXTRACT, async (t) => {
+test('the command shows progress and replaces an earlier region', needsFieldData, async (t) => {
   const dataDir = await scratchFolder(t);
   await mkdir(path.join(dataDir, 'region/earlier'), { recursive: true });
   await mkdir(path.join(dataDir, 'region-in-progress-interrupted'));
@@ -73,7 +68,7 @@ test('the command shows progress and replaces an earlier region', NEEDS_EXTRACT,
   assert.ok((await region.routeSec(VADUZ, MALBUN)) > 0);
 });
 
-test('a damaged extract leaves the earlier region working', NEEDS_EXTRACT, async (t) => {
+test('a damaged extract leaves the earlier region working', needsFieldData, async (t) => {
   const dataDir = await scratchFolder(t);
   const damaged = path.join(await scratchFolder(t), 'damaged.osm.pbf');
   await installSampleRegion(dataDir);
@@ -91,7 +86,7 @@ test('a damaged extract leaves the earlier region working', NEEDS_EXTRACT, async
   assert.equal((await region.search('Malbun'))[0].label, 'Malbun');
 });
 
-test('without the routing engine, addresses are still prepared', NEEDS_EXTRACT, async (t) => {
+test('without the routing engine, addresses are still prepared', needsFieldData, async (t) => {
   const dataDir = await scratchFolder(t);
   const { exitCode, stdout } = await runNode([...WITHOUT_ENGINE, COMMAND, SAMPLE_EXTRACT], dataDir);
 
@@ -110,7 +105,7 @@ const useRegion = (steps) => [
    ${steps}`,
 ];
 
-test('a whole region opens with a warning when the engine is gone', NEEDS_EXTRACT, async (t) => {
+test('a whole region opens with a warning when the engine is gone', needsFieldData, async (t) => {
   const dataDir = await scratchFolder(t);
   await installSampleRegion(dataDir);
 
@@ -121,7 +116,7 @@ test('a whole region opens with a warning when the engine is gone', NEEDS_EXTRAC
   assert.match(stderr, /The routing engine did not load/);
 });
 
-test('the routing engine prints nothing of its own', NEEDS_EXTRACT, async (t) => {
+test('the routing engine prints nothing of its own', needsFieldData, async (t) => {
   const dataDir = await scratchFolder(t);
   await installSampleRegion(dataDir);
 

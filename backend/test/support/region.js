@@ -5,17 +5,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { regionFolder } from '../../src/adapters/region/files.js';
 import { prepareRegion } from '../../src/adapters/region/prepare.js';
+import { fieldFile, needsFieldData } from './fieldData.js';
 
 const BUILDER_FOLDER = new URL('../../src/adapters/region/', import.meta.url);
 
-export const SAMPLE_EXTRACT =
-  process.env.FIELD_DATA_DIR &&
-  path.resolve(process.env.FIELD_DATA_DIR, 'region/liechtenstein.osm.pbf');
-
-/** Options for a test that needs the sample extract. */
-export const NEEDS_EXTRACT = {
-  skip: !SAMPLE_EXTRACT && 'FIELD_DATA_DIR is unset, so there is no OpenStreetMap extract',
-};
+export const SAMPLE_EXTRACT = !needsFieldData.skip && fieldFile('region/liechtenstein.osm.pbf');
 
 export const VADUZ = { lat: 47.141, lng: 9.5215 };
 export const MALBUN = { lat: 47.1027, lng: 9.6083 };

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
 import { useScreenPadding } from '../hooks/useScreenPadding';
-import { t } from '../i18n';
 import { column, radius, spacing, TOUCH_TARGET } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -32,12 +31,7 @@ export default function MapPanel({ title, onLayout, children }) {
       ]}
     >
       <View {...swipe.panHandlers}>
-        <Touchable
-          aria-label={t(open ? 'map.hideList' : 'map.showList')}
-          aria-expanded={open}
-          onPress={() => setOpen(!open)}
-          style={styles.handle}
-        >
+        <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.handle}>
           <View style={[styles.grip, { backgroundColor: colors.fieldBorder }]} />
           <Text variant="label" style={styles.title}>
             {title}

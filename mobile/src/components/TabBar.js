@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
 import { useTabBarOffset } from '../hooks/useScreenPadding';
 import { t } from '../i18n';
-import { radius, spacing, TAB_BAR_HEIGHT, tint } from '../theme';
+import { radius, spacing, TAB_BAR_HEIGHT, tint, TOUCH_TARGET } from '../theme';
 import Emblem from './Emblem';
 import Icon from './Icon';
 import Text from './Text';
@@ -93,8 +93,16 @@ const styles = StyleSheet.create({
   },
   glass: { position: 'absolute', inset: 0, borderRadius: radius.sheet, overflow: 'hidden' },
   edge: { borderWidth: 1 },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: 9 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingBottom: 9,
+  },
   pill: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radius.full },
   disc: { marginTop: -DISC_SIZE / 2, marginBottom: 1 },
-  label: { fontSize: 11 },
+  label: { maxWidth: '100%', fontSize: 11 },
 });

@@ -44,6 +44,7 @@ export function memberPin(member, { location, tone, muted, label, updated }) {
     caption: updated,
     tone,
     muted,
-    accessibilityLabel: [member.displayName, label, updated, battery].filter(Boolean).join(', '),
+    // It starts with what the pin shows, so that voice control can name it.
+    accessibilityLabel: [member.displayName, updated, battery, label].filter(Boolean).join(', '),
   };
 }
