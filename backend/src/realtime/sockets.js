@@ -2,8 +2,8 @@ import { Server } from 'socket.io';
 import { MINUTE, SECOND } from '@family/common/time';
 
 // A device's sockets are in its room, and those in the foreground in a second one as well.
-export const deviceRoom = (deviceId) => deviceId;
-export const screenRoom = (deviceId) => `${deviceId}:screen`;
+export const deviceRoom = (deviceId) => `${deviceId}:always`;
+export const screenRoom = (deviceId) => deviceId;
 
 export function createSocketServer(httpServer) {
   return new Server(httpServer, {

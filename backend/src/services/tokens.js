@@ -5,6 +5,7 @@ import { Refusal } from '../errors.js';
 import { keepFirstValue } from '../models/serverValues.js';
 
 const ACCESS_LIFETIME_MS = 15 * MINUTE;
+const MAX_KNOWN_TOKENS = 10_000;
 
 /** The key is made on first start and kept in the database, where every server finds it. */
 export function loadSigningKey(db) {
@@ -20,6 +21,16 @@ export function createTokens(key, clock) {
     ignoreExpiration: true,
   });
   const seconds = (ms) => Math.floor(ms / SECOND);
+
+  // A live phone shows the same token every 15 s, and its signature needs checking only once.
+  const known = new Map();
+  function claimsOf(token) {
+    if (!known.has(token)) {
+      if (known.size >= MAX_KNOWN_TOKENS) known.clear();
+      known.set(token, verify(token));
+    }
+    return known.get(token);
+  }
 
   // Worked out and not drawn at random, so a repeated refresh gets the same answer.
   function refreshToken(deviceId, count) {
@@ -48,7 +59,7 @@ export function createTokens(key, clock) {
     deviceIdOf(token) {
       let claims;
       try {
-        claims = verify(token);
+        claims = claimsOf(token);
       } catch {
         throw new Refusal(401, 'UNAUTHENTICATED', 'Sign in to go on.');
       }

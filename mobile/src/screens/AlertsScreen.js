@@ -38,6 +38,7 @@ export default function AlertsScreen() {
         data={byDay(inbox.data ?? [], now)}
         keyExtractor={({ day }) => day}
         renderItem={renderDay}
+        tabIndex={0}
         initialNumToRender={3}
         onEndReached={loadOlder}
         contentContainerStyle={padding}

@@ -32,6 +32,7 @@ export default function ChildDayScreen({ route }) {
       <Loaded resource={history}>
         {({ events, points, more }) => (
           <FlatList
+            tabIndex={0}
             data={[...events, ...points]}
             renderItem={({ item }) => <Row {...(item.type ? eventRow(item) : pointRow(item))} />}
             contentContainerStyle={{ paddingBottom }}

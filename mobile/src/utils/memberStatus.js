@@ -44,7 +44,6 @@ export function memberPin(member, { location, tone, muted, label, updated }) {
     caption: updated,
     tone,
     muted,
-    // It starts with what the pin shows, so that voice control can name it.
     accessibilityLabel: [member.displayName, updated, battery, label].filter(Boolean).join(', '),
   };
 }

@@ -41,7 +41,7 @@ export default function MapPin({ pin }) {
       <Label
         accessible
         role={onPress ? 'button' : 'img'}
-        aria-label={pin.accessibilityLabel ?? [title, caption].filter(Boolean).join(', ')}
+        aria-label={onPress ? undefined : [title, caption].filter(Boolean).join(', ')}
         testID={`pin-${id}`}
         dataSet={{ lat: pin.lat, lng: pin.lng, muted: Boolean(muted) }}
         onPress={onPress && (() => onPress())}
