@@ -12,7 +12,7 @@ function project(platform) {
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/phone.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.js'],
     moduleNameMapper: { '^axios$': 'axios/dist/node/axios.cjs' },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED.join('|')})`,
@@ -26,8 +26,6 @@ function project(platform) {
 
 module.exports = {
   projects: [project('ios'), project('android')],
-  globalSetup: '<rootDir>/test/support/startServer.js',
-  globalTeardown: '<rootDir>/test/support/stopServer.js',
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   maxWorkers: 2,
 };

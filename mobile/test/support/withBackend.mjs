@@ -1,0 +1,17 @@
+import PhoneEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+import { startBackend } from '../../../backend/test/support/index.js';
+import { createTour } from '../../../e2e/support/tour.js';
+
+/** Gives a test file its own real backend, started outside Jest's sandbox and before any import. */
+export default class WithBackend extends PhoneEnvironment {
+  async setup() {
+    await super.setup();
+    this.backend = await startBackend({ sqlite: true });
+    this.global.stage = { backend: this.backend, tour: await createTour(this.backend) };
+  }
+
+  async teardown() {
+    await this.backend?.close();
+    await super.teardown();
+  }
+}
