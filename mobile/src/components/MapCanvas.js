@@ -29,7 +29,9 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
   const insets = { top: 0, bottom: 0, ...covered };
   const { colors, isDark } = useAppearance();
   const map = useRef(null);
-  const [ready, setReady] = useState(false);
+  const [native, setNative] = useState({ isDark, ready: false });
+  if (native.isDark !== isDark) setNative({ isDark, ready: false });
+  const { ready } = native;
   const [size, setSize] = useState(null);
   const [region, setRegion] = useState(null);
   const camera = cameraOf(region, size, insets);
@@ -66,13 +68,14 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
         key={isDark}
         aria-label={label}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
-        mapPadding={{ ...insets, left: 0, right: 0 }}
+        // On Android, padding a map that is laid out but not yet ready throws in native code.
+        mapPadding={ready ? { ...insets, left: 0, right: 0 } : undefined}
         initialRegion={region ?? undefined}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setReady(true)}
+        onMapReady={() => setNative({ isDark, ready: true })}
         onRegionChangeComplete={(shown) => setRegion(shown)}
         onTouchMove={noteUserMove}
         onPanDrag={noteUserMove}

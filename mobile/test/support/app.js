@@ -10,7 +10,7 @@ import { saveCredentials, wipeDevice } from '../../src/api/credentials';
 import { disconnectSocket } from '../../src/api/socket';
 import { APP_SCHEME } from '../../src/utils/links';
 
-export const { backend, tour } = global.stage;
+export const { pay, tour } = global.stage;
 
 const HOME = { latitude: 47.1425, longitude: 9.5148, accuracy: 10 };
 

@@ -35,7 +35,7 @@ jest.mock('react-native-maps', () => {
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { expoConfig: { extra: { serverAddress: global.stage?.backend.url } } },
+  default: { expoConfig: { extra: { serverAddress: global.stage?.url } } },
 }));
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-localization', () => ({

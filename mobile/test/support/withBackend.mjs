@@ -1,4 +1,5 @@
 import PhoneEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+import { pay } from '../../../backend/test/support/cards.js';
 import { startBackend } from '../../../backend/test/support/index.js';
 import { createTour } from '../../../e2e/support/tour.js';
 
@@ -7,7 +8,7 @@ export default class WithBackend extends PhoneEnvironment {
   async setup() {
     await super.setup();
     this.backend = await startBackend({ sqlite: true });
-    this.global.stage = { backend: this.backend, tour: await createTour(this.backend) };
+    this.global.stage = { url: this.backend.url, pay, tour: await createTour(this.backend) };
   }
 
   async teardown() {
