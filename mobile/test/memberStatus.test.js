@@ -45,6 +45,6 @@ test('nobody is called live from a saved copy, and a hidden member stays hidden'
 test('a screen reader hears the name, state, age and battery of a pin', () => {
   const maya = member({ fix: 7 });
   expect(memberPin(maya, memberStatus(maya, { now: NOW })).accessibilityLabel).toBe(
-    'Maya, Resting since 2:53 PM, 7 min ago, battery 64%',
+    'Maya, 7 min ago, 64% battery, Resting since 2:53 PM',
   );
 });
