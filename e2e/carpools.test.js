@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, MINUTE } from '@family/common/time';
+import { DAY, MINUTE, toIso } from '@family/common/time';
 import {
   addLeg,
   addPendingChild,
   browserForFile,
   createCarpool,
   createGuardian,
+  eventually,
   legSeenBy,
   stage,
 } from './support/index.js';
@@ -87,6 +88,29 @@ test('acceptance check 8: of two families who claim at once, one wins', async (t
   await button(winner, /^Release:/).click();
   await button(winner, 'Release leg').click();
   await loser.getByText('Needs driver').waitFor();
+});
+
+test('a season of 400 legs draws only the rows near the screen, down to the last', async (t) => {
+  const { phone, dana, path } = await twoFamilies(t);
+  const events = Array.from({ length: 200 }, (_, day) => ({
+    title: `Practice ${day + 1}`,
+    start: toIso(Date.now() + (day + 2) * DAY),
+    end: toIso(Date.now() + (day + 2) * DAY + 90 * MINUTE),
+  }));
+  await dana.post(`/${path}/imports`, { source: 'csv', events });
+  const { page } = await phone({ as: dana, path });
+  await page
+    .getByText(/^Practice 1\b/)
+    .first()
+    .hover();
+  await eventually(
+    async () => {
+      await page.mouse.wheel(0, 20000);
+      return (await page.getByText(/^Practice 200/).count()) === 2;
+    },
+    { timeoutMs: 120_000 },
+  );
+  assert.ok((await page.getByTestId(/^leg-/).count()) < 100);
 });
 
 test('an offline claim shows as pending, and says so when it loses', async (t) => {

@@ -100,6 +100,17 @@ test('a late point is stored once and leaves the pin alone', async () => {
   assert.equal((await guardian.sees(teen)).location.lat, 2);
 });
 
+test('a point dated in the future, however slightly, never hides a later one', async () => {
+  for (const aheadMs of [50 * SECOND, 5 * MINUTE, DAY]) {
+    const { guardian, teen } = await family();
+    await teen.checkIn([at(1, ago(HOUR)), at(2, ago(-aheadMs))]);
+    await teen.checkIn([at(3, ago(MINUTE / 2))]);
+    await teen.checkIn([at(4)]);
+    await teen.checkIn([at(5, ago(10 * SECOND))]);
+    assert.equal((await guardian.sees(teen)).location.lat, 4);
+  }
+});
+
 for (const [name, skewMs] of [
   ['fast', HOUR],
   ['slow', -HOUR],

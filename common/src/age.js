@@ -1,4 +1,4 @@
-export const TEEN_AGE = 13;
+const TEEN_AGE = 13;
 
 /** A birth year cannot tell 12 from 13, so in that year a guardian has to say. */
 export function needsBirthdayAnswer(birthYear, nowMs) {

@@ -25,7 +25,7 @@ const checkInInput = z.object({
   points: z
     .array(z.unknown(), 'Send a list of points, which may be empty.')
     .max(MAX_POINTS_PER_UPLOAD, `Send at most ${MAX_POINTS_PER_UPLOAD} points at a time.`),
-  sentAt: timeField.optional(),
+  sentAt: timeField.nullish(),
   permission: z.enum(['always', 'whileUsing', 'approximate', 'denied', 'servicesOff']).optional(),
   batteryPct: batteryField,
   placesVersion: z.number().optional(),

@@ -14,7 +14,7 @@ import { mayTakeSharing } from './devices.js';
 import { indexBy } from './groupBy.js';
 import { createPlaceCache } from './placeCache.js';
 import { recordPlaceEvents } from './placeEvents.js';
-import { admissiblePoints, clockOffset } from './pointIntake.js';
+import { admissiblePoints, clockOffset, pinTime } from './pointIntake.js';
 import { deliverPositions, followJourneys } from './positionDelivery.js';
 import { announceStatuses, AT_REST, decideMode, reasonsByMember } from './trackingModes.js';
 import { placeView } from './views.js';
@@ -131,10 +131,13 @@ function takePoints(batch, state, upload, visits, places) {
   state.clockOffsetMs = clockOffset(state.clockOffsetMs, upload.sentAt, upload.receivedAt);
   const rules = { offsetMs: state.clockOffsetMs, pauses: JSON.parse(state.pauses), now };
   let moved = false;
-  for (const point of admissiblePoints(upload.points, rules)) {
+  const points = admissiblePoints(upload.points, rules);
+  let after = pinTime(state, points.at(-1), now);
+  for (const point of points) {
     const { lat, lng, accuracyM, batteryPct, recordedAt } = point;
     batch.points.push({ id: randomUUID(), memberId, lat, lng, accuracyM, batteryPct, recordedAt });
-    if (state.recordedAt !== null && point.recordedAt <= state.recordedAt) continue;
+    if (recordedAt <= after) continue;
+    after = recordedAt;
     for (const event of applyFix(visits, places, point)) {
       batch.events.push({
         ...event,

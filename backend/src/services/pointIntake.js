@@ -7,7 +7,7 @@ const FUTURE_SLACK_MS = MINUTE;
 
 /** How far the phone's clock is behind ours. The `known` figure stands until it is clearly wrong. */
 export function clockOffset(known, sentAt, now) {
-  if (sentAt === undefined) return 0;
+  if (!sentAt) return 0;
   const measured = now - sentAt;
   if (Math.abs(measured - known) <= CLOCK_SLACK_MS) return known;
   return Math.abs(measured) <= CLOCK_SLACK_MS ? 0 : measured;
@@ -29,4 +29,13 @@ export function admissiblePoints(points, { offsetMs, pauses, now }) {
         !pauses.some(([start, end]) => recordedAt >= start && (end === null || recordedAt < end)),
     )
     .sort((a, b) => a.recordedAt - b.recordedAt);
+}
+
+/**
+ * The time that a point has to be after to move the pin. That is the pin's own, unless the pin is
+ * dated a little in the future and the phone has since sent a point that is not.
+ */
+export function pinTime({ recordedAt, lastHeardAt }, newest, now) {
+  const isOvertaken = recordedAt > now && newest?.recordedAt <= now;
+  return isOvertaken ? lastHeardAt - 1 : (recordedAt ?? -Infinity);
 }

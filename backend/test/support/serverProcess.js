@@ -6,8 +6,8 @@ import { createClock } from './clock.js';
 const SERVER = resolve(import.meta.dirname, '../../src/server.js');
 
 /** The server as its own process, as `npm run serve` starts it. It serves as a client's backend. */
-export async function spawnServer(env, { script = SERVER, nodeArgs = [] } = {}) {
-  const child = spawn(process.execPath, [...nodeArgs, script], {
+export async function spawnServer(env, { script = SERVER, args = [] } = {}) {
+  const child = spawn(process.execPath, [script, ...args], {
     cwd: env.DATA_DIR,
     env: {
       PATH: process.env.PATH,

@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { createClient, createStorage, eventually, PASSWORD, spawnServer } from './support/index.js';
+
+const DEMO = join(import.meta.dirname, '../demo/run.js');
+
+test('the demo replays a trace through the API, and cleans up after itself', async (t) => {
+  const scratch = await createStorage({ sqlite: true });
+  t.after(scratch.remove);
+  const folder = scratch.env.DATA_DIR;
+  const trace = join(folder, 'trace.csv');
+  writeFileSync(trace, '\ufeffoffsetSec,lat,lng,accuracyM\r\n0,40,-100,\r\n10,40.01,-100,5\r\n');
+  const demo = await spawnServer(
+    { ...scratch.env, TMPDIR: folder },
+    { script: DEMO, args: ['--trace', trace] },
+  );
+  t.after(() => demo.stop());
+
+  const tokens = await createClient(demo).post('/auth/login', {
+    email: 'demo@example.com',
+    password: PASSWORD,
+  });
+  await eventually(async () => {
+    const { members } = await createClient(demo, tokens).get('/members');
+    assert.equal(members.find(({ displayName }) => displayName === 'Sam').location.lat, 40.01);
+    assert.ok(members.every(({ location }) => location));
+  });
+  assert.match(demo.output, /made up/);
+  assert.equal(await demo.stop(), 0);
+  assert.deepEqual(readdirSync(folder), ['trace.csv']);
+});
