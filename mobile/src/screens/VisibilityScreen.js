@@ -43,7 +43,7 @@ export default function VisibilityScreen({ route }) {
   }
 
   function group(name, viewers) {
-    const known = viewers.filter((viewer) => memberWith(viewer.memberId));
+    const known = members.flatMap(({ id }) => viewers.filter((viewer) => viewer.memberId === id));
     if (known.length === 0 && name === 'cannotSee') return null;
     return (
       <View testID={name} style={styles.group}>
