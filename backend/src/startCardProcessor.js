@@ -11,11 +11,13 @@ export async function startCardProcessor({ settings, clock, log }) {
   const { startTestCards } = await import('../test-cards/index.js');
   const { host, testCardsPort: port, dataDir, publicUrl } = settings;
   const testCards = await startTestCards({ host, port, dataDir, publicUrl, clock, log });
-  log.info({ port: testCards.account.standIn.port }, 'Card checks use test cards only');
   return {
     processor: createStripeProcessor(testCards.account),
     testCards,
-    onListening: () => testCards.sendWebhooksTo(`${settings.localUrl}/webhooks/stripe`),
+    onListening() {
+      testCards.sendWebhooksTo(`${settings.localUrl}/webhooks/stripe`);
+      log.info({ port: testCards.account.standIn.port }, 'Card checks use test cards only');
+    },
     close: testCards.close,
   };
 }
