@@ -205,7 +205,7 @@ test("acceptance check 12: a child's data is reviewed, exported and deleted", as
     });
   await page.mouse.move(200, 400);
   // The list draws its rows in batches, and its footer moves until the last one is there.
-  await scrollTo(page.getByText('battery 7%'));
+  await scrollTo(page.getByText('7% battery'));
   await button(page, 'Show later positions').click();
   await scrollTo(page.getByText('47.16500, 9.50900').first());
   await button(page, /^Back$/).click();

@@ -19,7 +19,7 @@ const HOME = { lat: 47.139, lng: 9.521 };
 const PARK = destination(HOME, 900, 60);
 
 function pinOf(page, name) {
-  return page.getByTestId('map').getByRole('button', { name: new RegExp(`^${name},`) });
+  return page.getByTestId('map').getByRole('button', { name: new RegExp(`^${name} `) });
 }
 
 function pinReaches(pin, { lat, lng }) {
