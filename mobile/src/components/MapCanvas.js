@@ -19,7 +19,7 @@ const LOGO_HEIGHT = 28;
  * The one map, on the phone's own provider; MapCanvas.web.js is the browser's.
  *
  * - `pins`: `{ id, lat, lng, title, caption?, accuracyM?, batteryPct?, icon?, tone?, muted?,
- *   accessibilityLabel?, onPress? }`
+ *   status?, accessibilityLabel?, onPress? }`
  * - `circles`: `{ id, lat, lng, radiusM, name? }`
  * - The view fits `focus`, or else the pins and circles, or else `center`. It follows them until
  *   the user moves it, and fits again when `fitKey` changes. With `onPick` it does not follow.

@@ -42,6 +42,7 @@ export function memberPin(member, { location, tone, muted, label, updated }) {
     id: member.id,
     title: member.displayName,
     caption: updated,
+    status: label,
     tone,
     muted,
     accessibilityLabel: [member.displayName, updated, battery, label].filter(Boolean).join(', '),

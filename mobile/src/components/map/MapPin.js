@@ -77,6 +77,7 @@ export default function MapPin({ pin }) {
             <Battery percent={batteryPct} muted={muted} small />
           </View>
         </View>
+        {Boolean(pin.status) && <Text style={styles.spokenOnly}>{pin.status}</Text>}
       </Label>
       <View
         style={[boxAt(0, 0, DOT), ink, styles.mark, styles.dot, { borderColor: colors.onGradient }]}
@@ -99,6 +100,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   words: { flex: 1 },
+  // The ring's colour says this to those who can see it.
+  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   title: { fontFamily: fonts.bold, lineHeight: 16 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   caption: { flex: 1, fontFamily: fonts.regular, fontSize: 11, letterSpacing: -0.2 },
