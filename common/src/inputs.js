@@ -45,9 +45,7 @@ export const emailField = textField(3, 254, EMAIL_MESSAGE)
   .regex(z.regexes.unicodeEmail, EMAIL_MESSAGE);
 
 const PASSWORD_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
-const newPasswordField = z
-  .string(PASSWORD_MESSAGE)
-  .min(MIN_PASSWORD_LENGTH, PASSWORD_MESSAGE);
+const newPasswordField = z.string(PASSWORD_MESSAGE).min(MIN_PASSWORD_LENGTH, PASSWORD_MESSAGE);
 const passwordField = z.string('Enter your password.').min(1, 'Enter your password.');
 
 export const signInInput = z.object({
