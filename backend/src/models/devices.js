@@ -29,13 +29,16 @@ export const selectCaller = prepared((db, { deviceId }) =>
     .where('devices.status', '=', 'active'),
 );
 
-export function listActiveDevices(db, memberIds) {
-  return db
+const selectActiveDevices = prepared((db, { memberIds }) =>
+  db
     .selectFrom('devices')
     .select(['id', 'memberId', 'platform'])
-    .where('memberId', 'in', idsIn(db, JSON.stringify(memberIds)))
-    .where('status', '=', 'active')
-    .execute();
+    .where('memberId', 'in', idsIn(db, memberIds))
+    .where('status', '=', 'active'),
+);
+
+export function listActiveDevices(db, memberIds) {
+  return selectActiveDevices(db, { memberIds });
 }
 
 export function listDevices(db, memberId) {

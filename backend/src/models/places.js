@@ -32,14 +32,13 @@ export const savePlaceAlerts = preparedInsert(
   overwriting(['placeId', 'subjectMemberId', 'watcherMemberId'], ['onArrive', 'onLeave']),
 );
 
-/** The toggles whose `column` (watcherMemberId or subjectMemberId) is one of these members. */
-export function listPlaceAlerts(db, column, memberIds) {
-  return db
-    .selectFrom('placeAlerts')
-    .selectAll()
-    .where(column, 'in', idsIn(db, JSON.stringify(memberIds)))
-    .execute();
-}
+const placeAlertsBy = (column) =>
+  prepared((db, { memberIds }) =>
+    db.selectFrom('placeAlerts').selectAll().where(column, 'in', idsIn(db, memberIds)),
+  );
+
+export const selectTogglesOfWatchers = placeAlertsBy('watcherMemberId');
+export const selectTogglesOfSubjects = placeAlertsBy('subjectMemberId');
 
 export const insertPlaceEvents = preparedInsert('placeEvents', [
   'id',

@@ -17,6 +17,8 @@ export function sqliteDialect(file) {
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
   database.pragma('foreign_keys = ON');
+  // Otherwise a statement that changes over 16 pages copies them to a temporary file first.
+  database.pragma('temp_store = MEMORY');
 
   class Driver extends SqliteDriver {
     // A deferred transaction fails at once if an operator's command writes after its first read.
@@ -54,10 +56,24 @@ function keepingStatements(database) {
       if (!statement) {
         if (statements.size >= MAX_KEPT_STATEMENTS) statements.clear();
         statement = database.prepare(text);
+        if (statement.reader) statement = buildingOwnRows(statement);
         // A pragma takes effect when it is prepared.
         if (!text.startsWith('pragma')) statements.set(text, statement);
       }
       return statement;
     },
   };
+}
+
+// better-sqlite3 looks up each column's name again for every row, which is a third of a read's cost.
+function buildingOwnRows(statement) {
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  statement.raw();
+  function toRow(values) {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+    return row;
+  }
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
 }

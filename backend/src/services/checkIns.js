@@ -18,20 +18,30 @@ import { admissiblePoints, clockOffset, pinTime } from './pointIntake.js';
 import { deliverPositions, followJourneys } from './positionDelivery.js';
 import { announceStatuses, AT_REST, decideMode, reasonsByMember } from './trackingModes.js';
 import { placeView } from './views.js';
-import { afterCommit, transact } from './work.js';
+import { transact } from './work.js';
 
 const POINTS_PER_BATCH = 2000;
 
 /** Gives `checkIn(upload)`. Uploads that arrive together share a few queries and one commit. */
 export function createCheckIns(ctx) {
   const placesOf = createPlaceCache();
-  const submit = createBatcher(
-    (uploads) => transact(ctx, (ctx) => runBatch(ctx, uploads, placesOf)),
-    {
-      maxWeight: POINTS_PER_BATCH,
-      weightOf: (upload) => upload.points.length + 1,
-    },
-  );
+  let announcing;
+
+  async function takeUploads(uploads) {
+    await announcing;
+    const batch = await transact(ctx, (ctx) => runBatch(ctx, uploads, placesOf));
+    // The replies go first, so that the next uploads arrive while the viewers are being told.
+    announcing = ctx.background.run('Announcing check-ins', async () => {
+      await new Promise((resolve) => process.nextTick(resolve));
+      await announce(ctx, batch);
+    });
+    return batch.replies;
+  }
+
+  const submit = createBatcher(takeUploads, {
+    maxWeight: POINTS_PER_BATCH,
+    weightOf: (upload) => upload.points.length + 1,
+  });
   return async (upload) => (await submit(upload)) ?? refuse(ctx, upload.deviceId);
 }
 
@@ -57,6 +67,7 @@ async function runBatch(ctx, uploads, placesOf) {
     serverTime: toIso(now),
     places: await placesOf(ctx.db, rows),
     reasons: await reasonsByMember(ctx, [...states.keys()], now),
+    replies: [],
     points: [],
     events: [],
     heard: new Set(),
@@ -64,25 +75,23 @@ async function runBatch(ctx, uploads, placesOf) {
     statusChanged: new Set(),
   };
 
-  const replies = [];
   for (const upload of uploads) {
     const device = byDevice.get(upload.deviceId);
     if (!device) {
-      replies.push(null);
+      batch.replies.push(null);
       continue;
     }
     const state = states.get(device.memberId);
     const shares = state.deviceId === upload.deviceId || (await takeSharing(ctx, state, upload));
     const reply = answer(batch, state, upload, shares);
     if (device.hasAlerts) reply.alerts = await exchangeAlerts(ctx, upload);
-    replies.push(reply);
+    batch.replies.push(reply);
   }
 
   await insertPoints(ctx.db, batch.points);
   await saveStates(ctx.db, [...batch.heard]);
-  await afterCommit(ctx, (ctx) => announce(ctx, batch));
   await recordPlaceEvents(ctx, batch.events);
-  return replies;
+  return batch;
 }
 
 // A device that may take the role is told to capture, and takes it with its first point.

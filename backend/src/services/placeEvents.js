@@ -3,12 +3,12 @@ import { nextReleaseAt, releaseHeldEvents } from '@family/common/arrivals';
 import { RECENT_ARRIVALS_MS } from '@family/common/limits';
 import { MINUTE } from '@family/common/time';
 import { forbidden } from '../errors.js';
-import { findMember } from '../models/members.js';
+import { selectMemberNames } from '../models/members.js';
 import {
   insertPlaceEvents,
-  listPlaceAlerts,
   listPlaceEventRows,
   selectPlacesOfFamilies,
+  selectTogglesOfSubjects,
 } from '../models/places.js';
 import { listMemberIdsWithDueEvents, lockStates, saveStates } from '../models/trackingStates.js';
 import { raiseAlerts } from './alerts.js';
@@ -51,17 +51,16 @@ export async function recordPlaceEvents(ctx, raised) {
   await insertPlaceEvents(ctx.db, events);
 
   const bySubject = groupBy(events, 'memberId');
-  const subjectIds = [...bySubject.keys()];
+  const memberIds = [...bySubject.keys()];
   const viewers = groupBy(
-    (await viewersOf(ctx, subjectIds)).filter(({ places }) => places),
+    (await viewersOf(ctx, memberIds)).filter(({ places }) => places),
     'subjectMemberId',
   );
-  const togglesFor = alertToggles(await listPlaceAlerts(ctx.db, 'subjectMemberId', subjectIds));
+  const togglesFor = alertToggles(await selectTogglesOfSubjects(ctx.db, { memberIds }));
   const alerts = [];
-  for (const [subjectId, ownEvents] of bySubject) {
-    const { displayName } = await findMember(ctx.db, subjectId);
+  for (const { id: subjectId, displayName } of await selectMemberNames(ctx.db, { memberIds })) {
     const viewerIds = viewers.get(subjectId).map((viewer) => viewer.viewerMemberId);
-    for (const event of ownEvents) {
+    for (const event of bySubject.get(subjectId)) {
       const { toggle } = WORDING[event.type];
       const watcherIds = viewerIds.filter((id) => togglesFor(event.place, subjectId, id)[toggle]);
       alerts.push(...watcherIds.map((id) => alertFor(ctx, id, displayName, event)));

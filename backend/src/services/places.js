@@ -8,9 +8,9 @@ import {
   deletePlaceRow,
   findFamilyPlace,
   insertPlace,
-  listPlaceAlerts,
   savePlaceAlerts,
   selectPlacesOfFamilies,
+  selectTogglesOfWatchers,
   updatePlaceRow,
 } from '../models/places.js';
 import { findLastPointWithin } from '../models/points.js';
@@ -29,7 +29,7 @@ export async function describePlaces(ctx, caller) {
   const members = await listMembers(ctx.db, caller.familyId);
   const subjects = members.filter(({ id }) => id !== caller.memberId && sees(id).places);
   const togglesFor = alertToggles(
-    await listPlaceAlerts(ctx.db, 'watcherMemberId', [caller.memberId]),
+    await selectTogglesOfWatchers(ctx.db, { memberIds: [caller.memberId] }),
   );
   return places
     .sort((a, b) => a.name.localeCompare(b.name))
