@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { fastifyAutoload } from '@fastify/autoload';
 import Fastify from 'fastify';
 import { createLocalPushSender } from './adapters/push.js';
-import { guardRoutes } from './http/access.js';
+import { enforceContracts } from './http/contracts.js';
 import { failureSender } from './http/failures.js';
 import { webApp } from './http/webApp.js';
 import { acceptConnections } from './realtime/connections.js';
@@ -35,8 +35,8 @@ export async function buildApp(parts) {
   acceptConnections(io, ctx);
   await http.register(webApp);
   await http.register(async (api) => {
-    guardRoutes(api, ctx);
-    api.addHook('onRoute', ({ method, url, config }) => routes.push({ method, url, ...config }));
+    enforceContracts(api, ctx);
+    api.addHook('onRoute', (route) => routes.push(route));
     await api.register(fastifyAutoload, {
       dir: join(import.meta.dirname, 'routes'),
       options: { ctx },

@@ -52,6 +52,25 @@ test('fifty claims at once have one winner', async () => {
   assert.equal((await winner.post(`/legs/${leg.id}/claim`)).leg.state, 'claimed');
 });
 
+test('legs that have ended can be left out, and the longest one under way is not', async () => {
+  const { dana, carpool, leg } = await season();
+  const now = backend.clock.now();
+  const past = await addLeg(dana, carpool, now - 30 * MINUTE);
+  const { leg: underWay } = await dana.post(`/carpools/${carpool.id}/legs`, {
+    direction: 'to',
+    windowStart: toIso(now + 1 - 3 * HOUR),
+    windowEnd: toIso(now + 1),
+  });
+  async function read(query) {
+    const { legs, hasEarlierLegs } = await dana.get(`/carpools/${carpool.id}${query}`);
+    return [legs.map(({ id }) => id), hasEarlierLegs];
+  }
+  const all = [underWay.id, past.id, leg.id];
+  assert.deepEqual(await read(`?endingAfter=${toIso(now)}`), [[underWay.id, leg.id], true]);
+  assert.deepEqual(await read(`?endingAfter=${toIso(now - 1)}`), [all, false]);
+  assert.deepEqual(await read(''), [all, false]);
+});
+
 test('another family gets carpool data only', async () => {
   const { dana, omar, mia, place, carpool, leg } = await season();
   await dana.post(`/legs/${leg.id}/claim`);

@@ -12,7 +12,8 @@ export function textField(min, max, message = `Use ${min} to ${max} characters.`
     .string(message)
     .trim()
     .refine((text) => text.length <= max * 2 && within([...text].length, min, max), message)
-    .refine((text) => !UNSTORABLE.test(text), 'Use one line of ordinary text.');
+    .refine((text) => !UNSTORABLE.test(text), 'Use one line of ordinary text.')
+    .meta({ minLength: min, maxLength: max });
 }
 
 function within(value, min, max) {

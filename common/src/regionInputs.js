@@ -7,6 +7,7 @@ export const MAX_SEARCH_LENGTH = 200;
 const POINT_MESSAGE = 'Use a latitude and a longitude, such as 47.14,9.52.';
 const pointField = z
   .string(POINT_MESSAGE)
+  .describe('lat,lng')
   .regex(/^ *-?\d*\.?\d+(e-\d+)? *, *-?\d*\.?\d+(e-\d+)? *$/, POINT_MESSAGE)
   .transform((text) => text.split(',').map(Number))
   .pipe(z.tuple([latField, lngField]))

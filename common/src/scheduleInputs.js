@@ -50,6 +50,7 @@ export const importInput = z.object({
     .array(z.unknown(), 'Choose at least one event.')
     .min(1, 'Choose at least one event.')
     .max(MAX_SCHEDULE_EVENTS, TOO_MANY_EVENTS)
-    .pipe(z.array(eventInput)),
+    .pipe(z.array(eventInput))
+    .describe(`1 to ${MAX_SCHEDULE_EVENTS} events from a preview`),
   rowsFailed: z.int('Use a whole number.').min(0).max(MAX_SCHEDULE_EVENTS).default(0),
 });

@@ -1,3 +1,4 @@
+import { MAX_WINDOW_MS } from '@family/common/legs';
 import { LEG_LEAD_MS } from '@family/common/limits';
 import { preparedInsert } from './prepared.js';
 
@@ -15,7 +16,29 @@ export function findLeg(db, id) {
   return db.selectFrom('legs').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-/** The legs whose columns equal `match`, in order, with their events and drivers. */
+// The bound on the start, which the index holds, keeps a read from slowing as past legs pile up.
+const endsAfter = (eb, time) =>
+  eb.and([eb('legs.windowEnd', '>', time), eb('legs.windowStart', '>', time - MAX_WINDOW_MS)]);
+
+/** The condition that a leg's columns equal `match`, and that it ends after `endingAfter`. */
+export function legMatches({ endingAfter, ...match }) {
+  return (eb) =>
+    endingAfter === undefined ? eb.and(match) : eb.and(match).and(endsAfter(eb, endingAfter));
+}
+
+export async function hasLegsEndedBy(db, carpoolId, time) {
+  const leg = await db
+    .selectFrom('legs')
+    .select('id')
+    .where('carpoolId', '=', carpoolId)
+    .where('windowStart', '<', time)
+    .where('windowEnd', '<=', time)
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(leg);
+}
+
+/** The legs that `match`, in order, with their events and drivers. */
 export function listLegs(db, match) {
   return db
     .selectFrom('legs')
@@ -24,7 +47,7 @@ export function listLegs(db, match) {
     .selectAll('legs')
     .select(['events.title', 'events.location'])
     .select(['driver.displayName as driverName', 'driver.familyId as driverFamilyId'])
-    .where((eb) => eb.and(match))
+    .where(legMatches(match))
     .orderBy('windowStart')
     .orderBy('legs.id')
     .execute();
@@ -35,7 +58,7 @@ export function comingLegs(db, carpoolId, now) {
   return db
     .selectFrom('legs')
     .where('carpoolId', '=', carpoolId)
-    .where('windowEnd', '>', now)
+    .where((eb) => endsAfter(eb, now))
     .where('state', 'not in', ['done', 'cancelled']);
 }
 

@@ -1,4 +1,4 @@
-import { comingLegs } from './legs.js';
+import { comingLegs, legMatches } from './legs.js';
 import { keepingExisting, preparedInsert } from './prepared.js';
 
 export const insertLegRiders = preparedInsert(
@@ -22,14 +22,14 @@ export function listStandingRiders(db, carpoolId) {
     .execute();
 }
 
-/** The riders of the legs whose columns equal `match`. */
+/** The riders of the legs that `match`. */
 export function listRiders(db, match) {
   return db
     .selectFrom('legs')
     .innerJoin('legRiders', 'legRiders.legId', 'legs.id')
     .innerJoin('members', 'members.id', 'legRiders.riderMemberId')
     .select(['legId', 'riderMemberId', 'displayName', 'familyId'])
-    .where((eb) => eb.and(match))
+    .where(legMatches(match))
     .execute();
 }
 

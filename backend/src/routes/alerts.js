@@ -1,22 +1,29 @@
 import { z } from 'zod';
 import { idField } from '@family/common/inputs';
-import { parse } from '../errors.js';
 import { deleteDeliveries } from '../models/alerts.js';
 import { readInbox } from '../services/alerts.js';
 
-const pageInput = z.object({
-  limit: z.coerce.number().int().min(1).max(100_000).optional(),
-});
-const ackInput = z.object({ ids: z.array(idField) });
-const asMember = { config: { access: 'member' } };
-
 export default async function alertRoutes(api, { ctx }) {
-  api.get('/alerts', asMember, async ({ caller, query }) => ({
-    alerts: await readInbox(ctx, caller.memberId, parse(pageInput, query).limit),
-  }));
+  api.get(
+    '/alerts',
+    {
+      access: 'member',
+      query: z.object({ limit: z.coerce.number().int().min(1).max(100_000).optional() }),
+      about: '`alerts: [{ id, title, body, data: { type }, at, quiet }]`, newest first',
+    },
+    async ({ caller, query }) => ({ alerts: await readInbox(ctx, caller.memberId, query.limit) }),
+  );
 
-  api.post('/alerts/ack', asMember, async ({ caller, body }) => {
-    await deleteDeliveries(ctx.db, caller.deviceId, parse(ackInput, body).ids);
-    return {};
-  });
+  api.post(
+    '/alerts/ack',
+    {
+      access: 'member',
+      body: z.object({ ids: z.array(idField) }),
+      about: 'Stops sending these alerts to this device',
+    },
+    async ({ caller, body }) => {
+      await deleteDeliveries(ctx.db, caller.deviceId, body.ids);
+      return {};
+    },
+  );
 }

@@ -5,8 +5,16 @@ export default async function cardWebhookRoutes(api, { ctx }) {
   api.removeAllContentTypeParsers();
   api.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => bytes);
 
-  api.post('/webhooks/stripe', { config: { access: 'public' } }, async ({ body, headers }) => {
-    await followWebhook(ctx, body ?? '', headers['stripe-signature']);
-    return {};
-  });
+  api.post(
+    '/webhooks/stripe',
+    {
+      access: 'public',
+      about:
+        "Takes the processor's signed event. 400 `BAD_SIGNATURE` if the signature is wrong or over 5 minutes old",
+    },
+    async ({ body, headers }) => {
+      await followWebhook(ctx, body ?? '', headers['stripe-signature']);
+      return {};
+    },
+  );
 }

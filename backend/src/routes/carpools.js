@@ -1,5 +1,6 @@
+import { z } from 'zod';
 import { carpoolInput, legInput, riderInput } from '@family/common/carpoolInputs';
-import { parse } from '../errors.js';
+import { timeField } from '@family/common/inputs';
 import { removeFamily } from '../services/carpoolFamilies.js';
 import {
   createCarpool,
@@ -11,49 +12,81 @@ import {
 import { createLeg } from '../services/legs.js';
 import { addStandingRider, removeStandingRider } from '../services/riders.js';
 
-const asMember = { config: { access: 'member' } };
-
 export default async function carpoolRoutes(api, { ctx }) {
-  api.get('/carpools', asMember, async ({ caller }) => ({
-    carpools: await listCarpools(ctx, caller),
-  }));
-
-  api.post('/carpools', { config: { access: 'guardian' } }, async ({ caller, body }) => ({
-    carpool: await createCarpool(ctx, caller, parse(carpoolInput, body)),
-  }));
-
-  api.get('/carpools/:id', asMember, ({ caller, params }) =>
-    describeCarpool(ctx, caller, params.id),
+  api.get(
+    '/carpools',
+    { access: 'member', about: '`carpools`, each with `comingLegs`, `openLegs` and `nextLegAt`' },
+    async ({ caller }) => ({ carpools: await listCarpools(ctx, caller) }),
   );
 
-  api.put('/carpools/:id', asMember, async ({ caller, params, body }) => ({
-    carpool: await updateCarpool(ctx, caller, params.id, parse(carpoolInput, body)),
-  }));
-
   api.post(
-    '/carpools/:id/invites',
-    { config: { access: 'member', limit: 'invite' } },
-    async ({ caller, params }) => ({
-      invite: await inviteToCarpool(ctx, caller, params.id),
+    '/carpools',
+    { access: 'guardian', body: carpoolInput, about: '`carpool`' },
+    async ({ caller, body }) => ({
+      carpool: await createCarpool(ctx, caller, body),
     }),
   );
 
-  api.delete('/carpools/:id/families/:familyId', asMember, async ({ caller, params }) => {
-    await removeFamily(ctx, caller, params.id, params.familyId);
-    return {};
-  });
+  api.get(
+    '/carpools/:id',
+    {
+      access: 'member',
+      query: z.object({ endingAfter: timeField.optional() }),
+      about: '`carpool`, `legs` with their `riders` and `driverLocation`, and `hasEarlierLegs`',
+    },
+    ({ caller, params, query }) => describeCarpool(ctx, caller, params.id, query.endingAfter),
+  );
 
-  api.put('/carpools/:id/riders/:memberId', asMember, async ({ caller, params, body }) => {
-    await addStandingRider(ctx, caller, params.id, params.memberId, parse(riderInput, body));
-    return {};
-  });
+  api.put(
+    '/carpools/:id',
+    { access: 'member', body: carpoolInput, about: '`carpool`' },
+    async ({ caller, params, body }) => ({
+      carpool: await updateCarpool(ctx, caller, params.id, body),
+    }),
+  );
 
-  api.delete('/carpools/:id/riders/:memberId', asMember, async ({ caller, params }) => {
-    await removeStandingRider(ctx, caller, params.id, params.memberId);
-    return {};
-  });
+  api.post(
+    '/carpools/:id/invites',
+    { access: 'member', limit: 'invite', about: '`invite`, for `POST /invites/accept`' },
+    async ({ caller, params }) => ({ invite: await inviteToCarpool(ctx, caller, params.id) }),
+  );
 
-  api.post('/carpools/:id/legs', asMember, async ({ caller, params, body }) => ({
-    leg: await createLeg(ctx, caller, params.id, parse(legInput, body)),
-  }));
+  api.delete(
+    '/carpools/:id/families/:familyId',
+    { access: 'member', about: 'Leaves, or removes a family' },
+    async ({ caller, params }) => {
+      await removeFamily(ctx, caller, params.id, params.familyId);
+      return {};
+    },
+  );
+
+  api.put(
+    '/carpools/:id/riders/:memberId',
+    {
+      access: 'member',
+      body: riderInput,
+      about: 'Adds a rider to all coming legs, and each new one. A child needs `shareName: true`',
+    },
+    async ({ caller, params, body }) => {
+      await addStandingRider(ctx, caller, params.id, params.memberId, body);
+      return {};
+    },
+  );
+
+  api.delete(
+    '/carpools/:id/riders/:memberId',
+    { access: 'member', about: 'Takes a rider off all coming legs' },
+    async ({ caller, params }) => {
+      await removeStandingRider(ctx, caller, params.id, params.memberId);
+      return {};
+    },
+  );
+
+  api.post(
+    '/carpools/:id/legs',
+    { access: 'member', body: legInput, about: '`leg`' },
+    async ({ caller, params, body }) => ({
+      leg: await createLeg(ctx, caller, params.id, body),
+    }),
+  );
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { idField, latField, lngField, timeField } from '@family/common/inputs';
 import { MAX_POINTS_PER_UPLOAD } from '@family/common/limits';
-import { parse } from '../errors.js';
 import { createCheckIns } from '../services/checkIns.js';
 
 const batteryField = z
@@ -24,7 +23,10 @@ const pointInput = z.object({
 const checkInInput = z.object({
   points: z
     .array(z.unknown(), 'Send a list of points, which may be empty.')
-    .max(MAX_POINTS_PER_UPLOAD, `Send at most ${MAX_POINTS_PER_UPLOAD} points at a time.`),
+    .max(MAX_POINTS_PER_UPLOAD, `Send at most ${MAX_POINTS_PER_UPLOAD} points at a time.`)
+    .describe(`up to ${MAX_POINTS_PER_UPLOAD} locations`)
+    // A bad point is dropped alone, so that it never blocks the phone's queue.
+    .transform((points) => points.flatMap((point) => pointInput.safeParse(point).data ?? [])),
   sentAt: timeField.nullish(),
   permission: z.enum(['always', 'whileUsing', 'approximate', 'denied', 'servicesOff']).optional(),
   batteryPct: batteryField,
@@ -35,12 +37,18 @@ const checkInInput = z.object({
 export default async function checkInRoutes(api, { ctx }) {
   const checkIn = createCheckIns(ctx);
 
-  api.post('/check-ins', { config: { access: 'device', limit: 'upload' } }, ({ caller, body }) => {
-    const upload = parse(checkInInput, body);
-    // A bad point is dropped alone, so that it never blocks the phone's queue.
-    upload.points = upload.points.map((point) => pointInput.safeParse(point).data).filter(Boolean);
-    upload.deviceId = caller.deviceId;
-    upload.receivedAt = ctx.clock.now();
-    return checkIn(upload);
-  });
+  api.post(
+    '/check-ins',
+    {
+      access: 'device',
+      limit: 'upload',
+      body: checkInInput,
+      about: '[A check-in reply](api.md#check-ins)',
+    },
+    ({ caller, body }) => {
+      body.deviceId = caller.deviceId;
+      body.receivedAt = ctx.clock.now();
+      return checkIn(body);
+    },
+  );
 }

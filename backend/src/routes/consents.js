@@ -1,5 +1,4 @@
 import { consentInput } from '@family/common/consentInputs';
-import { parse } from '../errors.js';
 import {
   describeChildConsent,
   listConsentsToResume,
@@ -10,34 +9,65 @@ import {
   withdrawConsent,
 } from '../services/consents.js';
 
-const asMember = { config: { access: 'member' } };
-const asStart = { config: { access: 'member', limit: 'consentStart' } };
-
 export default async function consentRoutes(api, { ctx }) {
   // Before the first request, so that production never honours a test card.
   api.addHook('onReady', async () => takeBackTestConsents(ctx));
 
-  api.post('/consents', asStart, async ({ caller, body }) => ({
-    consent: await startConsent(ctx, caller, parse(consentInput, body).childMemberId),
-  }));
+  api.post(
+    '/consents',
+    {
+      access: 'member',
+      limit: 'consentStart',
+      body: consentInput,
+      about: "`consent`: the child's open or verified one, or else a new one",
+    },
+    async ({ caller, body }) => ({
+      consent: await startConsent(ctx, caller, body.childMemberId),
+    }),
+  );
 
-  api.get('/consents', { config: { access: 'guardian' } }, async ({ caller }) => ({
-    consents: await listConsentsToResume(ctx, caller),
-  }));
+  api.get(
+    '/consents',
+    {
+      access: 'guardian',
+      about:
+        '`consents`: those the caller began in the last 90 days that are open, or verified with no link code made yet',
+    },
+    async ({ caller }) => ({
+      consents: await listConsentsToResume(ctx, caller),
+    }),
+  );
 
-  api.get('/consents/:id', asMember, async ({ caller, params }) => ({
-    consent: await pollConsent(ctx, caller, params.id),
-  }));
+  api.get(
+    '/consents/:id',
+    { access: 'member', about: '`consent`' },
+    async ({ caller, params }) => ({
+      consent: await pollConsent(ctx, caller, params.id),
+    }),
+  );
 
-  api.post('/consents/:id/return', asMember, async ({ caller, params }) => ({
-    consent: await returnToConsent(ctx, caller, params.id),
-  }));
+  api.post(
+    '/consents/:id/return',
+    {
+      access: 'member',
+      about: '`consent`. Says that the guardian is back in the app, for this call only',
+    },
+    async ({ caller, params }) => ({
+      consent: await returnToConsent(ctx, caller, params.id),
+    }),
+  );
 
-  api.post('/consents/:id/withdraw', asMember, async ({ caller, params }) => ({
-    consent: await withdrawConsent(ctx, caller, params.id),
-  }));
+  api.post(
+    '/consents/:id/withdraw',
+    { access: 'member', about: '`consent`. 409 `CONSENT_NOT_VERIFIED` if it was never given' },
+    async ({ caller, params }) => ({
+      consent: await withdrawConsent(ctx, caller, params.id),
+    }),
+  );
 
-  api.get('/members/:id/consent', asMember, ({ caller, params }) =>
-    describeChildConsent(ctx, caller, params.id),
+  api.get(
+    '/members/:id/consent',
+    { access: 'member', about: "A child's latest `consent` or null, and `testMode`" },
+    ({ caller, params }) => describeChildConsent(ctx, caller, params.id),
   );
 }

@@ -1,5 +1,4 @@
 import { codeInput, inviteInput } from '@family/common/inputs';
-import { parse } from '../errors.js';
 import {
   acceptInvite,
   inviteToFamily,
@@ -11,32 +10,48 @@ import {
 export default async function inviteRoutes(api, { ctx }) {
   api.post(
     '/invites',
-    { config: { access: 'guardian', limit: 'invite' } },
-    async ({ caller, body }) => ({
-      invite: await inviteToFamily(ctx, caller, parse(inviteInput, body)),
-    }),
+    {
+      access: 'guardian',
+      limit: 'invite',
+      body: inviteInput,
+      about: '`invite: { id, code, url, expiresAt }`',
+    },
+    async ({ caller, body }) => ({ invite: await inviteToFamily(ctx, caller, body) }),
   );
 
-  api.get('/invites', { config: { access: 'guardian' } }, async ({ caller }) => ({
+  api.get('/invites', { access: 'guardian', about: 'The open `invites`' }, async ({ caller }) => ({
     invites: await listOpenInvites(ctx, caller),
   }));
 
-  api.delete('/invites/:id', { config: { access: 'member' } }, async ({ caller, params }) => {
-    await revokeInvite(ctx, caller, params.id);
-    return {};
-  });
+  api.delete(
+    '/invites/:id',
+    { access: 'member', about: 'Revokes it' },
+    async ({ caller, params }) => {
+      await revokeInvite(ctx, caller, params.id);
+      return {};
+    },
+  );
 
   api.post(
     '/invites/preview',
-    { config: { access: 'public', limit: 'code' } },
-    async ({ body }) => ({
-      invite: await previewInvite(ctx, parse(codeInput, body).code),
-    }),
+    {
+      access: 'public',
+      limit: 'code',
+      body: codeInput,
+      about: '`invite: { role, familyName, carpoolName }`',
+    },
+    async ({ body }) => ({ invite: await previewInvite(ctx, body.code) }),
   );
 
   api.post(
     '/invites/accept',
-    { config: { access: 'account', limit: 'code' } },
-    ({ caller, body }) => acceptInvite(ctx, caller, parse(codeInput, body).code),
+    {
+      access: 'account',
+      limit: 'code',
+      body: codeInput,
+      about:
+        '`member`, or `carpool`. Refusals: `CODE_UNKNOWN`, `CODE_USED`, `CODE_REVOKED`, `CODE_EXPIRED`',
+    },
+    ({ caller, body }) => acceptInvite(ctx, caller, body.code),
   );
 }

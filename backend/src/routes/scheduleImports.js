@@ -1,11 +1,9 @@
 import { MAX_SCHEDULE_BYTES } from '@family/common/limits';
 import { importInput, previewOptionsInput, scheduleUrlInput } from '@family/common/scheduleInputs';
 import { createCalendarFetcher } from '../adapters/calendarFetcher.js';
-import { parse } from '../errors.js';
-import { importSchedule, previewSchedule } from '../services/scheduleImports.js';
+import { importSchedule, preparePreview, previewSchedule } from '../services/scheduleImports.js';
 import { createReaderPool } from '../services/schedules/readerPool.js';
 
-const config = { access: 'member', limit: 'import' };
 // Repeats make a schedule's events larger than its file.
 const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
 
@@ -19,19 +17,46 @@ export default async function scheduleImportRoutes(api, { ctx }) {
   api.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => bytes);
 
   api.post(
+    '/carpools/:id/imports/prepare',
+    {
+      access: 'member',
+      about: 'Starts the reader while a file is being picked, so that its preview is quick',
+    },
+    async ({ caller, params }) => {
+      await preparePreview(ctx, caller, params.id);
+      return {};
+    },
+  );
+
+  api.post(
     '/carpools/:id/imports/preview',
-    { config, bodyLimit: MAX_SCHEDULE_BYTES },
+    {
+      access: 'member',
+      limit: 'import',
+      takesFile: true,
+      body: scheduleUrlInput,
+      bodyLimit: MAX_SCHEDULE_BYTES,
+      query: previewOptionsInput,
+      about:
+        '`source`, `events: [{ title, location, start, end }]`, `failed` and `skipped: [{ row, title, reason }]`, `timeZone`, `needsLength`, and `dayOrder: { order, assumed }` or null',
+    },
     ({ caller, params, query, body }) => {
-      const origin = Buffer.isBuffer(body) ? { bytes: body } : parse(scheduleUrlInput, body);
-      return previewSchedule(ctx, caller, params.id, origin, parse(previewOptionsInput, query));
+      const origin = Buffer.isBuffer(body) ? { bytes: body } : body;
+      return previewSchedule(ctx, caller, params.id, origin, query);
     },
   );
 
   api.post(
     '/carpools/:id/imports',
-    { config, bodyLimit: MAX_IMPORT_BYTES },
+    {
+      access: 'member',
+      limit: 'import',
+      body: importInput,
+      bodyLimit: MAX_IMPORT_BYTES,
+      about: 'The new `legs`. Events already in the carpool are left out, so a repeat gives none',
+    },
     async ({ caller, params, body }) => ({
-      legs: await importSchedule(ctx, caller, params.id, parse(importInput, body)),
+      legs: await importSchedule(ctx, caller, params.id, body),
     }),
   );
 }

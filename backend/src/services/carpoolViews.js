@@ -32,7 +32,7 @@ export async function carpoolView(ctx, caller, carpool) {
   };
 }
 
-/** The legs whose columns equal `match`, as this caller may see them now. */
+/** The legs that `match`, as this caller may see them now. */
 export async function legViews(ctx, caller, match) {
   const now = ctx.clock.now();
   const legs = await listLegs(ctx.db, match);

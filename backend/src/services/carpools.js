@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toIso } from '@family/common/time';
 import { notFound } from '../errors.js';
 import { insertCarpool, listJoinedCarpools, updateCarpoolRow } from '../models/carpools.js';
-import { summarizeComingLegs } from '../models/legs.js';
+import { hasLegsEndedBy, summarizeComingLegs } from '../models/legs.js';
 import { findFamilyPlace } from '../models/places.js';
 import { assertOrganizer, changeCarpool, joinedCarpool } from './carpoolAccess.js';
 import { joinCarpool } from './carpoolFamilies.js';
@@ -48,11 +48,13 @@ export async function inviteToCarpool(ctx, caller, carpoolId) {
   return issueInvite(ctx, caller, { carpoolId });
 }
 
-export async function describeCarpool(ctx, caller, carpoolId) {
+export async function describeCarpool(ctx, caller, carpoolId, endingAfter) {
   const carpool = await joinedCarpool(ctx, caller, carpoolId);
   return {
     carpool: await carpoolView(ctx, caller, carpool),
-    legs: await legViews(ctx, caller, { 'legs.carpoolId': carpoolId }),
+    legs: await legViews(ctx, caller, { 'legs.carpoolId': carpoolId, endingAfter }),
+    hasEarlierLegs:
+      endingAfter !== undefined && (await hasLegsEndedBy(ctx.db, carpoolId, endingAfter)),
   };
 }
 

@@ -1,5 +1,4 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { TZDate } from '@date-fns/tz';
 import { RETENTION_MS } from '@family/common/limits';
 import { toIso } from '@family/common/time';
 import { listConsentsOf, listPickupsTo, listRidesOf } from '../models/childRecords.js';
@@ -9,6 +8,7 @@ import { selectPointCount, selectPoints } from '../models/points.js';
 import { readInbox } from './alerts.js';
 import { ward } from './callers.js';
 import { consentView } from './consents.js';
+import { daysBack } from './days.js';
 import { locationView, memberView, placeEventView, placeView } from './views.js';
 import { describeVisibility } from './visibility.js';
 
@@ -41,14 +41,10 @@ export async function summarizeChildData(ctx, caller, memberId, timeZone) {
   const child = await ward(ctx, caller, memberId);
   const records = await readRecords(ctx, child);
   const since = keptSince(ctx);
-  const today = new TZDate(ctx.clock.now(), timeZone);
-  const midnight = (daysAgo) =>
-    +new TZDate(today.getFullYear(), today.getMonth(), today.getDate() - daysAgo, timeZone);
 
   const days = [];
   let counted = 0;
-  for (let daysAgo = 0, end = midnight(-1); end > since; daysAgo++) {
-    const start = midnight(daysAgo);
+  for (const { start, end } of daysBack(ctx.clock.now(), since, timeZone)) {
     const [{ count }] = await selectPointCount(ctx.db, {
       memberId,
       after: Math.max(start - 1, since),
@@ -60,7 +56,6 @@ export async function summarizeChildData(ctx, caller, memberId, timeZone) {
     if ((counted % POINTS_COUNTED_AT_A_TIME) + count >= POINTS_COUNTED_AT_A_TIME)
       await letOthersRun();
     counted += count;
-    end = start;
   }
   const counts = Object.fromEntries(
     Object.entries(records).map(([name, rows]) => [name, rows.length]),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { refreshBackup } from '../models/backup.js';
 import { deleteErasure, listErasures } from '../models/members.js';
 import { deletePoints } from '../models/points.js';
@@ -13,7 +13,8 @@ export async function inChunks(deleteChunk) {
   let deleted;
   do {
     deleted = await deleteChunk(ROWS_PER_CHUNK);
-    await letOthersRun();
+    // A check-in takes several turns of the event loop, and should wait for one chunk only.
+    await sleep(1);
   } while (deleted === ROWS_PER_CHUNK);
 }
 

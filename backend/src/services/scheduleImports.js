@@ -23,6 +23,11 @@ async function read(ctx, { bytes, url }, options) {
   });
 }
 
+export async function preparePreview(ctx, caller, carpoolId) {
+  assertOrganizer(caller, await joinedCarpool(ctx, caller, carpoolId));
+  await ctx.scheduleReader.warmUp();
+}
+
 /** Reads a file's `bytes` or a `url`, and writes nothing. */
 export async function previewSchedule(ctx, caller, carpoolId, origin, answers) {
   const carpool = await joinedCarpool(ctx, caller, carpoolId);

@@ -149,7 +149,10 @@ export const ROUTES = {
     '401 403 404 404 403 403 200',
     (f) => ({ body: { ...CARPOOL, destinationPlaceId: f.place.id } }),
   ],
-  'GET /carpools/:id': [PARTICIPANTS, carpool],
+  'GET /carpools/:id': [
+    PARTICIPANTS,
+    (f) => ({ ...carpool(f), query: { endingAfter: tomorrow(-36) } }),
+  ],
   'PUT /carpools/:id': [ORGANIZER_OR_DRIVER, sending(CARPOOL, carpool)],
   'POST /carpools/:id/invites': [ORGANIZER_OR_DRIVER, carpool],
   'DELETE /carpools/:id/families/:familyId': [
@@ -165,6 +168,7 @@ export const ROUTES = {
     (f) => ({ ids: [f.carpool.id, f.child.id] }),
   ],
   'POST /carpools/:id/legs': [ORGANIZER_OR_DRIVER, sending(WINDOW, carpool)],
+  'POST /carpools/:id/imports/prepare': [ORGANIZER_OR_DRIVER, carpool],
   'POST /carpools/:id/imports/preview': [
     ORGANIZER_OR_DRIVER,
     sending(

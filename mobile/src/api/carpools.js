@@ -1,16 +1,18 @@
+import { HOUR, toIso } from '@family/common/time';
 import { api } from './client';
 import { readStored, writeStored } from './storage';
 
 const SAVED_LEGS = 400;
+const PAST_LEGS_STAY_MS = 12 * HOUR;
 
 /**
  * Loads from the server and saves what `keep` makes of it. With no connection it gives that saved
  * copy, marked `offline`, so that a leg can still be claimed.
  */
-async function fetchOrSaved(url, keep) {
+async function fetchOrSaved(url, keep, params) {
   const key = `saved:${url}`;
   try {
-    const fresh = await api.get(url);
+    const fresh = await api.get(url, { params });
     await writeStored(key, keep(fresh));
     return fresh;
   } catch (error) {
@@ -26,14 +28,16 @@ export function fetchCarpools() {
 }
 
 /** A driver's position is never saved. */
-export function fetchCarpool(id) {
-  return fetchOrSaved(`/carpools/${id}`, ({ carpool, legs }) => ({
+export function fetchCarpool(id, { withPast }) {
+  const params = withPast ? {} : { endingAfter: toIso(Date.now() - PAST_LEGS_STAY_MS) };
+  const keep = ({ carpool, legs }) => ({
     carpool,
     legs: legs
       .filter((leg) => Date.parse(leg.windowEnd) > Date.now())
       .slice(0, SAVED_LEGS)
       .map((leg) => ({ ...leg, driverLocation: null })),
-  }));
+  });
+  return fetchOrSaved(`/carpools/${id}`, keep, params);
 }
 
 export async function saveCarpool(id, input) {

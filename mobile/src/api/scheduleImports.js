@@ -4,6 +4,10 @@ import { api } from './client';
 // Long enough for a large file on a slow connection, or for a slow calendar site.
 const timeout = 60 * SECOND;
 
+export function preparePreview(carpoolId) {
+  return api.post(`/carpools/${carpoolId}/imports/prepare`, {});
+}
+
 /** `origin` is `{ bytes }` or `{ url }`. `answers` may hold `lengthMin` and `dayOrder`. */
 export function previewSchedule(carpoolId, { bytes, url }, answers) {
   return api.post(`/carpools/${carpoolId}/imports/preview`, bytes ?? { url }, {

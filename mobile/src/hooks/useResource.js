@@ -7,9 +7,9 @@ const NOTHING = { data: null, error: null, loading: true };
 
 /**
  * Keeps the result of `load` current while the screen can be seen: it loads on focus, on
- * reconnecting, on each of the socket's `events`, and afresh when `key` changes.
+ * reconnecting, on each of the socket's `events`, when `variant` changes, and afresh when `key` does.
  */
-export function useResource(load, { key, events = [] } = {}) {
+export function useResource(load, { key, variant, events = [] } = {}) {
   const onScreen = useOnScreen();
   const newestRequest = useRef(0);
   const [state, setState] = useState({ ...NOTHING, key });
@@ -42,7 +42,7 @@ export function useResource(load, { key, events = [] } = {}) {
     reload();
     const stops = triggers.split(',').map((name) => onSocketEvent(name, reload));
     return () => stops.forEach((stop) => stop());
-  }, [onScreen, key, triggers, reload]);
+  }, [onScreen, key, variant, triggers, reload]);
 
   const { data, error, loading } = state.key === key ? state : NOTHING;
   return { data, error, loading, reload, setData };

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { onClaimsChanged } from '../api/queue';
 import LegList from '../components/carpool/LegList';
 import IconButton from '../components/IconButton';
@@ -12,7 +12,8 @@ import { t } from '../i18n';
 export default function CarpoolDetailScreen({ navigation, route }) {
   const { isGuardian } = useSession();
   const { carpoolId } = route.params;
-  const resource = useCarpool(carpoolId);
+  const [withPast, setWithPast] = useState(false);
+  const resource = useCarpool(carpoolId, { withPast });
   const { data, reload, setData } = resource;
 
   useEffect(() => onClaimsChanged(() => void reload()), [reload]);
@@ -43,7 +44,11 @@ export default function CarpoolDetailScreen({ navigation, route }) {
         )
       }
     >
-      <Loaded resource={resource}>{(detail) => <LegList {...detail} onChanged={reload} />}</Loaded>
+      <Loaded resource={resource}>
+        {(detail) => (
+          <LegList {...detail} onChanged={reload} onShowPast={() => setWithPast(true)} />
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
-import { useState } from 'react';
-import { previewSchedule } from '../api/scheduleImports';
+import { useEffect, useState } from 'react';
+import { logFailure } from '../api/logFailure';
+import { preparePreview, previewSchedule } from '../api/scheduleImports';
 import EventLengthStep from '../components/schedule/EventLengthStep';
 import PreviewStep from '../components/schedule/PreviewStep';
 import SourceStep from '../components/schedule/SourceStep';
@@ -7,6 +8,10 @@ import SourceStep from '../components/schedule/SourceStep';
 export default function ImportScheduleScreen({ route }) {
   const { carpoolId } = route.params;
   const [reading, setReading] = useState(null);
+  useEffect(
+    () => void preparePreview(carpoolId).catch(logFailure('prepare a preview')),
+    [carpoolId],
+  );
 
   async function read(origin, answers = {}) {
     setReading({ origin, answers, preview: await previewSchedule(carpoolId, origin, answers) });

@@ -1,4 +1,4 @@
-import { SECOND } from '@family/common/time';
+import { MINUTE, SECOND } from '@family/common/time';
 import { Piscina } from 'piscina';
 import { FileProblem } from './problems.js';
 
@@ -14,7 +14,7 @@ export function createReaderPool() {
     filename: new URL('./readerThread.js', import.meta.url).href,
     minThreads: 0,
     maxThreads: 2,
-    idleTimeout: 60 * SECOND,
+    idleTimeout: 5 * MINUTE,
     resourceLimits: { maxOldGenerationSizeMb: 256 },
   });
 
@@ -29,6 +29,7 @@ export function createReaderPool() {
       if (problem) throw new FileProblem(problem.message, problem.code);
       return schedule;
     },
+    warmUp: () => pool.run(null, { name: 'warmUp' }),
     close: () => pool.destroy(),
   };
 }

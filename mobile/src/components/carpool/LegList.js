@@ -1,5 +1,5 @@
 import { legStateAt } from '@family/common/legs';
-import { HOUR, SECOND } from '@family/common/time';
+import { SECOND } from '@family/common/time';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { listPendingClaims } from '../../api/queue';
@@ -21,9 +21,7 @@ import DriverProgress from './DriverProgress';
 import LegRow from './LegRow';
 import LegSheet from './LegSheet';
 
-const PAST_LEGS_STAY_MS = 12 * HOUR;
-
-export default function LegList({ carpool, legs, offline, onChanged }) {
+export default function LegList({ carpool, legs, hasEarlierLegs, offline, onChanged, onShowPast }) {
   const { member, family, isGuardian } = useSession();
   const padding = useScreenPadding();
   // This phone's clock ends a window too, so the pin goes on time even offline.
@@ -31,10 +29,9 @@ export default function LegList({ carpool, legs, offline, onChanged }) {
   const pendingIds = useClaims(listPendingClaims).map(({ legId }) => legId);
   const act = useLegActions(carpool, onChanged);
   const [openId, setOpenId] = useState(null);
-  const [showsPast, setShowsPast] = useState(false);
   const { timeZone } = carpool;
 
-  const timed = useMemo(
+  const shown = useMemo(
     () =>
       legs.map((leg) => ({
         leg,
@@ -44,7 +41,6 @@ export default function LegList({ carpool, legs, offline, onChanged }) {
       })),
     [legs],
   );
-  const shown = timed.filter(({ windowEnd }) => showsPast || windowEnd > now - PAST_LEGS_STAY_MS);
   const hasOwnRider = (leg) => leg.riders.some(({ familyId }) => familyId === family.id);
   const followed = shown.filter(
     (entry) =>
@@ -95,9 +91,7 @@ export default function LegList({ carpool, legs, offline, onChanged }) {
       {timeZone !== phoneTimeZone() && (
         <Text variant="supporting">{t('schedule.zone', { zone: zoneName(timeZone) })}</Text>
       )}
-      {shown.length < legs.length && (
-        <Button variant="link" label={t('legs.showPast')} onPress={() => setShowsPast(true)} />
-      )}
+      {hasEarlierLegs && <Button variant="link" label={t('legs.showPast')} onPress={onShowPast} />}
     </View>
   );
 

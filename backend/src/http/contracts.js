@@ -1,0 +1,62 @@
+import { idField } from '@family/common/inputs';
+import { notFound, parse } from '../errors.js';
+import { assertAccount, assertGuardian, assertMember, identify } from '../services/callers.js';
+
+// What each `access` asks of `request.caller`. A route with an id in it says `member`, and its
+// service checks the role after the id, so that someone else's id is a 404 for everyone.
+const CHECKS = {
+  signedIn() {},
+  account: assertAccount,
+  member: assertMember,
+  guardian: assertGuardian,
+};
+// `public` needs no token. `device` checks only the token, for a service that reads the Device row.
+const ACCESS_LEVELS = ['public', 'device', ...Object.keys(CHECKS)];
+
+/**
+ * Holds each route to the contract in its options, which docs/routes.md is also made from:
+ *   access, limit        who may call it, and which rate limit counts the call
+ *   body, query, params  zod schemas, whose results the handler gets
+ *   takesFile            the body may be a file's bytes instead
+ *   about                what it does and gives, for the docs
+ */
+export function enforceContracts(api, ctx) {
+  api.decorateRequest('caller', null);
+  api.addHook('onRoute', (route) => {
+    if (!ACCESS_LEVELS.includes(route.access))
+      throw new Error(`${route.url} does not say who may call it`);
+    route.onRequest = guardFor(ctx, route);
+    route.preHandler = readerFor(route);
+  });
+}
+
+function guardFor(ctx, { url, access, limit = 'general' }) {
+  const idParams = url.match(/(?<=:)(id|\w+Id)\b/g) ?? [];
+  return async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    if (access === 'public') {
+      await ctx.limits.spend(limit, request.ip);
+    } else {
+      const token = request.headers.authorization?.replace(/^bearer /i, '');
+      const deviceId = ctx.tokens.deviceIdOf(token);
+      await ctx.limits.spend(limit, deviceId);
+      request.caller = access === 'device' ? { deviceId } : await identify(ctx, deviceId);
+      CHECKS[access]?.(request.caller);
+    }
+    for (const name of idParams) {
+      const id = idField.safeParse(request.params[name]);
+      if (!id.success) throw notFound();
+      request.params[name] = id.data;
+    }
+  };
+}
+
+function readerFor({ body, query, params, takesFile }) {
+  return (request, reply, done) => {
+    const isFile = takesFile && Buffer.isBuffer(request.body);
+    if (body && !isFile) request.body = parse(body, request.body);
+    if (query) request.query = parse(query, request.query);
+    if (params) request.params = parse(params, request.params);
+    done();
+  };
+}
