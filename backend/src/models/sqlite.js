@@ -17,6 +17,8 @@ export function sqliteDialect(file) {
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
   database.pragma('foreign_keys = ON');
+  // A checkpoint holds up every request, for about 1 ms for each 100 pages.
+  database.pragma('wal_autocheckpoint = 700');
   // Otherwise a statement that changes over 16 pages copies them to a temporary file first.
   database.pragma('temp_store = MEMORY');
 
