@@ -129,6 +129,19 @@ for (const [name, skewMs] of [
   });
 }
 
+test('points from a phone that misjudges the time are refused until it has asked', async () => {
+  const { teen } = await family();
+  const now = backend.clock.now();
+  await teen.checkIn([at(1, now - SECOND)], { expectedServerTime: toIso(now) });
+  const upload = {
+    points: [{ lat: 2, lng: 9, recordedAt: toIso(now) }],
+    expectedServerTime: toIso(now + HOUR),
+  };
+  assert.deepEqual(await teen.refusal('POST', '/check-ins', upload), [412, 'CLOCK_CHANGED']);
+  assert.deepEqual(await storedLats(teen), [1]);
+  assert.equal((await teen.checkIn([])).newestPointAt, toIso(now - SECOND));
+});
+
 test("a real vehicle's backward time steps never move the pin back", needsFieldData, async () => {
   const { guardian, teen } = await family();
   const socket = await guardian.connect();

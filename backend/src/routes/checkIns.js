@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idField, latField, lngField, timeField } from '@family/common/inputs';
 import { MAX_POINTS_PER_UPLOAD } from '@family/common/limits';
 import { createCheckIns } from '../services/checkIns.js';
+import { assertClockUnchanged } from '../services/pointIntake.js';
 
 const batteryField = z
   .number()
@@ -28,6 +29,7 @@ const checkInInput = z.object({
     // A bad point is dropped alone, so that it never blocks the phone's queue.
     .transform((points) => points.flatMap((point) => pointInput.safeParse(point).data ?? [])),
   sentAt: timeField.nullish(),
+  expectedServerTime: timeField.nullish(),
   permission: z.enum(['always', 'whileUsing', 'approximate', 'denied', 'servicesOff']).optional(),
   batteryPct: batteryField,
   placesVersion: z.number().optional(),
@@ -48,6 +50,7 @@ export default async function checkInRoutes(api, { ctx }) {
     ({ caller, body }) => {
       body.deviceId = caller.deviceId;
       body.receivedAt = ctx.clock.now();
+      assertClockUnchanged(body);
       return checkIn(body);
     },
   );

@@ -126,6 +126,7 @@ function answer(batch, state, upload, shares) {
     windows: decision.windows,
     sharing: shares ? ownSharing : 'otherDevice',
     serverTime: batch.serverTime,
+    newestPointAt: shares && upload.points.length === 0 ? toIso(state.recordedAt) : undefined,
     insidePlaceIds: insidePlaceIds(visits),
     alerts: [],
     placesVersion: state.placesVersion,

@@ -1,5 +1,6 @@
 import { RETENTION_MS } from '@family/common/limits';
 import { MINUTE, SECOND } from '@family/common/time';
+import { Refusal } from '../errors.js';
 
 // Wider than any delay of a request, so that a resent point gets the same time and is stored once.
 const CLOCK_SLACK_MS = 45 * SECOND;
@@ -11,6 +12,14 @@ export function clockOffset(known, sentAt, now) {
   const measured = now - sentAt;
   if (Math.abs(measured - known) <= CLOCK_SLACK_MS) return known;
   return Math.abs(measured) <= CLOCK_SLACK_MS ? 0 : measured;
+}
+
+/** A phone that corrects its own points has to hear of a change of its clock before they are kept. */
+export function assertClockUnchanged({ expectedServerTime, receivedAt }) {
+  if (expectedServerTime && Math.abs(expectedServerTime - receivedAt) > CLOCK_SLACK_MS) {
+    const message = "This phone's clock has changed. Check in with no points to learn the time.";
+    throw new Refusal(412, 'CLOCK_CHANGED', message);
+  }
 }
 
 /**

@@ -11,7 +11,7 @@ import { readStored, writeStored } from './storage';
 const PAGE_PREFIX = 'queue:page:';
 const PAGE_SIZE = 50;
 const OUTCOMES_KEY = 'queue:claimOutcomes';
-const RETRYABLE_STATUSES = [401, 408, 429];
+const RETRYABLE_STATUSES = [401, 408, 412, 429];
 
 const storing = new Mutex();
 const claimListeners = createListeners();
@@ -24,6 +24,19 @@ onBeforeWipe(() => {
 
 export function queuePoint(point) {
   return storing.runExclusive(() => append({ point }));
+}
+
+/** Replaces the queued points with what `revise(points)` makes of them, one for one. */
+export function reviseQueuedPoints(revise) {
+  return storing.runExclusive(async () => {
+    const items = (await readItems()).filter((item) => item.point);
+    const points = revise(items.map((item) => item.point));
+    const byId = new Map(items.map(({ id }, index) => [id, { id, point: points[index] }]));
+    for (const number of await pageNumbers()) {
+      const page = (await readPage(number)).map((item) => byId.get(item.id) ?? item);
+      await writeStored(PAGE_PREFIX + number, page);
+    }
+  });
 }
 
 /** `claim` is `{ legId, body? }` plus anything that its outcome should carry. One for each leg. */

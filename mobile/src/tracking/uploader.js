@@ -3,10 +3,11 @@ import { Mutex } from 'async-mutex';
 import { api } from '../api/client';
 import { wipeDevice } from '../api/credentials';
 import { logFailure } from '../api/logFailure';
-import { drainQueue, hasQueued } from '../api/queue';
+import { drainQueue, hasQueued, reviseQueuedPoints } from '../api/queue';
 import { listAlertsToAck, noteAlertsAcked, receiveAlerts } from './alerts';
 import { isForeground } from './appState';
 import { noteCheckIn, noteFailedCheckIn } from './engine/checkIns';
+import { corrected, keepOldOffset, measuredOffset } from './engine/clock';
 import { noteReply } from './engine/state';
 import { scheduleDriveReminders } from './notifications';
 import { readBattery, updateTracker } from './tracker';
@@ -28,7 +29,7 @@ export function checkInIfDue(link) {
     const { checkInAt } = await updateTracker((state) => (news = state.news), link);
     if (checkInAt > Date.now()) return;
     try {
-      if (await hasQueued()) await drainQueue((points) => checkIn(points, isCurrent));
+      if (await hasQueued()) await uploadQueue(isCurrent);
       else await checkIn([], isCurrent);
       await updateTracker((state, now) => isCurrent() && noteCheckIn(state, news, now));
     } catch (error) {
@@ -40,6 +41,15 @@ export function checkInIfDue(link) {
   });
 }
 
+async function uploadQueue(isCurrent) {
+  const drain = () => drainQueue((points) => checkIn(points, isCurrent));
+  await drain().catch(async (error) => {
+    if (error.code !== 'CLOCK_CHANGED') throw error;
+    await checkIn([], isCurrent);
+    await drain();
+  });
+}
+
 async function checkIn(points, isCurrent) {
   let known;
   await updateTracker((state) => (known = { ...state }));
@@ -48,8 +58,8 @@ async function checkIn(points, isCurrent) {
   const sentAt = Date.now();
   const reply = await api
     .post('/check-ins', {
-      points,
-      sentAt: toIso(sentAt),
+      points: points.map((point) => corrected(point, known.pointOffsetMs)),
+      expectedServerTime: points.length > 0 ? toIso(sentAt - known.pointOffsetMs) : null,
       permission: known.permission === 'undetermined' ? 'denied' : known.permission,
       batteryPct,
       placesVersion: known.placesVersion,
@@ -64,11 +74,23 @@ async function checkIn(points, isCurrent) {
   const sentFixAt = newest ? Date.parse(newest.recordedAt) : known.lastFix?.recordedAt;
   await updateTracker(async (state) => {
     if (!isCurrent()) return;
+    if (points.length === 0) await followClock(state, reply, sentAt);
     noteReply(state, reply, { sentAt, sentFixAt });
     await noteAlertsAcked(ackAlertIds);
     await receiveAlerts(reply.alerts);
     await remindOfDrives(state);
   });
+}
+
+async function followClock(state, { serverTime, newestPointAt }, sentAt) {
+  const from = state.pointOffsetMs;
+  const to = measuredOffset(from, sentAt, serverTime);
+  if (to === from) return;
+  const newestStoredAt = newestPointAt ? Date.parse(newestPointAt) : null;
+  await reviseQueuedPoints((points) =>
+    keepOldOffset(points, { from, to, newestStoredAt, now: Date.now() }),
+  );
+  state.pointOffsetMs = to;
 }
 
 export function remindOfDrives(state) {

@@ -50,13 +50,14 @@ export default {
       },
       paused: {
         title: 'Sharing is paused',
-        message: 'Nobody can see where you are.',
+        message: 'Nobody can see where you are. Alerts come only while the app is open.',
         childMessage: 'Nobody can see where you are. A guardian can turn it back on.',
         action: 'Resume',
       },
       otherDevice: {
         title: 'Not sharing from this device',
-        message: 'Your pin follows another of your devices.',
+        message:
+          'Your pin follows another of your devices. Alerts come here only while the app is open.',
         action: 'Share from this phone',
         browserAction: 'Share from this browser',
       },

@@ -21,6 +21,7 @@ export function initialState() {
     sharing: null,
     heardAt: 0,
     clockOffsetMs: 0,
+    pointOffsetMs: 0,
     leaseUntil: 0,
     reasons: [],
     windows: [],
