@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { PRESENCE_RENEWAL_MS } from '@family/common/limits';
 import { MINUTE, SECOND } from '@family/common/time';
 import { io } from 'socket.io-client';
+import { updateMember } from '../../backend/src/models/members.js';
 import { SERVER_ADDRESS } from './nativeModules.js';
 import { Phone } from './phone.js';
 import { Route } from './routes.js';
@@ -49,6 +51,15 @@ export async function createFamily(world, places) {
   return { guardian, teen };
 }
 
+/** A child with a link code. This world has no card processor, so consent is written straight in. */
+export async function addChild(world, guardian) {
+  const id = randomUUID();
+  const birthYear = new Date().getUTCFullYear() - 8;
+  await guardian.call('POST', '/members', { id, displayName: 'Mia', birthYear });
+  await updateMember(world.db, id, { consentStatus: 'verified' });
+  return { id, ...(await guardian.call('POST', `/members/${id}/link-codes`, {})) };
+}
+
 /** Signs `person` in on a new phone at `start`, and leaves the app open. `setup` sets its fields. */
 export async function givePhone(world, person, { platform, start, seed, ...setup }) {
   const route = new Route(start);
@@ -61,8 +72,11 @@ export async function givePhone(world, person, { platform, start, seed, ...setup
   Object.assign(phone, setup, { journeys: route });
   phone.open();
   const { app, onScreen } = phone.process;
+  const [path, body] = person.account
+    ? ['/auth/login', person.account]
+    : ['/devices/link', { code: person.code }];
   const signIn = async () => {
-    await app.saveCredentials(await app.api.post('/auth/login', { ...person.account, platform }));
+    await app.saveCredentials(await app.api.post(path, { ...body, platform }));
     await onScreen();
   };
   await world.finish(signIn());

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { distanceM } from '@family/common/geo';
 import { pinState } from '@family/common/pinState';
 import { MINUTE, SECOND } from '@family/common/time';
-import { givePhone, storedPoints } from './family.js';
+import { addChild, givePhone, storedPoints } from './family.js';
 import { FAR_AWAY, HOME, isGpsOn, phoneTest, recordQueuedPoints, SCHOOL } from './scene.js';
 
 async function seenBy(viewer, member) {
@@ -125,3 +125,27 @@ phoneTest('a closed phone stops and wipes itself once it is revoked', {}, async 
   await world.run(phone.journeys.goTo(SCHOOL) + MINUTE);
   assertWiped(phone, []);
 });
+
+phoneTest(
+  "a paused child's closed phone sends no position, and shares again once a guardian resumes it",
+  { jobsEveryMs: 30 * SECOND },
+  async ({ world, guardian, platform }) => {
+    const child = await addChild(world, guardian);
+    const phone = await givePhone(world, child, { platform, start: HOME });
+    const pause = (paused) => guardian.call('PUT', `/members/${child.id}/pause`, { paused });
+    phone.close();
+    await world.run(10 * MINUTE);
+    await pause(true);
+    const before = await storedPoints(world, child);
+    await world.run(phone.journeys.goTo(SCHOOL) + 20 * MINUTE);
+    assert.deepEqual(await storedPoints(world, child), before);
+    assert.equal(statusOf(phone).sharing, 'paused');
+
+    await pause(false);
+    await world.run(phone.journeys.goTo(HOME) + 20 * MINUTE);
+    const { location, currentPlace } = await seenBy(guardian, child);
+    assert.ok(Date.parse(location.recordedAt) > Date.now() - 20 * MINUTE);
+    assert.equal(currentPlace.name, 'Home');
+    assert.deepEqual(phone.faults, []);
+  },
+);

@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { HOUR, MINUTE, SECOND, toIso } from '@family/common/time';
+import { givePhone } from './family.js';
+import { HOME, isGpsOn, phoneTest } from './scene.js';
+
+/** Dana's own phone, and an open leg whose driver is seen from an hour ahead, for 45 minutes. */
+async function driverWithOpenLeg({ world, guardian, platform }) {
+  const phone = await givePhone(world, guardian, { platform, start: HOME });
+  const details = { name: 'Otters', kind: 'season', timeZone: 'UTC' };
+  const { carpool } = await guardian.call('POST', '/carpools', details);
+  const seenFrom = Date.now() + HOUR;
+  const { leg } = await guardian.call('POST', `/carpools/${carpool.id}/legs`, {
+    direction: 'to',
+    windowStart: toIso(seenFrom + 15 * MINUTE),
+    windowEnd: toIso(seenFrom + 45 * MINUTE),
+  });
+  const claim = () => world.finish(phone.process.app.queueClaim({ legId: leg.id }));
+  return { phone, leg, seenFrom, claim };
+}
+
+const slowJobs = { jobsEveryMs: 30 * SECOND };
+
+phoneTest(
+  'a claim made offline outlives a reboot, and is sent once back',
+  slowJobs,
+  async (scene) => {
+    const { world, guardian } = scene;
+    const { phone, leg, claim } = await driverWithOpenLeg(scene);
+    const driverId = async () =>
+      (await guardian.call('GET', `/carpools/${leg.carpoolId}`)).legs[0].driverMemberId;
+    phone.setNetwork('offline');
+    await claim();
+    await world.run(MINUTE);
+    assert.equal(await driverId(), null);
+
+    phone.reboot();
+    phone.repliesToLose = 1;
+    phone.setNetwork('up');
+    phone.open();
+    await world.run(2 * MINUTE);
+    assert.equal(await driverId(), guardian.id);
+    const outcomes = await world.finish(phone.process.app.listClaimOutcomes());
+    assert.deepEqual(
+      Array.from(outcomes, ({ error }) => error),
+      [null],
+    );
+  },
+);
+
+phoneTest(
+  'a driver is reminded as the window opens, and is live until it ends',
+  slowJobs,
+  async (scene) => {
+    const { world } = scene;
+    const { phone, leg, seenFrom, claim } = await driverWithOpenLeg(scene);
+    await claim();
+    await world.run(MINUTE);
+    phone.close();
+    await world.run(seenFrom - Date.now() - SECOND);
+    assert.equal(isGpsOn(phone), false);
+    assert.deepEqual(phone.notifications, []);
+    await world.run(10 * SECOND);
+    assert.deepEqual(
+      phone.notifications.map(({ id, title }) => [id, title]),
+      [[`drive:${leg.id}`, 'Start your drive']],
+    );
+    phone.open();
+    await world.run(5 * SECOND);
+    phone.close();
+    await world.run(40 * MINUTE);
+    assert.equal(isGpsOn(phone), true);
+    await world.run(7 * MINUTE);
+    assert.equal(isGpsOn(phone), false);
+    assert.deepEqual(phone.faults, []);
+  },
+);
+
+phoneTest('a leg that is cancelled takes its reminder along', slowJobs, async (scene) => {
+  const { world, guardian } = scene;
+  const { phone, leg, claim } = await driverWithOpenLeg(scene);
+  await claim();
+  await world.run(MINUTE);
+  assert.equal(phone.scheduledNotifications.size, 1);
+  await guardian.call('POST', `/legs/${leg.id}/cancel`, {});
+  await world.run(MINUTE);
+  assert.equal(phone.scheduledNotifications.size, 0);
+});
