@@ -129,6 +129,18 @@ test('an offline claim shows as pending, and says so when it loses', async (t) =
   await page.getByText('Dana drives').waitFor();
 });
 
+test('legs from earlier days are loaded only when asked for', async (t) => {
+  const { phone, dana, leg, path } = await twoFamilies(t);
+  const past = await addLeg(dana, { id: leg.carpoolId }, Date.now() - 2 * DAY);
+  const { page } = await phone({ as: dana, path });
+  await page.getByTestId(`leg-${leg.id}`).waitFor();
+  assert.equal(await page.getByTestId(`leg-${past.id}`).count(), 0);
+
+  await button(page, 'Show past legs').click();
+  await page.getByTestId(`leg-${past.id}`).waitFor();
+  assert.equal(await button(page, 'Show past legs').count(), 0);
+});
+
 test("acceptance check 9: the driver's pin shows from 14:45 until 15:30 only", async (t) => {
   const threePm = Math.ceil(Date.now() / DAY) * DAY + 15 * 60 * MINUTE;
   const { backend, phone, dana, omar, leg, path } = await twoFamilies(t, threePm);

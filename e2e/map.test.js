@@ -126,6 +126,15 @@ test('offline, the last positions are greyed under a banner, and catch up afterw
   await eventually(async () => (await pin.getAttribute('data-muted')) === 'false');
 });
 
+test('pins stay grey while the socket that would move them is not up', async (t) => {
+  const { maya, page, context, pin } = await watchingMaya(t);
+  await context.routeWebSocket(/socket\.io/, () => {});
+  await maya.checkIn([PARK]);
+  await page.reload();
+  await pinReaches(pin, PARK);
+  assert.equal(await pin.getAttribute('data-muted'), 'true');
+});
+
 test('a cold start with no server shows the saved positions, greyed, and stays signed in', async (t) => {
   const { backend, maya, page, context, pin } = await watchingMaya(t);
   await maya.checkIn([PARK]);

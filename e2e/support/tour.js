@@ -1,9 +1,25 @@
 import { destination } from '@family/common/geo';
-import { MINUTE } from '@family/common/time';
+import { DAY, MINUTE, toIso } from '@family/common/time';
+import { fixture } from '../../backend/test/schedules/reading.js';
 import { addPendingChild, createGuardian, signUp } from '../../backend/test/support/index.js';
 import { createDemoFamily } from '../../demo/family.js';
 
-/** Every screen, with something on it, as `{ name: { as, path, shows } }`. */
+const tap = (name) => (page) => page.getByRole('button', { name }).first().click();
+
+async function chooseSchedule(page) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap('Choose a file')(page),
+  ]);
+  const nextYear = String(new Date().getFullYear() + 1);
+  const buffer = Buffer.from(fixture('acceptance-10.csv').toString().replaceAll('2027', nextYear));
+  await chooser.setFiles({ name: 'otters.csv', mimeType: 'text/csv', buffer });
+}
+
+/**
+ * Every screen, with something on it, as `{ name: { as, path, shows, open? } }`. A stop with
+ * `open(page)` is a dialog, a sheet or a later step of the screen at that path.
+ */
 export async function createTour(backend) {
   const { dana, lee, sam, mia, omar, places, carpool } = await createDemoFamily(backend, {
     timeZone: 'America/Chicago',
@@ -26,6 +42,7 @@ export async function createTour(backend) {
   await lee.checkIn([{ ...destination(home, 1000, 140), batteryPct: 64 }]);
   await dana.checkIn(visit(home, 1));
   await omar.checkIn([destination(home, 700, 0)]);
+  await sam.put(`/visibility/${lee.id}`, { live: false, places: true });
   await lee.post('/pickups', { riderMemberId: mia.id });
 
   const [newcomer, alone, parent] = [
@@ -43,7 +60,8 @@ export async function createTour(backend) {
     });
     person.at = (await person.sees(person)).location;
   }
-  const stop = (as, path, shows) => ({ as, path, shows });
+  const stop = (as, path, shows, open) => ({ as, path, shows, open });
+  const today = new URLSearchParams({ from: toIso(now - DAY), until: toIso(now + MINUTE) });
   return {
     welcome: stop(undefined, '', 'Get started'),
     'sign-in': stop(undefined, 'sign-in', 'Password'),
@@ -56,33 +74,52 @@ export async function createTour(backend) {
     map: stop(dana, '', 'Sam'),
     member: stop(dana, `members/${mia.id}`, 'Arrived at School'),
     'add-member': stop(dana, 'add-member', 'Birth year'),
+    'invite-link': stop(dana, 'add-member', 'Copy', async (page) => {
+      await page.getByRole('radio', { name: 'Guardian' }).click();
+      await tap('Create invite link')(page);
+    }),
     'add-child': stop(dana, 'add-child', 'Birth year'),
     'device-setup': stop(dana, `members/${mia.id}/device`, 'Mia'),
     'child-data': stop(dana, `members/${mia.id}/data`, 'Export'),
+    'child-day': stop(dana, `members/${mia.id}/day?${today}`, 'Arrived at School'),
+    'child-edit': stop(dana, `members/${mia.id}/edit`, 'Birth year'),
+    'child-consent': stop(dana, `consent/${mia.id}`, 'Verified'),
+    'child-delete': stop(dana, `members/${mia.id}/data`, 'Type', tap(/Delete Mia/)),
     alerts: stop(dana, 'alerts', 'Mia arrived at School'),
     places: stop(dana, 'places', 'School'),
     place: stop(dana, `place/${school.id}`, 'Mia arrives'),
     carpools: stop(dana, 'carpools', 'Swim team'),
     carpool: stop(dana, `carpools/${carpool.id}`, 'To Pool:'),
+    'carpool-join': stop(dana, 'carpools', 'Invite link', tap('Join with an invite link')),
+    'leg-claim': stop(dana, `carpools/${carpool.id}`, 'Drive this leg?', tap(/^Claim/)),
+    'leg-sheet': stop(
+      dana,
+      `carpools/${carpool.id}`,
+      'Your riders on this leg',
+      tap(/^(There|Back) ·/),
+    ),
     'carpool-form': stop(dana, `carpool/${carpool.id}`, 'Demo neighbours'),
     leg: stop(dana, `carpools/${carpool.id}/leg`, 'Starts'),
     import: stop(dana, `carpools/${carpool.id}/import`, 'Choose a file'),
+    'import-preview': stop(dana, `carpools/${carpool.id}/import`, '1 row failed', chooseSchedule),
     settings: stop(dana, 'settings', 'Appearance'),
     password: stop(dana, 'password', 'New password'),
     'delete-account': stop(dana, 'delete-account', 'Your password'),
     'on-my-way': stop(lee, 'on-my-way', 'min away'),
+    'meeting-place': stop(lee, 'on-my-way', 'Where will you meet?', tap(/Sam.*Choose a place/s)),
     visibility: stop(sam, 'visibility', 'Cannot see me'),
     'child-map': stop(mia, '', 'Lee is on the way'),
   };
 }
 
-/** Opens each stop in turn and calls `look(page, name)`. `open(options)` gives a phone. */
-export async function walkTour(tour, open, look) {
+/** Opens each stop in turn and calls `look(page, name)`. `openPhone(options)` gives a phone. */
+export async function walkTour(tour, openPhone, look) {
   const phones = new Map();
-  for (const [name, { as, path, shows }] of Object.entries(tour)) {
-    if (!phones.has(as)) phones.set(as, await open({ as, at: as?.at }));
+  for (const [name, { as, path, shows, open }] of Object.entries(tour)) {
+    if (!phones.has(as)) phones.set(as, await openPhone({ as, at: as?.at }));
     const { page } = phones.get(as);
     await page.goto(new URL(`/app/${path}`, page.url()).href);
+    await open?.(page);
     await page.getByText(shows).filter({ visible: true }).first().waitFor();
     await look(page, name);
   }

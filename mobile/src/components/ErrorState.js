@@ -1,11 +1,14 @@
 import { useAction } from '../hooks/useAction';
 import { t } from '../i18n';
+import Banner from './Banner';
 import EmptyState from './EmptyState';
 
-export default function ErrorState({ error, onRetry }) {
+/** `compact` is for a panel too short to show the button under a picture. */
+export default function ErrorState({ error, onRetry, compact = false }) {
   const retry = useAction(onRetry, { inline: true });
+  const Shape = compact ? Banner : EmptyState;
   return (
-    <EmptyState
+    <Shape
       icon={error.offline ? 'cloud-offline' : 'alert-circle'}
       tone={error.offline ? 'warning' : 'danger'}
       title={t(error.offline ? 'common.unreachable' : 'common.loadFailed')}

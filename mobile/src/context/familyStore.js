@@ -4,7 +4,7 @@ import { onBeforeWipe } from '../api/credentials';
 import { fetchMembersAndPlaces } from '../api/family';
 import { createListeners } from '../api/listeners';
 import { logFailure } from '../api/logFailure';
-import { onSocketEvent } from '../api/socket';
+import { isSocketConnected, onSocketEvent } from '../api/socket';
 import { readStored, writeStored } from '../api/storage';
 
 const FAMILY_KEY = 'family';
@@ -35,7 +35,7 @@ export function createFamilyStore({ memberId, deviceId }) {
     link = { ...link, ...linkChange };
     const next = { ...state, ...change };
     const offline = !link.network || !link.socket || Boolean(next.error?.offline);
-    state = { ...next, offline, stale: offline || !link.fetched };
+    state = { ...next, offline, stale: offline || !link.fetched || !isSocketConnected() };
     listeners.notify();
   }
 

@@ -77,6 +77,7 @@ export function createSessionStore() {
     },
     actions: {
       refreshSession,
+      identify,
       async startSession(credentials) {
         await wipeDevice();
         await saveCredentials(credentials);

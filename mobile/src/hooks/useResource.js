@@ -1,9 +1,11 @@
+import { SECOND } from '@family/common/time';
 import { useEffect, useRef, useState } from 'react';
 import { onSocketEvent } from '../api/socket';
 import { useLatest } from './useLatest';
 import { useOnScreen } from './useOnScreen';
 
 const NOTHING = { data: null, error: null, loading: true };
+const RETRY_MS = 15 * SECOND;
 
 /**
  * Keeps the result of `load` current while the screen can be seen: it loads on focus, on
@@ -45,5 +47,13 @@ export function useResource(load, { key, variant, events = [] } = {}) {
   }, [onScreen, key, variant, triggers, reload]);
 
   const { data, error, loading } = state.key === key ? state : NOTHING;
+
+  // A server that failed sends no event when it has recovered.
+  useEffect(() => {
+    if (!onScreen || !(error?.offline || error?.status >= 500)) return undefined;
+    const timer = setTimeout(reload, RETRY_MS);
+    return () => clearTimeout(timer);
+  }, [onScreen, error, reload]);
+
   return { data, error, loading, reload, setData };
 }

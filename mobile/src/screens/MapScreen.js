@@ -95,14 +95,15 @@ export default function MapScreen({ navigation }) {
         onLayout={measure('bottom')}
       >
         {!loaded &&
-          (error ? <ErrorState error={error} onRetry={refreshFamily} /> : <LoadingState />)}
+          (error ? <ErrorState compact error={error} onRetry={refreshFamily} /> : <LoadingState />)}
         {loaded && others.length === 0 && <AddSomeoneCard onAdd={addSomeone} />}
+        {!isGuardian && <OwnTrackingCard />}
         <View>
           {entries.map((entry) => (
             <MemberRow key={entry.member.id} isMe={entry.member === me} {...entry} />
           ))}
         </View>
-        <OwnTrackingCard />
+        {isGuardian && <OwnTrackingCard />}
       </MapPanel>
     </View>
   );

@@ -8,7 +8,7 @@ import { t } from '../i18n';
 
 /** Shown until the app knows who holds the phone. */
 export default function StartingScreen() {
-  const { error, refreshSession, endSession } = useSession();
+  const { error, identify, endSession } = useSession();
   const startOver = useAction(endSession);
   if (!error) {
     return (
@@ -19,7 +19,7 @@ export default function StartingScreen() {
   }
   return (
     <Wash>
-      <ErrorState error={error} onRetry={refreshSession} />
+      <ErrorState error={error} onRetry={identify} />
       <Button variant="link" label={t('common.signOut')} onPress={startOver.run} />
     </Wash>
   );

@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../context/SessionContext';
 import { t } from '../../i18n';
-import { legLabel } from '../../utils/carpoolTimes';
+import { formatLegDay, formatWindow } from '../../utils/carpoolTimes';
 import Button from '../Button';
 import SectionLabel from '../SectionLabel';
 import Sheet from '../Sheet';
+import Text from '../Text';
 import RiderSwitches from './RiderSwitches';
 
 export default function LegSheet({ leg, carpool, onAction, onChanged, onDismiss }) {
   const navigation = useNavigation();
   const { family } = useSession();
+  const title = `${t(`legs.directions.${leg.direction}`)} · ${formatLegDay(leg, carpool.timeZone)}`;
   const afterClosing = (next) => () => {
     onDismiss();
     next();
   };
   return (
-    <Sheet visible title={legLabel(leg, carpool.timeZone)} onDismiss={onDismiss}>
+    <Sheet visible title={title} onDismiss={onDismiss}>
+      <Text>{formatWindow(leg, carpool.timeZone)}</Text>
       <SectionLabel>{t('riders.onThisLeg')}</SectionLabel>
       <RiderSwitches
         scope={`legs/${leg.id}`}
