@@ -21,6 +21,7 @@ const SOURCE_FILES = [
   'mobile/index.js',
   'mobile/app.config.js',
   'mobile/babel.config.js',
+  'mobile/metro.config.js',
   'scripts/build-web.js',
 ];
 

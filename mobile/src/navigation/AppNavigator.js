@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ThemeProvider } from 'react-native-paper';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { useAppearance } from '../context/AppearanceContext';
 import { FeedbackProvider } from '../context/FeedbackContext';
 import { useSession } from '../context/SessionContext';
@@ -10,6 +10,7 @@ import SessionNavigator from './SessionNavigator';
 
 export default function AppNavigator() {
   const appearance = useAppearance();
+  const paperBase = useTheme();
   const { status, device } = useSession();
   const known = status in HOME_ROUTES;
 
@@ -19,7 +20,7 @@ export default function AppNavigator() {
   if (known && opened.key !== key) setOpened({ key, count: opened.count + 1 });
 
   return (
-    <ThemeProvider theme={paperTheme(appearance)}>
+    <ThemeProvider theme={paperTheme(paperBase, appearance)}>
       {known ? (
         <SessionNavigator key={key} status={status} followsLaunchLink={opened.count === 1} />
       ) : (

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { FlatList } from 'react-native';
 import { fetchChildHistory } from '../api/children';
 import Button from '../components/Button';

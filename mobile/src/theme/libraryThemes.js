@@ -1,10 +1,10 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
-export function paperTheme({ colors, isDark }) {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+// Paper's own `base` comes from its hook, since importing a theme by name bundles all of Paper.
+export function paperTheme(base, { colors, isDark }) {
   return {
     ...base,
+    dark: isDark,
     colors: {
       ...base.colors,
       primary: colors.accent,

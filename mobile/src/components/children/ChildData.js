@@ -1,6 +1,6 @@
 import { RETENTION_MS } from '@family/common/limits';
 import { DAY } from '@family/common/time';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { fetchChildData, fetchChildExport } from '../../api/children';

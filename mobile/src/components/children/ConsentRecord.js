@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useFamily } from '../../context/FamilyContext';
 import { t } from '../../i18n';
 import Banner from '../Banner';
