@@ -7,11 +7,25 @@ import { createTour, walkTour } from './support/tour.js';
 const browser = await browserForFile();
 const RULES = { runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] };
 
-// A browser enlarges text by zooming. 260 by 563 is this phone at 150%.
+// A browser enlarges everything by zooming: 260 by 563 is this phone at 150%. A phone enlarges
+// only the text.
 const VIEWS = {
   'dark, at phone size': { appearance: 'dark' },
   'light, at 150% zoom': { appearance: 'light', viewport: { width: 260, height: 563 } },
+  'dark, with text at 180%': { appearance: 'dark', textScale: 1.8 },
 };
+
+/** Icons, the tab bar and the map keep their size on a phone too. */
+function enlargeText(scale) {
+  const sizes = [...document.querySelectorAll('[dir=auto], input')]
+    .filter((element) => !element.closest('[role=tablist], .maplibregl-map, [aria-hidden=true]'))
+    .map((element) => [element, getComputedStyle(element)])
+    .map(([element, { fontSize, lineHeight }]) => ({ element, fontSize, lineHeight }));
+  for (const { element, fontSize, lineHeight } of sizes) {
+    element.style.fontSize = `calc(${fontSize} * ${scale})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+  }
+}
 
 /** Text that runs off either side of the screen. Map labels move with the map. */
 function overflowingText() {
@@ -27,7 +41,7 @@ function overflowingText() {
     .map((element) => `overflows: ${element.textContent}`);
 }
 
-for (const [name, view] of Object.entries(VIEWS)) {
+for (const [name, { textScale, ...view }] of Object.entries(VIEWS)) {
   test(`every screen passes axe and keeps its text in view: ${name}`, async (t) => {
     const { backend, phone } = await stage(t, browser);
     const problems = [];
@@ -35,6 +49,7 @@ for (const [name, view] of Object.entries(VIEWS)) {
       await createTour(backend),
       (options) => phone({ ...options, ...view, reducedMotion: 'reduce' }),
       async (page, screen) => {
+        if (textScale) await page.evaluate(enlargeText, textScale);
         await page.evaluate(axe.source);
         const { violations } = await page.evaluate((rules) => window.axe.run(rules), RULES);
         const found = violations.flatMap(({ id, nodes }) =>

@@ -80,6 +80,6 @@ function drawable(typedRadius) {
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.card, borderWidth: 1, overflow: 'hidden' },
   map: { height: 240 },
-  below: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  hint: { flex: 1 },
+  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  hint: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 });

@@ -30,18 +30,20 @@ export default function Row({
       {stripe && <View style={[styles.stripe, { backgroundColor: colors[stripe] }]} />}
       {avatar && <Avatar member={avatar} />}
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.words}>
-        <Text variant="row" tone={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && <Text variant="supporting">{subtitle}</Text>}
-      </View>
-      {pill && (
-        <View style={styles.pill}>
-          <Pill {...pill} />
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant="row" tone={tone === 'danger' ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && <Text variant="supporting">{subtitle}</Text>}
         </View>
-      )}
-      {trailing}
+        {pill && (
+          <View style={styles.pill}>
+            <Pill {...pill} />
+          </View>
+        )}
+        {trailing}
+      </View>
       {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
       {toggle && <SwitchMark on={toggle.value} />}
       {onPress && !busy && <Icon name="chevron-forward" size={18} tone="faint" />}
@@ -78,6 +80,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   stripe: { width: 4, alignSelf: 'stretch', borderRadius: radius.full },
-  words: { flex: 1, gap: 2 },
-  pill: { maxWidth: '40%' },
+  // With large text, what trails the words drops below them instead of squeezing them.
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', gap: 2 },
+  pill: { maxWidth: '100%' },
 });
