@@ -58,3 +58,20 @@ test('a driver who cannot see the rider picks a place, and can cancel', async (t
   await eventually(async () => (await kit.get('/pickups')).pickups[0].state === 'cancelled');
   assert.equal((await kit.get('/alerts')).alerts[0].title, 'Your pickup was cancelled');
 });
+
+test('nobody can be tapped until the pickups that would move the list have loaded', async (t) => {
+  const { backend, phone } = await stage(t, browser);
+  const dana = await createGuardian(backend);
+  const sam = await invite(backend, dana, 'teen', 'Sam');
+  const { page, context } = await phone({ as: dana });
+  await page.getByTestId(`member-${sam.id}`).waitFor();
+
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await context.route('**/pickups', (route) => released.then(() => route.continue()));
+  await page.getByRole('tab', { name: 'On my way' }).click();
+  await page.getByRole('progressbar').waitFor();
+  assert.equal(await page.getByText('Who are you picking up?').count(), 0);
+  release();
+  await page.getByText('Who are you picking up?').waitFor();
+});

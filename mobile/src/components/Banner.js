@@ -21,7 +21,7 @@ export default function Banner({ tone = 'warning', icon, title, message, action 
               {message}
             </Text>
           )}
-          {action && <Button variant="link" {...action} style={styles.action} />}
+          {action && <Button {...action} variant="link" style={styles.action} />}
         </View>
       </View>
     </View>

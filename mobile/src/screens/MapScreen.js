@@ -4,9 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AddSomeoneCard from '../components/AddSomeoneCard';
 import AlertsButton from '../components/AlertsButton';
 import Card from '../components/Card';
-import ErrorState from '../components/ErrorState';
+import FamilyPending from '../components/FamilyPending';
 import IconButton from '../components/IconButton';
-import LoadingState from '../components/LoadingState';
 import MapCanvas from '../components/MapCanvas';
 import MapPanel from '../components/MapPanel';
 import MemberRow from '../components/MemberRow';
@@ -25,7 +24,7 @@ import { memberPin, memberStatus } from '../utils/memberStatus';
 
 export default function MapScreen({ navigation }) {
   const { family, isGuardian } = useSession();
-  const { members, places, me, loaded, error, stale, refreshFamily } = useFamily();
+  const { members, places, me, loaded, stale } = useFamily();
   const safeTop = useSafeAreaInsets().top;
   const now = useNow();
   const [insets, setInsets] = useState({ top: 0, bottom: 0 });
@@ -94,8 +93,7 @@ export default function MapScreen({ navigation }) {
         title={loaded ? t('map.members', { count: members.length }) : t('map.family')}
         onLayout={measure('bottom')}
       >
-        {!loaded &&
-          (error ? <ErrorState compact error={error} onRetry={refreshFamily} /> : <LoadingState />)}
+        <FamilyPending compact />
         {loaded && others.length === 0 && <AddSomeoneCard onAdd={addSomeone} />}
         {!isGuardian && <OwnTrackingCard />}
         <View>

@@ -4,8 +4,7 @@ import Battery from '../components/Battery';
 import Card from '../components/Card';
 import ChildActions from '../components/ChildActions';
 import EmptyState from '../components/EmptyState';
-import ErrorState from '../components/ErrorState';
-import LoadingState from '../components/LoadingState';
+import FamilyPending from '../components/FamilyPending';
 import MapCanvas from '../components/MapCanvas';
 import OfflineBanner from '../components/OfflineBanner';
 import PickupButton from '../components/PickupButton';
@@ -24,7 +23,7 @@ import { formatAgo, formatDistance, formatMoment, formatSince } from '../utils/f
 import { memberPin, memberStatus } from '../utils/memberStatus';
 
 export default function MemberDetailScreen({ route }) {
-  const { members, places, me, loaded, error, stale, refreshFamily } = useFamily();
+  const { members, places, me, loaded, stale, refreshFamily } = useFamily();
   const now = useNow();
   const member = members.find(({ id }) => id === route.params.memberId);
   usePresence(member?.canSee.live && member !== me ? [member.id] : []);
@@ -39,8 +38,7 @@ export default function MemberDetailScreen({ route }) {
             message={t('member.goneMessage')}
           />
         )}
-        {!loaded &&
-          (error ? <ErrorState error={error} onRetry={refreshFamily} /> : <LoadingState />)}
+        <FamilyPending />
       </Screen>
     );
   }

@@ -1,4 +1,5 @@
 import EmptyState from '../components/EmptyState';
+import FamilyPending from '../components/FamilyPending';
 import Loaded from '../components/Loaded';
 import MeetingPlaceSheet from '../components/MeetingPlaceSheet';
 import PickupCard from '../components/PickupCard';
@@ -22,11 +23,12 @@ export default function OnMyWayScreen({ navigation }) {
 
   const others = members.filter(({ id }) => id !== me.id);
   const isOnMyWayTo = ({ id }) =>
-    pickups.data?.some(
+    pickups.data.some(
       (pickup) =>
         pickup.state === 'active' && pickup.riderMemberId === id && pickup.driverMemberId === me.id,
     );
-  const riders = others.filter((member) => !isOnMyWayTo(member));
+  // One tap starts a pickup, so the list waits until the cards above can no longer move it.
+  const riders = pickups.data ? others.filter((member) => !isOnMyWayTo(member)) : [];
   const addSomeone = { label: t('map.addMember'), onPress: () => navigation.navigate('AddMember') };
 
   return (
@@ -39,6 +41,7 @@ export default function OnMyWayScreen({ navigation }) {
           ))
         }
       </Loaded>
+      {pickups.data && <FamilyPending />}
       {loaded && others.length === 0 && (
         <EmptyState
           icon="car"

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import EmptyState from '../components/EmptyState';
-import ErrorState from '../components/ErrorState';
-import LoadingState from '../components/LoadingState';
+import FamilyPending from '../components/FamilyPending';
 import PlaceEditor from '../components/PlaceEditor';
 import Screen from '../components/Screen';
 import { useFamily } from '../context/FamilyContext';
@@ -11,7 +10,7 @@ import { t } from '../i18n';
 export default function PlaceFormScreen({ route }) {
   const placeId = route.params?.placeId;
   const { isGuardian } = useSession();
-  const { places, loaded, error, refreshFamily } = useFamily();
+  const { places, loaded } = useFamily();
   const current = places.find(({ id }) => id === placeId);
   // Remembered, so that the form does not vanish mid-edit when the place is deleted.
   const [lastSeen, setLastSeen] = useState(current);
@@ -27,7 +26,7 @@ export default function PlaceFormScreen({ route }) {
     : { title: t('places.guardiansOnly'), message: t('places.guardiansEdit') };
   return (
     <Screen title={title}>
-      {!loaded && (error ? <ErrorState error={error} onRetry={refreshFamily} /> : <LoadingState />)}
+      <FamilyPending />
       {loaded && <EmptyState icon="location" {...refusal} />}
     </Screen>
   );

@@ -1,7 +1,6 @@
 import EmptyState from '../components/EmptyState';
-import ErrorState from '../components/ErrorState';
+import FamilyPending from '../components/FamilyPending';
 import IconButton from '../components/IconButton';
-import LoadingState from '../components/LoadingState';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
@@ -12,7 +11,7 @@ import { t } from '../i18n';
 
 export default function PlacesScreen({ navigation }) {
   const { isGuardian } = useSession();
-  const { places, members, loaded, error, refreshFamily } = useFamily();
+  const { places, members, loaded, refreshFamily } = useFamily();
   const add = {
     icon: 'add',
     label: t('places.add'),
@@ -27,7 +26,7 @@ export default function PlacesScreen({ navigation }) {
       action={isGuardian && hasPlaces && <IconButton {...add} />}
       onRefresh={refreshFamily}
     >
-      {!loaded && (error ? <ErrorState error={error} onRetry={refreshFamily} /> : <LoadingState />)}
+      <FamilyPending />
       {loaded && !hasPlaces && (
         <EmptyState
           icon="location"

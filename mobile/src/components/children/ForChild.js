@@ -3,14 +3,13 @@ import { useFamily } from '../../context/FamilyContext';
 import { useSession } from '../../context/SessionContext';
 import { t } from '../../i18n';
 import EmptyState from '../EmptyState';
-import ErrorState from '../ErrorState';
-import LoadingState from '../LoadingState';
+import FamilyPending from '../FamilyPending';
 import Screen from '../Screen';
 
 /** Shows `children(child)` to a guardian, or else a screen that says why it cannot. */
 export default function ForChild({ memberId, title, children }) {
   const { isGuardian } = useSession();
-  const { members, loaded, error, refreshFamily } = useFamily();
+  const { members, loaded } = useFamily();
   const child = members.find(({ id, role }) => id === memberId && role === 'child');
   if (child && isGuardian) return <Fragment key={child.id}>{children(child)}</Fragment>;
 
@@ -24,7 +23,7 @@ export default function ForChild({ memberId, title, children }) {
           message={t(`child.${problem}.message`)}
         />
       )}
-      {!loaded && (error ? <ErrorState error={error} onRetry={refreshFamily} /> : <LoadingState />)}
+      <FamilyPending />
     </Screen>
   );
 }
