@@ -147,6 +147,28 @@ test("an export and a review hold everything about the child, and nobody else's 
   }
 });
 
+test('each of 90 days counts its own points, from its first millisecond to its last', async () => {
+  const guardian = await createGuardian(backend);
+  const child = await addLinkedChild(backend, guardian);
+  const today = backend.clock.now() - (backend.clock.now() % DAY);
+  const expected = Array.from({ length: 89 }, (_, index) => [
+    today - (index + 1) * DAY,
+    2 + (index % 3),
+  ]);
+  await child.checkIn(
+    expected
+      .flatMap(([start, count]) =>
+        [0, DAY - 1, MINUTE, 2 * MINUTE].slice(0, count).map((ms) => start + ms),
+      )
+      .map((recordedAt) => ({ ...SCHOOL, recordedAt })),
+  );
+  const { days } = await guardian.get(`/members/${child.id}/data?timeZone=UTC`);
+  assert.deepEqual(
+    days.map(({ from, points }) => [Date.parse(from), points]),
+    expected,
+  );
+});
+
 test('a deleted child is in no table, and nowhere in the data folder', async (t) => {
   const own = await backendFor(t, { jobs: false });
   const name = 'Quillamina';

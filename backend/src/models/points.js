@@ -1,11 +1,9 @@
 import { keepingExisting, prepared, preparedInsert } from './prepared.js';
 
+const COLUMNS = ['memberId', 'recordedAt', 'id', 'lat', 'lng', 'accuracyM', 'batteryPct'];
+
 /** A member has one point for each moment, so a resent point is stored once. */
-export const insertPoints = preparedInsert(
-  'locationPoints',
-  ['memberId', 'recordedAt', 'id', 'lat', 'lng', 'accuracyM', 'batteryPct'],
-  keepingExisting,
-);
+export const insertPoints = preparedInsert('locationPoints', COLUMNS, keepingExisting);
 
 const pointsBetween = (db, { memberId, after, upTo }) =>
   db
@@ -15,12 +13,28 @@ const pointsBetween = (db, { memberId, after, upTo }) =>
     .where('recordedAt', '<=', upTo);
 
 export const selectPoints = prepared((db, slots) =>
-  pointsBetween(db, slots).selectAll().orderBy('recordedAt').limit(slots.limit),
+  pointsBetween(db, slots).select(COLUMNS).orderBy('recordedAt').limit(slots.limit),
 );
 
-export const selectPointCount = prepared((db, slots) =>
-  pointsBetween(db, slots).select((eb) => eb.fn.countAll().as('count')),
+export const SPANS_PER_COUNT = 7;
+
+// Span n runs from slot n + 1 up to slot n, and its count is column n.
+const selectSpanCounts = prepared((db, slots) =>
+  db.selectNoFrom(
+    Array.from({ length: SPANS_PER_COUNT }, (_, span) =>
+      pointsBetween(db, { memberId: slots.memberId, after: slots[span + 1], upTo: slots[span] })
+        .select((eb) => eb.fn.countAll().as('count'))
+        .as(String(span)),
+    ),
+  ),
 );
+
+/** How many points lie after each of `times`, newest first, and up to the time before it. */
+export async function countPointsBetween(db, memberId, times) {
+  const padded = Array.from({ length: SPANS_PER_COUNT + 1 }, (_, at) => times[at] ?? times.at(-1));
+  const [counts] = await selectSpanCounts(db, { ...padded, memberId });
+  return times.slice(1).map((_, span) => counts[span]);
+}
 
 export function findLastPointWithin(db, memberId, { worstAccuracyM, since }) {
   return db

@@ -4,7 +4,7 @@ import { toIso } from '@family/common/time';
 import { listConsentsOf, listPickupsTo, listRidesOf } from '../models/childRecords.js';
 import { listDevices } from '../models/devices.js';
 import { listPlaceEventRows, selectPlacesOfFamilies } from '../models/places.js';
-import { selectPointCount, selectPoints } from '../models/points.js';
+import { countPointsBetween, selectPoints, SPANS_PER_COUNT } from '../models/points.js';
 import { readInbox } from './alerts.js';
 import { ward } from './callers.js';
 import { consentView } from './consents.js';
@@ -16,7 +16,6 @@ import { describeVisibility } from './visibility.js';
 
 const POINTS_PER_CHUNK = 2000;
 const POINTS_PER_REVIEW = 500;
-const POINTS_COUNTED_AT_A_TIME = 20000;
 
 const pointView = (point) => ({ id: point.id, memberId: point.memberId, ...locationView(point) });
 const keptSince = (ctx) => ctx.clock.now() - RETENTION_MS;
@@ -42,25 +41,27 @@ export async function summarizeChildData(ctx, caller, memberId, timeZone) {
   const records = await readRecords(ctx, child);
   const since = keptSince(ctx);
 
-  const days = [];
-  let counted = 0;
-  for (const { start, end } of daysBack(ctx.clock.now(), since, timeZone)) {
-    const [{ count }] = await selectPointCount(ctx.db, {
-      memberId,
-      after: Math.max(start - 1, since),
-      upTo: end - 1,
-    });
-    const events = records.events.filter(({ at }) => at >= start && at < end).length;
-    if (count + events > 0)
-      days.push({ from: toIso(start), until: toIso(end), points: count, events });
-    if ((counted % POINTS_COUNTED_AT_A_TIME) + count >= POINTS_COUNTED_AT_A_TIME)
-      await letOthersRun();
-    counted += count;
+  const allDays = [...daysBack(ctx.clock.now(), since, timeZone)];
+  const pointCounts = [];
+  while (pointCounts.length < allDays.length) {
+    const week = allDays.slice(pointCounts.length, pointCounts.length + SPANS_PER_COUNT);
+    const times = [week[0].end - 1, ...week.map(({ start }) => Math.max(start - 1, since))];
+    pointCounts.push(...(await countPointsBetween(ctx.db, memberId, times)));
+    await letOthersRun();
   }
+  const days = allDays
+    .map(({ start, end }, index) => ({
+      from: toIso(start),
+      until: toIso(end),
+      points: pointCounts[index],
+      events: records.events.filter(({ at }) => at >= start && at < end).length,
+    }))
+    .filter(({ points, events }) => points + events > 0);
+  const points = pointCounts.reduce((sum, count) => sum + count, 0);
   const counts = Object.fromEntries(
     Object.entries(records).map(([name, rows]) => [name, rows.length]),
   );
-  return { counts: { points: counted, ...counts }, days };
+  return { counts: { points, ...counts }, days };
 }
 
 /** A child's place events and first points from one time until another. `more` marks a cut. */
