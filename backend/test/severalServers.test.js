@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
+import { createServer } from 'node:http';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { Server } from 'socket.io';
 import { DAY, MINUTE } from '@family/common/time';
+import { createLog } from '../src/log.js';
+import { joinCluster } from '../src/realtime/cluster.js';
 import { pay, startCheck } from './support/cards.js';
 import {
   addLeg,
@@ -8,6 +14,7 @@ import {
   backendFor,
   createCarpool,
   createClient,
+  createFullFamily,
   createGuardian,
   createStorage,
   eventually,
@@ -17,6 +24,7 @@ import {
   readLedger,
   spawnServer,
 } from './support/index.js';
+import { callFor, ROUTES } from './support/routeTable.js';
 
 const onPostgres = { skip: !postgresUrl && 'several servers need PostgreSQL' };
 const HOME = { lat: 47, lng: 9 };
@@ -84,6 +92,67 @@ test('two server processes behave as one', onPostgres, async (t) => {
     await eventually(() => socket.disconnected);
     assert.deepEqual(await device.refusal('GET', '/members'), [401, 'DEVICE_REMOVED']);
   });
+});
+
+test('a burst of events reaches the other server whole and in order', onPostgres, async (t) => {
+  const storage = await createStorage();
+  const one = await backendFor(t, { storage, jobs: false });
+  const two = await backendFor(t, { storage, jobs: false });
+  t.after(storage.remove);
+  const socket = await (await createGuardian(two)).connect();
+  const send = (payload) =>
+    one.ctx.sockets.toScreens(two.ctx.sockets.connectedDeviceIds(), 'probe', payload);
+
+  const repeats = Array.from({ length: 2500 }, (_, index) => ['live', `re"st\\ é`][index % 2]);
+  repeats.forEach(send);
+  await eventually(() => socket.received('probe').length === repeats.length);
+  assert.deepEqual(socket.received('probe'), repeats);
+
+  // Around the size at which an event no longer fits in a notification.
+  const large = Array.from({ length: 400 }, (_, index) => 'x'.repeat(7600 + index));
+  large.forEach(send);
+  await eventually(() => socket.received('probe').length === repeats.length + large.length);
+  assert.deepEqual(socket.received('probe').slice(repeats.length).sort(), large);
+});
+
+test(
+  'a server that stops while it joins leaves no connection',
+  { ...onPostgres, timeout: MINUTE },
+  async (t) => {
+    const { storage, db } = await backendFor(t, { jobs: false });
+    const named = Object.assign(new URL(storage.env.DATABASE_URL), {
+      search: 'application_name=brief',
+    });
+    for (let afterMs = 0; afterMs < 20; afterMs++) {
+      const io = new Server(createServer());
+      const leave = joinCluster(io, named.href, createLog('error'));
+      if (afterMs > 0) await sleep(afterMs);
+      await io.close();
+      await leave();
+    }
+    const open = sql`select pid from pg_stat_activity where application_name = 'brief'`;
+    await eventually(async () => (await open.execute(db)).rows.length === 0);
+  },
+);
+
+test('a server keeps answering after a newer one adds columns', onPostgres, async (t) => {
+  const backend = await backendFor(t, { jobs: false });
+  const family = await createFullFamily(backend);
+  await backend.settled();
+  // One call at a time, so that both rounds use the same connection and its kept statements.
+  async function useTheApp() {
+    await family.teen.checkIn();
+    await backend.settled();
+    for (const [route, [expected, describe]] of Object.entries(ROUTES)) {
+      if (!route.startsWith('GET')) continue;
+      const { status } = await family.guardian.request(...callFor(route, describe?.(family)));
+      assert.equal(String(status), expected.slice(-3), route);
+    }
+  }
+  await useTheApp();
+  for (const { name } of await backend.db.introspection.getTables())
+    await sql`alter table ${sql.id(name)} add column "fromLater" text`.execute(backend.db);
+  await useTheApp();
 });
 
 test('scheduled jobs that run on two servers do their work once', onPostgres, async (t) => {

@@ -13,9 +13,22 @@ export function locking(db, table) {
 
 /** The right side of an `in`, from a JSON array of ids: one parameter however long the list. */
 export function idsIn(db, json) {
+  // PostgreSQL expects 100 rows from JSON, enough to scan whole tables, and 10 from an array.
   return isPostgres(db)
-    ? sql`(select json_array_elements_text(${json}::json))`
+    ? sql`(select unnest(array(select json_array_elements_text(${json}::json))))`
     : sql`(select value from json_each(${json}))`;
+}
+
+let keptCount = 0;
+
+/**
+ * Compiles a query that will run again and again. PostgreSQL plans a named statement once for each
+ * connection, and Kysely hands `sql` to pg as it is. sqlite.js keeps every statement by itself.
+ */
+export function compileToKeep(db, query) {
+  const compiled = query.compile();
+  if (!isPostgres(db)) return compiled;
+  return { ...compiled, sql: { name: `kept${keptCount++}`, text: compiled.sql } };
 }
 
 /** PostgreSQL gave up on a transaction because of another: a deadlock, or a row just gone or taken. */

@@ -1,6 +1,10 @@
 import { idsIn } from './dialect.js';
 import { overwriting, prepared, preparedInsert } from './prepared.js';
 
+const PLACE_COLUMNS = ['id', 'familyId', 'name', 'lat', 'lng', 'radiusM', 'createdByMemberId'];
+const TOGGLE_KEY = ['placeId', 'subjectMemberId', 'watcherMemberId'];
+const TOGGLES = ['onArrive', 'onLeave'];
+
 export async function insertPlace(db, place) {
   await db.insertInto('places').values(place).execute();
 }
@@ -23,18 +27,21 @@ export function findFamilyPlace(db, familyId, id) {
 }
 
 export const selectPlacesOfFamilies = prepared((db, { familyIds }) =>
-  db.selectFrom('places').selectAll().where('familyId', 'in', idsIn(db, familyIds)),
+  db.selectFrom('places').select(PLACE_COLUMNS).where('familyId', 'in', idsIn(db, familyIds)),
 );
 
 export const savePlaceAlerts = preparedInsert(
   'placeAlerts',
-  ['placeId', 'subjectMemberId', 'watcherMemberId', 'onArrive', 'onLeave'],
-  overwriting(['placeId', 'subjectMemberId', 'watcherMemberId'], ['onArrive', 'onLeave']),
+  [...TOGGLE_KEY, ...TOGGLES],
+  overwriting(TOGGLE_KEY, TOGGLES),
 );
 
 const placeAlertsBy = (column) =>
   prepared((db, { memberIds }) =>
-    db.selectFrom('placeAlerts').selectAll().where(column, 'in', idsIn(db, memberIds)),
+    db
+      .selectFrom('placeAlerts')
+      .select([...TOGGLE_KEY, ...TOGGLES])
+      .where(column, 'in', idsIn(db, memberIds)),
   );
 
 export const selectTogglesOfWatchers = placeAlertsBy('watcherMemberId');

@@ -1,4 +1,4 @@
-import { isPostgres } from './dialect.js';
+import { compileToKeep, isPostgres } from './dialect.js';
 
 // Building a query's SQL costs more than running it, so the queries on a point's way are built
 // once, with slots where their values go.
@@ -14,13 +14,13 @@ const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
 /**
  * Turns `build(db, slots)` into `(db, values) => rows`. An array among the values is sent as JSON,
- * for `idsIn`.
+ * for `idsIn`. Name the columns: PostgreSQL refuses a kept `select *` once a column is added.
  */
 export function prepared(build) {
   const byDialect = new Map();
   return async (db, values) => {
     const dialect = isPostgres(db);
-    if (!byDialect.has(dialect)) byDialect.set(dialect, build(db, slots).compile());
+    if (!byDialect.has(dialect)) byDialect.set(dialect, compileToKeep(db, build(db, slots)));
     const query = byDialect.get(dialect);
     const parameters = query.parameters.map((parameter) => {
       if (!(parameter instanceof Slot)) return parameter;
@@ -41,7 +41,7 @@ export function preparedInsert(table, columns, finish = (query) => query) {
       const shape = isPostgres(db) ? -count : count;
       if (!byShape.has(shape)) {
         const query = finish(db.insertInto(table).values(Array(count).fill(slotRow)));
-        byShape.set(shape, query.compile());
+        byShape.set(shape, compileToKeep(db, query));
       }
       const parameters = [];
       for (let index = start; index < start + count; index++) {

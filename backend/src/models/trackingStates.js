@@ -21,7 +21,7 @@ function states(db) {
   return db
     .selectFrom('trackingStates as state')
     .innerJoin('members', 'members.id', 'state.memberId')
-    .selectAll('state')
+    .select(['memberId', ...STATE_COLUMNS].map((column) => `state.${column}`))
     .select(['members.familyId', 'members.deviceId', 'members.sharingPaused']);
 }
 

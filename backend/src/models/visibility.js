@@ -49,8 +49,8 @@ export function legIsSeen(eb, now, latest = now) {
 }
 
 /** Each guardian who may see these legs' drivers now, with the driver's newest fix. */
-export function selectLegSight(db, legIds, now) {
-  return db
+export const selectLegSight = prepared((db, { legIds, now }) =>
+  db
     .selectFrom('legs')
     .innerJoin('members as driver', 'driver.id', 'legs.driverMemberId')
     .innerJoin('trackingStates as fix', 'fix.memberId', 'driver.id')
@@ -71,13 +71,12 @@ export function selectLegSight(db, legIds, now) {
       'fix.recordedAt',
     ])
     .distinct()
-    .where('legs.id', 'in', idsIn(db, JSON.stringify(legIds)))
+    .where('legs.id', 'in', idsIn(db, legIds))
     .where((eb) => legIsSeen(eb, now))
     .where('driver.sharingPaused', '=', 0)
     .where('carpoolFamilies.status', '=', 'joined')
-    .where('viewer.role', '=', 'guardian')
-    .execute();
-}
+    .where('viewer.role', '=', 'guardian'),
+);
 
 export const saveGrants = preparedInsert(
   'visibilityGrants',

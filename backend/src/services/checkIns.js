@@ -28,8 +28,8 @@ export function createCheckIns(ctx) {
   let announcing;
 
   async function takeUploads(uploads) {
-    await announcing;
     const batch = await transact(ctx, (ctx) => runBatch(ctx, uploads, placesOf));
+    await announcing;
     // The replies go first, so that the next uploads arrive while the viewers are being told.
     announcing = ctx.background.run('Announcing check-ins', async () => {
       await new Promise((resolve) => process.nextTick(resolve));

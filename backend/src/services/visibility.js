@@ -79,7 +79,7 @@ export async function pickupDriverFix(ctx, driverId) {
  * has no battery level, and is null until one has been recorded inside the visible window.
  */
 export async function legViewers(ctx, legIds) {
-  const rows = await selectLegSight(ctx.db, legIds, ctx.clock.now());
+  const rows = await selectLegSight(ctx.db, { legIds, now: ctx.clock.now() });
   return rows.map(({ legId, driverMemberId, viewerMemberId, windowStart, ...fix }) => ({
     legId,
     driverMemberId,
