@@ -4,6 +4,7 @@ import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
+import { DAY } from '@family/common/time';
 import {
   backendFor,
   createClient,
@@ -17,7 +18,7 @@ const backUp = (DATA_DIR) =>
   promisify(execFile)(process.execPath, [COMMAND], { cwd: DATA_DIR, env: { DATA_DIR } });
 
 async function runningFamily(t) {
-  const backend = await backendFor(t, { sqlite: true });
+  const backend = await backendFor(t, { sqlite: true, jobs: false });
   const guardian = await createGuardian(backend);
   const teen = await invite(backend, guardian, 'teen', 'Sam');
   await teen.checkIn([{ lat: 47, lng: 9 }]);
@@ -54,6 +55,30 @@ test('an erasure replaces the backup, so nobody lives on in it', async (t) => {
     [teen, guardian].map(({ id }) => readFileSync(copy).includes(id)),
     [false, true],
   );
+});
+
+test('points past their 90 days leave the backup too', async (t) => {
+  const { backend, copy } = await runningFamily(t);
+  const point = await backend.db.selectFrom('locationPoints').select('id').executeTakeFirst();
+  await backUp(backend.dataDir);
+  assert.ok(readFileSync(copy).includes(point.id));
+
+  backend.clock.advance(91 * DAY);
+  await backend.runJob('nightly');
+  assert.ok(!readFileSync(copy).includes(point.id));
+});
+
+test('a server that starts without its database leaves the backup alone', async (t) => {
+  const { backend, copy } = await runningFamily(t);
+  await backUp(backend.dataDir);
+  const empty = await backendFor(t, {
+    sqlite: true,
+    jobs: false,
+    prepare: (dataDir) => copyFileSync(copy, join(dataDir, 'backup.db')),
+  });
+  empty.clock.advance(91 * DAY);
+  await empty.runJob('nightly');
+  assert.deepEqual(readFileSync(join(empty.dataDir, 'backup.db')), readFileSync(copy));
 });
 
 test('a backup of nothing says so', async (t) => {

@@ -8,14 +8,22 @@ import { truncateLog, vacuum } from '../models/upkeep.js';
 
 const ROWS_PER_CHUNK = 1000;
 
-/** Calls `deleteChunk(limit)` until it deletes fewer, letting check-ins through in between. */
+/** Calls `deleteChunk(limit)` until it deletes fewer, letting check-ins in between. Gives the total. */
 export async function inChunks(deleteChunk) {
+  let total = 0;
   let deleted;
   do {
     deleted = await deleteChunk(ROWS_PER_CHUNK);
+    total += deleted;
     // A check-in takes several turns of the event loop, and should wait for one chunk only.
     await sleep(1);
   } while (deleted === ROWS_PER_CHUNK);
+  return total;
+}
+
+/** Replaces SQLite's backup, if there is one, so that what was deleted does not live on in it. */
+export async function scrubBackup(ctx) {
+  if (!ctx.settings.databaseUrl) await refreshBackup(ctx.settings.dataDir);
 }
 
 /** Records, with the deletion itself, that its copies on disk still have to go. */
@@ -35,7 +43,7 @@ export async function finishErasures(ctx) {
   }
   await setValue(ctx.db, 'pagesToVacuum', note);
   const truncated = await truncateLog(ctx.db);
-  if (!ctx.settings.databaseUrl) await refreshBackup(ctx.settings.dataDir);
+  await scrubBackup(ctx);
   if (truncated) await clearValue(ctx.db, 'copiesToScrub', note);
 }
 
