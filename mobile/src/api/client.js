@@ -8,7 +8,7 @@ const CONNECTION = { baseURL: serverAddress, timeout: 20 * SECOND };
 const STALE_TOKEN_CODES = ['TOKEN_EXPIRED', 'UNAUTHENTICATED'];
 const FINAL_REFUSAL_CODES = ['REFRESH_REFUSED', 'DEVICE_REMOVED'];
 
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ message, code, status = null, field = null, offline = false }) {
     super(message);
     Object.assign(this, { name: 'ApiError', code, status, field, offline });

@@ -32,7 +32,7 @@ export async function startTracking() {
   });
 }
 
-export async function stopTracking() {
+async function stopTracking() {
   abandonUploads();
   clearTimeout(alarm);
   await updateTracker((state) => {
