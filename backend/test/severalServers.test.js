@@ -135,7 +135,7 @@ test(
   },
 );
 
-test('a server keeps answering after a newer one adds columns', onPostgres, async (t) => {
+test('a server keeps answering after a newer one adds columns', async (t) => {
   const backend = await backendFor(t, { jobs: false });
   const family = await createFullFamily(backend);
   await backend.settled();
@@ -148,11 +148,12 @@ test('a server keeps answering after a newer one adds columns', onPostgres, asyn
       const { status } = await family.guardian.request(...callFor(route, describe?.(family)));
       assert.equal(String(status), expected.slice(-3), route);
     }
+    return family.guardian.get(`/carpools/${family.carpool.id}`);
   }
-  await useTheApp();
+  const before = await useTheApp();
   for (const { name } of await backend.db.introspection.getTables())
     await sql`alter table ${sql.id(name)} add column "fromLater" text`.execute(backend.db);
-  await useTheApp();
+  assert.deepEqual(await useTheApp(), before);
 });
 
 test('scheduled jobs that run on two servers do their work once', onPostgres, async (t) => {

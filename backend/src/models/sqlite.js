@@ -69,10 +69,15 @@ function keepingStatements(database) {
 
 // better-sqlite3 looks up each column's name again for every row, which is a third of a read's cost.
 function buildingOwnRows(statement) {
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  let names = [];
+  let blank;
   statement.raw();
   function toRow(values) {
+    // On the first row, and again when a newer release's migration has widened a `select *`.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
     const row = { ...blank };
     for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
     return row;
