@@ -4,9 +4,9 @@ import { createCalendarFetcher } from '../backend/src/adapters/calendarFetcher.j
 import { startSite } from '../backend/test/schedules/calendarSite.js';
 import { calendar, fixture } from '../backend/test/schedules/reading.js';
 import { browserForFile, createGuardian, stage } from './support/index.js';
+import { chooseSchedule, NEXT_YEAR, tenRowSchedule } from './support/schedules.js';
 
 const browser = await browserForFile();
-const NEXT_YEAR = new Date().getFullYear() + 1;
 
 async function openImport(t, backendOptions) {
   const { backend, phone } = await stage(t, browser, backendOptions);
@@ -22,19 +22,13 @@ async function openImport(t, backendOptions) {
     context,
     button,
     legs: async () => (await dana.get(`/${path}`)).legs,
-    async choose(name, content) {
-      const [chooser] = await Promise.all([
-        page.waitForEvent('filechooser'),
-        button('Choose a file').click(),
-      ]);
-      await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-    },
+    choose: (name, content) => chooseSchedule(page, name, content),
   };
 }
 
 test('acceptance check 10: ten rows, one ending before it starts, make 18 legs', async (t) => {
   const { page, button, legs, choose } = await openImport(t);
-  await choose('otters.csv', fixture('acceptance-10.csv').toString().replaceAll('2027', NEXT_YEAR));
+  await choose('otters.csv', tenRowSchedule());
 
   await page.getByText('1 row failed').waitFor();
   await page.getByText('Row 7: Its end is not after its start.').waitFor();

@@ -1,20 +1,10 @@
 import { destination } from '@family/common/geo';
 import { DAY, MINUTE, toIso } from '@family/common/time';
-import { fixture } from '../../backend/test/schedules/reading.js';
 import { addPendingChild, createGuardian, signUp } from '../../backend/test/support/index.js';
 import { createDemoFamily } from '../../demo/family.js';
+import { chooseSchedule, tenRowSchedule } from './schedules.js';
 
 const tap = (name) => (page) => page.getByRole('button', { name }).first().click();
-
-async function chooseSchedule(page) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tap('Choose a file')(page),
-  ]);
-  const nextYear = String(new Date().getFullYear() + 1);
-  const buffer = Buffer.from(fixture('acceptance-10.csv').toString().replaceAll('2027', nextYear));
-  await chooser.setFiles({ name: 'otters.csv', mimeType: 'text/csv', buffer });
-}
 
 /**
  * Every screen, with something on it, as `{ name: { as, path, shows, open? } }`. A stop with
@@ -101,7 +91,9 @@ export async function createTour(backend) {
     'carpool-form': stop(dana, `carpool/${carpool.id}`, 'Demo neighbours'),
     leg: stop(dana, `carpools/${carpool.id}/leg`, 'Starts'),
     import: stop(dana, `carpools/${carpool.id}/import`, 'Choose a file'),
-    'import-preview': stop(dana, `carpools/${carpool.id}/import`, '1 row failed', chooseSchedule),
+    'import-preview': stop(dana, `carpools/${carpool.id}/import`, '1 row failed', (page) =>
+      chooseSchedule(page, 'otters.csv', tenRowSchedule()),
+    ),
     settings: stop(dana, 'settings', 'Appearance'),
     password: stop(dana, 'password', 'New password'),
     'delete-account': stop(dana, 'delete-account', 'Your password'),

@@ -5,6 +5,8 @@ import { bearerToken, endCredentials, loadCredentials, replaceCredentials } from
 import { serverAddress } from './serverAddress';
 
 const CONNECTION = { baseURL: serverAddress, timeout: 20 * SECOND };
+/** How long a screen waits before it tries a failed load again. */
+export const RELOAD_AFTER_MS = 15 * SECOND;
 const STALE_TOKEN_CODES = ['TOKEN_EXPIRED', 'UNAUTHENTICATED'];
 const FINAL_REFUSAL_CODES = ['REFRESH_REFUSED', 'DEVICE_REMOVED'];
 

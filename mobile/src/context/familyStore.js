@@ -1,5 +1,6 @@
 import { SECOND } from '@family/common/time';
 import { onConnectivityChange } from '../api/connectivity';
+import { RELOAD_AFTER_MS } from '../api/client';
 import { onBeforeWipe } from '../api/credentials';
 import { fetchMembersAndPlaces } from '../api/family';
 import { createListeners } from '../api/listeners';
@@ -10,7 +11,6 @@ import { readStored, writeStored } from '../api/storage';
 const FAMILY_KEY = 'family';
 const CLOSED_BY_APP = 'io client disconnect';
 const SAVE_EVERY_MS = 5 * SECOND;
-const RETRY_MS = 15 * SECOND;
 
 const MEMBER_EVENTS = {
   'location:update': withLocation,
@@ -66,7 +66,7 @@ export function createFamilyStore({ memberId, deviceId }) {
     answered = request;
     clearTimeout(retryTimer);
     if (error) {
-      retryTimer = setTimeout(refreshFamily, RETRY_MS);
+      retryTimer = setTimeout(refreshFamily, RELOAD_AFTER_MS);
       publish({ error }, { fetched: false });
       return;
     }

@@ -1,11 +1,10 @@
-import { SECOND } from '@family/common/time';
 import { useEffect, useRef, useState } from 'react';
+import { RELOAD_AFTER_MS } from '../api/client';
 import { onSocketEvent } from '../api/socket';
 import { useLatest } from './useLatest';
 import { useOnScreen } from './useOnScreen';
 
 const NOTHING = { data: null, error: null, loading: true };
-const RETRY_MS = 15 * SECOND;
 
 /**
  * Keeps the result of `load` current while the screen can be seen: it loads on focus, on
@@ -51,7 +50,7 @@ export function useResource(load, { key, variant, events = [] } = {}) {
   // A server that failed sends no event when it has recovered.
   useEffect(() => {
     if (!onScreen || !(error?.offline || error?.status >= 500)) return undefined;
-    const timer = setTimeout(reload, RETRY_MS);
+    const timer = setTimeout(reload, RELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [onScreen, error, reload]);
 
