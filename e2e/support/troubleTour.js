@@ -6,30 +6,39 @@ const NEEDS_NO_DATA = [
   'create-family',
   'add-child',
   'import',
-  'settings',
   'password',
   'delete-account',
 ];
 
 const SIGN_IN_PATHS = ['/me', '/auth/refresh'];
-const OUTAGE = { error: 'The server cannot reach its storage right now.', code: 'UNAVAILABLE' };
+export const OUTAGE = {
+  error: 'The server cannot reach its storage right now.',
+  code: 'UNAVAILABLE',
+};
 const ANSWERS = {
   failing: (route) => route.fulfill({ status: 503, json: OUTAGE }),
   offline: (route) => route.abort(),
   working: (route) => route.continue(),
 };
 
+export function isDataCall({ pathname }) {
+  return !pathname.startsWith('/app/') && !SIGN_IN_PATHS.includes(pathname);
+}
+
+/** An init script: each page starts with nothing saved but its sign-in and its appearance. */
+export function forgetSavedData() {
+  const kept = ['credentials', 'identity', 'pref:appearance'];
+  for (const key of Object.keys(localStorage))
+    if (!kept.includes(key)) localStorage.removeItem(key);
+}
+
 /** Puts a phone's calls in a state: loading, failing, offline or working. It keeps its sign-in. */
 async function controlNetwork(context) {
   const held = [];
   let state = 'loading';
-  await context.addInitScript(() => {
-    for (const key of Object.keys(localStorage))
-      if (key === 'family' || key.startsWith('saved:')) localStorage.removeItem(key);
-  });
-  await context.route(
-    ({ pathname }) => !pathname.startsWith('/app/') && !SIGN_IN_PATHS.includes(pathname),
-    (route) => (state === 'loading' ? held.push(route) : ANSWERS[state](route)),
+  await context.addInitScript(forgetSavedData);
+  await context.route(isDataCall, (route) =>
+    state === 'loading' ? held.push(route) : ANSWERS[state](route),
   );
   return async (next) => {
     state = next;

@@ -3,13 +3,16 @@ import Banner from './Banner';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
 
-/** Shows a `useResource` result: a spinner, a failure with a retry, or `children(data)`. */
-export default function Loaded({ resource: { data, error, loading, reload }, children }) {
+/**
+ * Shows a `useResource` result: a spinner, a failure with a retry, or `children(data)`. Controls
+ * that follow it go in `below`, which waits for the result that would move them under a finger.
+ */
+export default function Loaded({ resource: { data, error, loading, reload }, below, children }) {
   if (loading) return <LoadingState />;
-  if (error && data === null) return <ErrorState error={error} onRetry={reload} />;
+  const hasFailed = error && data === null;
   return (
     <>
-      {error && (
+      {error && !hasFailed && (
         <Banner
           icon={error.offline ? 'cloud-offline' : undefined}
           title={t(error.offline ? 'common.offline' : 'common.loadFailed')}
@@ -17,7 +20,8 @@ export default function Loaded({ resource: { data, error, loading, reload }, chi
           action={{ label: t('common.retry'), onPress: reload }}
         />
       )}
-      {children(data)}
+      {hasFailed ? <ErrorState error={error} onRetry={reload} /> : children(data)}
+      {below}
     </>
   );
 }

@@ -8,6 +8,7 @@ import IconTile from './IconTile';
 import Text from './Text';
 
 const LOOKS = {
+  starting: { icon: 'time', tone: 'info' },
   live: { icon: 'radio', tone: 'success' },
   burst: { icon: 'locate', tone: 'info' },
   travel: { icon: 'moon', tone: 'accent' },
@@ -17,17 +18,18 @@ const LOOKS = {
 /** Tells each person what their own device is doing, and why. */
 export default function OwnTrackingCard() {
   const status = useTrackingStatus();
+  const look = status && LOOKS[stageOf(status)];
   // When nothing is being shared, a banner says why.
-  if (status?.sharing !== 'on' || !LOOKS[status.level]) return null;
+  if (!look) return null;
 
   const notes = [
     t('tracking.card.minutes', { count: status.preciseMinutes }),
     !sharesWhenClosed && t('tracking.card.pageOnly'),
-    status.uploadFailed && t('tracking.card.waitingToUpload'),
+    status.uploadFailed && !status.starting && t('tracking.card.waitingToUpload'),
   ];
   return (
     <Card style={styles.card}>
-      <IconTile {...LOOKS[status.reasons.length > 0 ? 'live' : status.level]} />
+      <IconTile {...look} />
       <View style={styles.words} role="status">
         <Text variant="row">{headline(status)}</Text>
         <Text variant="supporting">{notes.filter(Boolean).join(' · ')}</Text>
@@ -36,7 +38,14 @@ export default function OwnTrackingCard() {
   );
 }
 
-function headline({ level, reasons }) {
+function stageOf({ starting, sharing, level, reasons }) {
+  if (starting) return 'starting';
+  if (sharing !== 'on') return null;
+  return reasons.length > 0 ? 'live' : level;
+}
+
+function headline({ starting, level, reasons }) {
+  if (starting) return t('tracking.card.starting');
   const shared = reasons.find(({ kind }) => kind !== 'watch');
   if (shared) return t(`tracking.card.${shared.kind}`);
   const [first, second] = reasons.map(({ name }) => name);

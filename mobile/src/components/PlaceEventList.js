@@ -14,7 +14,7 @@ import Text from './Text';
 // A week's list is long, and would push the rest of the profile far down.
 const SHOWN_AT_FIRST = 5;
 
-export default function PlaceEventList({ memberId, now }) {
+export default function PlaceEventList({ memberId, now, below }) {
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   const week = useResource(() => fetchPlaceEvents(memberId), {
     key: memberId,
@@ -50,7 +50,9 @@ export default function PlaceEventList({ memberId, now }) {
   return (
     <>
       <SectionLabel>{t('arrivals.recent')}</SectionLabel>
-      <Loaded resource={week}>{renderEvents}</Loaded>
+      <Loaded resource={week} below={below}>
+        {renderEvents}
+      </Loaded>
     </>
   );
 }

@@ -4,17 +4,21 @@ import PlaceEventList from './PlaceEventList';
 import Row from './Row';
 import RowGroup from './RowGroup';
 
-export default function RecentArrivals({ member }) {
+export default function RecentArrivals({ member, below }) {
   const now = useNow();
-  if (member.canSee.places) return <PlaceEventList memberId={member.id} now={now} />;
+  if (member.canSee.places) return <PlaceEventList memberId={member.id} now={now} below={below} />;
   return (
-    <RowGroup>
-      <Row
-        icon="eye-off-outline"
-        tone="supporting"
-        title={t('places.notShared')}
-        subtitle={t('arrivals.notSharedDetail', { name: member.displayName })}
-      />
-    </RowGroup>
+    <>
+      {' '}
+      <RowGroup>
+        <Row
+          icon="eye-off-outline"
+          tone="supporting"
+          title={t('places.notShared')}
+          subtitle={t('arrivals.notSharedDetail', { name: member.displayName })}
+        />
+      </RowGroup>
+      {below}
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import CarpoolDetailsForm from '../components/carpool/CarpoolDetailsForm';
 import CarpoolFamilies from '../components/carpool/CarpoolFamilies';
 import RiderSwitches from '../components/carpool/RiderSwitches';
+import FamilyLoaded from '../components/FamilyLoaded';
 import Loaded from '../components/Loaded';
 import Screen from '../components/Screen';
 import SectionLabel from '../components/SectionLabel';
@@ -18,9 +19,11 @@ export default function CarpoolFormScreen({ navigation, route }) {
   if (!carpoolId) {
     return (
       <Screen title={t('carpools.create')}>
-        <CarpoolDetailsForm
-          onSaved={({ id }) => navigation.replace('CarpoolDetail', { carpoolId: id })}
-        />
+        <FamilyLoaded>
+          <CarpoolDetailsForm
+            onSaved={({ id }) => navigation.replace('CarpoolDetail', { carpoolId: id })}
+          />
+        </FamilyLoaded>
       </Screen>
     );
   }
@@ -28,7 +31,7 @@ export default function CarpoolFormScreen({ navigation, route }) {
     <Screen title={t('carpools.manage')} subtitle={resource.data?.carpool.name}>
       <Loaded resource={resource}>
         {({ carpool }) => (
-          <>
+          <FamilyLoaded>
             {carpool.organizerFamilyId === family.id && (
               <CarpoolDetailsForm
                 carpool={carpool}
@@ -43,7 +46,7 @@ export default function CarpoolFormScreen({ navigation, route }) {
             />
             <SectionLabel>{t('carpools.families')}</SectionLabel>
             <CarpoolFamilies carpool={carpool} onChanged={resource.reload} />
-          </>
+          </FamilyLoaded>
         )}
       </Loaded>
     </Screen>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AddSomeoneCard from '../components/AddSomeoneCard';
 import AlertsButton from '../components/AlertsButton';
 import Card from '../components/Card';
-import FamilyPending from '../components/FamilyPending';
+import FamilyLoaded from '../components/FamilyLoaded';
 import IconButton from '../components/IconButton';
 import MapCanvas from '../components/MapCanvas';
 import MapPanel from '../components/MapPanel';
@@ -93,8 +93,9 @@ export default function MapScreen({ navigation }) {
         title={loaded ? t('map.members', { count: members.length }) : t('map.family')}
         onLayout={measure('bottom')}
       >
-        <FamilyPending compact />
-        {loaded && others.length === 0 && <AddSomeoneCard onAdd={addSomeone} />}
+        <FamilyLoaded compact>
+          {others.length === 0 && <AddSomeoneCard onAdd={addSomeone} />}
+        </FamilyLoaded>
         {!isGuardian && <OwnTrackingCard />}
         <View>
           {entries.map((entry) => (

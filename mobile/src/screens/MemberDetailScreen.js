@@ -4,7 +4,7 @@ import Battery from '../components/Battery';
 import Card from '../components/Card';
 import ChildActions from '../components/ChildActions';
 import EmptyState from '../components/EmptyState';
-import FamilyPending from '../components/FamilyPending';
+import FamilyLoaded from '../components/FamilyLoaded';
 import MapCanvas from '../components/MapCanvas';
 import OfflineBanner from '../components/OfflineBanner';
 import PickupButton from '../components/PickupButton';
@@ -23,7 +23,7 @@ import { formatAgo, formatDistance, formatMoment, formatSince } from '../utils/f
 import { memberPin, memberStatus } from '../utils/memberStatus';
 
 export default function MemberDetailScreen({ route }) {
-  const { members, places, me, loaded, stale, refreshFamily } = useFamily();
+  const { members, places, me, stale, refreshFamily } = useFamily();
   const now = useNow();
   const member = members.find(({ id }) => id === route.params.memberId);
   usePresence(member?.canSee.live && member !== me ? [member.id] : []);
@@ -31,14 +31,13 @@ export default function MemberDetailScreen({ route }) {
   if (!member) {
     return (
       <Screen title={t('member.title')}>
-        {loaded && (
+        <FamilyLoaded>
           <EmptyState
             icon="person"
             title={t('member.goneTitle')}
             message={t('member.goneMessage')}
           />
-        )}
-        <FamilyPending />
+        </FamilyLoaded>
       </Screen>
     );
   }
@@ -81,9 +80,15 @@ export default function MemberDetailScreen({ route }) {
           ))}
         </RowGroup>
       )}
-      <RecentArrivals member={member} />
-      <ChildActions member={member} />
-      <RemoveMemberRow member={member} />
+      <RecentArrivals
+        member={member}
+        below={
+          <>
+            <ChildActions member={member} />
+            <RemoveMemberRow member={member} />
+          </>
+        }
+      />
     </Screen>
   );
 }

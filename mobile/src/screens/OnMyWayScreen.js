@@ -1,5 +1,5 @@
 import EmptyState from '../components/EmptyState';
-import FamilyPending from '../components/FamilyPending';
+import FamilyLoaded from '../components/FamilyLoaded';
 import Loaded from '../components/Loaded';
 import MeetingPlaceSheet from '../components/MeetingPlaceSheet';
 import PickupCard from '../components/PickupCard';
@@ -17,7 +17,7 @@ import { t } from '../i18n';
 
 export default function OnMyWayScreen({ navigation }) {
   const { member: me, isGuardian } = useSession();
-  const { members, loaded } = useFamily();
+  const { members } = useFamily();
   const pickups = usePickups();
   const { begin, busy, sheet } = usePickupStart(pickups.reload);
 
@@ -41,14 +41,17 @@ export default function OnMyWayScreen({ navigation }) {
           ))
         }
       </Loaded>
-      {pickups.data && <FamilyPending />}
-      {loaded && others.length === 0 && (
-        <EmptyState
-          icon="car"
-          title={t('pickup.emptyTitle')}
-          message={t('pickup.emptyMessage')}
-          action={isGuardian ? addSomeone : undefined}
-        />
+      {pickups.data && (
+        <FamilyLoaded>
+          {others.length === 0 && (
+            <EmptyState
+              icon="car"
+              title={t('pickup.emptyTitle')}
+              message={t('pickup.emptyMessage')}
+              action={isGuardian ? addSomeone : undefined}
+            />
+          )}
+        </FamilyLoaded>
       )}
       {riders.length > 0 && (
         <>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import EmptyState from '../components/EmptyState';
-import FamilyPending from '../components/FamilyPending';
+import FamilyLoaded from '../components/FamilyLoaded';
 import PlaceEditor from '../components/PlaceEditor';
 import Screen from '../components/Screen';
 import { useFamily } from '../context/FamilyContext';
@@ -26,8 +26,9 @@ export default function PlaceFormScreen({ route }) {
     : { title: t('places.guardiansOnly'), message: t('places.guardiansEdit') };
   return (
     <Screen title={title}>
-      <FamilyPending />
-      {loaded && <EmptyState icon="location" {...refusal} />}
+      <FamilyLoaded>
+        <EmptyState icon="location" {...refusal} />
+      </FamilyLoaded>
     </Screen>
   );
 }

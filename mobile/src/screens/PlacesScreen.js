@@ -1,5 +1,5 @@
 import EmptyState from '../components/EmptyState';
-import FamilyPending from '../components/FamilyPending';
+import FamilyLoaded from '../components/FamilyLoaded';
 import IconButton from '../components/IconButton';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
@@ -11,7 +11,7 @@ import { t } from '../i18n';
 
 export default function PlacesScreen({ navigation }) {
   const { isGuardian } = useSession();
-  const { places, members, loaded, refreshFamily } = useFamily();
+  const { places, members, refreshFamily } = useFamily();
   const add = {
     icon: 'add',
     label: t('places.add'),
@@ -26,15 +26,16 @@ export default function PlacesScreen({ navigation }) {
       action={isGuardian && hasPlaces && <IconButton {...add} />}
       onRefresh={refreshFamily}
     >
-      <FamilyPending />
-      {loaded && !hasPlaces && (
-        <EmptyState
-          icon="location"
-          title={t('places.emptyTitle')}
-          message={t(isGuardian ? 'places.emptyForGuardian' : 'places.emptyForOthers')}
-          action={isGuardian ? add : undefined}
-        />
-      )}
+      <FamilyLoaded>
+        {!hasPlaces && (
+          <EmptyState
+            icon="location"
+            title={t('places.emptyTitle')}
+            message={t(isGuardian ? 'places.emptyForGuardian' : 'places.emptyForOthers')}
+            action={isGuardian ? add : undefined}
+          />
+        )}
+      </FamilyLoaded>
       {hasPlaces && (
         <RowGroup>
           {[...places].sort(byName).map((place) => (

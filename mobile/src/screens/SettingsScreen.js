@@ -2,6 +2,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { removeMember } from '../api/family';
 import { serverAddress } from '../api/serverAddress';
 import Card from '../components/Card';
+import FamilyLoaded from '../components/FamilyLoaded';
 import NotificationsRow from '../components/NotificationsRow';
 import OfflineBanner from '../components/OfflineBanner';
 import Row from '../components/Row';
@@ -23,7 +24,7 @@ const APPEARANCES = ['dark', 'light', 'system'];
 
 export default function SettingsScreen({ navigation }) {
   const { account, device, member, family, refreshSession } = useSession();
-  const { members } = useFamily();
+  const { members, loaded, error } = useFamily();
   const { preference, setPreference } = useAppearance();
   const { confirm } = useFeedback();
   const signOut = useSignOut();
@@ -99,26 +100,29 @@ export default function SettingsScreen({ navigation }) {
         />
       </Card>
 
-      {account && members.length > 1 && (
-        <>
-          <SectionLabel>{family.name}</SectionLabel>
-          <RowGroup>
-            {members
-              .filter(({ id }) => id !== member.id)
-              .map((other) => (
-                <Row
-                  key={other.id}
-                  avatar={other}
-                  title={other.displayName}
-                  subtitle={t(`roles.${other.role}`)}
-                  onPress={go('MemberDetail', { memberId: other.id })}
-                />
-              ))}
-          </RowGroup>
-        </>
-      )}
+      <FamilyLoaded compact>
+        {account && members.length > 1 && (
+          <>
+            <SectionLabel>{family.name}</SectionLabel>
+            <RowGroup>
+              {members
+                .filter(({ id }) => id !== member.id)
+                .map((other) => (
+                  <Row
+                    key={other.id}
+                    avatar={other}
+                    title={other.displayName}
+                    subtitle={t(`roles.${other.role}`)}
+                    onPress={go('MemberDetail', { memberId: other.id })}
+                  />
+                ))}
+            </RowGroup>
+          </>
+        )}
+      </FamilyLoaded>
 
-      {account && (
+      {/* These wait for the list above, which would move them from under a finger. */}
+      {account && (loaded || error) && (
         <>
           <SectionLabel>{t('settings.account')}</SectionLabel>
           <RowGroup>
@@ -130,13 +134,15 @@ export default function SettingsScreen({ navigation }) {
               busy={signOut.busy}
               onPress={signOut.run}
             />
-            <Row
-              icon="exit"
-              tone="danger"
-              title={t('settings.leave')}
-              busy={leave.busy}
-              onPress={leave.run}
-            />
+            {loaded && (
+              <Row
+                icon="exit"
+                tone="danger"
+                title={t('settings.leave')}
+                busy={leave.busy}
+                onPress={leave.run}
+              />
+            )}
             <Row
               icon="trash"
               tone="danger"

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { fetchVisibility, saveViewer, setPaused } from '../api/sharing';
 import Banner from '../components/Banner';
+import FamilyLoaded from '../components/FamilyLoaded';
 import Loaded from '../components/Loaded';
 import Row from '../components/Row';
 import RowGroup from '../components/RowGroup';
@@ -78,14 +79,16 @@ export default function VisibilityScreen({ route }) {
                 />
               </RowGroup>
             )}
-            {group(
-              'canSee',
-              viewers.filter(({ live, places }) => live || places),
-            )}
-            {group(
-              'cannotSee',
-              viewers.filter(({ live, places }) => !live && !places),
-            )}
+            <FamilyLoaded compact>
+              {group(
+                'canSee',
+                viewers.filter(({ live, places }) => live || places),
+              )}
+              {group(
+                'cannotSee',
+                viewers.filter(({ live, places }) => !live && !places),
+              )}
+            </FamilyLoaded>
             <Text variant="supporting">
               {t(mayChange ? 'visibility.neverCovert' : 'visibility.askGuardian')}
             </Text>

@@ -22,10 +22,13 @@ export default function DriverProgress({ leg, carpool, now, offline }) {
       <Text variant="heading">{t('legs.theirs.live', { name })}</Text>
       {location ? (
         <>
-          {eta && !offline && (
+          {/* The line is always there, so that the legs below keep their place. */}
+          {eta && !offline ? (
             <Text tone="accent">
               {t('legs.eta', { target, eta: formatEta(eta.etaSec, eta.approximate) })}
             </Text>
+          ) : (
+            <Text tone="supporting">{t('legs.noEta')}</Text>
           )}
           <MapCanvas
             label={t('member.map', { name })}

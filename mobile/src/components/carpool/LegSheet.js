@@ -3,6 +3,7 @@ import { useSession } from '../../context/SessionContext';
 import { t } from '../../i18n';
 import { formatLegDay, formatWindow } from '../../utils/carpoolTimes';
 import Button from '../Button';
+import FamilyLoaded from '../FamilyLoaded';
 import SectionLabel from '../SectionLabel';
 import Sheet from '../Sheet';
 import Text from '../Text';
@@ -20,11 +21,14 @@ export default function LegSheet({ leg, carpool, onAction, onChanged, onDismiss 
     <Sheet visible title={title} onDismiss={onDismiss}>
       <Text>{formatWindow(leg, carpool.timeZone)}</Text>
       <SectionLabel>{t('riders.onThisLeg')}</SectionLabel>
-      <RiderSwitches
-        scope={`legs/${leg.id}`}
-        riderIds={leg.riders.map(({ memberId }) => memberId)}
-        onChanged={onChanged}
-      />
+      <FamilyLoaded compact>
+        {' '}
+        <RiderSwitches
+          scope={`legs/${leg.id}`}
+          riderIds={leg.riders.map(({ memberId }) => memberId)}
+          onChanged={onChanged}
+        />
+      </FamilyLoaded>
       {carpool.organizerFamilyId === family.id && (
         <>
           <Button

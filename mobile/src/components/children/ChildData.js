@@ -37,13 +37,31 @@ export default function ChildData({ child }) {
   });
   useEffect(() => () => void discardSharedFiles().catch(logFailure('discard an export')), []);
 
+  const actions = (
+    <RowGroup>
+      <Row
+        icon="download"
+        tone="info"
+        title={t('childData.export')}
+        subtitle={t('childData.exportHint')}
+        busy={share.busy}
+        onPress={share.run}
+      />
+      <Row
+        icon="trash"
+        tone="danger"
+        title={t('childData.delete', { name: child.displayName })}
+        onPress={() => setIsDeleting(true)}
+      />
+    </RowGroup>
+  );
   return (
     <Screen
       title={t('childData.title', { name: child.displayName })}
       subtitle={t('childData.kept', { days: RETENTION_MS / DAY })}
       onRefresh={summary.reload}
     >
-      <Loaded resource={summary}>
+      <Loaded resource={summary} below={actions}>
         {({ counts, days }) => (
           <>
             <RowGroup>
@@ -65,22 +83,6 @@ export default function ChildData({ child }) {
           </>
         )}
       </Loaded>
-      <RowGroup>
-        <Row
-          icon="download"
-          tone="info"
-          title={t('childData.export')}
-          subtitle={t('childData.exportHint')}
-          busy={share.busy}
-          onPress={share.run}
-        />
-        <Row
-          icon="trash"
-          tone="danger"
-          title={t('childData.delete', { name: child.displayName })}
-          onPress={() => setIsDeleting(true)}
-        />
-      </RowGroup>
       {isDeleting && <DeleteChildDialog child={child} onDismiss={() => setIsDeleting(false)} />}
     </Screen>
   );

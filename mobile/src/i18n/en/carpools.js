@@ -97,6 +97,7 @@ export default {
     claimed: 'This leg is yours',
     notYours: '%{leg}. You are not its driver.',
     eta: 'To %{target}: %{eta}',
+    noEta: 'No arrival time right now',
     you: 'you',
     noPosition: '%{name}’s position is not available yet.',
   },

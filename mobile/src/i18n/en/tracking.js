@@ -19,6 +19,7 @@ export default {
       lingering: 'Going back to rest',
       burst: 'Checking a place',
       rest: 'Resting',
+      starting: 'Waiting for the server',
       minutes: '%{count} min of high accuracy today',
       pageOnly: 'Shares while this page is open',
       waitingToUpload: 'Positions are saved until the server answers',

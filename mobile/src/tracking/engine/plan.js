@@ -14,6 +14,11 @@ export function isCapturing(state) {
   return state.enabled && state.sharing === 'on' && !isBlocked(state);
 }
 
+/** Whether all that is missing is the server's first answer. */
+export function isStarting(state) {
+  return state.enabled && state.sharing === null && !isBlocked(state);
+}
+
 export function isLive(state, now) {
   return isCapturing(state) && now < liveUntil(state, now);
 }

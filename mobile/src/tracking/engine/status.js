@@ -1,5 +1,5 @@
 import { MINUTE } from '@family/common/time';
-import { isLive, planFor } from './plan';
+import { isLive, isStarting, planFor } from './plan';
 import { openWindows } from './state';
 
 /** What this phone is doing and why, for its owner to read. */
@@ -8,6 +8,7 @@ export function statusOf(state, now) {
   const reasons = state.reasons.filter(({ until }) => until === 0 || now < until);
   return {
     level: planFor(state, now).level,
+    starting: isStarting(state),
     permission: state.permission,
     sharing: state.sharing,
     reasons: isLive(state, now) ? [...reasons, ...legs] : [],

@@ -2,10 +2,10 @@ import { useFamily } from '../context/FamilyContext';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
 
-/** A spinner, or a failure with a retry, until the family has loaded. */
-export default function FamilyPending({ compact }) {
+/** Shows a spinner, or a failure with a retry, until the family has loaded, and then `children`. */
+export default function FamilyLoaded({ compact, children }) {
   const { loaded, error, refreshFamily } = useFamily();
-  if (loaded) return null;
+  if (loaded) return children;
   if (!error) return <LoadingState />;
   return <ErrorState compact={compact} error={error} onRetry={refreshFamily} />;
 }
