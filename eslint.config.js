@@ -39,6 +39,20 @@ export default defineConfig([
     files: ['mobile/**/*.test.js', 'mobile/test/**', 'mobile/jest.*.js'],
     languageOptions: { globals: globals.jest },
   },
+  {
+    files: ['mobile/**'],
+    rules: {
+      // A browser draws loose text, so its tests would pass where a phone fails.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'On a phone, text has to be inside <Text>.',
+        },
+      ],
+    },
+  },
   ...Object.entries(LAYERS).map(([folder, above]) => ({
     files: [`${folder}/**`],
     rules: {

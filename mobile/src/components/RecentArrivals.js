@@ -9,7 +9,6 @@ export default function RecentArrivals({ member, below }) {
   if (member.canSee.places) return <PlaceEventList memberId={member.id} now={now} below={below} />;
   return (
     <>
-      {' '}
       <RowGroup>
         <Row
           icon="eye-off-outline"

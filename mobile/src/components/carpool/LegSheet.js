@@ -22,7 +22,6 @@ export default function LegSheet({ leg, carpool, onAction, onChanged, onDismiss 
       <Text>{formatWindow(leg, carpool.timeZone)}</Text>
       <SectionLabel>{t('riders.onThisLeg')}</SectionLabel>
       <FamilyLoaded compact>
-        {' '}
         <RiderSwitches
           scope={`legs/${leg.id}`}
           riderIds={leg.riders.map(({ memberId }) => memberId)}
