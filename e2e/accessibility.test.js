@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
-import { browserForFile, stage } from './support/index.js';
+import { browserForFile, stage, ZOOMED_PHONE } from './support/index.js';
 import { createTour, walkTour } from './support/tour.js';
 
 const browser = await browserForFile();
 const RULES = { runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] };
 
-// A browser enlarges everything by zooming: 260 by 563 is this phone at 150%. A phone enlarges
-// only the text.
+// A browser enlarges everything, and a phone only the text.
 const VIEWS = {
   'dark, at phone size': { appearance: 'dark' },
-  'light, at 150% zoom': { appearance: 'light', viewport: { width: 260, height: 563 } },
+  'light, at 150% zoom': { appearance: 'light', viewport: ZOOMED_PHONE },
   'dark, with text at 180%': { appearance: 'dark', textScale: 1.8 },
 };
 

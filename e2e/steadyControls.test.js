@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { browserForFile, stage } from './support/index.js';
+import { browserForFile, PHONE, stage, ZOOMED_PHONE } from './support/index.js';
 import { createTour } from './support/tour.js';
 import { forgetSavedData, isDataCall } from './support/troubleTour.js';
 
@@ -42,23 +42,25 @@ async function loadReplyByReply(page, url) {
   isHolding = false;
 }
 
-test('no control moves from under a finger while its screen loads', async (t) => {
-  const { backend, phone } = await stage(t, browser);
-  const pages = new Map();
-  const moved = [];
-  for (const [name, { as, path, shows, open }] of Object.entries(await createTour(backend))) {
-    if (open || !as?.at) continue;
-    if (!pages.has(as)) {
-      const { page, context } = await phone({ as, at: as.at, reducedMotion: 'reduce' });
-      await context.addInitScript(forgetSavedData);
-      // Live news may move things, so the socket is left unanswered.
-      await context.routeWebSocket(/socket\.io/, () => {});
-      pages.set(as, page);
+for (const viewport of [PHONE, ZOOMED_PHONE]) {
+  test(`no control moves from under a finger while its screen loads: ${viewport.width} wide`, async (t) => {
+    const { backend, phone } = await stage(t, browser);
+    const pages = new Map();
+    const moved = [];
+    for (const [name, { as, path, shows, open }] of Object.entries(await createTour(backend))) {
+      if (open || !as?.at) continue;
+      if (!pages.has(as)) {
+        const { page, context } = await phone({ as, at: as.at, viewport, reducedMotion: 'reduce' });
+        await context.addInitScript(forgetSavedData);
+        // Live news may move things, so the socket is left unanswered.
+        await context.routeWebSocket(/socket\.io/, () => {});
+        pages.set(as, page);
+      }
+      const page = pages.get(as);
+      await loadReplyByReply(page, `${backend.url}/app/${path}`);
+      await page.getByText(shows).filter({ visible: true }).first().waitFor();
+      moved.push(...(await page.evaluate(movedControls)).map((control) => `${name}: ${control}`));
     }
-    const page = pages.get(as);
-    await loadReplyByReply(page, `${backend.url}/app/${path}`);
-    await page.getByText(shows).filter({ visible: true }).first().waitFor();
-    moved.push(...(await page.evaluate(movedControls)).map((control) => `${name}: ${control}`));
-  }
-  assert.deepEqual(moved, []);
-});
+    assert.deepEqual(moved, []);
+  });
+}

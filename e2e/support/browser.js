@@ -2,6 +2,8 @@ import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/chromium.js';
 
 export const PHONE = { width: 390, height: 844 };
+// A browser enlarges everything by zooming, and this is that phone at 150%.
+export const ZOOMED_PHONE = { width: 260, height: 563 };
 
 export function launchBrowser({ args = [] } = {}) {
   return chromium.launch({

@@ -4,7 +4,7 @@ import { startBackend } from '../../backend/test/support/index.js';
 import { launchBrowser, openPhone } from './browser.js';
 
 export * from '../../backend/test/support/index.js';
-export { launchBrowser, openPhone, PHONE } from './browser.js';
+export { launchBrowser, openPhone, PHONE, ZOOMED_PHONE } from './browser.js';
 
 /** A Chromium for this test file, closed when the file ends. */
 export async function browserForFile(options) {

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   header: {
     ...column,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { fetchLegEta } from '../../api/carpools';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../i18n';
-import { radius } from '../../theme';
+import { radius, spacing } from '../../theme';
 import { formatEta } from '../../utils/eta';
 import { formatAgo } from '../../utils/format';
 import Card from '../Card';
@@ -21,8 +21,7 @@ export default function DriverProgress({ leg, carpool, now, offline }) {
     <Card>
       <Text variant="heading">{t('legs.theirs.live', { name })}</Text>
       {location ? (
-        <>
-          {/* The line is always there, so that the legs below keep their place. */}
+        <View style={styles.progress}>
           {eta && !offline ? (
             <Text tone="accent">
               {t('legs.eta', { target, eta: formatEta(eta.etaSec, eta.approximate) })}
@@ -44,7 +43,7 @@ export default function DriverProgress({ leg, carpool, now, offline }) {
             ]}
             style={styles.map}
           />
-        </>
+        </View>
       ) : (
         <Text tone="supporting">{t('legs.noPosition', { name })}</Text>
       )}
@@ -52,4 +51,8 @@ export default function DriverProgress({ leg, carpool, now, offline }) {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 220, borderRadius: radius.field } });
+const styles = StyleSheet.create({
+  // The map gives way to a longer ETA, so that the legs below keep their place.
+  progress: { height: 254, gap: spacing.md },
+  map: { flex: 1, borderRadius: radius.field },
+});
