@@ -22,26 +22,16 @@ export default function OnMyWayScreen({ navigation }) {
   const { begin, busy, sheet } = usePickupStart(pickups.reload);
 
   const others = members.filter(({ id }) => id !== me.id);
-  const isOnMyWayTo = ({ id }) =>
-    pickups.data.some(
-      (pickup) =>
-        pickup.state === 'active' && pickup.riderMemberId === id && pickup.driverMemberId === me.id,
-    );
-  // One tap starts a pickup, so the list waits until the cards above can no longer move it.
-  const riders = pickups.data ? others.filter((member) => !isOnMyWayTo(member)) : [];
   const addSomeone = { label: t('map.addMember'), onPress: () => navigation.navigate('AddMember') };
 
-  return (
-    <Screen title={t('pickup.title')} onRefresh={pickups.reload}>
-      <SharingBanners />
-      <Loaded resource={pickups}>
-        {(list) =>
-          list.map((pickup) => (
-            <PickupCard key={pickup.id} pickup={pickup} onCancelled={pickups.reload} />
-          ))
-        }
-      </Loaded>
-      {pickups.data && (
+  // One tap starts a pickup, so the riders come with the cards above, which would move them.
+  function renderPickups(list) {
+    const riders = others.filter((member) => !list.some((pickup) => isDriving(pickup, me, member)));
+    return (
+      <>
+        {list.map((pickup) => (
+          <PickupCard key={pickup.id} pickup={pickup} onCancelled={pickups.reload} />
+        ))}
         <FamilyLoaded>
           {others.length === 0 && (
             <EmptyState
@@ -52,28 +42,39 @@ export default function OnMyWayScreen({ navigation }) {
             />
           )}
         </FamilyLoaded>
-      )}
-      {riders.length > 0 && (
-        <>
-          <SectionLabel>{t('pickup.who')}</SectionLabel>
-          <RowGroup>
-            {riders.map((rider) => (
-              <Row
-                key={rider.id}
-                avatar={rider}
-                title={rider.displayName}
-                subtitle={whereabouts(rider)}
-                disabled={busy}
-                onPress={() => begin(rider)}
-              />
-            ))}
-          </RowGroup>
-          <Text variant="supporting">{t('pickup.explanation')}</Text>
-        </>
-      )}
+        {riders.length > 0 && (
+          <>
+            <SectionLabel>{t('pickup.who')}</SectionLabel>
+            <RowGroup>
+              {riders.map((rider) => (
+                <Row
+                  key={rider.id}
+                  avatar={rider}
+                  title={rider.displayName}
+                  subtitle={whereabouts(rider)}
+                  disabled={busy}
+                  onPress={() => begin(rider)}
+                />
+              ))}
+            </RowGroup>
+            <Text variant="supporting">{t('pickup.explanation')}</Text>
+          </>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t('pickup.title')} onRefresh={pickups.reload}>
+      <SharingBanners />
+      <Loaded resource={pickups}>{renderPickups}</Loaded>
       <MeetingPlaceSheet {...sheet} />
     </Screen>
   );
+}
+
+function isDriving({ state, driverMemberId, riderMemberId }, driver, rider) {
+  return state === 'active' && driverMemberId === driver.id && riderMemberId === rider.id;
 }
 
 function whereabouts({ location, currentPlace }) {
