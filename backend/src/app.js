@@ -7,9 +7,9 @@ import { failureSender } from './http/failures.js';
 import { webApp } from './http/webApp.js';
 import { acceptConnections } from './realtime/connections.js';
 import { createSockets, createSocketServer } from './realtime/sockets.js';
-import { createRateLimits } from './services/rateLimits.js';
-import { createTokens, loadSigningKey } from './services/tokens.js';
-import { createBackground } from './services/work.js';
+import { createRateLimits } from './services/base/rateLimits.js';
+import { createTokens, loadSigningKey } from './services/accounts/tokens.js';
+import { createBackground } from './services/base/work.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 

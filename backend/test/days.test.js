@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY } from '@family/common/time';
-import { daysBack } from '../src/services/days.js';
+import { daysBack } from '../src/services/base/days.js';
 
 // Santiago changes its clocks at midnight, and Lord Howe by half an hour.
 const ZONES = ['America/Chicago', 'America/Santiago', 'Australia/Lord_Howe', 'Asia/Kolkata', 'UTC'];

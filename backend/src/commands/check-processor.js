@@ -1,6 +1,6 @@
 import { SECOND } from '@family/common/time';
 import { createStripeProcessor } from '../adapters/stripeProcessor.js';
-import { checkProcessor } from '../services/processorCheck.js';
+import { checkProcessor } from '../services/consent/processorCheck.js';
 import { loadSettings } from '../settings.js';
 
 function askToPay({ url, cardNumber, note = '' }) {

@@ -3,7 +3,7 @@ import { emailField } from '@family/common/inputs';
 import { createLog } from '../log.js';
 import { findAccountByEmail } from '../models/accounts.js';
 import { openDatabase } from '../models/database.js';
-import { setPassword } from '../services/accounts.js';
+import { setPassword } from '../services/accounts/accounts.js';
 import { loadSettings } from '../settings.js';
 
 // This process has no sockets. The server sends a revoked device nothing, and closes its socket

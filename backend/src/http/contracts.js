@@ -1,6 +1,6 @@
 import { idField } from '@family/common/inputs';
 import { notFound, parse } from '../errors.js';
-import { assertAccount, assertGuardian, assertMember, identify } from '../services/callers.js';
+import { assertAccount, assertGuardian, assertMember, identify } from '../services/base/callers.js';
 
 // What each `access` asks of `request.caller`. A route with an id in it says `member`, and its
 // service checks the role after the id, so that someone else's id is a 404 for everyone.

@@ -1,4 +1,4 @@
-import { eraseOrphanedConsents, sweepConsents } from '../services/consentWatch.js';
+import { eraseOrphanedConsents, sweepConsents } from '../services/consent/consentWatch.js';
 
 export const consentJobs = {
   consents: { cron: '* * * * * *', run: sweepConsents },

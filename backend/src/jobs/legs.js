@@ -1,3 +1,3 @@
-import { advanceLegs } from '../services/legProgress.js';
+import { advanceLegs } from '../services/carpools/legProgress.js';
 
 export const legJobs = { legs: { cron: '*/2 * * * * *', run: advanceLegs } };

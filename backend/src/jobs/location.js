@@ -1,6 +1,6 @@
 import { deleteExpiredLeases } from '../models/presence.js';
-import { releaseDueEvents } from '../services/placeEvents.js';
-import { sweepModes } from '../services/trackingModes.js';
+import { releaseDueEvents } from '../services/places/placeEvents.js';
+import { sweepModes } from '../services/location/trackingModes.js';
 
 export const locationJobs = {
   modes: { cron: '*/2 * * * * *', run: sweepModes },

@@ -1,3 +1,3 @@
-import { sweepPickups } from '../services/pickupProgress.js';
+import { sweepPickups } from '../services/pickups/pickupProgress.js';
 
 export const pickupJobs = { pickups: { cron: '*/5 * * * * *', run: sweepPickups } };

@@ -1,6 +1,6 @@
-import { closeRevokedSockets } from '../services/devices.js';
-import { finishErasures } from '../services/erasure.js';
-import { runNightly } from '../services/retention.js';
+import { closeRevokedSockets } from '../services/accounts/devices.js';
+import { finishErasures } from '../services/upkeep/erasure.js';
+import { runNightly } from '../services/upkeep/retention.js';
 
 export const upkeepJobs = {
   revokedSockets: { cron: '* * * * *', run: closeRevokedSockets },

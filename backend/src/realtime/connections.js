@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { flagField, idField } from '@family/common/inputs';
 import { toRefusal } from '../http/failures.js';
-import { identify } from '../services/callers.js';
-import { startWatching, stopWatching } from '../services/presence.js';
+import { identify } from '../services/base/callers.js';
+import { startWatching, stopWatching } from '../services/location/presence.js';
 import { deviceRoom, screenRoom } from './sockets.js';
 
 const memberIdPayload = z.union([

@@ -5,10 +5,10 @@ import {
   signInInput,
   signUpInput,
 } from '@family/common/inputs';
-import { confirmPassword, refresh, setPassword, signIn, signUp } from '../services/accounts.js';
-import { deleteAccount } from '../services/departures.js';
-import { revokeDevices } from '../services/devices.js';
-import { describeCaller } from '../services/families.js';
+import { confirmPassword, refresh, setPassword, signIn, signUp } from '../services/accounts/accounts.js';
+import { deleteAccount } from '../services/family/leaving.js';
+import { revokeDevices } from '../services/accounts/devices.js';
+import { describeCaller } from '../services/family/families.js';
 
 const TOKENS = '`accessToken`, `refreshToken`';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idField } from '@family/common/inputs';
 import { deleteDeliveries } from '../models/alerts.js';
-import { readInbox } from '../services/alerts.js';
+import { readInbox } from '../services/alerts/alerts.js';
 
 export default async function alertRoutes(api, { ctx }) {
   api.get(

@@ -1,4 +1,4 @@
-import { followWebhook } from '../services/consentWatch.js';
+import { followWebhook } from '../services/consent/consentWatch.js';
 
 export default async function cardWebhookRoutes(api, { ctx }) {
   // The signature covers the body's exact bytes. These parsers apply to this file's route alone.

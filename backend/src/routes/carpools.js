@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { carpoolInput, legInput, riderInput } from '@family/common/carpoolInputs';
 import { timeField } from '@family/common/inputs';
-import { removeFamily } from '../services/carpoolFamilies.js';
+import { removeFamily } from '../services/carpools/carpoolFamilies.js';
 import {
   createCarpool,
   describeCarpool,
   inviteToCarpool,
   listCarpools,
   updateCarpool,
-} from '../services/carpools.js';
-import { createLeg } from '../services/legs.js';
-import { addStandingRider, removeStandingRider } from '../services/riders.js';
+} from '../services/carpools/carpools.js';
+import { createLeg } from '../services/carpools/legs.js';
+import { addStandingRider, removeStandingRider } from '../services/carpools/riders.js';
 
 export default async function carpoolRoutes(api, { ctx }) {
   api.get(

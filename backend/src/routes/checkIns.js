@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idField, latField, lngField, timeField } from '@family/common/inputs';
 import { MAX_POINTS_PER_UPLOAD } from '@family/common/limits';
-import { createCheckIns } from '../services/checkIns.js';
-import { assertClockUnchanged } from '../services/pointIntake.js';
+import { createCheckIns } from '../services/location/checkIns.js';
+import { assertClockUnchanged } from '../services/location/pointIntake.js';
 
 const batteryField = z
   .number()

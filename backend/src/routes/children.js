@@ -2,9 +2,9 @@ import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { childProfileInput, deviceLinkInput, newChildInput } from '@family/common/childInputs';
 import { timeField, timeZoneField } from '@family/common/inputs';
-import { exportChildData, reviewChildData, summarizeChildData } from '../services/childData.js';
-import { addChild, editChild } from '../services/children.js';
-import { createLinkCode, linkDevice } from '../services/deviceLinks.js';
+import { exportChildData, reviewChildData, summarizeChildData } from '../services/children/childData.js';
+import { addChild, editChild } from '../services/children/children.js';
+import { createLinkCode, linkDevice } from '../services/children/deviceLinks.js';
 
 export default async function childRoutes(api, { ctx }) {
   api.post(

@@ -1,7 +1,7 @@
 import { sendPage } from '../pages/html.js';
 import { privacyPage } from '../pages/privacyPage.js';
 import { returnPage } from '../pages/returnPage.js';
-import { followReturnPage } from '../services/consentWatch.js';
+import { followReturnPage } from '../services/consent/consentWatch.js';
 
 export default async function consentPageRoutes(api, { ctx }) {
   api.get(

@@ -7,7 +7,7 @@ import {
   startConsent,
   takeBackTestConsents,
   withdrawConsent,
-} from '../services/consents.js';
+} from '../services/consent/consents.js';
 
 export default async function consentRoutes(api, { ctx }) {
   // Before the first request, so that production never honours a test card.

@@ -1,5 +1,5 @@
 import { familyInput } from '@family/common/inputs';
-import { createFamily } from '../services/families.js';
+import { createFamily } from '../services/family/families.js';
 
 export default async function familyRoutes(api, { ctx }) {
   api.post(

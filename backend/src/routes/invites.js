@@ -5,7 +5,7 @@ import {
   listOpenInvites,
   previewInvite,
   revokeInvite,
-} from '../services/invites.js';
+} from '../services/family/invites.js';
 
 export default async function inviteRoutes(api, { ctx }) {
   api.post(

@@ -1,7 +1,7 @@
 import { claimInput, legInput, riderInput } from '@family/common/carpoolInputs';
-import { legEta } from '../services/legProgress.js';
-import { cancelLeg, claimLeg, editLeg, finishLeg, releaseLeg } from '../services/legs.js';
-import { addLegRider, removeLegRider } from '../services/riders.js';
+import { legEta } from '../services/carpools/legProgress.js';
+import { cancelLeg, claimLeg, editLeg, finishLeg, releaseLeg } from '../services/carpools/legs.js';
+import { addLegRider, removeLegRider } from '../services/carpools/riders.js';
 
 export default async function legRoutes(api, { ctx }) {
   api.put(

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { flagField } from '@family/common/inputs';
-import { assertAccount } from '../services/callers.js';
-import { removeMember } from '../services/departures.js';
-import { shareFromDevice } from '../services/devices.js';
-import { describeMembers } from '../services/members.js';
-import { recentPlaceEvents } from '../services/placeEvents.js';
-import { setPaused } from '../services/sharingControls.js';
+import { assertAccount } from '../services/base/callers.js';
+import { removeMember } from '../services/family/leaving.js';
+import { shareFromDevice } from '../services/accounts/devices.js';
+import { describeMembers } from '../services/family/members.js';
+import { recentPlaceEvents } from '../services/places/placeEvents.js';
+import { setPaused } from '../services/visibility/sharingControls.js';
 
 const pauseInput = z.object({ paused: flagField });
 const removalInput = z.object({ confirmName: z.string("Type the child's name.").optional() });

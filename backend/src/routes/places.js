@@ -1,5 +1,5 @@
 import { placeInput } from '@family/common/inputs';
-import { createPlace, deletePlace, describePlaces, updatePlace } from '../services/places.js';
+import { createPlace, deletePlace, describePlaces, updatePlace } from '../services/places/places.js';
 
 export default async function placeRoutes(api, { ctx }) {
   api.get(

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { flagField, idField } from '@family/common/inputs';
-import { relative, ward } from '../services/callers.js';
-import { changeViewer } from '../services/sharingControls.js';
-import { describeVisibility } from '../services/visibility.js';
+import { relative, ward } from '../services/base/callers.js';
+import { changeViewer } from '../services/visibility/sharingControls.js';
+import { describeVisibility } from '../services/visibility/visibility.js';
 
 const subjectInput = z.object({ memberId: idField.optional() });
 const grantInput = subjectInput.extend({ live: flagField, places: flagField });

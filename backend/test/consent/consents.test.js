@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { NOTICE_VERSION } from '@family/common/consentInputs';
 import { DAY, SECOND, toIso } from '@family/common/time';
-import { addDevice } from '../../src/services/devices.js';
+import { addDevice } from '../../src/services/accounts/devices.js';
 import { addPendingChild, comeBack, giveConsent, pay, startCheck } from '../support/cards.js';
 import {
   backendFor,

@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { resolve } from 'node:path';
 import { test } from 'node:test';
 import { createStripeProcessor, ProcessorError } from '../../src/adapters/stripeProcessor.js';
-import { checkProcessor } from '../../src/services/processorCheck.js';
+import { checkProcessor } from '../../src/services/consent/processorCheck.js';
 import { pay, readLedger, startStandIn } from '../support/cards.js';
 
 const COMMAND = resolve(import.meta.dirname, '../../src/commands/check-processor.js');

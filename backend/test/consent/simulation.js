@@ -5,10 +5,10 @@ import { ProcessorError } from '../../src/adapters/stripeProcessor.js';
 import { Refusal } from '../../src/errors.js';
 import { insertFamily } from '../../src/models/families.js';
 import { findMember, insertMember } from '../../src/models/members.js';
-import { reconcile } from '../../src/services/consentReconciler.js';
-import { pollConsent, returnToConsent, startConsent } from '../../src/services/consents.js';
-import { eraseOrphanedConsents, sweepConsents } from '../../src/services/consentWatch.js';
-import { removeMember } from '../../src/services/departures.js';
+import { reconcile } from '../../src/services/consent/consentReconciler.js';
+import { pollConsent, returnToConsent, startConsent } from '../../src/services/consent/consents.js';
+import { eraseOrphanedConsents, sweepConsents } from '../../src/services/consent/consentWatch.js';
+import { removeMember } from '../../src/services/family/leaving.js';
 import { intercept } from './intercept.js';
 import { checkoutIdOf } from './scene.js';
 

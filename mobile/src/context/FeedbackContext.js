@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 import { Portal } from 'react-native-paper';
-import ConfirmDialog from '../components/ConfirmDialog';
-import Toast from '../components/Toast';
+import ConfirmDialog from '../components/ui/ConfirmDialog';
+import Toast from '../components/ui/Toast';
 
 const FeedbackContext = createContext(null);
 

@@ -4,7 +4,7 @@ import children from './en/children';
 import core from './en/core';
 import pickups from './en/pickups';
 import places from './en/places';
-import schedule from './en/schedule';
+import schedule from './en/schedules';
 import settings from './en/settings';
 import tracking from './en/tracking';
 

@@ -1,9 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import AlertToasts from '../components/AlertToasts';
-import ClaimOutcomes from '../components/ClaimOutcomes';
-import ConsentResumer from '../components/ConsentResumer';
+import AlertToasts from '../components/alerts/AlertToasts';
+import ClaimOutcomes from '../components/carpools/ClaimOutcomes';
+import ConsentResumer from '../components/consent/ConsentResumer';
 import { useAppearance } from '../context/AppearanceContext';
 import { FeedbackProvider } from '../context/FeedbackContext';
 import { t } from '../i18n';

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import TabBar from '../components/TabBar';
+import TabBar from '../components/ui/TabBar';
 import { useSession } from '../context/SessionContext';
 import { screensFor } from './registry';
 

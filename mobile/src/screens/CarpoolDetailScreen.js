@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { onClaimsChanged } from '../api/queue';
-import LegList from '../components/carpool/LegList';
-import IconButton from '../components/IconButton';
-import Loaded from '../components/Loaded';
-import Screen from '../components/Screen';
+import LegList from '../components/carpools/LegList';
+import IconButton from '../components/ui/IconButton';
+import Loaded from '../components/ui/Loaded';
+import Screen from '../components/ui/Screen';
 import { useSession } from '../context/SessionContext';
 import { useCarpool } from '../hooks/useCarpool';
 import { useSocketEvent } from '../hooks/useSocketEvent';

@@ -1,10 +1,10 @@
-import CarpoolDetailsForm from '../components/carpool/CarpoolDetailsForm';
-import CarpoolFamilies from '../components/carpool/CarpoolFamilies';
-import RiderSwitches from '../components/carpool/RiderSwitches';
-import FamilyLoaded from '../components/FamilyLoaded';
-import Loaded from '../components/Loaded';
-import Screen from '../components/Screen';
-import SectionLabel from '../components/SectionLabel';
+import CarpoolDetailsForm from '../components/carpools/CarpoolDetailsForm';
+import CarpoolFamilies from '../components/carpools/CarpoolFamilies';
+import RiderSwitches from '../components/carpools/RiderSwitches';
+import FamilyLoaded from '../components/family/FamilyLoaded';
+import Loaded from '../components/ui/Loaded';
+import Screen from '../components/ui/Screen';
+import SectionLabel from '../components/ui/SectionLabel';
 import { useFeedback } from '../context/FeedbackContext';
 import { useSession } from '../context/SessionContext';
 import { useCarpool } from '../hooks/useCarpool';

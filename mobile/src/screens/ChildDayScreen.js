@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { FlatList } from 'react-native';
 import { fetchChildHistory } from '../api/children';
-import Button from '../components/Button';
-import Loaded from '../components/Loaded';
-import Row from '../components/Row';
-import Screen from '../components/Screen';
-import Text from '../components/Text';
+import Button from '../components/ui/Button';
+import Loaded from '../components/ui/Loaded';
+import Row from '../components/ui/Row';
+import Screen from '../components/ui/Screen';
+import Text from '../components/ui/Text';
 import { useAction } from '../hooks/useAction';
 import { useNow } from '../hooks/useNow';
 import { useResource } from '../hooks/useResource';

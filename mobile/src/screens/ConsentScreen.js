@@ -1,4 +1,4 @@
-import ConsentFlow from '../components/children/ConsentFlow';
+import ConsentFlow from '../components/consent/ConsentFlow';
 import ForChild from '../components/children/ForChild';
 import { t } from '../i18n';
 

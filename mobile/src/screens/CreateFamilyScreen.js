@@ -1,12 +1,12 @@
 import { codeInput, familyInput } from '@family/common/inputs';
 import { useState } from 'react';
 import { createFamily } from '../api/family';
-import Button from '../components/Button';
-import CheckRow from '../components/CheckRow';
-import ErrorBanner from '../components/ErrorBanner';
-import Field from '../components/Field';
-import OnboardingFrame from '../components/OnboardingFrame';
-import Segmented from '../components/Segmented';
+import Button from '../components/ui/Button';
+import CheckRow from '../components/ui/CheckRow';
+import ErrorBanner from '../components/ui/ErrorBanner';
+import Field from '../components/ui/Field';
+import OnboardingFrame from '../components/accounts/OnboardingFrame';
+import Segmented from '../components/ui/Segmented';
 import { useSession } from '../context/SessionContext';
 import { useForm } from '../hooks/useForm';
 import { useSignOut } from '../hooks/useSignOut';

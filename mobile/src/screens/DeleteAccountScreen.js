@@ -1,11 +1,11 @@
 import { accountDeletionInput } from '@family/common/inputs';
 import { deleteAccount } from '../api/session';
-import Banner from '../components/Banner';
-import Button from '../components/Button';
-import Card from '../components/Card';
-import ErrorBanner from '../components/ErrorBanner';
-import Field from '../components/Field';
-import Screen from '../components/Screen';
+import Banner from '../components/ui/Banner';
+import Button from '../components/ui/Button';
+import Card from '../components/ui/Card';
+import ErrorBanner from '../components/ui/ErrorBanner';
+import Field from '../components/ui/Field';
+import Screen from '../components/ui/Screen';
 import { useFeedback } from '../context/FeedbackContext';
 import { useSession } from '../context/SessionContext';
 import { useForm } from '../hooks/useForm';

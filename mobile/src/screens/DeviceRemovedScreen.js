@@ -1,6 +1,6 @@
-import Button from '../components/Button';
-import OnboardingFrame from '../components/OnboardingFrame';
-import Text from '../components/Text';
+import Button from '../components/ui/Button';
+import OnboardingFrame from '../components/accounts/OnboardingFrame';
+import Text from '../components/ui/Text';
 import { useSession } from '../context/SessionContext';
 import { useAction } from '../hooks/useAction';
 import { t } from '../i18n';

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { logFailure } from '../api/logFailure';
 import { preparePreview, previewSchedule } from '../api/scheduleImports';
-import EventLengthStep from '../components/schedule/EventLengthStep';
-import PreviewStep from '../components/schedule/PreviewStep';
-import SourceStep from '../components/schedule/SourceStep';
+import EventLengthStep from '../components/schedules/EventLengthStep';
+import PreviewStep from '../components/schedules/PreviewStep';
+import SourceStep from '../components/schedules/SourceStep';
 
 export default function ImportScheduleScreen({ route }) {
   const { carpoolId } = route.params;

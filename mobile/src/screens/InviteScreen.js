@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { previewInvite } from '../api/invites';
-import Button from '../components/Button';
-import InviteAnswer from '../components/InviteAnswer';
-import Loaded from '../components/Loaded';
-import OnboardingFrame from '../components/OnboardingFrame';
-import OpenInAppButton from '../components/OpenInAppButton';
-import Text from '../components/Text';
+import Button from '../components/ui/Button';
+import InviteAnswer from '../components/family/InviteAnswer';
+import Loaded from '../components/ui/Loaded';
+import OnboardingFrame from '../components/accounts/OnboardingFrame';
+import OpenInAppButton from '../components/accounts/OpenInAppButton';
+import Text from '../components/ui/Text';
 import { useResource } from '../hooks/useResource';
 import { t } from '../i18n';
 import { holdInvite } from '../navigation/heldInvite';

@@ -1,6 +1,6 @@
-import LegTimesForm from '../components/carpool/LegTimesForm';
-import Loaded from '../components/Loaded';
-import Screen from '../components/Screen';
+import LegTimesForm from '../components/carpools/LegTimesForm';
+import Loaded from '../components/ui/Loaded';
+import Screen from '../components/ui/Screen';
 import { useCarpool } from '../hooks/useCarpool';
 import { t } from '../i18n';
 

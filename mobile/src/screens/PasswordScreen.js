@@ -1,10 +1,10 @@
 import { passwordChangeInput } from '@family/common/inputs';
 import { changePassword } from '../api/session';
-import Button from '../components/Button';
-import Card from '../components/Card';
-import ErrorBanner from '../components/ErrorBanner';
-import Field from '../components/Field';
-import Screen from '../components/Screen';
+import Button from '../components/ui/Button';
+import Card from '../components/ui/Card';
+import ErrorBanner from '../components/ui/ErrorBanner';
+import Field from '../components/ui/Field';
+import Screen from '../components/ui/Screen';
 import { useFeedback } from '../context/FeedbackContext';
 import { useForm } from '../hooks/useForm';
 import { t } from '../i18n';

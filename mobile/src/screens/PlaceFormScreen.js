@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import EmptyState from '../components/EmptyState';
-import FamilyLoaded from '../components/FamilyLoaded';
-import PlaceEditor from '../components/PlaceEditor';
-import Screen from '../components/Screen';
+import EmptyState from '../components/ui/EmptyState';
+import FamilyLoaded from '../components/family/FamilyLoaded';
+import PlaceEditor from '../components/places/PlaceEditor';
+import Screen from '../components/ui/Screen';
 import { useFamily } from '../context/FamilyContext';
 import { useSession } from '../context/SessionContext';
 import { t } from '../i18n';

@@ -1,10 +1,10 @@
-import EmptyState from '../components/EmptyState';
-import FamilyLoaded from '../components/FamilyLoaded';
-import IconButton from '../components/IconButton';
-import Row from '../components/Row';
-import RowGroup from '../components/RowGroup';
-import Screen from '../components/Screen';
-import Text from '../components/Text';
+import EmptyState from '../components/ui/EmptyState';
+import FamilyLoaded from '../components/family/FamilyLoaded';
+import IconButton from '../components/ui/IconButton';
+import Row from '../components/ui/Row';
+import RowGroup from '../components/ui/RowGroup';
+import Screen from '../components/ui/Screen';
+import Text from '../components/ui/Text';
 import { useFamily } from '../context/FamilyContext';
 import { useSession } from '../context/SessionContext';
 import { t } from '../i18n';

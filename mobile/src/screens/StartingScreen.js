@@ -1,7 +1,7 @@
-import Button from '../components/Button';
-import ErrorState from '../components/ErrorState';
-import LoadingState from '../components/LoadingState';
-import Wash from '../components/Wash';
+import Button from '../components/ui/Button';
+import ErrorState from '../components/ui/ErrorState';
+import LoadingState from '../components/ui/LoadingState';
+import Wash from '../components/ui/Wash';
 import { useSession } from '../context/SessionContext';
 import { useAction } from '../hooks/useAction';
 import { t } from '../i18n';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import Banner from '../components/Banner';
-import Button from '../components/Button';
-import Emblem from '../components/Emblem';
-import IconTile from '../components/IconTile';
-import Text from '../components/Text';
-import Wash from '../components/Wash';
+import Banner from '../components/ui/Banner';
+import Button from '../components/ui/Button';
+import Emblem from '../components/ui/Emblem';
+import IconTile from '../components/ui/IconTile';
+import Text from '../components/ui/Text';
+import Wash from '../components/ui/Wash';
 import { useSession } from '../context/SessionContext';
 import { t } from '../i18n';
 import { spacing } from '../theme';

@@ -9,12 +9,12 @@ import { useAction } from '../../hooks/useAction';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../i18n';
 import { discardSharedFiles, shareJsonFile } from '../../utils/shareFile';
-import Loaded from '../Loaded';
-import Row from '../Row';
-import RowGroup from '../RowGroup';
-import Screen from '../Screen';
-import SectionLabel from '../SectionLabel';
-import Text from '../Text';
+import Loaded from '../ui/Loaded';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
+import Screen from '../ui/Screen';
+import SectionLabel from '../ui/SectionLabel';
+import Text from '../ui/Text';
 import DataDays from './DataDays';
 import DeleteChildDialog from './DeleteChildDialog';
 

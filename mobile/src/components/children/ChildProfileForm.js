@@ -4,12 +4,12 @@ import { editChild } from '../../api/children';
 import { useFamily } from '../../context/FamilyContext';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
-import BirthYearFields from '../BirthYearFields';
-import Button from '../Button';
-import Card from '../Card';
-import ErrorBanner from '../ErrorBanner';
-import Field from '../Field';
-import Screen from '../Screen';
+import BirthYearFields from '../family/BirthYearFields';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import ErrorBanner from '../ui/ErrorBanner';
+import Field from '../ui/Field';
+import Screen from '../ui/Screen';
 
 export default function ChildProfileForm({ child }) {
   const navigation = useNavigation();

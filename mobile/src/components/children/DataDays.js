@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
 import { formatDay } from '../../utils/format';
-import Button from '../Button';
-import Row from '../Row';
-import RowGroup from '../RowGroup';
+import Button from '../ui/Button';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
 
 const DAYS_AT_FIRST = 7;
 

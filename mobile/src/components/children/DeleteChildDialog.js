@@ -6,10 +6,10 @@ import { useFamily } from '../../context/FamilyContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import Button from '../Button';
-import Dialog from '../Dialog';
-import ErrorBanner from '../ErrorBanner';
-import Field from '../Field';
+import Button from '../ui/Button';
+import Dialog from '../ui/Dialog';
+import ErrorBanner from '../ui/ErrorBanner';
+import Field from '../ui/Field';
 
 export default function DeleteChildDialog({ child, onDismiss }) {
   const navigation = useNavigation();

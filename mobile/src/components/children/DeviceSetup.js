@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLinkCode } from '../../hooks/useLinkCode';
 import { t } from '../../i18n';
-import Banner from '../Banner';
-import Button from '../Button';
-import EmptyState from '../EmptyState';
-import ErrorBanner from '../ErrorBanner';
-import Screen from '../Screen';
-import Text from '../Text';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import EmptyState from '../ui/EmptyState';
+import ErrorBanner from '../ui/ErrorBanner';
+import Screen from '../ui/Screen';
+import Text from '../ui/Text';
 import LinkCodeCard from './LinkCodeCard';
 
 export default function DeviceSetup({ child, isAfterConsent }) {

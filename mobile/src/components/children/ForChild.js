@@ -2,9 +2,9 @@ import { Fragment } from 'react';
 import { useFamily } from '../../context/FamilyContext';
 import { useSession } from '../../context/SessionContext';
 import { t } from '../../i18n';
-import EmptyState from '../EmptyState';
-import FamilyLoaded from '../FamilyLoaded';
-import Screen from '../Screen';
+import EmptyState from '../ui/EmptyState';
+import FamilyLoaded from '../family/FamilyLoaded';
+import Screen from '../ui/Screen';
 
 /** Shows `children(child)` to a guardian, or else a screen that says why it cannot. */
 export default function ForChild({ memberId, title, children }) {

@@ -7,10 +7,10 @@ import { useCopyLink } from '../../hooks/useCopyLink';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
 import { radius, spacing } from '../../theme';
-import Button from '../Button';
-import Card from '../Card';
-import EmptyState from '../EmptyState';
-import Text from '../Text';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import EmptyState from '../ui/EmptyState';
+import Text from '../ui/Text';
 
 const QR_SIZE = 200;
 

@@ -2,7 +2,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { serverAddress } from '../../api/serverAddress';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import Button from '../Button';
+import Button from '../ui/Button';
 
 export default function PrivacyPolicyLink() {
   const open = useAction(() => openBrowserAsync(`${serverAddress}/privacy`));

@@ -7,9 +7,9 @@ import { useResource } from '../../hooks/useResource';
 import { t } from '../../i18n';
 import { radius } from '../../theme';
 import { prepareQrReader } from '../../utils/qrReader';
-import Banner from '../Banner';
-import Button from '../Button';
-import LoadingState from '../LoadingState';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import LoadingState from '../ui/LoadingState';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { fonts, radius, spacing } from '../../theme';
-import Avatar from '../Avatar';
-import Battery from '../Battery';
-import Text from '../Text';
-import Touchable from '../Touchable';
+import Avatar from '../ui/Avatar';
+import Battery from '../location/Battery';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
 import { DOT_SIZE, LABEL, pinFrame } from './pinLayout';
 
 const DOT = { width: DOT_SIZE, height: DOT_SIZE };

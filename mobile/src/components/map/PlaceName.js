@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { radius, spacing } from '../../theme';
-import Text from '../Text';
+import Text from '../ui/Text';
 
 /** Hangs just below a circle's centre, clear of any pin that stands there. */
 export default function PlaceName({ name }) {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { spacing } from '../../theme';
 import { formatDistance } from '../../utils/format';
-import Text from '../Text';
+import Text from '../ui/Text';
 import { scaleStep } from './geometry';
 
 const MAX_WIDTH = 88;

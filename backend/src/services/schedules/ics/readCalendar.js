@@ -1,5 +1,5 @@
 import { DAY } from '@family/common/time';
-import { groupBy } from '../../groupBy.js';
+import { groupBy } from '../../base/groupBy.js';
 import {
   CANCELLED,
   noteSaysCancelled,

@@ -1,0 +1,41 @@
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { Refusal } from '../../errors.js';
+
+// Each server counts for itself: [calls, seconds, what is being counted].
+const LIMITS = {
+  signUp: [100, 600, 'sign-ups'],
+  signIn: [200, 600, 'sign-ins'],
+  password: [20, 600, 'wrong passwords'],
+  code: [100, 600, 'tries of a code'],
+  invite: [60, 600, 'invites'],
+  consentStart: [60, 600, 'card checks'],
+  import: [60, 600, 'schedule imports'],
+  export: [20, 600, 'exports'],
+  upload: [2000, 60, 'uploads'],
+  socketEvent: [600, 60, 'socket events'],
+  general: [2000, 60, 'requests'],
+};
+
+export function createRateLimits(scale) {
+  const limiters = {};
+  for (const [name, [calls, duration]] of Object.entries(LIMITS)) {
+    limiters[name] = new RateLimiterMemory({
+      points: Math.ceil(calls * scale),
+      duration,
+      keyPrefix: '',
+    });
+  }
+  return {
+    /** Counts one use of the named limit by `key`, and refuses once it is spent. */
+    spend(name, key) {
+      const limiter = limiters[name];
+      return limiter.consume(key).catch(({ msBeforeNext }) => {
+        const retryAfterSec = Math.ceil(msBeforeNext / 1000);
+        const limit = `${limiter.points} ${LIMITS[name][2]} in ${limiter.duration / 60} min`;
+        const message = `That is over the limit of ${limit}. Try again in ${retryAfterSec} s.`;
+        throw Object.assign(new Refusal(429, 'RATE_LIMITED', message), { retryAfterSec });
+      });
+    },
+    refund: (name, key) => limiters[name].reward(key),
+  };
+}

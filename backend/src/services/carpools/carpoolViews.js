@@ -1,0 +1,70 @@
+import { legStateAt } from '@family/common/legs';
+import { toIso } from '@family/common/time';
+import { listJoinedFamilies } from '../../models/carpools.js';
+import { listLegs } from '../../models/legs.js';
+import { listRiders, listStandingRiders } from '../../models/riders.js';
+import { groupBy, indexBy } from '../base/groupBy.js';
+import { locationView } from '../base/views.js';
+import { legViewers } from '../visibility/visibility.js';
+
+// Other families read these, so they hold carpool data only: first names, and no Place.
+
+const firstName = (displayName) => displayName?.split(/\s/, 1)[0] ?? null;
+
+export async function carpoolView(ctx, caller, carpool) {
+  const isOrganizer = carpool.organizerFamilyId === caller.familyId;
+  const { destinationName: name, destinationLat: lat, destinationLng: lng } = carpool;
+  const families = await listJoinedFamilies(ctx.db, carpool.id);
+  const riders = await listStandingRiders(ctx.db, carpool.id);
+  return {
+    id: carpool.id,
+    name: carpool.name,
+    kind: carpool.kind,
+    timeZone: carpool.timeZone,
+    createdByMemberId: carpool.createdByMemberId,
+    organizerFamilyId: carpool.organizerFamilyId,
+    destinationPlaceId: isOrganizer ? carpool.destinationPlaceId : null,
+    destination: name === null ? null : { name, lat, lng },
+    families: families.map((family) => ({ id: family.id, name: family.name })),
+    standingRiderIds: riders
+      .filter(({ familyId }) => familyId === caller.familyId)
+      .map((rider) => rider.riderMemberId),
+  };
+}
+
+/** The legs that `match`, as this caller may see them now. */
+export async function legViews(ctx, caller, match) {
+  const now = ctx.clock.now();
+  const legs = await listLegs(ctx.db, match);
+  const riders = groupBy(await listRiders(ctx.db, match), 'legId');
+  const liveIds = legs.filter((leg) => legStateAt(leg, now) === 'live').map((leg) => leg.id);
+  const viewers = liveIds.length > 0 ? await legViewers(ctx, liveIds) : [];
+  const seen = indexBy(
+    viewers.filter(({ viewerMemberId, fix }) => fix && viewerMemberId === caller.memberId),
+    'legId',
+  );
+  return legs.map((leg) => ({
+    id: leg.id,
+    carpoolId: leg.carpoolId,
+    eventId: leg.eventId,
+    title: leg.title,
+    location: leg.location,
+    direction: leg.direction,
+    windowStart: toIso(leg.windowStart),
+    windowEnd: toIso(leg.windowEnd),
+    state: legStateAt(leg, now),
+    driverMemberId: leg.driverMemberId,
+    driverName: firstName(leg.driverName),
+    driverFamilyId: leg.driverFamilyId,
+    riders: (riders.get(leg.id) ?? []).map(({ riderMemberId, displayName, familyId }) => ({
+      memberId: riderMemberId,
+      name: firstName(displayName),
+      familyId,
+    })),
+    driverLocation: seen.has(leg.id) ? locationView(seen.get(leg.id).fix) : null,
+  }));
+}
+
+export async function legView(ctx, caller, legId) {
+  return (await legViews(ctx, caller, { 'legs.id': legId }))[0];
+}

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import { NOTICE_VERSION } from '@family/common/consentInputs';
+import { toIso } from '@family/common/time';
+import { conflict, notFound } from '../../errors.js';
+import {
+  findConsent,
+  findLatestConsent,
+  insertConsent,
+  listUnfinishedConsents,
+  listVerifiedTestConsents,
+  moveConsent,
+} from '../../models/consents.js';
+import { lockFamily } from '../../models/families.js';
+import { revokeLinkCodes } from '../../models/linkCodes.js';
+import { findMember, updateMember } from '../../models/members.js';
+import { tellFamilyChanged } from '../base/announcements.js';
+import { relative, ward } from '../base/callers.js';
+import { reconcile } from './consentReconciler.js';
+import { isBeingDeleted } from './consentRules.js';
+import { reconcileIfDue } from './consentWatch.js';
+import { revokeDevices } from '../accounts/devices.js';
+import { transact } from '../base/work.js';
+
+export function consentView(consent) {
+  const { state } = consent;
+  return {
+    id: consent.id,
+    childMemberId: consent.childMemberId,
+    guardianMemberId: consent.guardianMemberId,
+    paymentIntentId: consent.paymentIntentId,
+    state,
+    paymentUrl: state === 'created' && !isBeingDeleted(consent) ? consent.paymentUrl : null,
+    failureReason: state === 'failed' ? consent.failureReason : null,
+    processorUnreachable: state !== 'failed' && Boolean(consent.unreachable),
+    testMode: consent.processorMode !== 'live',
+    noticeVersion: consent.noticeVersion,
+    createdAt: toIso(consent.createdAt),
+    completedAt: toIso(consent.completedAt),
+    withdrawnAt: toIso(consent.withdrawnAt),
+  };
+}
+
+/** The child may have been deleted while the processor was being called. */
+function answerWith(consent) {
+  if (!consent?.childMemberId) throw notFound();
+  return consentView(consent);
+}
+
+async function consentOfWard(ctx, caller, consentId) {
+  const consent = await findConsent(ctx.db, consentId);
+  if (!consent?.childMemberId) throw notFound();
+  await ward(ctx, caller, consent.childMemberId);
+  return consent;
+}
+
+/** The child's open or verified consent, which is a new one only if the unique index allows. */
+function standingConsent(ctx, caller, childMemberId) {
+  return transact(ctx, async (ctx) => {
+    await lockFamily(ctx.db, caller.familyId);
+    await ward(ctx, caller, childMemberId);
+    // The guardian may have been removed since this request began.
+    const guardian = await relative(ctx, caller, caller.memberId);
+    const now = ctx.clock.now();
+    const added = await insertConsent(ctx.db, {
+      id: randomUUID(),
+      childMemberId,
+      guardianMemberId: guardian.id,
+      state: 'created',
+      noticeVersion: NOTICE_VERSION,
+      processorMode: ctx.processor.mode,
+      watched: 1,
+      createdAt: now,
+      readAt: now,
+    });
+    if (!added) return findLatestConsent(ctx.db, childMemberId);
+    await updateMember(ctx.db, childMemberId, { consentStatus: 'pending' });
+    await tellFamilyChanged(ctx, caller.familyId);
+    return added;
+  });
+}
+
+/** Starts, resumes and retries alike. */
+export async function startConsent(ctx, caller, childMemberId) {
+  const start = async () => reconcile(ctx, (await standingConsent(ctx, caller, childMemberId)).id);
+  const consent = await start();
+  // The earlier check turned out to have ended, which leaves room for a new one.
+  return answerWith(consent && consent.state !== 'failed' ? consent : await start());
+}
+
+export async function pollConsent(ctx, caller, consentId) {
+  return answerWith(await reconcileIfDue(ctx, await consentOfWard(ctx, caller, consentId)));
+}
+
+export async function returnToConsent(ctx, caller, consentId) {
+  await consentOfWard(ctx, caller, consentId);
+  return answerWith(await reconcile(ctx, consentId, { guardianIsBack: true }));
+}
+
+export async function describeChildConsent(ctx, caller, childMemberId) {
+  await ward(ctx, caller, childMemberId);
+  const consent = await findLatestConsent(ctx.db, childMemberId);
+  return {
+    consent: consent ? consentView(consent) : null,
+    testMode: ctx.processor.mode !== 'live',
+  };
+}
+
+export async function listConsentsToResume(ctx, caller) {
+  const consents = await listUnfinishedConsents(ctx.db, caller.memberId, ctx.clock.now());
+  return consents.map(consentView);
+}
+
+export async function withdrawConsent(ctx, caller, consentId) {
+  await takeBack(ctx, await consentOfWard(ctx, caller, consentId), 'withdrawn');
+  const consent = await consentOfWard(ctx, caller, consentId);
+  if (consent.withdrawnAt === null) {
+    throw conflict(
+      'CONSENT_NOT_VERIFIED',
+      'This consent has not been given, so cannot be withdrawn.',
+    );
+  }
+  return consentView(consent);
+}
+
+/** In production, a consent that was given with a test card does not count. */
+export async function takeBackTestConsents(ctx) {
+  if (!ctx.settings.production) return;
+  for (const consent of await listVerifiedTestConsents(ctx.db)) {
+    await takeBack(ctx, consent, 'testCard');
+    ctx.log.warn({ consentId: consent.id }, 'Took back a consent that was given with a test card');
+  }
+}
+
+/** Ends a verified consent: the child stops sharing, and their device and codes stop working. */
+function takeBack(ctx, consent, failureReason) {
+  return transact(ctx, async (ctx) => {
+    const child = await findMember(ctx.db, consent.childMemberId);
+    if (!child) return;
+    await lockFamily(ctx.db, child.familyId);
+    const ending = { state: 'failed', failureReason, withdrawnAt: ctx.clock.now() };
+    if (!(await moveConsent(ctx.db, consent.id, { state: 'verified' }, ending))) return;
+    await updateMember(ctx.db, child.id, { consentStatus: 'pending' });
+    await revokeLinkCodes(ctx.db, child.id);
+    await revokeDevices(ctx, { memberId: child.id });
+    await tellFamilyChanged(ctx, child.familyId);
+  });
+}

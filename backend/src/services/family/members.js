@@ -1,0 +1,52 @@
+import { insidePlaceIds } from '@family/common/arrivals';
+import { distanceM } from '@family/common/geo';
+import { toIso } from '@family/common/time';
+import { listMembers } from '../../models/members.js';
+import { selectPlacesOfFamilies } from '../../models/places.js';
+import { listStates } from '../../models/trackingStates.js';
+import { indexBy } from '../base/groupBy.js';
+import { locationView, memberView, trackingView } from '../base/views.js';
+import { keptFix, sightOf } from '../visibility/visibility.js';
+
+/** The caller's family, each member with as much as the caller may see of them. */
+export async function describeMembers(ctx, caller) {
+  const members = await listMembers(ctx.db, caller.familyId);
+  const states = indexBy(
+    await listStates(
+      ctx.db,
+      members.map(({ id }) => id),
+    ),
+    'memberId',
+  );
+  const places = await selectPlacesOfFamilies(ctx.db, { familyIds: [caller.familyId] });
+  const sees = await sightOf(ctx, caller.memberId);
+  const now = ctx.clock.now();
+
+  return members
+    .filter((member) => states.has(member.id))
+    .map((member) => {
+      const state = states.get(member.id);
+      const sight = sees(member.id);
+      const fix = keptFix(state, now);
+      const looksAfter = caller.role === 'guardian' && member.role === 'child';
+      return {
+        ...memberView(member),
+        ...(!sight.live && !looksAfter && { sharingPaused: null, deviceId: null }),
+        canSee: { live: Boolean(sight.live), places: Boolean(sight.places) },
+        location: sight.position && fix ? locationView(fix) : null,
+        tracking: sight.position ? trackingView(state) : null,
+        currentPlace:
+          sight.places && fix && !member.sharingPaused ? currentPlace(state, places) : null,
+      };
+    });
+}
+
+// Where places overlap, the member is at the one whose centre is nearest.
+function currentPlace(state, places) {
+  const visits = JSON.parse(state.visits);
+  const inside = insidePlaceIds(visits);
+  const [place] = places
+    .filter(({ id }) => inside.includes(id))
+    .sort((a, b) => distanceM(state, a) - distanceM(state, b));
+  return place ? { id: place.id, name: place.name, since: toIso(visits[place.id].since) } : null;
+}

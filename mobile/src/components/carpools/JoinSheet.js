@@ -1,0 +1,35 @@
+import { codeInput } from '@family/common/inputs';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { inviteCodeIn } from '../../utils/links';
+import Button from '../ui/Button';
+import Field from '../ui/Field';
+import Sheet from '../ui/Sheet';
+
+export default function JoinSheet({ visible, onDismiss }) {
+  const navigation = useNavigation();
+  const form = useForm({
+    schema: codeInput,
+    initial: { code: '' },
+    prepare: ({ code }) => ({ code: inviteCodeIn(code) }),
+    guard: false,
+    onSubmit({ code }) {
+      onDismiss();
+      navigation.navigate('Invite', { code });
+    },
+  });
+  return (
+    <Sheet visible={visible} title={t('carpools.join')} onDismiss={onDismiss}>
+      <Field
+        label={t('carpools.inviteLink')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        inputMode="url"
+        onSubmitEditing={form.submit}
+        {...form.field('code')}
+      />
+      <Button label={t('common.continue')} onPress={form.submit} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import { spacing } from '../../theme';
+import Avatar from '../ui/Avatar';
+import Battery from '../location/Battery';
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+export default function MemberRow({ member, status, isMe, onPress }) {
+  const { tone, icon, label, location, muted, hidden } = status;
+  const place = member.currentPlace?.name;
+  return (
+    <Touchable testID={`member-${member.id}`} onPress={onPress} style={styles.row}>
+      <Avatar member={member} muted={muted || hidden} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text variant="row" numberOfLines={2} style={styles.label}>
+            {isMe ? t('member.me', { name: member.displayName }) : member.displayName}
+            {Boolean(place) && (
+              <Text tone="supporting">
+                {t(muted || hidden ? 'member.lastAtPlace' : 'member.atPlace', { place })}
+              </Text>
+            )}
+          </Text>
+          <Battery percent={location?.batteryPct} muted={muted} />
+        </View>
+        <View style={styles.line}>
+          <Icon name={icon} size={13} tone={tone} />
+          <Text variant="supporting" tone={tone} style={styles.label}>
+            {label}
+          </Text>
+        </View>
+      </View>
+      <Icon name="chevron-forward" size={18} tone="faint" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { revokeInvite } from '../../api/invites';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useAction } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
+import { formatMoment } from '../../utils/format';
+import Button from '../ui/Button';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
+import SectionLabel from '../ui/SectionLabel';
+
+export default function OpenInvites({ invites, onRevoked }) {
+  const { confirm, toast } = useFeedback();
+  const now = useNow();
+
+  const revoke = useAction(async ({ id }) => {
+    const agreed = await confirm({
+      title: t('addMember.revokeTitle'),
+      message: t('addMember.revokeMessage'),
+      confirmLabel: t('addMember.revoke'),
+      danger: true,
+    });
+    if (!agreed) return;
+    await revokeInvite(id);
+    await onRevoked();
+    toast({ title: t('addMember.revoked') });
+  });
+
+  if (invites.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>{t('addMember.openInvites')}</SectionLabel>
+      <RowGroup>
+        {invites.map((invite) => {
+          const kind = t(`addMember.inviteFor.${invite.role ?? 'carpool'}`);
+          return (
+            <Row
+              key={invite.id}
+              icon={invite.role ? 'mail-open' : 'car'}
+              tone="info"
+              title={kind}
+              subtitle={t('addMember.expires', { when: formatMoment(invite.expiresAt, now) })}
+              trailing={
+                <Button
+                  variant="link"
+                  label={t('addMember.revoke')}
+                  accessibilityLabel={t('addMember.revokeNamed', { kind })}
+                  onPress={() => revoke.run(invite)}
+                />
+              }
+            />
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}

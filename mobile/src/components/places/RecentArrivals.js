@@ -1,0 +1,23 @@
+import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
+import PlaceEventList from './PlaceEventList';
+import Row from '../ui/Row';
+import RowGroup from '../ui/RowGroup';
+
+export default function RecentArrivals({ member, below }) {
+  const now = useNow();
+  if (member.canSee.places) return <PlaceEventList memberId={member.id} now={now} below={below} />;
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="eye-off-outline"
+          tone="supporting"
+          title={t('places.notShared')}
+          subtitle={t('arrivals.notSharedDetail', { name: member.displayName })}
+        />
+      </RowGroup>
+      {below}
+    </>
+  );
+}

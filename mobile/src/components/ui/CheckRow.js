@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing, TOUCH_TARGET } from '../../theme';
+import FieldError from './FieldError';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export default function CheckRow({ label, hint, checked, onChange, error, disabled }) {
+  const emptyTone = error ? 'danger' : 'supporting';
+  return (
+    <View>
+      <Touchable
+        role="checkbox"
+        aria-checked={checked}
+        disabled={disabled}
+        onPress={() => onChange(!checked)}
+        style={styles.row}
+      >
+        <Icon
+          name={checked ? 'checkbox' : 'square-outline'}
+          size={26}
+          tone={checked ? 'accent' : emptyTone}
+        />
+        <View style={styles.words}>
+          <Text>{label}</Text>
+          {Boolean(hint) && <Text variant="supporting">{hint}</Text>}
+        </View>
+      </Touchable>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import { t } from '../../i18n';
+import Button from './Button';
+import Dialog from './Dialog';
+
+export default function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  onAnswer,
+}) {
+  const decline = () => onAnswer(false);
+  return (
+    <Dialog visible title={title} message={message} onDismiss={decline}>
+      <Button
+        label={confirmLabel}
+        variant={danger ? 'danger' : 'main'}
+        onPress={() => onAnswer(true)}
+      />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={decline} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,45 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+import { useAppearance } from '../../context/AppearanceContext';
+import FieldError from './FieldError';
+import Row from './Row';
+
+const PATTERNS = {
+  date: { value: 'yyyy-MM-dd', shown: 'EEE, MMM d, yyyy' },
+  time: { value: 'HH:mm', shown: 'p' },
+};
+
+/** The phone's own picker. `value` is 2027-03-01 for `mode` date, and 15:30 for time. */
+export default function DateTimeField({ label, mode, value, error, onChangeText }) {
+  const { isDark } = useAppearance();
+  const [picking, setPicking] = useState(false);
+  const date = parse(value, PATTERNS[mode].value, new Date());
+  const picker = (
+    <DateTimePicker
+      mode={mode}
+      value={date}
+      accessibilityLabel={label}
+      themeVariant={isDark ? 'dark' : 'light'}
+      onDismiss={() => setPicking(false)}
+      onValueChange={(_, picked) => {
+        setPicking(false);
+        onChangeText(format(picked, PATTERNS[mode].value));
+      }}
+    />
+  );
+  // iOS draws its picker in place, and Android opens a dialog.
+  const control =
+    Platform.OS === 'ios'
+      ? { trailing: picker }
+      : { subtitle: format(date, PATTERNS[mode].shown), onPress: () => setPicking(true) };
+  return (
+    <View>
+      <Row icon={mode === 'date' ? 'calendar' : 'time'} title={label} {...control} />
+      {picking && picker}
+      <FieldError message={error} />
+    </View>
+  );
+}

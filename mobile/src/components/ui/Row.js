@@ -1,0 +1,94 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAppearance } from '../../context/AppearanceContext';
+import { radius, spacing } from '../../theme';
+import Avatar from './Avatar';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Pill from './Pill';
+import SwitchMark from './SwitchMark';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export default function Row({
+  title,
+  subtitle,
+  avatar,
+  icon,
+  tone,
+  stripe,
+  onPress,
+  pill,
+  toggle,
+  trailing,
+  busy,
+  disabled,
+  accessibilityLabel,
+}) {
+  const { colors } = useAppearance();
+  const content = (
+    <>
+      {stripe && <View style={[styles.stripe, { backgroundColor: colors[stripe] }]} />}
+      {avatar && <Avatar member={avatar} />}
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant="row" tone={tone === 'danger' ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && <Text variant="supporting">{subtitle}</Text>}
+        </View>
+        {pill && (
+          <View style={styles.pill}>
+            <Pill {...pill} />
+          </View>
+        )}
+        {trailing}
+      </View>
+      {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
+      {toggle && <SwitchMark on={toggle.value} />}
+      {onPress && !busy && <Icon name="chevron-forward" size={18} tone="faint" />}
+    </>
+  );
+  if (!toggle && !onPress) return <View style={styles.row}>{content}</View>;
+
+  const control = toggle
+    ? {
+        role: 'switch',
+        'aria-checked': toggle.value,
+        onPress: () => toggle.onChange(!toggle.value),
+      }
+    : { onPress: () => onPress() };
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={disabled || busy || toggle?.disabled}
+      style={styles.row}
+      {...control}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  stripe: { width: 4, alignSelf: 'stretch', borderRadius: radius.full },
+  // With large text, what trails the words drops below them instead of squeezing them.
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', gap: 2 },
+  pill: { maxWidth: '100%' },
+});
