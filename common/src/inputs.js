@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH, PLACE_RADIUS_M } from './limits.js';
+import { MAX_NAME_LENGTH } from './limits.js';
 
 // Each input's rules, declared once for the app's forms and the server.
 
@@ -20,7 +20,7 @@ function within(value, min, max) {
   return value >= min && value <= max;
 }
 
-function numberField(min, max, message) {
+export function numberField(min, max, message) {
   return z.number(message).min(min, message).max(max, message);
 }
 
@@ -39,66 +39,6 @@ export const timeField = z.iso
 
 const YEAR_MESSAGE = 'Enter a four-digit year.';
 export const birthYearField = numberField(1900, 9999, YEAR_MESSAGE).int(YEAR_MESSAGE);
-
-const EMAIL_MESSAGE = 'Enter an email address, such as name@example.com.';
-export const emailField = textField(3, 254, EMAIL_MESSAGE)
-  .toLowerCase()
-  .regex(z.regexes.unicodeEmail, EMAIL_MESSAGE);
-
-const PASSWORD_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
-const newPasswordField = z.string(PASSWORD_MESSAGE).min(MIN_PASSWORD_LENGTH, PASSWORD_MESSAGE);
-const passwordField = z.string('Enter your password.').min(1, 'Enter your password.');
-
-export const signInInput = z.object({
-  email: emailField,
-  password: passwordField,
-  platform: platformField,
-});
-
-export const signUpInput = signInInput.extend({
-  password: newPasswordField,
-  displayName: nameField,
-});
-
-export const passwordChangeInput = z.object({
-  currentPassword: passwordField,
-  newPassword: newPasswordField,
-});
-
-export const accountDeletionInput = z.object({
-  password: passwordField,
-  deleteFamily: flagField.optional(),
-});
-
-export const familyInput = z.object({ name: nameField });
-
-export const inviteInput = z.discriminatedUnion(
-  'role',
-  [
-    z.object({ role: z.literal('guardian') }),
-    z.object({
-      role: z.literal('teen'),
-      birthYear: birthYearField,
-      hasTurned13: flagField.optional(),
-    }),
-  ],
-  'Choose guardian or teen.',
-);
-
-export const codeInput = z.object({ code: codeField });
-
-const RADIUS_MESSAGE = `Use a radius from ${PLACE_RADIUS_M.min} to ${PLACE_RADIUS_M.max} m.`;
-export const placeInput = z.object({
-  name: nameField,
-  lat: latField,
-  lng: lngField,
-  radiusM: numberField(PLACE_RADIUS_M.min, PLACE_RADIUS_M.max, RADIUS_MESSAGE)
-    .int(RADIUS_MESSAGE)
-    .default(PLACE_RADIUS_M.usual),
-  alerts: z
-    .array(z.object({ subjectMemberId: idField, onArrive: flagField, onLeave: flagField }))
-    .optional(),
-});
 
 const ZONE_MESSAGE = 'Use an IANA time zone, such as America/Chicago.';
 export const timeZoneField = textField(1, 64, ZONE_MESSAGE).refine(isTimeZone, ZONE_MESSAGE);

@@ -2,9 +2,33 @@ import { destination } from '@family/common/geo';
 import { DAY, MINUTE, toIso } from '@family/common/time';
 import { addPendingChild, createGuardian, signUp } from '../../backend/test/support/index.js';
 import { createDemoFamily } from '../../demo/family.js';
-import { chooseSchedule, tenRowSchedule } from './schedules.js';
+import accountsStops from './tour/accounts.js';
+import alertsStops from './tour/alerts.js';
+import carpoolsStops from './tour/carpools.js';
+import childrenStops from './tour/children.js';
+import consentStops from './tour/consent.js';
+import drivingStops from './tour/driving.js';
+import familyStops from './tour/family.js';
+import mapStops from './tour/map.js';
+import pickupsStops from './tour/pickups.js';
+import placesStops from './tour/places.js';
+import schedulesStops from './tour/schedules.js';
+import visibilityStops from './tour/visibility.js';
 
-const tap = (name) => (page) => page.getByRole('button', { name }).first().click();
+const SUBJECTS = [
+  accountsStops,
+  childrenStops,
+  familyStops,
+  mapStops,
+  drivingStops,
+  consentStops,
+  alertsStops,
+  placesStops,
+  carpoolsStops,
+  schedulesStops,
+  pickupsStops,
+  visibilityStops,
+];
 
 /**
  * Every screen, with something on it, as `{ name: { as, path, shows, open? } }`. A stop with
@@ -50,58 +74,27 @@ export async function createTour(backend) {
     });
     person.at = (await person.sees(person)).location;
   }
-  const stop = (as, path, shows, open) => ({ as, path, shows, open });
   const today = new URLSearchParams({ from: toIso(now - DAY), until: toIso(now + MINUTE) });
-  return {
-    welcome: stop(undefined, '', 'Get started'),
-    'sign-in': stop(undefined, 'sign-in', 'Password'),
-    'link-device': stop(undefined, 'link', 'link'),
-    'create-family': stop(newcomer, '', 'Family name'),
-    invite: stop(newcomer, `join/${code}`, 'Join family'),
-    'map-empty': stop(alone, '', 'Add someone to your family'),
-    'carpools-empty': stop(alone, 'carpools', 'Create or join a carpool'),
-    consent: stop(parent, `consent/${pending.id}`, '$1'),
-    map: stop(dana, '', 'Sam'),
-    member: stop(dana, `members/${mia.id}`, 'Arrived at School'),
-    'add-member': stop(dana, 'add-member', 'Birth year'),
-    'invite-link': stop(dana, 'add-member', 'Copy', async (page) => {
-      await page.getByRole('radio', { name: 'Guardian' }).click();
-      await tap('Create invite link')(page);
-    }),
-    'add-child': stop(dana, 'add-child', 'Birth year'),
-    'device-setup': stop(dana, `members/${mia.id}/device`, 'Mia'),
-    'child-data': stop(dana, `members/${mia.id}/data`, 'Export'),
-    'child-day': stop(dana, `members/${mia.id}/day?${today}`, 'Arrived at School'),
-    'child-edit': stop(dana, `members/${mia.id}/edit`, 'Birth year'),
-    'child-consent': stop(dana, `consent/${mia.id}`, 'Verified'),
-    'child-delete': stop(dana, `members/${mia.id}/data`, 'Type', tap(/Delete Mia/)),
-    alerts: stop(dana, 'alerts', 'Mia arrived at School'),
-    places: stop(dana, 'places', 'School'),
-    place: stop(dana, `place/${school.id}`, 'Mia arrives'),
-    carpools: stop(dana, 'carpools', 'Swim team'),
-    carpool: stop(dana, `carpools/${carpool.id}`, 'To Pool:'),
-    'carpool-join': stop(dana, 'carpools', 'Invite link', tap('Join with an invite link')),
-    'leg-claim': stop(dana, `carpools/${carpool.id}`, 'Drive this leg?', tap(/^Claim/)),
-    'leg-sheet': stop(
-      dana,
-      `carpools/${carpool.id}`,
-      'Your riders on this leg',
-      tap(/^(There|Back) ·/),
-    ),
-    'carpool-form': stop(dana, `carpool/${carpool.id}`, 'Demo neighbours'),
-    leg: stop(dana, `carpools/${carpool.id}/leg`, 'Starts'),
-    import: stop(dana, `carpools/${carpool.id}/import`, 'Choose a file'),
-    'import-preview': stop(dana, `carpools/${carpool.id}/import`, '1 row failed', (page) =>
-      chooseSchedule(page, 'otters.csv', tenRowSchedule()),
-    ),
-    settings: stop(dana, 'settings', 'Appearance'),
-    password: stop(dana, 'password', 'New password'),
-    'delete-account': stop(dana, 'delete-account', 'Your password'),
-    'on-my-way': stop(lee, 'on-my-way', 'min away'),
-    'meeting-place': stop(lee, 'on-my-way', 'Where will you meet?', tap(/Sam.*Choose a place/s)),
-    visibility: stop(sam, 'visibility', 'Cannot see me'),
-    'child-map': stop(mia, '', 'Lee is on the way'),
+  const scene = {
+    backend,
+    omar,
+    home,
+    dana,
+    lee,
+    sam,
+    mia,
+    newcomer,
+    alone,
+    parent,
+    pending,
+    code,
+    school,
+    carpool,
+    today,
   };
+  const tour = {};
+  for (const stopsOf of SUBJECTS) Object.assign(tour, await stopsOf(scene));
+  return tour;
 }
 
 /** Opens each stop in turn and calls `look(page, name)`. `openPhone(options)` gives a phone. */

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { emailField } from '@family/common/inputs';
+import { emailField } from '@family/common/accountInputs';
 import { createLog } from '../log.js';
 import { findAccountByEmail } from '../models/accounts.js';
 import { openDatabase } from '../models/database.js';

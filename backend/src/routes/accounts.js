@@ -4,8 +4,14 @@ import {
   passwordChangeInput,
   signInInput,
   signUpInput,
-} from '@family/common/inputs';
-import { confirmPassword, refresh, setPassword, signIn, signUp } from '../services/accounts/accounts.js';
+} from '@family/common/accountInputs';
+import {
+  confirmPassword,
+  refresh,
+  setPassword,
+  signIn,
+  signUp,
+} from '../services/accounts/accounts.js';
 import { deleteAccount } from '../services/family/leaving.js';
 import { revokeDevices } from '../services/accounts/devices.js';
 import { describeCaller } from '../services/family/families.js';

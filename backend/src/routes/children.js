@@ -2,7 +2,11 @@ import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { childProfileInput, deviceLinkInput, newChildInput } from '@family/common/childInputs';
 import { timeField, timeZoneField } from '@family/common/inputs';
-import { exportChildData, reviewChildData, summarizeChildData } from '../services/children/childData.js';
+import {
+  exportChildData,
+  reviewChildData,
+  summarizeChildData,
+} from '../services/children/childData.js';
 import { addChild, editChild } from '../services/children/children.js';
 import { createLinkCode, linkDevice } from '../services/children/deviceLinks.js';
 

@@ -1,4 +1,4 @@
-import { familyInput } from '@family/common/inputs';
+import { familyInput } from '@family/common/familyInputs';
 import { createFamily } from '../services/family/families.js';
 
 export default async function familyRoutes(api, { ctx }) {

@@ -1,4 +1,4 @@
-import { codeInput, inviteInput } from '@family/common/inputs';
+import { codeInput, inviteInput } from '@family/common/familyInputs';
 import {
   acceptInvite,
   inviteToFamily,

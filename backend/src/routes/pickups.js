@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { idField } from '@family/common/inputs';
-import { cancelPickup, describePickup, listPickups, startPickup } from '../services/pickups/pickups.js';
+import {
+  cancelPickup,
+  describePickup,
+  listPickups,
+  startPickup,
+} from '../services/pickups/pickups.js';
 
 const pickupInput = z.object({ riderMemberId: idField, placeId: idField.nullish() });
 

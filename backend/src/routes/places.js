@@ -1,5 +1,10 @@
-import { placeInput } from '@family/common/inputs';
-import { createPlace, deletePlace, describePlaces, updatePlace } from '../services/places/places.js';
+import { placeInput } from '@family/common/placeInputs';
+import {
+  createPlace,
+  deletePlace,
+  describePlaces,
+  updatePlace,
+} from '../services/places/places.js';
 
 export default async function placeRoutes(api, { ctx }) {
   api.get(

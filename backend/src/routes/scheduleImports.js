@@ -1,7 +1,11 @@
 import { MAX_SCHEDULE_BYTES } from '@family/common/limits';
 import { importInput, previewOptionsInput, scheduleUrlInput } from '@family/common/scheduleInputs';
 import { createCalendarFetcher } from '../adapters/calendarFetcher.js';
-import { importSchedule, preparePreview, previewSchedule } from '../services/schedules/scheduleImports.js';
+import {
+  importSchedule,
+  preparePreview,
+  previewSchedule,
+} from '../services/schedules/scheduleImports.js';
 import { createReaderPool } from '../services/schedules/readerPool.js';
 
 // Repeats make a schedule's events larger than its file.

@@ -1,23 +1,35 @@
 import { I18n } from 'i18n-js';
+import accounts from './en/accounts';
+import alerts from './en/alerts';
 import carpools from './en/carpools';
 import children from './en/children';
-import core from './en/core';
+import consent from './en/consent';
+import family from './en/family';
+import location from './en/location';
+import map from './en/map';
 import pickups from './en/pickups';
 import places from './en/places';
-import schedule from './en/schedules';
-import settings from './en/settings';
-import tracking from './en/tracking';
+import region from './en/region';
+import schedules from './en/schedules';
+import ui from './en/ui';
+import visibility from './en/visibility';
 
 const i18n = new I18n({
   en: {
-    ...core,
+    ...accounts,
+    ...alerts,
     ...carpools,
     ...children,
+    ...consent,
+    ...family,
+    ...location,
+    ...map,
     ...pickups,
     ...places,
-    ...schedule,
-    ...settings,
-    ...tracking,
+    ...region,
+    ...schedules,
+    ...ui,
+    ...visibility,
   },
 });
 

@@ -1,9 +1,7 @@
-import AlertsScreen from '../screens/AlertsScreen';
 import PlaceFormScreen from '../screens/PlaceFormScreen';
 import PlacesScreen from '../screens/PlacesScreen';
 
 export const placeScreens = [
   { name: 'Places', component: PlacesScreen, path: 'places', states: ['member'], tab: true },
   { name: 'PlaceForm', component: PlaceFormScreen, path: 'place/:placeId?', states: ['member'] },
-  { name: 'Alerts', component: AlertsScreen, path: 'alerts', states: ['member', 'child'] },
 ];

@@ -1,20 +1,26 @@
+import { accountScreens } from './accountScreens';
+import { alertScreens } from './alertScreens';
 import { carpoolScreens } from './carpoolScreens';
 import { childScreens } from './childScreens';
-import { coreScreens } from './coreScreens';
+import { familyScreens } from './familyScreens';
+import { mapScreens } from './mapScreens';
 import { pickupScreens } from './pickupScreens';
 import { placeScreens } from './placeScreens';
 import { scheduleScreens } from './scheduleScreens';
-import { settingsScreens } from './settingsScreens';
+import { visibilityScreens } from './visibilityScreens';
 
-/** Each entry is `{ name, component, path, states, tab? }`. */
+/** Each entry is `{ name, component, path, states, tab? }`. The first tab is where the app opens. */
 export const allScreens = [
-  ...coreScreens,
+  ...mapScreens,
+  ...accountScreens,
+  ...alertScreens,
   ...carpoolScreens,
   ...childScreens,
+  ...familyScreens,
   ...pickupScreens,
   ...placeScreens,
   ...scheduleScreens,
-  ...settingsScreens,
+  ...visibilityScreens,
 ];
 
 export const HOME_ROUTES = {

@@ -1,5 +1,6 @@
 import { isChild } from '@family/common/age';
-import { birthYearField, inviteInput } from '@family/common/inputs';
+import { inviteInput } from '@family/common/familyInputs';
+import { birthYearField } from '@family/common/inputs';
 import { useState } from 'react';
 import { createInvite, listInvites } from '../api/invites';
 import Banner from '../components/ui/Banner';

@@ -1,4 +1,4 @@
-import { codeInput, familyInput } from '@family/common/inputs';
+import { codeInput, familyInput } from '@family/common/familyInputs';
 import { useState } from 'react';
 import { createFamily } from '../api/family';
 import Button from '../components/ui/Button';

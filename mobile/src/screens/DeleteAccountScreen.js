@@ -1,4 +1,4 @@
-import { accountDeletionInput } from '@family/common/inputs';
+import { accountDeletionInput } from '@family/common/accountInputs';
 import { deleteAccount } from '../api/session';
 import Banner from '../components/ui/Banner';
 import Button from '../components/ui/Button';

@@ -1,4 +1,4 @@
-import { passwordChangeInput } from '@family/common/inputs';
+import { passwordChangeInput } from '@family/common/accountInputs';
 import { changePassword } from '../api/session';
 import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';

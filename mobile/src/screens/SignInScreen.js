@@ -1,4 +1,4 @@
-import { signInInput, signUpInput } from '@family/common/inputs';
+import { signInInput, signUpInput } from '@family/common/accountInputs';
 import { MIN_PASSWORD_LENGTH } from '@family/common/limits';
 import { useRef } from 'react';
 import { Platform } from 'react-native';

@@ -4,7 +4,12 @@ import { conflict } from '../../errors.js';
 import { findAccount, lockAccount } from '../../models/accounts.js';
 import { attachDevicesToMember } from '../../models/devices.js';
 import { findFamily, insertFamily, lockFamily } from '../../models/families.js';
-import { findMember, findMemberOfAccount, insertMember, listMembers } from '../../models/members.js';
+import {
+  findMember,
+  findMemberOfAccount,
+  insertMember,
+  listMembers,
+} from '../../models/members.js';
 import { tellFamilyChanged } from '../base/announcements.js';
 import { deviceRemoved, noFamily } from '../base/callers.js';
 import { familyView, memberView } from '../base/views.js';

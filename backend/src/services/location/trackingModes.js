@@ -2,7 +2,12 @@ import { MAX_LIVE_LEASE_MS } from '@family/common/limits';
 import { DAY, SECOND, toIso } from '@family/common/time';
 import { listActiveDevices } from '../../models/devices.js';
 import { selectAllReasons, selectReasonsOf } from '../../models/liveReasons.js';
-import { listLiveMemberIds, listStates, lockStates, saveStates } from '../../models/trackingStates.js';
+import {
+  listLiveMemberIds,
+  listStates,
+  lockStates,
+  saveStates,
+} from '../../models/trackingStates.js';
 import { groupBy } from '../base/groupBy.js';
 import { trackingView } from '../base/views.js';
 import { devicesThatSeePins } from '../visibility/visibility.js';

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { legsOfEvent } from '@family/common/legs';
 import { toIso } from '@family/common/time';
-import { insertEvents, insertScheduleImport, listEventStarts } from '../../models/scheduleImports.js';
+import {
+  insertEvents,
+  insertScheduleImport,
+  listEventStarts,
+} from '../../models/scheduleImports.js';
 import { assertOrganizer, changeCarpool, joinedCarpool } from '../carpools/carpoolAccess.js';
 import { legViews } from '../carpools/carpoolViews.js';
 import { addLegs } from '../carpools/legs.js';

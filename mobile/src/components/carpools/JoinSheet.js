@@ -1,4 +1,4 @@
-import { codeInput } from '@family/common/inputs';
+import { codeInput } from '@family/common/familyInputs';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';

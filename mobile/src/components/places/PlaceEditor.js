@@ -1,4 +1,4 @@
-import { placeInput } from '@family/common/inputs';
+import { placeInput } from '@family/common/placeInputs';
 import { PLACE_RADIUS_M } from '@family/common/limits';
 import { useNavigation } from '@react-navigation/native';
 import { createPlace, deletePlace, updatePlace } from '../../api/places';

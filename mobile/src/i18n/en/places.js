@@ -36,14 +36,6 @@ export default {
     deleteMessage: 'Its arrivals and departures go too, for everyone. This cannot be undone.',
     deleted: '%{name} deleted',
   },
-  addressSearch: {
-    label: 'Search for an address',
-    placeholder: 'Street and number, or a name',
-    unavailable: 'Address search is unavailable. Pick the point on the map.',
-    searching: 'Searching…',
-    nothing: 'Nothing found. Check the spelling, or pick the point on the map.',
-    credit: 'Addresses © OpenStreetMap contributors',
-  },
   arrivals: {
     recent: 'Last 7 days',
     notSharedDetail: 'You do not see when %{name} arrives or leaves.',
@@ -51,10 +43,5 @@ export default {
     leave: 'Left %{place}',
     none: 'No arrivals in the last 7 days',
     showAll: 'Show all %{total}',
-  },
-  inbox: {
-    title: 'Alerts',
-    emptyTitle: 'No alerts yet',
-    emptyMessage: 'Arrivals, pickup updates and carpool changes are kept here for 90 days.',
   },
 };

@@ -1,0 +1,5 @@
+import { ANYONE } from './rows.js';
+
+export default {
+  'GET /health': [ANYONE],
+};

@@ -1,0 +1,8 @@
+import { stop } from './stop.js';
+
+export default function placesStops({ dana, school }) {
+  return {
+    places: stop(dana, 'places', 'School'),
+    place: stop(dana, `place/${school.id}`, 'Mia arrives'),
+  };
+}

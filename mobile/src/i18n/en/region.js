@@ -1,0 +1,10 @@
+export default {
+  addressSearch: {
+    label: 'Search for an address',
+    placeholder: 'Street and number, or a name',
+    unavailable: 'Address search is unavailable. Pick the point on the map.',
+    searching: 'Searching…',
+    nothing: 'Nothing found. Check the spelling, or pick the point on the map.',
+    credit: 'Addresses © OpenStreetMap contributors',
+  },
+};

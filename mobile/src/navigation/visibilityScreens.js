@@ -1,0 +1,10 @@
+import VisibilityScreen from '../screens/VisibilityScreen';
+
+export const visibilityScreens = [
+  {
+    name: 'Visibility',
+    component: VisibilityScreen,
+    path: 'visibility/:memberId?',
+    states: ['member', 'child'],
+  },
+];
