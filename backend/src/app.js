@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { fastifyAutoload } from '@fastify/autoload';
 import Fastify from 'fastify';
+import { createCalendarFetcher } from './adapters/calendarFetcher.js';
 import { createLocalPushSender } from './adapters/push.js';
 import { enforceContracts } from './http/contracts.js';
 import { failureSender } from './http/failures.js';
@@ -10,12 +11,13 @@ import { createSockets, createSocketServer } from './realtime/sockets.js';
 import { createRateLimits } from './services/base/rateLimits.js';
 import { createTokens, loadSigningKey } from './services/accounts/tokens.js';
 import { createBackground } from './services/base/work.js';
+import { createReaderPool } from './services/schedules/readerPool.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
 /**
  * Builds the app from its parts, and starts nothing. `parts` holds `settings`, `db`, `clock`,
- * `log`, `processor` and `region`, and may hold another `push`.
+ * `log`, `processor` and `region`, and may hold another `push` or `calendarFetcher`.
  */
 export async function buildApp(parts) {
   const { settings, db, clock, log } = parts;
@@ -24,12 +26,15 @@ export async function buildApp(parts) {
   const sockets = createSockets(io);
   const ctx = {
     push: createLocalPushSender(sockets),
+    calendarFetcher: createCalendarFetcher(),
     ...parts,
     sockets,
     tokens: createTokens(settings.signingKey ?? (await loadSigningKey(db)), clock),
     limits: createRateLimits(settings.rateLimitScale),
     background: createBackground(log),
+    scheduleReader: createReaderPool(),
   };
+  http.addHook('onClose', ctx.scheduleReader.close);
 
   const routes = [];
   acceptConnections(io, ctx);

@@ -1,21 +1,15 @@
 import { MAX_SCHEDULE_BYTES } from '@family/common/limits';
 import { importInput, previewOptionsInput, scheduleUrlInput } from '@family/common/scheduleInputs';
-import { createCalendarFetcher } from '../adapters/calendarFetcher.js';
 import {
   importSchedule,
   preparePreview,
   previewSchedule,
 } from '../services/schedules/scheduleImports.js';
-import { createReaderPool } from '../services/schedules/readerPool.js';
 
 // Repeats make a schedule's events larger than its file.
 const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
 
 export default async function scheduleImportRoutes(api, { ctx }) {
-  ctx.calendarFetcher ??= createCalendarFetcher();
-  ctx.scheduleReader = createReaderPool();
-  api.addHook('onClose', ctx.scheduleReader.close);
-
   // A file is read from its bytes, whatever type its sender gives it.
   api.removeContentTypeParser('text/plain');
   api.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => bytes);

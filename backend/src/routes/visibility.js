@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { flagField, idField } from '@family/common/inputs';
-import { relative, ward } from '../services/base/callers.js';
+import { relative, ownChild } from '../services/base/callers.js';
 import { changeViewer } from '../services/visibility/sharingControls.js';
 import { describeVisibility } from '../services/visibility/visibility.js';
 
@@ -18,7 +18,7 @@ export default async function visibilityRoutes(api, { ctx }) {
     },
     async ({ caller, query }) => {
       const { memberId = caller.memberId } = query;
-      const find = memberId === caller.memberId ? relative : ward;
+      const find = memberId === caller.memberId ? relative : ownChild;
       return describeVisibility(ctx, await find(ctx, caller, memberId));
     },
   );

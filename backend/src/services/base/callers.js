@@ -41,7 +41,7 @@ export async function relative(ctx, caller, memberId) {
 }
 
 /** A child of the caller's family, for a caller who is a guardian. */
-export async function ward(ctx, caller, memberId) {
+export async function ownChild(ctx, caller, memberId) {
   const member = await relative(ctx, caller, memberId);
   assertGuardian(caller);
   if (member.role !== 'child') throw forbidden("This is only for a child's profile.");
@@ -49,8 +49,8 @@ export async function ward(ctx, caller, memberId) {
 }
 
 /** The member whose sharing the caller decides: themselves unless a child, or a guardian's child. */
-export function selfOrWard(ctx, caller, memberId) {
-  if (memberId !== caller.memberId) return ward(ctx, caller, memberId);
+export function selfOrOwnChild(ctx, caller, memberId) {
+  if (memberId !== caller.memberId) return ownChild(ctx, caller, memberId);
   assertAccount(caller);
   return relative(ctx, caller, memberId);
 }

@@ -6,7 +6,7 @@ import { listDevices } from '../../models/devices.js';
 import { listPlaceEventRows, selectPlacesOfFamilies } from '../../models/places.js';
 import { countPointsBetween, selectPoints, SPANS_PER_COUNT } from '../../models/points.js';
 import { readInbox } from '../alerts/alerts.js';
-import { ward } from '../base/callers.js';
+import { ownChild } from '../base/callers.js';
 import { consentView } from '../consent/consents.js';
 import { daysBack } from '../base/days.js';
 import { locationView, memberView, placeEventView, placeView } from '../base/views.js';
@@ -37,7 +37,7 @@ async function readRecords(ctx, child) {
 
 /** How much is kept about a child, in all and for each day of `timeZone` that has any. */
 export async function summarizeChildData(ctx, caller, memberId, timeZone) {
-  const child = await ward(ctx, caller, memberId);
+  const child = await ownChild(ctx, caller, memberId);
   const records = await readRecords(ctx, child);
   const since = keptSince(ctx);
 
@@ -66,7 +66,7 @@ export async function summarizeChildData(ctx, caller, memberId, timeZone) {
 
 /** A child's place events and first points from one time until another. `more` marks a cut. */
 export async function reviewChildData(ctx, caller, memberId, { from, until }) {
-  await ward(ctx, caller, memberId);
+  await ownChild(ctx, caller, memberId);
   const after = Math.max(from - 1, keptSince(ctx));
   const points = await selectPoints(ctx.db, {
     memberId,
@@ -84,7 +84,7 @@ export async function reviewChildData(ctx, caller, memberId, { from, until }) {
 
 /** Everything about a child, as pieces of one JSON text, so that memory does not grow with it. */
 export async function exportChildData(ctx, caller, memberId) {
-  const child = await ward(ctx, caller, memberId);
+  const child = await ownChild(ctx, caller, memberId);
   const { events, consents, devices, pickups, rides } = await readRecords(ctx, child);
   const places = await selectPlacesOfFamilies(ctx.db, { familyIds: [child.familyId] });
   return withPoints(ctx, child, {

@@ -3,7 +3,7 @@ import { invalid, notFound, Refusal } from '../../errors.js';
 import { lockFamily } from '../../models/families.js';
 import { findMember, updateMember } from '../../models/members.js';
 import { tellFamilyChanged } from '../base/announcements.js';
-import { ward } from '../base/callers.js';
+import { ownChild } from '../base/callers.js';
 import { addMember } from '../family/families.js';
 import { memberView } from '../base/views.js';
 import { transact } from '../base/work.js';
@@ -38,7 +38,7 @@ export function addChild(ctx, caller, { id, displayName, birthYear, hasTurned13 
 /** The role stays, so no birth year lifts the consent gate. */
 export function editChild(ctx, caller, memberId, profile) {
   return transact(ctx, async (ctx) => {
-    const child = await ward(ctx, caller, memberId);
+    const child = await ownChild(ctx, caller, memberId);
     assertBorn(ctx, profile.birthYear);
     await updateMember(ctx.db, child.id, profile);
     await tellFamilyChanged(ctx, child.familyId);

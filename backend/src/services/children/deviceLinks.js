@@ -11,7 +11,7 @@ import {
 } from '../../models/linkCodes.js';
 import { findMember, updateMember } from '../../models/members.js';
 import { tellFamilyChanged } from '../base/announcements.js';
-import { ward } from '../base/callers.js';
+import { ownChild } from '../base/callers.js';
 import { assertCodeUsable, hashCode, newCode } from '../base/codes.js';
 import { addDevice, revokeDevices } from '../accounts/devices.js';
 import { memberView } from '../base/views.js';
@@ -32,7 +32,7 @@ function assertConsent(child) {
 export function createLinkCode(ctx, caller, memberId) {
   return transact(ctx, async (ctx) => {
     await lockFamily(ctx.db, caller.familyId);
-    const child = await ward(ctx, caller, memberId);
+    const child = await ownChild(ctx, caller, memberId);
     assertConsent(child);
     await revokeLinkCodes(ctx.db, child.id);
     await revokeDevices(ctx, { memberId: child.id });

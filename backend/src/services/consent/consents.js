@@ -14,7 +14,7 @@ import { lockFamily } from '../../models/families.js';
 import { revokeLinkCodes } from '../../models/linkCodes.js';
 import { findMember, updateMember } from '../../models/members.js';
 import { tellFamilyChanged } from '../base/announcements.js';
-import { relative, ward } from '../base/callers.js';
+import { relative, ownChild } from '../base/callers.js';
 import { reconcile } from './consentReconciler.js';
 import { isBeingDeleted } from './consentRules.js';
 import { reconcileIfDue } from './consentWatch.js';
@@ -46,10 +46,10 @@ function answerWith(consent) {
   return consentView(consent);
 }
 
-async function consentOfWard(ctx, caller, consentId) {
+async function consentOfOwnChild(ctx, caller, consentId) {
   const consent = await findConsent(ctx.db, consentId);
   if (!consent?.childMemberId) throw notFound();
-  await ward(ctx, caller, consent.childMemberId);
+  await ownChild(ctx, caller, consent.childMemberId);
   return consent;
 }
 
@@ -57,7 +57,7 @@ async function consentOfWard(ctx, caller, consentId) {
 function standingConsent(ctx, caller, childMemberId) {
   return transact(ctx, async (ctx) => {
     await lockFamily(ctx.db, caller.familyId);
-    await ward(ctx, caller, childMemberId);
+    await ownChild(ctx, caller, childMemberId);
     // The guardian may have been removed since this request began.
     const guardian = await relative(ctx, caller, caller.memberId);
     const now = ctx.clock.now();
@@ -88,16 +88,16 @@ export async function startConsent(ctx, caller, childMemberId) {
 }
 
 export async function pollConsent(ctx, caller, consentId) {
-  return answerWith(await reconcileIfDue(ctx, await consentOfWard(ctx, caller, consentId)));
+  return answerWith(await reconcileIfDue(ctx, await consentOfOwnChild(ctx, caller, consentId)));
 }
 
 export async function returnToConsent(ctx, caller, consentId) {
-  await consentOfWard(ctx, caller, consentId);
+  await consentOfOwnChild(ctx, caller, consentId);
   return answerWith(await reconcile(ctx, consentId, { guardianIsBack: true }));
 }
 
 export async function describeChildConsent(ctx, caller, childMemberId) {
-  await ward(ctx, caller, childMemberId);
+  await ownChild(ctx, caller, childMemberId);
   const consent = await findLatestConsent(ctx.db, childMemberId);
   return {
     consent: consent ? consentView(consent) : null,
@@ -111,8 +111,8 @@ export async function listConsentsToResume(ctx, caller) {
 }
 
 export async function withdrawConsent(ctx, caller, consentId) {
-  await takeBack(ctx, await consentOfWard(ctx, caller, consentId), 'withdrawn');
-  const consent = await consentOfWard(ctx, caller, consentId);
+  await takeBack(ctx, await consentOfOwnChild(ctx, caller, consentId), 'withdrawn');
+  const consent = await consentOfOwnChild(ctx, caller, consentId);
   if (consent.withdrawnAt === null) {
     throw conflict(
       'CONSENT_NOT_VERIFIED',

@@ -6,7 +6,7 @@ import { selectPlacesOfFamilies } from '../../models/places.js';
 import { listStates } from '../../models/trackingStates.js';
 import { indexBy } from '../base/groupBy.js';
 import { locationView, memberView, trackingView } from '../base/views.js';
-import { keptFix, sightOf } from '../visibility/visibility.js';
+import { keptFix, whatViewerSees } from '../visibility/visibility.js';
 
 /** The caller's family, each member with as much as the caller may see of them. */
 export async function describeMembers(ctx, caller) {
@@ -19,7 +19,7 @@ export async function describeMembers(ctx, caller) {
     'memberId',
   );
   const places = await selectPlacesOfFamilies(ctx.db, { familyIds: [caller.familyId] });
-  const sees = await sightOf(ctx, caller.memberId);
+  const sees = await whatViewerSees(ctx, caller.memberId);
   const now = ctx.clock.now();
 
   return members

@@ -2,7 +2,7 @@ import { PRESENCE_LEASE_MS } from '@family/common/limits';
 import { deleteLeases, saveLeases } from '../../models/presence.js';
 import { identify } from '../base/callers.js';
 import { announceModes } from './trackingModes.js';
-import { sightOf } from '../visibility/visibility.js';
+import { whatViewerSees } from '../visibility/visibility.js';
 import { transact } from '../base/work.js';
 
 /** Takes or renews this socket's lease on a member, and says whether the viewer was given one. */
@@ -10,7 +10,7 @@ export function startWatching(ctx, { socketId, deviceId }, subjectMemberId) {
   return transact(ctx, async (ctx) => {
     const { memberId } = await identify(ctx, deviceId);
     if (!memberId || memberId === subjectMemberId) return false;
-    if (!(await sightOf(ctx, memberId))(subjectMemberId).live) return false;
+    if (!(await whatViewerSees(ctx, memberId))(subjectMemberId).live) return false;
     const expiresAt = ctx.clock.now() + PRESENCE_LEASE_MS;
     await saveLeases(ctx.db, [{ subjectMemberId, socketId, viewerMemberId: memberId, expiresAt }]);
     await announceModes(ctx, [subjectMemberId]);

@@ -7,7 +7,7 @@ import { findFamilyPlace } from '../../models/places.js';
 import { assertAccount, relative } from '../base/callers.js';
 import { announcePickup, endPickup, followPickup, journeyOf } from './pickupProgress.js';
 import { expiresAt, pickupStateAt } from './pickupRules.js';
-import { sightOf } from '../visibility/visibility.js';
+import { whatViewerSees } from '../visibility/visibility.js';
 import { transact } from '../base/work.js';
 
 const ENDED_STAYS_LISTED_MS = 10 * MINUTE;
@@ -41,7 +41,7 @@ export async function startPickup(ctx, caller, { riderMemberId, placeId }) {
     assertAccount(caller);
     if (rider.id === caller.memberId) throw invalid('riderMemberId', 'Choose someone else.');
     if (placeId && !(await findFamilyPlace(ctx.db, caller.familyId, placeId))) throw notFound();
-    if (!placeId && !(await sightOf(ctx, caller.memberId))(rider.id).position) {
+    if (!placeId && !(await whatViewerSees(ctx, caller.memberId))(rider.id).position) {
       throw forbidden(
         `You cannot see where ${rider.displayName} is. Choose a place to meet.`,
         'PLACE_NEEDED',

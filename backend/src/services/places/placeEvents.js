@@ -16,7 +16,7 @@ import { tellMembers } from '../base/announcements.js';
 import { relative } from '../base/callers.js';
 import { groupBy, indexBy } from '../base/groupBy.js';
 import { placeEventView } from '../base/views.js';
-import { sightOf, viewersOf } from '../visibility/visibility.js';
+import { whatViewerSees, viewersOf } from '../visibility/visibility.js';
 import { transact } from '../base/work.js';
 
 const NEWS_LIFETIME_MS = 10 * MINUTE;
@@ -110,7 +110,7 @@ export async function releaseDueEvents(ctx) {
 /** The last 7 days of a member's arrivals and departures, oldest first. */
 export async function recentPlaceEvents(ctx, caller, memberId) {
   const member = await relative(ctx, caller, memberId);
-  const sees = await sightOf(ctx, caller.memberId);
+  const sees = await whatViewerSees(ctx, caller.memberId);
   if (!sees(member.id).places) {
     throw forbidden(`${member.displayName} is not sharing places with you.`, 'NOT_SHARED');
   }

@@ -19,13 +19,13 @@ import { requestCheckIn, tellFamilyChanged } from '../base/announcements.js';
 import { assertGuardian } from '../base/callers.js';
 import { alertToggles } from './placeEvents.js';
 import { placeView } from '../base/views.js';
-import { sightOf } from '../visibility/visibility.js';
+import { whatViewerSees } from '../visibility/visibility.js';
 import { transact } from '../base/work.js';
 
 /** The family's places, each with the caller's toggles for the members whose places they see. */
 export async function describePlaces(ctx, caller) {
   const places = await selectPlacesOfFamilies(ctx.db, { familyIds: [caller.familyId] });
-  const sees = await sightOf(ctx, caller.memberId);
+  const sees = await whatViewerSees(ctx, caller.memberId);
   const members = await listMembers(ctx.db, caller.familyId);
   const subjects = members.filter(({ id }) => id !== caller.memberId && sees(id).places);
   const togglesFor = alertToggles(

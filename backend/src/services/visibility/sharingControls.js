@@ -3,7 +3,7 @@ import { invalid } from '../../errors.js';
 import { updateMember } from '../../models/members.js';
 import { lockStates, saveStates } from '../../models/trackingStates.js';
 import { requestCheckIn, tellFamilyChanged } from '../base/announcements.js';
-import { relative, selfOrWard } from '../base/callers.js';
+import { relative, selfOrOwnChild } from '../base/callers.js';
 import { followSharingChange } from '../location/positionDelivery.js';
 import { announceModes } from '../location/trackingModes.js';
 import { setGrant } from './visibility.js';
@@ -12,7 +12,7 @@ import { afterCommit, transact } from '../base/work.js';
 export function changeViewer(ctx, caller, viewerId, { memberId = caller.memberId, live, places }) {
   return transact(ctx, async (ctx) => {
     const viewer = await relative(ctx, caller, viewerId);
-    const subject = await selfOrWard(ctx, caller, memberId);
+    const subject = await selfOrOwnChild(ctx, caller, memberId);
     if (viewer.id === subject.id)
       throw invalid('viewerMemberId', 'Choose someone else in the family.');
     await setGrant(ctx, subject.id, viewer.id, { live, places });
@@ -22,7 +22,7 @@ export function changeViewer(ctx, caller, viewerId, { memberId = caller.memberId
 
 export function setPaused(ctx, caller, memberId, paused) {
   return transact(ctx, async (ctx) => {
-    const member = await selfOrWard(ctx, caller, memberId);
+    const member = await selfOrOwnChild(ctx, caller, memberId);
     const [state] = await lockStates(ctx.db, [member.id]);
     const now = ctx.clock.now();
     // Past pauses are kept, since a phone that was offline uploads points from them later.

@@ -36,7 +36,7 @@ export function setGrant(ctx, subjectMemberId, viewerMemberId, { live, places })
 }
 
 /** Gives `sees(subjectId)`: what this viewer may see of each member. */
-export async function sightOf(ctx, viewerId) {
+export async function whatViewerSees(ctx, viewerId) {
   const bySubject = indexBy(await selectSightOfViewer(ctx.db, viewerId), 'subjectMemberId');
   return (subjectId) => bySubject.get(subjectId) ?? NOTHING;
 }
@@ -62,7 +62,7 @@ export function keptFix(state, now) {
 
 /** A member's newest fix, its time in milliseconds, or null when this viewer may not see it. */
 export async function visibleFix(ctx, viewerId, subjectId) {
-  const sees = await sightOf(ctx, viewerId);
+  const sees = await whatViewerSees(ctx, viewerId);
   if (!sees(subjectId).position) return null;
   const [state] = await listStates(ctx.db, [subjectId]);
   return state ? keptFix(state, ctx.clock.now()) : null;
