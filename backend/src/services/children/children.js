@@ -4,7 +4,7 @@ import { lockFamily } from '../../models/families.js';
 import { findMember, updateMember } from '../../models/members.js';
 import { tellFamilyChanged } from '../base/announcements.js';
 import { ownChild } from '../base/callers.js';
-import { addMember } from '../family/families.js';
+import { addMember } from '../family/members.js';
 import { memberView } from '../base/views.js';
 import { transact } from '../base/work.js';
 

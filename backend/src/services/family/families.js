@@ -1,20 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_MEMBERS } from '@family/common/limits';
 import { conflict } from '../../errors.js';
 import { findAccount, lockAccount } from '../../models/accounts.js';
 import { attachDevicesToMember } from '../../models/devices.js';
-import { findFamily, insertFamily, lockFamily } from '../../models/families.js';
-import {
-  findMember,
-  findMemberOfAccount,
-  insertMember,
-  listMembers,
-} from '../../models/members.js';
-import { tellFamilyChanged } from '../base/announcements.js';
-import { deviceRemoved, noFamily } from '../base/callers.js';
+import { findFamily, insertFamily } from '../../models/families.js';
+import { findMember, findMemberOfAccount } from '../../models/members.js';
+import { deviceRemoved } from '../base/callers.js';
 import { familyView, memberView } from '../base/views.js';
-import { grantDefaults } from '../visibility/visibility.js';
 import { transact } from '../base/work.js';
+import { addMember } from './members.js';
 
 export function createFamily(ctx, caller, { name }) {
   return transact(ctx, async (ctx) => {
@@ -41,35 +34,6 @@ export async function admitAccount(ctx, accountId, { familyId, role, birthYear }
   const { displayName } = account;
   const member = await addMember(ctx, { familyId, role, birthYear, displayName, accountId });
   await attachDevicesToMember(ctx.db, accountId, member.id);
-  return member;
-}
-
-/** Adds a Member with the default visibility. Call it inside a transaction. */
-export async function addMember(
-  ctx,
-  { id = randomUUID(), familyId, role, displayName, birthYear = null, accountId = null },
-) {
-  if (!(await lockFamily(ctx.db, familyId))) throw noFamily();
-  const others = await listMembers(ctx.db, familyId);
-  if (others.length >= MAX_MEMBERS) {
-    throw conflict('FAMILY_FULL', `A family can have at most ${MAX_MEMBERS} members.`);
-  }
-  const member = {
-    id,
-    familyId,
-    role,
-    displayName,
-    birthYear,
-    accountId,
-    deviceId: null,
-    consentStatus: role === 'child' ? 'pending' : 'not_required',
-    sharingPaused: 0,
-    // Who joined first decides who may remove whom, so there are no ties.
-    createdAt: Math.max(ctx.clock.now(), ...others.map((other) => other.createdAt + 1)),
-  };
-  await insertMember(ctx.db, member);
-  await grantDefaults(ctx, member, others);
-  await tellFamilyChanged(ctx, familyId);
   return member;
 }
 

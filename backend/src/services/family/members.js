@@ -1,12 +1,47 @@
+import { randomUUID } from 'node:crypto';
 import { insidePlaceIds } from '@family/common/arrivals';
 import { distanceM } from '@family/common/geo';
+import { MAX_MEMBERS } from '@family/common/limits';
 import { toIso } from '@family/common/time';
-import { listMembers } from '../../models/members.js';
+import { conflict } from '../../errors.js';
+import { lockFamily } from '../../models/families.js';
+import { insertMember, listMembers } from '../../models/members.js';
 import { selectPlacesOfFamilies } from '../../models/places.js';
 import { listStates } from '../../models/trackingStates.js';
+import { tellFamilyChanged } from '../base/announcements.js';
+import { noFamily } from '../base/callers.js';
 import { indexBy } from '../base/groupBy.js';
 import { locationView, memberView, trackingView } from '../base/views.js';
-import { keptFix, whatViewerSees } from '../visibility/visibility.js';
+import { grantDefaults, keptFix, whatViewerSees } from '../visibility/visibility.js';
+
+/** Adds a Member with the default visibility. Call it inside a transaction. */
+export async function addMember(
+  ctx,
+  { id = randomUUID(), familyId, role, displayName, birthYear = null, accountId = null },
+) {
+  if (!(await lockFamily(ctx.db, familyId))) throw noFamily();
+  const others = await listMembers(ctx.db, familyId);
+  if (others.length >= MAX_MEMBERS) {
+    throw conflict('FAMILY_FULL', `A family can have at most ${MAX_MEMBERS} members.`);
+  }
+  const member = {
+    id,
+    familyId,
+    role,
+    displayName,
+    birthYear,
+    accountId,
+    deviceId: null,
+    consentStatus: role === 'child' ? 'pending' : 'not_required',
+    sharingPaused: 0,
+    // Who joined first decides who may remove whom, so there are no ties.
+    createdAt: Math.max(ctx.clock.now(), ...others.map((other) => other.createdAt + 1)),
+  };
+  await insertMember(ctx.db, member);
+  await grantDefaults(ctx, member, others);
+  await tellFamilyChanged(ctx, familyId);
+  return member;
+}
 
 /** The caller's family, each member with as much as the caller may see of them. */
 export async function describeMembers(ctx, caller) {
