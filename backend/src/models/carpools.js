@@ -1,5 +1,5 @@
 import { locking } from './dialect.js';
-import { overwriting, preparedInsert } from './prepared.js';
+import { insertAll, overwriting } from './inserts.js';
 
 export async function insertCarpool(db, carpool) {
   await db.insertInto('carpools').values(carpool).execute();
@@ -40,11 +40,14 @@ export function listJoinedCarpools(db, familyId) {
   return carpoolsOf(db, familyId).orderBy('carpools.id').execute();
 }
 
-export const saveCarpoolFamilies = preparedInsert(
-  'carpoolFamilies',
-  ['carpoolId', 'familyId', 'status', 'joinedAt'],
-  overwriting(['carpoolId', 'familyId'], ['status', 'joinedAt']),
-);
+export function saveCarpoolFamilies(db, rows) {
+  return insertAll(
+    db,
+    'carpoolFamilies',
+    rows,
+    overwriting(['carpoolId', 'familyId'], ['status', 'joinedAt']),
+  );
+}
 
 /** The families that take part, the earliest first. */
 export function listJoinedFamilies(db, carpoolId) {

@@ -1,16 +1,10 @@
 import { MAX_WINDOW_MS } from '@family/common/legs';
 import { LEG_LEAD_MS } from '@family/common/limits';
-import { preparedInsert } from './prepared.js';
+import { insertAll } from './inserts.js';
 
-export const insertLegs = preparedInsert('legs', [
-  'id',
-  'carpoolId',
-  'eventId',
-  'direction',
-  'windowStart',
-  'windowEnd',
-  'state',
-]);
+export function insertLegs(db, rows) {
+  return insertAll(db, 'legs', rows);
+}
 
 export function findLeg(db, id) {
   return db.selectFrom('legs').selectAll().where('id', '=', id).executeTakeFirst();

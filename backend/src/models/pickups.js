@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { locking } from './dialect.js';
-import { keepingExisting } from './prepared.js';
+import { keepingExisting } from './inserts.js';
 
 function pickups(db) {
   return db

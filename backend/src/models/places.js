@@ -1,5 +1,6 @@
 import { idsIn } from './dialect.js';
-import { overwriting, prepared, preparedInsert } from './prepared.js';
+import { insertAll, overwriting } from './inserts.js';
+import { prepared, preparedInsert } from './prepared.js';
 
 const PLACE_COLUMNS = ['id', 'familyId', 'name', 'lat', 'lng', 'radiusM', 'createdByMemberId'];
 const TOGGLE_KEY = ['placeId', 'subjectMemberId', 'watcherMemberId'];
@@ -30,11 +31,9 @@ export const selectPlacesOfFamilies = prepared((db, { familyIds }) =>
   db.selectFrom('places').select(PLACE_COLUMNS).where('familyId', 'in', idsIn(db, familyIds)),
 );
 
-export const savePlaceAlerts = preparedInsert(
-  'placeAlerts',
-  [...TOGGLE_KEY, ...TOGGLES],
-  overwriting(TOGGLE_KEY, TOGGLES),
-);
+export function savePlaceAlerts(db, rows) {
+  return insertAll(db, 'placeAlerts', rows, overwriting(TOGGLE_KEY, TOGGLES));
+}
 
 const placeAlertsBy = (column) =>
   prepared((db, { memberIds }) =>

@@ -1,4 +1,5 @@
-import { keepingExisting, prepared, preparedInsert } from './prepared.js';
+import { keepingExisting } from './inserts.js';
+import { prepared, preparedInsert } from './prepared.js';
 
 const COLUMNS = ['memberId', 'recordedAt', 'id', 'lat', 'lng', 'accuracyM', 'batteryPct'];
 

@@ -51,13 +51,3 @@ export function preparedInsert(table, columns, finish = (query) => query) {
     }
   };
 }
-
-/** The conflict rule that leaves a row alone when it is already there. */
-export const keepingExisting = (query) => query.onConflict((conflict) => conflict.doNothing());
-
-/** The conflict rule that overwrites `columns` in a row whose `key` is already there. */
-export function overwriting(key, columns) {
-  const fromNewRow = (eb) =>
-    Object.fromEntries(columns.map((column) => [column, eb.ref(`excluded.${column}`)]));
-  return (query) => query.onConflict((conflict) => conflict.columns(key).doUpdateSet(fromNewRow));
-}

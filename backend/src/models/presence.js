@@ -1,10 +1,13 @@
-import { overwriting, preparedInsert } from './prepared.js';
+import { insertAll, overwriting } from './inserts.js';
 
-export const saveLeases = preparedInsert(
-  'presenceLeases',
-  ['subjectMemberId', 'socketId', 'viewerMemberId', 'expiresAt'],
-  overwriting(['subjectMemberId', 'socketId'], ['viewerMemberId', 'expiresAt']),
-);
+export function saveLeases(db, rows) {
+  return insertAll(
+    db,
+    'presenceLeases',
+    rows,
+    overwriting(['subjectMemberId', 'socketId'], ['viewerMemberId', 'expiresAt']),
+  );
+}
 
 /** Deletes the leases whose columns equal `match`, and returns whom they were watching. */
 export async function deleteLeases(db, match) {

@@ -1,17 +1,13 @@
 import { comingLegs, legMatches } from './legs.js';
-import { keepingExisting, preparedInsert } from './prepared.js';
+import { insertAll, keepingExisting } from './inserts.js';
 
-export const insertLegRiders = preparedInsert(
-  'legRiders',
-  ['legId', 'riderMemberId'],
-  keepingExisting,
-);
+export function insertLegRiders(db, rows) {
+  return insertAll(db, 'legRiders', rows, keepingExisting);
+}
 
-export const insertStandingRiders = preparedInsert(
-  'standingRiders',
-  ['carpoolId', 'riderMemberId'],
-  keepingExisting,
-);
+export function insertStandingRiders(db, rows) {
+  return insertAll(db, 'standingRiders', rows, keepingExisting);
+}
 
 export function listStandingRiders(db, carpoolId) {
   return db

@@ -1,13 +1,8 @@
-import { preparedInsert } from './prepared.js';
+import { insertAll } from './inserts.js';
 
-export const insertEvents = preparedInsert('events', [
-  'id',
-  'carpoolId',
-  'title',
-  'location',
-  'start',
-  'end',
-]);
+export function insertEvents(db, rows) {
+  return insertAll(db, 'events', rows);
+}
 
 export function listEventStarts(db, carpoolId) {
   return db

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { idsIn, locking } from './dialect.js';
-import { overwriting, prepared, preparedInsert } from './prepared.js';
+import { overwriting } from './inserts.js';
+import { prepared, preparedInsert } from './prepared.js';
 
 const STATE_COLUMNS = [
   'lat',

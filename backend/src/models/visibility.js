@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { LEG_LEAD_MS } from '@family/common/limits';
 import { idsIn } from './dialect.js';
-import { overwriting, prepared, preparedInsert } from './prepared.js';
+import { insertAll, overwriting } from './inserts.js';
+import { prepared } from './prepared.js';
 
 // The set-based half of the visibility rule. services/visibility.js is the other half, and no
 // other file reads a grant.
@@ -78,8 +79,11 @@ export const selectLegSight = prepared((db, { legIds, now }) =>
     .where('viewer.role', '=', 'guardian'),
 );
 
-export const saveGrants = preparedInsert(
-  'visibilityGrants',
-  ['subjectMemberId', 'viewerMemberId', 'live', 'places'],
-  overwriting(['subjectMemberId', 'viewerMemberId'], ['live', 'places']),
-);
+export function saveGrants(db, rows) {
+  return insertAll(
+    db,
+    'visibilityGrants',
+    rows,
+    overwriting(['subjectMemberId', 'viewerMemberId'], ['live', 'places']),
+  );
+}
