@@ -39,6 +39,7 @@ const environment = z.object({
     .optional(),
   SIGNING_KEY: z.string().min(32, 'use at least 32 random characters').optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  SIGN_UPS: z.enum(['open', 'invite'], 'use open or invite').optional(),
   STRIPE_SECRET_KEY: text,
   STRIPE_WEBHOOK_SECRET: text,
   OPERATOR_NAME: text,
@@ -69,10 +70,13 @@ function productionProblems(env) {
       'set the address of the proxy that serves HTTPS, so that rate limits see each client',
     ],
     STRIPE_SECRET_KEY: [
-      /^[sr]k_live_/.test(env.STRIPE_SECRET_KEY),
-      'set a live key, since test cards cannot give consent',
+      !env.STRIPE_SECRET_KEY || /^[sr]k_live_/.test(env.STRIPE_SECRET_KEY),
+      'set a live key or none, since test cards cannot give consent',
     ],
-    STRIPE_WEBHOOK_SECRET: [env.STRIPE_WEBHOOK_SECRET, "set the webhook's signing secret"],
+    STRIPE_WEBHOOK_SECRET: [
+      !env.STRIPE_SECRET_KEY || env.STRIPE_WEBHOOK_SECRET,
+      "set the webhook's signing secret",
+    ],
     OPERATOR_NAME: [env.OPERATOR_NAME, contact],
     OPERATOR_EMAIL: [env.OPERATOR_EMAIL, contact],
     OPERATOR_PHONE: [env.OPERATOR_PHONE, contact],
@@ -105,6 +109,7 @@ export function readSettings(variables) {
     trustProxy: env.TRUST_PROXY ?? false,
     signingKey: env.SIGNING_KEY,
     logLevel: env.LOG_LEVEL,
+    signUps: env.SIGN_UPS ?? (production ? 'invite' : 'open'),
     stripe: { secretKey: env.STRIPE_SECRET_KEY, webhookSecret: env.STRIPE_WEBHOOK_SECRET },
     operator: {
       name: env.OPERATOR_NAME,

@@ -32,7 +32,7 @@ test('production takes a full set of settings, and names each one that is wrong'
     { PUBLIC_URL: 'family.example.com' },
     { TRUST_PROXY: '' },
     { TRUST_PROXY: 'true' },
-    { STRIPE_SECRET_KEY: '' },
+    { SIGN_UPS: 'closed' },
     { STRIPE_SECRET_KEY: 'sk_test_example' },
     { STRIPE_WEBHOOK_SECRET: '' },
     { OPERATOR_EMAIL: '' },
@@ -60,4 +60,15 @@ test('a server that cannot start says why, with no stack trace', async (t) => {
     spawnServer({ ...storage.env, NODE_ENV: 'production' }),
     /These settings need fixing:\n {2}PUBLIC_URL: [^]*OPERATOR_ADDRESS: [^\n]*\n$/,
   );
+});
+
+test('production needs no card processor, and sign-ups there need an invite', () => {
+  const settings = readSettings({
+    ...PRODUCTION,
+    STRIPE_SECRET_KEY: '',
+    STRIPE_WEBHOOK_SECRET: '',
+  });
+  assert.deepEqual([settings.stripe.secretKey, settings.signUps], [undefined, 'invite']);
+  assert.equal(readSettings({ ...PRODUCTION, SIGN_UPS: 'open' }).signUps, 'open');
+  assert.equal(readSettings({}).signUps, 'open');
 });

@@ -5,6 +5,9 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_MEMBERS = 30;
 export const MAX_PLACES = 100;
 export const MAX_POINTS_PER_UPLOAD = 500;
+export const MAX_POINTS_PER_DAY = 20_000;
+export const MAX_CARD_CHECKS_PER_DAY = 20;
+export const MAX_ALERTS_PER_PAGE = 500;
 export const MAX_SCHEDULE_BYTES = 2 * 1024 * 1024;
 export const MAX_SCHEDULE_EVENTS = 2000;
 

@@ -4,6 +4,7 @@ import alerts from './en/alerts';
 import carpools from './en/carpools';
 import children from './en/children';
 import consent from './en/consent';
+import driving from './en/driving';
 import family from './en/family';
 import location from './en/location';
 import map from './en/map';
@@ -21,6 +22,7 @@ const i18n = new I18n({
     ...carpools,
     ...children,
     ...consent,
+    ...driving,
     ...family,
     ...location,
     ...map,

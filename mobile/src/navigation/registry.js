@@ -2,6 +2,7 @@ import { accountScreens } from './accountScreens';
 import { alertScreens } from './alertScreens';
 import { carpoolScreens } from './carpoolScreens';
 import { childScreens } from './childScreens';
+import { drivingScreens } from './drivingScreens';
 import { familyScreens } from './familyScreens';
 import { mapScreens } from './mapScreens';
 import { pickupScreens } from './pickupScreens';
@@ -16,6 +17,7 @@ export const allScreens = [
   ...alertScreens,
   ...carpoolScreens,
   ...childScreens,
+  ...drivingScreens,
   ...familyScreens,
   ...pickupScreens,
   ...placeScreens,

@@ -1,0 +1,5 @@
+import { closeRevokedSockets } from '../services/accounts/devices.js';
+
+export const accountJobs = {
+  revokedSockets: { cron: '* * * * *', run: closeRevokedSockets },
+};
