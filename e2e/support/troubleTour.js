@@ -52,8 +52,8 @@ async function controlNetwork(context) {
  */
 export async function walkTroubleTour(tour, openPhone, look) {
   const phones = new Map();
-  for (const [name, { as, path, shows, open }] of Object.entries(tour)) {
-    if (open || NEEDS_NO_DATA.includes(name)) continue;
+  for (const [name, { as, path, shows, open, needsNoData }] of Object.entries(tour)) {
+    if (open || needsNoData || NEEDS_NO_DATA.includes(name)) continue;
     if (!phones.has(as)) {
       const { page, context } = await openPhone({ as, at: as.at });
       phones.set(as, { page, setNetwork: await controlNetwork(context) });
