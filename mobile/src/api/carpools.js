@@ -1,35 +1,22 @@
 import { HOUR, toIso } from '@family/common/time';
 import { api } from './client';
-import { readStored, writeStored } from './storage';
 
 const SAVED_LEGS = 400;
 const PAST_LEGS_STAY_MS = 12 * HOUR;
 
-/**
- * Loads from the server and saves what `keep` makes of it. With no connection it gives that saved
- * copy, marked `offline`, so that a leg can still be claimed.
- */
-async function fetchOrSaved(url, keep, params) {
-  const key = `saved:${url}`;
-  try {
-    const fresh = await api.get(url, { params });
-    await writeStored(key, keep(fresh));
-    return fresh;
-  } catch (error) {
-    if (error.status === 404) await writeStored(key, null);
-    const saved = error.offline && (await readStored(key));
-    if (!saved) throw error;
-    return { ...saved, offline: true };
-  }
-}
-
 export function fetchCarpools() {
-  return fetchOrSaved('/carpools', (list) => list);
+  return api.get('/carpools');
 }
 
-/** A driver's position is never saved. */
+export const SAVED_CARPOOLS = { key: 'saved:/carpools' };
+
 export function fetchCarpool(id, { withPast }) {
   const params = withPast ? {} : { endingAfter: toIso(Date.now() - PAST_LEGS_STAY_MS) };
+  return api.get(`/carpools/${id}`, { params });
+}
+
+/** With this copy a leg can be claimed offline. A driver's position is never saved. */
+export function savedCarpool(id) {
   const keep = ({ carpool, legs }) => ({
     carpool,
     legs: legs
@@ -37,7 +24,7 @@ export function fetchCarpool(id, { withPast }) {
       .slice(0, SAVED_LEGS)
       .map((leg) => ({ ...leg, driverLocation: null })),
   });
-  return fetchOrSaved(`/carpools/${id}`, keep, params);
+  return { key: `saved:/carpools/${id}`, keep };
 }
 
 export async function saveCarpool(id, input) {

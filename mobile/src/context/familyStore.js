@@ -4,9 +4,9 @@ import { RELOAD_AFTER_MS } from '../api/client';
 import { onBeforeWipe } from '../api/credentials';
 import { fetchMembersAndPlaces } from '../api/family';
 import { createListeners } from '../api/listeners';
+import { createLoader } from '../api/loader';
 import { logFailure } from '../api/logFailure';
 import { isSocketConnected, onSocketEvent } from '../api/socket';
-import { readStored, writeStored } from '../api/storage';
 
 const FAMILY_KEY = 'family';
 const CLOSED_BY_APP = 'io client disconnect';
@@ -26,8 +26,6 @@ export function createFamilyStore({ memberId, deviceId }) {
   let state = { members: [], places: [], loaded: false, error: null, offline: false, stale: true };
   let link = { network: true, socket: true, fetched: false };
   let isOpen = false;
-  let asked = 0;
-  let answered = 0;
   let saveTimer = null;
   let retryTimer;
 
@@ -39,40 +37,39 @@ export function createFamilyStore({ memberId, deviceId }) {
     listeners.notify();
   }
 
-  function save() {
-    clearTimeout(saveTimer);
-    saveTimer = null;
-    const { members, places } = state;
-    writeStored(FAMILY_KEY, { viewer, members, places }).catch(logFailure('save the map'));
-  }
+  const loader = createLoader({
+    savedCopy: { key: FAMILY_KEY },
+    async fetch() {
+      const missed = [];
+      fetches.add(missed);
+      try {
+        const { members, places } = await fetchMembersAndPlaces();
+        return { viewer, members: missed.reduce(applyEvent, members), places };
+      } finally {
+        fetches.delete(missed);
+      }
+    },
+    onLoaded({ viewer: loadedFor, members, places }, { isSaved }) {
+      if (loadedFor !== viewer) return;
+      if (isSaved) return publish({ members, places, loaded: true });
+      clearTimeout(retryTimer);
+      publish({ members, places, loaded: true, error: null }, { fetched: true });
+    },
+  });
 
-  async function restore() {
-    const saved = await readStored(FAMILY_KEY);
-    if (saved?.viewer !== viewer || state.loaded) return;
-    publish({ members: saved.members, places: saved.places, loaded: true });
+  function save() {
+    saveTimer = null;
+    loader.save({ viewer, members: state.members, places: state.places });
   }
 
   /** Never rejects: a failure becomes `error`, and is retried. */
   async function refreshFamily() {
     if (!isOpen) return;
-    const request = ++asked;
-    const missed = [];
-    fetches.add(missed);
-    const { members, places, error } = await fetchMembersAndPlaces().catch((failure) => ({
-      error: failure,
-    }));
-    fetches.delete(missed);
-    if (!isOpen || request < answered) return;
-    answered = request;
-    clearTimeout(retryTimer);
-    if (error) {
+    await loader.load().catch((error) => {
+      clearTimeout(retryTimer);
       retryTimer = setTimeout(refreshFamily, RELOAD_AFTER_MS);
       publish({ error }, { fetched: false });
-      return;
-    }
-    const current = missed.reduce(applyEvent, members);
-    publish({ members: current, places, loaded: true, error: null }, { fetched: true });
-    save();
+    });
   }
 
   function hear(name, payload) {
@@ -90,6 +87,7 @@ export function createFamilyStore({ memberId, deviceId }) {
 
   function stopSaving() {
     isOpen = false;
+    loader.dropPending();
     clearTimeout(saveTimer);
     clearTimeout(retryTimer);
   }
@@ -112,7 +110,7 @@ export function createFamilyStore({ memberId, deviceId }) {
         onSocketEvent(name, (payload) => hear(name, payload)),
       ),
     ];
-    restore().catch(logFailure('read the saved map'));
+    loader.restore().catch(logFailure('read the saved map'));
     return () => stops.forEach((stop) => stop());
   }
 

@@ -1,41 +1,63 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { RELOAD_AFTER_MS } from '../api/client';
+import { createLoader, isWithdrawn } from '../api/loader';
+import { logFailure } from '../api/logFailure';
 import { onSocketEvent } from '../api/socket';
 import { useLatest } from './useLatest';
 import { useOnScreen } from './useOnScreen';
 
-const NOTHING = { data: null, error: null, loading: true };
+const NOTHING = { data: null, error: null, loading: true, isSaved: false };
 
 /**
- * Keeps the result of `load` current while the screen can be seen: it loads on focus, on
- * reconnecting, on each of the socket's `events`, when `variant` changes, and afresh when `key` does.
+ * Keeps the result of `load` current while the screen can be seen. It loads on focus, on
+ * reconnecting, on each of the socket's `events` and when `variant` changes, and it starts afresh
+ * when `key` changes. With `savedCopy: { key, keep? }`, the last result is shown until the server
+ * answers, and `isSaved` says so.
  */
-export function useResource(load, { key, variant, events = [] } = {}) {
+export function useResource(load, { key, variant, events = [], savedCopy } = {}) {
   const onScreen = useOnScreen();
-  const newestRequest = useRef(0);
   const [state, setState] = useState({ ...NOTHING, key });
+  const fetch = useLatest(load);
+  const keep = useLatest((data) => (savedCopy.keep ? savedCopy.keep(data) : data));
+  const savedKey = savedCopy?.key;
 
-  const reload = useLatest(async () => {
-    const request = ++newestRequest.current;
-    try {
-      const data = await load();
-      if (request === newestRequest.current) setState({ key, data, error: null, loading: false });
-    } catch (error) {
-      if (request !== newestRequest.current) return;
-      // What was loaded outlives a bad connection, but not the server taking it away.
-      const withdrawn = error.status === 403 || error.status === 404;
+  const loader = useMemo(
+    () =>
+      createLoader({
+        fetch,
+        savedCopy: savedKey && { key: savedKey, keep },
+        onLoaded: (data, { isSaved }) =>
+          setState((last) => {
+            const error = isSaved && last.key === key ? last.error : null;
+            return { key, data, error, loading: false, isSaved };
+          }),
+      }),
+    [key, savedKey, fetch, keep],
+  );
+
+  const reload = useLatest(() =>
+    loader.load().catch((error) =>
       setState((last) => ({
+        ...(isWithdrawn(error) || last.key !== key ? NOTHING : last),
         key,
-        data: withdrawn || last.key !== key ? null : last.data,
         error,
         loading: false,
-      }));
-    }
+      })),
+    ),
+  );
+
+  const setData = useLatest((next) => {
+    setState((last) => ({ ...last, data: typeof next === 'function' ? next(last.data) : next }));
+    // A reply that set off before this change would undo it.
+    if (loader.dropPending()) reload();
   });
 
-  const setData = useLatest((next) =>
-    setState((last) => ({ ...last, data: typeof next === 'function' ? next(last.data) : next })),
-  );
+  useEffect(() => {
+    loader.restore().catch(logFailure('read a saved copy'));
+    return () => {
+      loader.dropPending();
+    };
+  }, [loader]);
 
   const triggers = ['connect', ...events].join();
   useEffect(() => {
@@ -43,9 +65,9 @@ export function useResource(load, { key, variant, events = [] } = {}) {
     reload();
     const stops = triggers.split(',').map((name) => onSocketEvent(name, reload));
     return () => stops.forEach((stop) => stop());
-  }, [onScreen, key, variant, triggers, reload]);
+  }, [onScreen, loader, variant, triggers, reload]);
 
-  const { data, error, loading } = state.key === key ? state : NOTHING;
+  const { data, error, loading, isSaved } = state.key === key ? state : NOTHING;
 
   // A server that failed sends no event when it has recovered.
   useEffect(() => {
@@ -54,5 +76,5 @@ export function useResource(load, { key, variant, events = [] } = {}) {
     return () => clearTimeout(timer);
   }, [onScreen, error, reload]);
 
-  return { data, error, loading, reload, setData };
+  return { data, error, loading, isSaved, reload, setData };
 }

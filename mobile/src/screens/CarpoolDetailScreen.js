@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { savedCarpool } from '../api/carpools';
 import { onClaimsChanged } from '../api/queue';
 import LegList from '../components/carpools/LegList';
 import IconButton from '../components/ui/IconButton';
@@ -13,7 +14,7 @@ export default function CarpoolDetailScreen({ navigation, route }) {
   const { isGuardian } = useSession();
   const { carpoolId } = route.params;
   const [withPast, setWithPast] = useState(false);
-  const resource = useCarpool(carpoolId, { withPast });
+  const resource = useCarpool(carpoolId, { withPast, savedCopy: savedCarpool(carpoolId) });
   const { data, reload, setData } = resource;
 
   useEffect(() => onClaimsChanged(() => void reload()), [reload]);
