@@ -1,6 +1,6 @@
 import { addressSearchInput, etaInput, tileInput } from '@family/common/regionInputs';
 import { notFound } from '../errors.js';
-import { estimateEta } from '../services/pickups/eta.js';
+import { estimateEta } from '../services/region/eta.js';
 
 export default async function regionRoutes(api, { ctx }) {
   api.get(
