@@ -15,6 +15,16 @@ const pointField = z
 
 export const etaInput = z.object({ from: pointField, to: pointField });
 
+const ACCURACY_MESSAGE = 'Give the accuracy as a number of metres.';
+export const addressInput = z.object({
+  at: pointField,
+  accuracyM: z
+    .string(ACCURACY_MESSAGE)
+    .regex(/^\d*\.?\d+$/, ACCURACY_MESSAGE)
+    .transform(Number)
+    .optional(),
+});
+
 export const addressSearchInput = z.object({
   q: textField(1, MAX_SEARCH_LENGTH),
 });

@@ -1,5 +1,6 @@
-import { addressSearchInput, etaInput, tileInput } from '@family/common/regionInputs';
+import { addressInput, addressSearchInput, etaInput, tileInput } from '@family/common/regionInputs';
 import { notFound } from '../errors.js';
+import { describePoints } from '../services/region/addresses.js';
 import { estimateEta } from '../services/region/eta.js';
 
 export default async function regionRoutes(api, { ctx }) {
@@ -26,6 +27,15 @@ export default async function regionRoutes(api, { ctx }) {
         ctx.log.warn({ kind: error.name, code: error.code }, 'An address search failed');
         return unavailable;
       }
+    },
+  );
+
+  api.get(
+    '/address',
+    { access: 'signedIn', query: addressInput, about: '`label`, or null with nothing near' },
+    async ({ query: { at, accuracyM } }) => {
+      const [label] = await describePoints(ctx, [{ ...at, accuracyM }]);
+      return { label };
     },
   );
 

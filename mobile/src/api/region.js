@@ -5,6 +5,12 @@ export function searchAddresses(text) {
   return api.get('/geocode', { params: { q: text } });
 }
 
+/** Gives a location's label, or null. A location with no `accuracyM` key is taken as exact. */
+export async function fetchAddress({ lat, lng, accuracyM }) {
+  const params = { at: `${lat},${lng}`, accuracyM: accuracyM === null ? 0 : accuracyM };
+  return (await api.get('/address', { params })).label;
+}
+
 export async function fetchHasStreets() {
   return (await api.get('/streets')).available;
 }

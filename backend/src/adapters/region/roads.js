@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import pLimit from 'p-limit';
 
 // Left alone, the engine snaps a point up to 35 km outside the region onto its edge.
 const MAX_SNAP_M = 500;
@@ -19,40 +20,61 @@ export async function openRoads(configFile) {
   config.mjolnir.tile_dir = path.resolve(path.dirname(configFile), config.mjolnir.tile_dir);
   const actor = new Actor(config);
   const routeLane = createLane();
-  const tileLane = createLane();
+  const slowLane = createLane();
 
   return {
-    routeSec: (from, to) => routeLane(() => driveSec(actor, [from, to])),
+    routeSec: (from, to, signal) => routeLane(() => driveSec(actor, [from, to]), signal),
+    routeTable: (points, signal) => slowLane(() => driveTable(actor, points), signal),
     tile: (z, x, y) =>
-      tileLane(() =>
+      slowLane(() =>
         actor.tile({ tile: { z, x, y }, tile_options: { exclude_layers: UNDRAWN_LAYERS } }),
       ),
   };
 }
 
+function locationOf({ lat, lng }) {
+  return { lat, lon: lng, search_cutoff: MAX_SNAP_M };
+}
+
+function nullIfNoRoute(error) {
+  if (NO_ROUTE_CODES.has(error.code)) return null;
+  throw error;
+}
+
 async function driveSec(actor, points) {
-  const locations = points.map(({ lat, lng }) => ({ lat, lon: lng, search_cutoff: MAX_SNAP_M }));
-  try {
-    const { trip } = await actor.route({ locations, costing: 'auto', directions_type: 'none' });
-    return Math.round(trip.summary.time);
-  } catch (error) {
-    if (NO_ROUTE_CODES.has(error.code)) return null;
-    throw error;
-  }
+  const route = await actor
+    .route({ locations: points.map(locationOf), costing: 'auto', directions_type: 'none' })
+    .catch(nullIfNoRoute);
+  return route && Math.round(route.trip.summary.time);
+}
+
+async function driveTable(actor, points) {
+  // The engine refuses a whole table for one point with no road, so such points are left out.
+  const located = await actor.locate({ locations: points.map(locationOf), costing: 'auto' });
+  const onRoads = points.filter((point, index) => located[index].edges?.length > 0);
+  if (onRoads.length < 2) return null;
+  const locations = onRoads.map(locationOf);
+  const table = await actor
+    .matrix({ sources: locations, targets: locations, costing: 'auto', verbose: false })
+    .catch(nullIfNoRoute);
+  if (!table) return null;
+  const { durations } = table.sources_to_targets;
+  const indexes = points.map((point) => onRoads.indexOf(point));
+  return indexes.map((row) => indexes.map((column) => durations[row]?.[column] ?? null));
 }
 
 /**
  * Runs calls one at a time. The engine works on Node's four shared threads, which password hashing
- * and file reads also need, so a busy or stuck engine may hold only one for each lane.
+ * and file reads also need, so a busy or stuck engine may hold only one for each lane. A call is
+ * skipped if its `signal` says that nobody is waiting for it any more.
  */
 function createLane() {
-  let last = Promise.resolve();
-  let waiting = 0;
-  return async (call) => {
-    if (waiting >= MAX_WAITING) throw new Error('The routing engine is too busy.');
-    waiting += 1;
-    const turn = last.then(call);
-    last = Promise.allSettled([turn]).then(() => (waiting -= 1));
-    return turn;
+  const inTurn = pLimit(1);
+  return async (call, signal) => {
+    if (inTurn.pendingCount >= MAX_WAITING) throw new Error('The routing engine is too busy.');
+    return inTurn(() => {
+      signal?.throwIfAborted();
+      return call();
+    });
   };
 }

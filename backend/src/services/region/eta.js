@@ -3,22 +3,50 @@ import { SECOND } from '@family/common/time';
 
 const ROUTING_PATIENCE_MS = 5 * SECOND;
 
-/** Driving time between two `{ lat, lng }` points. It never rejects, and never takes over 5 s. */
+// These take `{ lat, lng }` points. None of them rejects, and none takes over 5 s.
+
+/** The driving time between two points. */
 export async function estimateEta(ctx, from, to) {
-  const roadSec = ctx.region.hasRoads ? await roadSecOrNull(ctx, from, to) : null;
+  const roadSec = await askRoads(ctx, (signal) => ctx.region.routeSec(from, to, signal));
   if (roadSec === null) return { etaSec: fallbackEtaSec(from, to), approximate: true };
   return { etaSec: roadSec, approximate: false };
 }
 
-async function roadSecOrNull({ region, log }, from, to) {
+/** The driving time from each point to the next. */
+export function estimateHops(ctx, points) {
+  return Promise.all(points.slice(1).map((to, index) => estimateEta(ctx, points[index], to)));
+}
+
+/** The driving times between all the points: `sec[i][j]` is from point i to point j. */
+export async function estimateTimes(ctx, points) {
+  const byRoad =
+    points.length > 1
+      ? await askRoads(ctx, (signal) => ctx.region.routeTable(points, signal))
+      : null;
+  let approximate = false;
+  const sec = points.map((from, row) =>
+    points.map((to, column) => {
+      const roadSec = row === column ? 0 : (byRoad?.[row][column] ?? null);
+      approximate ||= roadSec === null;
+      return roadSec ?? fallbackEtaSec(from, to);
+    }),
+  );
+  return { sec, approximate };
+}
+
+/** Gives the routing engine's answer, or null if there is no engine, or it fails or is slow. */
+async function askRoads({ region, log }, ask) {
+  if (!region.hasRoads) return null;
+  const patience = new AbortController();
   let timer;
   const tooSlow = new Promise((resolve, reject) => {
     timer = setTimeout(() => reject(new DOMException('', 'TimeoutError')), ROUTING_PATIENCE_MS);
   });
   try {
-    return await Promise.race([region.routeSec(from, to), tooSlow]);
+    return await Promise.race([ask(patience.signal), tooSlow]);
   } catch (error) {
-    // Not the message, which could quote a position.
+    patience.abort();
+    // The error's message is left out, because it could quote a position.
     log.warn({ kind: error.name, code: error.code }, 'Routing failed, so an ETA is approximate');
     return null;
   } finally {

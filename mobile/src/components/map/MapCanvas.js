@@ -1,14 +1,15 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Circle, Marker } from 'react-native-maps';
+import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 import { useAppearance } from '../../context/AppearanceContext';
 import { tint } from '../../theme';
 import { metresAcross } from './geometry';
 import MapPin from './MapPin';
 import { pinFrame } from './pinLayout';
 import PlaceName from './PlaceName';
+import PlainMarker from './PlainMarker';
 import ScaleBar from './ScaleBar';
-import { sceneOf } from './scene';
+import { PATH_WIDTH, sceneOf } from './scene';
 import { useAutoFit } from './useAutoFit';
 
 const CENTRED = { x: 0.5, y: 0.5 };
@@ -21,7 +22,9 @@ const LOGO_HEIGHT = 28;
  * - `pins`: `{ id, lat, lng, title, caption?, accuracyM?, batteryPct?, icon?, tone?, muted?,
  *   status?, accessibilityLabel?, onPress? }`
  * - `circles`: `{ id, lat, lng, radiusM, name? }`
- * - The view fits `focus`, or else the pins and circles, or else `center`. It follows them until
+ * - `markers`: `{ id, lat, lng, label, text?, icon?, tone? }`
+ * - `path`: a line through `{ lat, lng }` points. `paths` takes several.
+ * - The view fits `focus`, or else all that is drawn, or else `center`. It follows them until
  *   the user moves it, and fits again when `fitKey` changes. With `onPick` it does not follow.
  * - `insets`: `{ top, bottom }`, the parts that the screen covers.
  */
@@ -35,7 +38,7 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
   const [size, setSize] = useState(null);
   const [region, setRegion] = useState(null);
   const camera = cameraOf(region, size, insets);
-  const { pins, discs, names, targets, margins } = sceneOf(content, colors, camera);
+  const { pins, discs, lines, markers, names, targets, margins } = sceneOf(content, colors, camera);
 
   const noteUserMove = useAutoFit({
     ready: ready && size?.width > 0,
@@ -92,6 +95,25 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
             strokeColor={disc.color}
             strokeWidth={disc.outline}
           />
+        ))}
+        {lines.map((points, index) => (
+          <Polyline
+            key={index}
+            coordinates={points.map(coordinateOf)}
+            strokeColor={colors.info}
+            strokeWidth={PATH_WIDTH}
+          />
+        ))}
+        {markers.map((marker) => (
+          <Marker
+            key={marker.id}
+            coordinate={coordinateOf(marker)}
+            anchor={CENTRED}
+            accessibilityLabel={marker.label}
+            tappable={false}
+          >
+            <PlainMarker marker={marker} />
+          </Marker>
         ))}
         {names.map((circle) => (
           <Marker

@@ -8,6 +8,7 @@ import { metresAcross } from './geometry';
 import MapPin from './MapPin';
 import { pinFrame } from './pinLayout';
 import PlaceName from './PlaceName';
+import PlainMarker from './PlainMarker';
 import ScaleBar from './ScaleBar';
 import { sceneOf } from './scene';
 import { useAutoFit } from './useAutoFit';
@@ -28,7 +29,7 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
   const { view, failed, streets } = useWebMap(container, label);
   const [camera, setCamera] = useState(null);
   const [size, setSize] = useState(null);
-  const { pins, discs, names, targets, margins } = sceneOf(content, colors, camera);
+  const { pins, discs, lines, markers, names, targets, margins } = sceneOf(content, colors, camera);
 
   const noteUserMove = useAutoFit({
     // A screen that is covered by another has no size.
@@ -64,7 +65,7 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
     return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
   }, [view, pick, noteUserMove, insets.top, insets.bottom]);
 
-  const mapStyle = JSON.stringify(webStyle(colors, streets, discs));
+  const mapStyle = JSON.stringify(webStyle(colors, streets, discs, lines));
   useEffect(() => {
     view?.map.setStyle(JSON.parse(mapStyle));
   }, [view, mapStyle]);
@@ -83,6 +84,12 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
       style={[styles.frame, { backgroundColor: colors.map.land }, style]}
     >
       <View ref={container} style={styles.map} />
+      {view &&
+        markers.map((marker) => (
+          <WebMarker key={marker.id} view={view} lat={marker.lat} lng={marker.lng}>
+            <PlainMarker marker={marker} />
+          </WebMarker>
+        ))}
       {view &&
         names.map(({ id, lat, lng, name }) => (
           <WebMarker key={id} view={view} lat={lat} lng={lng}>

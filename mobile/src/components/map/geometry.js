@@ -7,18 +7,18 @@ const OUTLINE_CORNERS = 64;
 /** The box around some points and circles, never so small that the streets around are lost. */
 export function boundsAround(targets) {
   if (targets.length === 0) return null;
-  const edges = targets.flatMap((target) => {
-    const reachM = Math.max(target.radiusM ?? 0, LEAST_FIT_RADIUS_M);
-    return [0, 90, 180, 270].map((bearing) => destination(target, reachM, bearing));
-  });
-  const lats = edges.map(({ lat }) => lat);
-  const lngs = edges.map(({ lng }) => lngNear(lng, targets[0].lng));
-  return {
-    south: Math.min(...lats),
-    north: Math.max(...lats),
-    west: Math.min(...lngs),
-    east: Math.max(...lngs),
-  };
+  const box = { south: 90, north: -90, west: Infinity, east: -Infinity };
+  for (const { lat, lng, radiusM = 0 } of targets) {
+    const reachM = Math.max(radiusM, LEAST_FIT_RADIUS_M);
+    const latReach = reachM / METRES_PER_DEGREE;
+    const lngReach = Math.min(180, reachM / metresAcross(1, lat));
+    const middle = lngNear(lng, targets[0].lng);
+    box.south = Math.max(-90, Math.min(box.south, lat - latReach));
+    box.north = Math.min(90, Math.max(box.north, lat + latReach));
+    box.west = Math.min(box.west, middle - lngReach);
+    box.east = Math.max(box.east, middle + lngReach);
+  }
+  return box;
 }
 
 /** A circle as a closed ring of [lng, lat]. */

@@ -2,6 +2,7 @@ import { offsetM } from './geometry';
 
 export const LABEL = { width: 156, height: 42 };
 export const DOT_SIZE = 14;
+export const MARKER_SIZE = 28;
 
 const UP = -(LABEL.height / 2 + DOT_SIZE - 2);
 const ASIDE = LABEL.width / 2 + DOT_SIZE - 2;

@@ -1,9 +1,20 @@
 import { spacing } from '../../theme';
 import { arrangePins, LABEL } from './pinLayout';
 
+export const PATH_WIDTH = 4;
+
 /** What both maps draw, worked out from MapCanvas's props. */
-export function sceneOf({ pins = [], circles = [], focus, center }, colors, camera) {
-  const everything = [...pins, ...circles];
+export function sceneOf(content, colors, camera) {
+  const {
+    pins = [],
+    circles = [],
+    markers = [],
+    path = [],
+    paths = [path],
+    focus,
+    center,
+  } = content;
+  const everything = [pins, circles, markers, ...paths].flat();
   const accuracyDiscs = pins
     .filter(({ accuracyM }) => accuracyM > 0)
     .map(({ id, lat, lng, accuracyM, muted }) => {
@@ -22,6 +33,8 @@ export function sceneOf({ pins = [], circles = [], focus, center }, colors, came
   return {
     pins: arrangePins(pins, camera),
     discs: [...placeDiscs, ...accuracyDiscs],
+    markers,
+    lines: paths.filter((points) => points.length > 1),
     names: circles.filter(({ name }) => name),
     targets: [focus, everything, center && [center]].find((list) => list?.length > 0) ?? [],
     margins: {

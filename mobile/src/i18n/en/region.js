@@ -1,4 +1,10 @@
 export default {
+  address: { near: 'near %{label}' },
+  directions: {
+    label: 'Directions',
+    to: 'Directions to %{name}',
+    noApp: 'No maps app could be opened on this phone.',
+  },
   addressSearch: {
     label: 'Search for an address',
     placeholder: 'Street and number, or a name',
