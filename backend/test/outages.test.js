@@ -44,6 +44,22 @@ test('a full disk gives a clear 503, loses nothing, and service resumes by itsel
   assert.equal(await countPoints(), 505);
 });
 
+test('a conflict that outlasts the retries is a logged 503, so a phone sends again', async (t) => {
+  const backend = await backendFor(t, { jobs: false });
+  const dana = await createGuardian(backend);
+  const deadlock = Object.assign(new Error('deadlock detected'), { code: '40P01' });
+  const losing = t.mock.method(backend.db, 'transaction', () => ({
+    execute: () => Promise.reject(deadlock),
+  }));
+  const queued = upload(0, 5);
+  assert.deepEqual(await dana.refusal('POST', '/check-ins', queued), [503, 'CHANGED_MEANWHILE']);
+  assert.match(backend.logs.join(), /40P01/);
+
+  losing.mock.restore();
+  await dana.post('/check-ins', queued);
+  assert.equal((await dana.sees(dana)).location.lat, 47);
+});
+
 test('two servers ride out PostgreSQL restarts with a clear 503', needsOwnPostgres, async (t) => {
   const postgres = await startOwnPostgres();
   const storage = await createStorage({ sqlite: true });

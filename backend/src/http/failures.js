@@ -17,13 +17,15 @@ export function toRefusal(error, log, route) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Refusal(error.statusCode, ...(REQUEST_FAULTS[error.statusCode] ?? UNREADABLE));
   }
-  if (isLostRace(error))
+  log.error({ err: error, route }, 'A request failed');
+  // A 4xx would tell a phone that the request itself is wrong, and never worth sending again.
+  if (isLostRace(error)) {
     return new Refusal(
-      409,
+      503,
       'CHANGED_MEANWHILE',
       'Something changed at the same moment. Try again.',
     );
-  log.error({ err: error, route }, 'A request failed');
+  }
   return isOutage(error)
     ? new Refusal(
         503,
