@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -6,6 +7,7 @@ import { sql } from 'kysely';
 import { Server } from 'socket.io';
 import { DAY, MINUTE } from '@family/common/time';
 import { createLog } from '../src/log.js';
+import { lockStatesOfDevices } from '../src/models/trackingStates.js';
 import { joinCluster } from '../src/realtime/cluster.js';
 import { pay, startCheck } from './support/cards.js';
 import {
@@ -92,6 +94,23 @@ test('two server processes behave as one', onPostgres, async (t) => {
     await eventually(() => socket.disconnected);
     assert.deepEqual(await device.refusal('GET', '/members'), [401, 'DEVICE_REMOVED']);
   });
+});
+
+// cluster.js batches this adapter's notifications and manages its listening connection, and both
+// depend on how the adapter uses its pool. Read its util.js again before changing this version.
+test('the PostgreSQL adapter is the release that cluster.js was written against', () => {
+  const manifest = new URL('../package.json', import.meta.resolve('@socket.io/postgres-adapter'));
+  assert.equal(JSON.parse(readFileSync(manifest)).version, '0.5.0');
+});
+
+test('a check-in uses statements that PostgreSQL plans once', onPostgres, async (t) => {
+  const backend = await backendFor(t, { jobs: false });
+  const dana = await createGuardian(backend);
+  const { rows } = await backend.db.connection().execute(async (db) => {
+    await lockStatesOfDevices(db, { deviceIds: [(await dana.get('/me')).device.id] });
+    return sql`select statement from pg_prepared_statements`.execute(db);
+  });
+  assert.ok(rows.some(({ statement }) => statement.includes('trackingStates')));
 });
 
 test('a burst of events reaches the other server whole and in order', onPostgres, async (t) => {

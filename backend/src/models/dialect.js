@@ -1,9 +1,9 @@
-import { PostgresAdapter, sql } from 'kysely';
+import { PostgresIntrospector, sql } from 'kysely';
 
 // The few places where SQLite and PostgreSQL differ, so that every query is written once.
 
 export function isPostgres(db) {
-  return db.getExecutor().adapter instanceof PostgresAdapter;
+  return db.introspection instanceof PostgresIntrospector;
 }
 
 /** Locks the selected rows until the transaction ends. SQLite has one writer, so it needs none. */
@@ -19,17 +19,17 @@ export function idsIn(db, json) {
     : sql`(select value from json_each(${json}))`;
 }
 
-let keptCount = 0;
+const keptNames = new Map();
 
-/**
- * Compiles a query that will run again and again. PostgreSQL plans a named statement once for each
- * connection, and Kysely hands `sql` to pg as it is. sqlite.js keeps every statement by itself.
- */
-export function compileToKeep(db, query) {
+/** Compiles a query that will run again and again, and gives its text a name. */
+export function compileToKeep(query) {
   const compiled = query.compile();
-  if (!isPostgres(db)) return compiled;
-  return { ...compiled, sql: { name: `kept${keptCount++}`, text: compiled.sql } };
+  if (!keptNames.has(compiled.sql)) keptNames.set(compiled.sql, `kept${keptNames.size}`);
+  return compiled;
 }
+
+/** PostgreSQL plans a statement that has a name only once for each connection. */
+export const nameOfKept = (text) => keptNames.get(text);
 
 /** PostgreSQL gave up on a transaction because of another: a deadlock, or a row just gone or taken. */
 export function isLostRace(error) {

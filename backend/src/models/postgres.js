@@ -1,5 +1,6 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { nameOfKept } from './dialect.js';
 
 // Times and counts are bigints, which pg hands over as strings. All of ours fit in a number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -23,5 +24,14 @@ export function createPool(databaseUrl, log, size = 10) {
 }
 
 export function postgresDialect(databaseUrl, log) {
-  return new PostgresDialect({ pool: createPool(databaseUrl, log) });
+  const pool = createPool(databaseUrl, log);
+  // Kysely has no way to name a statement, so it gets connections that add the name.
+  async function connect() {
+    const client = await pool.connect();
+    return {
+      query: (text, values) => client.query({ name: nameOfKept(text), text, values }),
+      release: (discard) => client.release(discard),
+    };
+  }
+  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }

@@ -20,7 +20,7 @@ export function prepared(build) {
   const byDialect = new Map();
   return async (db, values) => {
     const dialect = isPostgres(db);
-    if (!byDialect.has(dialect)) byDialect.set(dialect, compileToKeep(db, build(db, slots)));
+    if (!byDialect.has(dialect)) byDialect.set(dialect, compileToKeep(build(db, slots)));
     const query = byDialect.get(dialect);
     const parameters = query.parameters.map((parameter) => {
       if (!(parameter instanceof Slot)) return parameter;
@@ -41,7 +41,7 @@ export function preparedInsert(table, columns, finish = (query) => query) {
       const shape = isPostgres(db) ? -count : count;
       if (!byShape.has(shape)) {
         const query = finish(db.insertInto(table).values(Array(count).fill(slotRow)));
-        byShape.set(shape, compileToKeep(db, query));
+        byShape.set(shape, compileToKeep(query));
       }
       const parameters = [];
       for (let index = start; index < start + count; index++) {

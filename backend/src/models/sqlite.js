@@ -2,6 +2,7 @@ import { closeSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 const MAX_KEPT_STATEMENTS = 500;
 
@@ -50,37 +51,13 @@ export function sqliteDialect(file) {
 
 // Kysely prepares a statement for every query, which costs more than running it.
 function keepingStatements(database) {
-  const statements = new Map();
+  const statements = new LRUCache({
+    max: MAX_KEPT_STATEMENTS,
+    memoMethod: (text) => database.prepare(text),
+  });
   return {
     close: () => database.close(),
-    prepare(text) {
-      let statement = statements.get(text);
-      if (!statement) {
-        if (statements.size >= MAX_KEPT_STATEMENTS) statements.clear();
-        statement = database.prepare(text);
-        if (statement.reader) statement = buildingOwnRows(statement);
-        // A pragma takes effect when it is prepared.
-        if (!text.startsWith('pragma')) statements.set(text, statement);
-      }
-      return statement;
-    },
+    // A pragma takes effect when it is prepared, so it cannot be kept.
+    prepare: (text) => (text.startsWith('pragma') ? database.prepare(text) : statements.memo(text)),
   };
-}
-
-// better-sqlite3 looks up each column's name again for every row, which is a third of a read's cost.
-function buildingOwnRows(statement) {
-  let names = [];
-  let blank;
-  statement.raw();
-  function toRow(values) {
-    // On the first row, and again when a newer release's migration has widened a `select *`.
-    if (values.length !== names.length) {
-      names = statement.columns().map(({ name }) => name);
-      blank = Object.fromEntries(names.map((name) => [name, null]));
-    }
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
-    return row;
-  }
-  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
 }
