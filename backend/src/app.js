@@ -12,6 +12,7 @@ import { createRateLimits } from './services/base/rateLimits.js';
 import { createTokens, loadSigningKey } from './services/accounts/tokens.js';
 import { createBackground } from './services/base/work.js';
 import { createReaderPool } from './services/schedules/readerPool.js';
+import { createCleanUp } from './services/upkeep/erasure.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -33,6 +34,7 @@ export async function buildApp(parts) {
     limits: createRateLimits(settings.rateLimitScale),
     background: createBackground(log),
     scheduleReader: createReaderPool(),
+    cleanUp: createCleanUp(parts),
   };
   http.addHook('onClose', ctx.scheduleReader.close);
 

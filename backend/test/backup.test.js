@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, statSync, watch, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
@@ -10,6 +10,7 @@ import {
   createClient,
   createGuardian,
   createStorage,
+  eventually,
   invite,
 } from './support/index.js';
 
@@ -78,7 +79,52 @@ test('a server that starts without its database leaves the backup alone', async 
   });
   empty.clock.advance(91 * DAY);
   await empty.runJob('nightly');
+  const newcomer = await createGuardian(empty);
+  await newcomer.delete(`/members/${newcomer.id}`);
+  await assert.rejects(backUp(empty.dataDir), { code: 1, stderr: /copy of another database/ });
+  assert.match(empty.logs.join(''), /copy of another database/);
   assert.deepEqual(readFileSync(join(empty.dataDir, 'backup.db')), readFileSync(copy));
+});
+
+test('the nightly job makes the backup unasked, and replaces a damaged one', async (t) => {
+  const { backend, teen, copy } = await runningFamily(t);
+  await backend.runJob('nightly');
+  assert.ok(readFileSync(copy).includes(teen.id));
+
+  writeFileSync(copy, 'Not a database any more. '.repeat(100));
+  backend.clock.advance(DAY);
+  await backend.runJob('nightly');
+  assert.ok(readFileSync(copy).includes(teen.id));
+});
+
+test('erasures that wait together share one rewrite of the backup', async (t) => {
+  const { backend, teen, copy } = await runningFamily(t);
+  const leavers = await Promise.all(Array.from({ length: 12 }, () => createGuardian(backend)));
+  await backUp(backend.dataDir);
+  const drafts = new Set();
+  const watcher = watch(
+    backend.dataDir,
+    (_, name) => /draft-[\w-]{36}$/.test(name) && drafts.add(name),
+  );
+  t.after(() => watcher.close());
+
+  // Each clean-up is held until all have been asked for, however slow the machine is.
+  const { cleanUp } = backend.ctx;
+  const waiting = [];
+  backend.ctx.cleanUp = (request) =>
+    new Promise((resolve) => waiting.push(resolve)).then(() => cleanUp(request));
+  const leaving = leavers.map((leaver) => leaver.delete(`/members/${leaver.id}`));
+  await eventually(() => waiting.length === leavers.length);
+  for (const proceed of waiting) proceed();
+  await Promise.all(leaving);
+
+  const backup = readFileSync(copy);
+  assert.deepEqual(
+    [teen, ...leavers].filter(({ id }) => backup.includes(id)),
+    [teen],
+  );
+  assert.equal(drafts.size, 1);
+  assert.doesNotMatch(backend.logs.join(''), /"err"/);
 });
 
 test('a backup of nothing says so', async (t) => {

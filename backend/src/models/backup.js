@@ -1,16 +1,7 @@
 import { once } from 'node:events';
-import {
-  closeSync,
-  existsSync,
-  fsyncSync,
-  openSync,
-  readdirSync,
-  renameSync,
-  rmSync,
-} from 'node:fs';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { isMainThread, Worker, workerData } from 'node:worker_threads';
-import { randomUUID } from 'node:crypto';
+import { Worker } from 'node:worker_threads';
 import Database from 'better-sqlite3';
 import { sqliteFile } from './sqlite.js';
 
@@ -20,39 +11,44 @@ export function backupFile(dataDir) {
   return join(dataDir, 'backup.db');
 }
 
+function drafts(dataDir) {
+  return readdirSync(dataDir)
+    .filter((name) => name.startsWith(DRAFT_PREFIX))
+    .map((name) => join(dataDir, name));
+}
+
+/** The backup, and any that is still being written. */
+export function backupFiles(dataDir) {
+  return [backupFile(dataDir), ...drafts(dataDir)].filter(existsSync);
+}
+
 /** Replaces the one backup of the SQLite database, on another thread so that service goes on. */
 export async function replaceBackup(dataDir) {
-  await once(new Worker(import.meta.filename, { workerData: { backupOf: dataDir } }), 'exit');
-}
-
-/** Replaces the backup if there is one, or one is being written. */
-export async function refreshBackup(dataDir) {
-  if (existsSync(backupFile(dataDir)) || drafts(dataDir).length > 0) await replaceBackup(dataDir);
-}
-
-function drafts(dataDir) {
-  return readdirSync(dataDir).filter((name) => name.startsWith(DRAFT_PREFIX));
-}
-
-function writeBackup(dataDir) {
   // An earlier run's draft may hold someone who has since been erased, so it must never land.
-  for (const name of drafts(dataDir)) rmSync(join(dataDir, name), { force: true });
-  const database = new Database(sqliteFile(dataDir), { readonly: true, fileMustExist: true });
-  const draft = join(dataDir, `${DRAFT_PREFIX}${randomUUID()}`);
-  const handle = openSync(draft, 'w', 0o600);
+  for (const draft of drafts(dataDir)) rmSync(draft, { force: true });
+  const workerData = {
+    from: sqliteFile(dataDir),
+    to: backupFile(dataDir),
+    draftPrefix: join(dataDir, DRAFT_PREFIX),
+  };
+  await once(new Worker(join(import.meta.dirname, 'backupThread.js'), { workerData }), 'exit');
+}
+
+/** True when the database was lost and made anew, so that the backup is all that is left of it. */
+export function backupIsOfAnotherDatabase(dataDir) {
+  const backupCreatedAt = existsSync(backupFile(dataDir)) && createdAt(backupFile(dataDir));
+  return Boolean(backupCreatedAt) && backupCreatedAt !== createdAt(sqliteFile(dataDir));
+}
+
+// The time of its first migration tells one database from another. A damaged file has none.
+function createdAt(file) {
+  const database = new Database(file, { readonly: true });
   try {
-    // Unlike a page-by-page copy, this leaves out the remains of deleted rows.
-    database.prepare('vacuum into ?').run(draft);
-    fsyncSync(handle);
-    renameSync(draft, backupFile(dataDir));
+    return database.prepare('select min(timestamp) from kysely_migration').pluck().get();
   } catch (error) {
-    // SQLite's own error class loses its message between threads.
-    throw new Error(error.message, { cause: error });
+    if (/^SQLITE_(NOTADB|CORRUPT|ERROR)/.test(error.code)) return null;
+    throw error;
   } finally {
-    closeSync(handle);
     database.close();
-    rmSync(draft, { force: true });
   }
 }
-
-if (!isMainThread && workerData?.backupOf) writeBackup(workerData.backupOf);

@@ -1,13 +1,30 @@
 import { sql } from 'kysely';
 import { isPostgres } from './dialect.js';
 
-/** Deletes at most `limit` rows whose time column is before a time, and says how many. */
-export async function deleteOldRows(db, table, column, { before, limit }) {
+async function deleteSome(db, table, condition, limit) {
   const { numDeletedRows } = await db
     .deleteFrom(table)
-    .where('id', 'in', db.selectFrom(table).select('id').where(column, '<', before).limit(limit))
+    .where(
+      'id',
+      'in',
+      db
+        .selectFrom(table)
+        .select('id')
+        .where(...condition)
+        .limit(limit),
+    )
     .executeTakeFirst();
   return Number(numDeletedRows);
+}
+
+/** Deletes at most `limit` rows whose time column is before a time, and says how many. */
+export function deleteOldRows(db, table, column, { before, limit }) {
+  return deleteSome(db, table, [column, '<', before], limit);
+}
+
+/** Deletes at most `limit` rows that have one of `ids` in a column, and says how many. */
+export function deleteRowsOf(db, table, column, { ids, limit }) {
+  return deleteSome(db, table, [column, 'in', ids], limit);
 }
 
 export async function listMemberIdsAfter(db, lastId, limit) {

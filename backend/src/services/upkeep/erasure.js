@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { refreshBackup } from '../../models/backup.js';
 import { deleteErasure, listErasures } from '../../models/members.js';
 import { deletePoints } from '../../models/points.js';
 import { clearValue, findValue, setValue } from '../../models/serverValues.js';
-import { truncateLog, vacuum } from '../../models/upkeep.js';
+import { deleteRowsOf, truncateLog, vacuum } from '../../models/upkeep.js';
+import { createBatcher } from '../base/batcher.js';
+import { transact } from '../base/work.js';
+import { renewBackup } from './backups.js';
 
 const ROWS_PER_CHUNK = 1000;
+const UNFINISHED = Symbol('unfinished');
+
+// A check-in takes several turns of the event loop, and should wait for one chunk only.
+const letCheckInsThrough = () => sleep(1);
 
 /** Calls `deleteChunk(limit)` until it deletes fewer, letting check-ins in between. Gives the total. */
 export async function inChunks(deleteChunk) {
@@ -15,15 +21,27 @@ export async function inChunks(deleteChunk) {
   do {
     deleted = await deleteChunk(ROWS_PER_CHUNK);
     total += deleted;
-    // A check-in takes several turns of the event loop, and should wait for one chunk only.
-    await sleep(1);
+    await letCheckInsThrough();
   } while (deleted === ROWS_PER_CHUNK);
   return total;
 }
 
-/** Replaces SQLite's backup, if there is one, so that what was deleted does not live on in it. */
-export async function scrubBackup(ctx) {
-  if (!ctx.settings.databaseUrl) await refreshBackup(ctx.settings.dataDir);
+/**
+ * Runs a deletion as a series of transactions, since one cascade over a long history would hold up
+ * every check-in. `step(ctx)` makes its checks, returns what `deleteHistory` gave if that is
+ * anything, and otherwise deletes the row that owned the history.
+ */
+export async function eraseInSteps(ctx, step) {
+  while ((await transact(ctx, step)) === UNFINISHED) await letCheckInsThrough();
+}
+
+/** Deletes one chunk of the rows that name `ids` in any `[table, column]` of `history`. */
+export async function deleteHistory(ctx, history, ids) {
+  let limit = ROWS_PER_CHUNK;
+  for (const [table, column] of history) {
+    limit -= await deleteRowsOf(ctx.db, table, column, { ids, limit });
+    if (limit === 0) return UNFINISHED;
+  }
 }
 
 /** Records, with the deletion itself, that its copies on disk still have to go. */
@@ -32,9 +50,22 @@ export async function noteErasure(ctx) {
 }
 
 /** Deletes erased members' points, then the copies in the WAL and the backup. Safe to repeat. */
-export async function finishErasures(ctx) {
+export function finishErasures(ctx) {
+  return ctx.cleanUp({ makeBackup: false });
+}
+
+/** Gives `cleanUp({ makeBackup })`. One runs at a time, and serves all who were waiting for it. */
+export function createCleanUp(ctx) {
+  async function serve(requests) {
+    await cleanUp(ctx, { makeBackup: requests.some(({ makeBackup }) => makeBackup) });
+    return [];
+  }
+  return createBatcher(serve, { maxWeight: Infinity, weightOf: () => 1 });
+}
+
+async function cleanUp(ctx, { makeBackup }) {
   const note = await findValue(ctx.db, 'copiesToScrub');
-  if (!note) return;
+  if (!note) return makeBackup && renewBackup(ctx, { evenIfNone: true });
   for (const memberId of await listErasures(ctx.db)) {
     await inChunks((limit) =>
       deletePoints(ctx.db, [memberId], { before: Number.MAX_SAFE_INTEGER, limit }),
@@ -43,7 +74,7 @@ export async function finishErasures(ctx) {
   }
   await setValue(ctx.db, 'pagesToVacuum', note);
   const truncated = await truncateLog(ctx.db);
-  await scrubBackup(ctx);
+  await renewBackup(ctx, { evenIfNone: makeBackup });
   if (truncated) await clearValue(ctx.db, 'copiesToScrub', note);
 }
 

@@ -3,7 +3,7 @@ import { HOUR } from '@family/common/time';
 import { deletePoints } from '../../models/points.js';
 import { keepFirstValue, swapValue } from '../../models/serverValues.js';
 import { deleteOldRows, forgetLastPositions, listMemberIdsAfter } from '../../models/upkeep.js';
-import { finishErasures, inChunks, scrubBackup, vacuumAfterErasures } from './erasure.js';
+import { inChunks, vacuumAfterErasures } from './erasure.js';
 
 const MEMBERS_PER_CHUNK = 50;
 const DATED_TABLES = {
@@ -20,26 +20,22 @@ export async function runNightly(ctx) {
   const lastRun = await keepFirstValue(ctx.db, 'nightlyAt', '0');
   if (now - Number(lastRun) < HOUR) return;
   if (!(await swapValue(ctx.db, 'nightlyAt', lastRun, String(now)))) return;
-  const purged = await purgeOldData(ctx);
-  await finishErasures(ctx);
+  await purgeOldData(ctx);
+  await ctx.cleanUp({ makeBackup: true });
   await vacuumAfterErasures(ctx);
-  // Never otherwise: a server that has lost its database must not replace the backup of it.
-  if (purged > 0) await scrubBackup(ctx);
   ctx.log.info('Nightly job done');
 }
 
-/** Deletes what is past its 90 days, and says how many rows that was. */
+/** Deletes what is past its 90 days. */
 export async function purgeOldData(ctx) {
-  let purged = 0;
   const before = ctx.clock.now() - RETENTION_MS;
   let memberIds = await listMemberIdsAfter(ctx.db, '', MEMBERS_PER_CHUNK);
   while (memberIds.length > 0) {
-    purged += await inChunks((limit) => deletePoints(ctx.db, memberIds, { before, limit }));
+    await inChunks((limit) => deletePoints(ctx.db, memberIds, { before, limit }));
     await forgetLastPositions(ctx.db, memberIds, before);
     memberIds = await listMemberIdsAfter(ctx.db, memberIds.at(-1), MEMBERS_PER_CHUNK);
   }
   for (const [table, column] of Object.entries(DATED_TABLES)) {
-    purged += await inChunks((limit) => deleteOldRows(ctx.db, table, column, { before, limit }));
+    await inChunks((limit) => deleteOldRows(ctx.db, table, column, { before, limit }));
   }
-  return purged;
 }
