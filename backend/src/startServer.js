@@ -3,6 +3,7 @@ import { buildApp } from './app.js';
 import { startJobs } from './jobs/index.js';
 import { createLog } from './log.js';
 import { openDatabase } from './models/database.js';
+import { checkSqliteLeftBehind } from './services/upkeep/postgresMove.js';
 import { LOOPBACK_FOR } from './settings.js';
 import { startCardProcessor } from './startCardProcessor.js';
 
@@ -22,6 +23,7 @@ export async function startServer(settings, { jobs = true, ...given } = {}) {
   try {
     const db = await openDatabase(settings, log);
     closers.push(() => db.destroy());
+    if (settings.databaseUrl) await checkSqliteLeftBehind({ db, settings, log });
     const region = await openRegion({ dataDir: settings.dataDir, log });
     closers.push(region.close);
     const cards = await startCardProcessor({ settings, clock, log });

@@ -2,8 +2,7 @@ import { once } from 'node:events';
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
-import Database from 'better-sqlite3';
-import { sqliteFile } from './sqlite.js';
+import { askFile, sqliteFile } from './sqlite.js';
 
 const DRAFT_PREFIX = 'backup-draft-';
 
@@ -40,15 +39,5 @@ export function backupIsOfAnotherDatabase(dataDir) {
   return Boolean(backupCreatedAt) && backupCreatedAt !== createdAt(sqliteFile(dataDir));
 }
 
-// The time of its first migration tells one database from another. A damaged file has none.
-function createdAt(file) {
-  const database = new Database(file, { readonly: true });
-  try {
-    return database.prepare('select min(timestamp) from kysely_migration').pluck().get();
-  } catch (error) {
-    if (/^SQLITE_(NOTADB|CORRUPT|ERROR)/.test(error.code)) return null;
-    throw error;
-  } finally {
-    database.close();
-  }
-}
+// The time of its first migration tells one database from another.
+const createdAt = (file) => askFile(file, 'select min(timestamp) from kysely_migration');

@@ -1,4 +1,4 @@
-import { closeSync, openSync } from 'node:fs';
+import { closeSync, existsSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
@@ -8,6 +8,20 @@ const MAX_KEPT_STATEMENTS = 500;
 
 export function sqliteFile(dataDir) {
   return join(dataDir, 'family.db');
+}
+
+/** One value from a database file, which is left as it is. A missing or damaged file gives null. */
+export function askFile(file, query) {
+  if (!existsSync(file)) return null;
+  const database = new Database(file, { readonly: true });
+  try {
+    return database.prepare(query).pluck().get();
+  } catch (error) {
+    if (/^SQLITE_(NOTADB|CORRUPT|ERROR)/.test(error.code)) return null;
+    throw error;
+  } finally {
+    database.close();
+  }
 }
 
 export function sqliteDialect(file) {
