@@ -29,3 +29,5 @@ export const LEG_LEAD_MS = 15 * MINUTE;
 export const MAX_CARPOOLS_PER_FAMILY = 50;
 export const MAX_FAMILIES_PER_CARPOOL = 30;
 export const MAX_LEGS_PER_CARPOOL = 5000;
+export const MAX_RIDERS_PER_LEG = 60;
+export const MAX_CLAIMS_AT_ONCE = 200;
