@@ -19,7 +19,7 @@ export async function openRegion({ dataDir, log }) {
     /** Seconds by road, or null where the region has no road between the two points. */
     routeSec: async (from, to, signal) => needed(roads, 'roads').routeSec(from, to, signal),
     /** The same from each point to every other, as rows and columns. */
-    routeTable: async (points, signal) => needed(roads, 'roads').routeTable(points, signal),
+    routeTable: async (...request) => needed(roads, 'roads').routeTable(...request),
     /** A Mapbox vector tile of the streets. */
     tile: async (z, x, y) => needed(roads, 'roads').tile(z, x, y),
     /** `[{ label, lat, lng }]`, best first. */

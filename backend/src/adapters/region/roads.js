@@ -24,7 +24,8 @@ export async function openRoads(configFile) {
 
   return {
     routeSec: (from, to, signal) => routeLane(() => driveSec(actor, [from, to]), signal),
-    routeTable: (points, signal) => slowLane(() => driveTable(actor, points), signal),
+    routeTable: (sources, targets, signal) =>
+      slowLane(() => driveTable(actor, sources, targets), signal),
     tile: (z, x, y) =>
       slowLane(() =>
         actor.tile({ tile: { z, x, y }, tile_options: { exclude_layers: UNDRAWN_LAYERS } }),
@@ -48,19 +49,26 @@ async function driveSec(actor, points) {
   return route && Math.round(route.trip.summary.time);
 }
 
-async function driveTable(actor, points) {
+async function driveTable(actor, sources, targets) {
   // The engine refuses a whole table for one point with no road, so such points are left out.
-  const located = await actor.locate({ locations: points.map(locationOf), costing: 'auto' });
-  const onRoads = points.filter((point, index) => located[index].edges?.length > 0);
-  if (onRoads.length < 2) return null;
-  const locations = onRoads.map(locationOf);
+  const from = await thoseNearRoads(actor, sources);
+  const to = targets === sources ? from : await thoseNearRoads(actor, targets);
+  if (from.length === 0 || to.length === 0) return null;
+  const ends = { sources: from.map(locationOf), targets: to.map(locationOf) };
   const table = await actor
-    .matrix({ sources: locations, targets: locations, costing: 'auto', verbose: false })
+    .matrix({ ...ends, costing: 'auto', verbose: false })
     .catch(nullIfNoRoute);
   if (!table) return null;
-  const { durations } = table.sources_to_targets;
-  const indexes = points.map((point) => onRoads.indexOf(point));
-  return indexes.map((row) => indexes.map((column) => durations[row]?.[column] ?? null));
+  return sources.map((source) => {
+    const row = table.sources_to_targets.durations[from.indexOf(source)];
+    return targets.map((target) => row?.[to.indexOf(target)] ?? null);
+  });
+}
+
+async function thoseNearRoads(actor, points) {
+  if (points.length === 0) return [];
+  const located = await actor.locate({ locations: points.map(locationOf), costing: 'auto' });
+  return points.filter((point, index) => located[index].edges?.length > 0);
 }
 
 /**

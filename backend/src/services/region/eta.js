@@ -17,16 +17,13 @@ export function estimateHops(ctx, points) {
   return Promise.all(points.slice(1).map((to, index) => estimateEta(ctx, points[index], to)));
 }
 
-/** The driving times between all the points: `sec[i][j]` is from point i to point j. */
-export async function estimateTimes(ctx, points) {
-  const byRoad =
-    points.length > 1
-      ? await askRoads(ctx, (signal) => ctx.region.routeTable(points, signal))
-      : null;
+/** A table of driving times: `sec[i][j]` is from source i to target j. */
+export async function estimateTimes(ctx, sources, targets = sources) {
+  const byRoad = await askRoads(ctx, (signal) => ctx.region.routeTable(sources, targets, signal));
   let approximate = false;
-  const sec = points.map((from, row) =>
-    points.map((to, column) => {
-      const roadSec = row === column ? 0 : (byRoad?.[row][column] ?? null);
+  const sec = sources.map((from, row) =>
+    targets.map((to, column) => {
+      const roadSec = from === to ? 0 : (byRoad?.[row][column] ?? null);
       approximate ||= roadSec === null;
       return roadSec ?? fallbackEtaSec(from, to);
     }),

@@ -23,7 +23,7 @@ const LOGO_HEIGHT = 28;
  *   status?, accessibilityLabel?, onPress? }`
  * - `circles`: `{ id, lat, lng, radiusM, name? }`
  * - `markers`: `{ id, lat, lng, label, text?, icon?, tone? }`
- * - `path`: a line through `{ lat, lng }` points. `paths` takes several.
+ * - `path`: a line through `{ lat, lng }` points. `paths` takes several `{ points, dashed? }`.
  * - The view fits `focus`, or else all that is drawn, or else `center`. It follows them until
  *   the user moves it, and fits again when `fitKey` changes. With `onPick` it does not follow.
  * - `insets`: `{ top, bottom }`, the parts that the screen covers.
@@ -96,12 +96,13 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
             strokeWidth={disc.outline}
           />
         ))}
-        {lines.map((points, index) => (
+        {lines.map(({ points, dashed }, index) => (
           <Polyline
             key={index}
             coordinates={points.map(coordinateOf)}
             strokeColor={colors.info}
             strokeWidth={PATH_WIDTH}
+            lineDashPattern={dashed ? [PATH_WIDTH, 2 * PATH_WIDTH] : undefined}
           />
         ))}
         {markers.map((marker) => (

@@ -14,7 +14,8 @@ export function sceneOf(content, colors, camera) {
     focus,
     center,
   } = content;
-  const everything = [pins, circles, markers, ...paths].flat();
+  const lines = paths.map((line) => (Array.isArray(line) ? { points: line } : line));
+  const everything = [pins, circles, markers, ...lines.map(({ points }) => points)].flat();
   const accuracyDiscs = pins
     .filter(({ accuracyM }) => accuracyM > 0)
     .map(({ id, lat, lng, accuracyM, muted }) => {
@@ -34,7 +35,7 @@ export function sceneOf(content, colors, camera) {
     pins: arrangePins(pins, camera),
     discs: [...placeDiscs, ...accuracyDiscs],
     markers,
-    lines: paths.filter((points) => points.length > 1),
+    lines: lines.filter(({ points }) => points.length > 1),
     names: circles.filter(({ name }) => name),
     targets: [focus, everything, center && [center]].find((list) => list?.length > 0) ?? [],
     margins: {

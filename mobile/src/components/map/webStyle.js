@@ -5,7 +5,11 @@ const DISC_OPACITY = 0.14;
 
 /** The browser map's whole MapLibre style: any streets, then the circles and paths. */
 export function webStyle(colors, streets, discs, lines) {
-  const coordinates = lines.map((points) => points.map(({ lat, lng }) => [lng, lat]));
+  const paths = lines.map(({ points, dashed = false }) => ({
+    type: 'Feature',
+    properties: { dashed },
+    geometry: { type: 'LineString', coordinates: points.map(({ lat, lng }) => [lng, lat]) },
+  }));
   const features = discs.map((disc) => ({
     type: 'Feature',
     properties: { color: disc.color, outline: disc.outline },
@@ -16,7 +20,7 @@ export function webStyle(colors, streets, discs, lines) {
     sources: {
       ...streets?.sources,
       discs: { type: 'geojson', tolerance: 0, data: { type: 'FeatureCollection', features } },
-      paths: { type: 'geojson', data: { type: 'MultiLineString', coordinates } },
+      paths: { type: 'geojson', data: { type: 'FeatureCollection', features: paths } },
     },
     layers: [
       ...(streets?.layers ?? []),
@@ -32,13 +36,18 @@ export function webStyle(colors, streets, discs, lines) {
         source: 'discs',
         paint: { 'line-color': ['get', 'color'], 'line-width': ['get', 'outline'] },
       },
-      {
-        id: 'paths',
+      ...[false, true].map((dashed) => ({
+        id: dashed ? 'dashed-paths' : 'paths',
         type: 'line',
         source: 'paths',
+        filter: ['==', ['get', 'dashed'], dashed],
         layout: { 'line-cap': 'round', 'line-join': 'round' },
-        paint: { 'line-color': colors.info, 'line-width': PATH_WIDTH },
-      },
+        paint: {
+          'line-color': colors.info,
+          'line-width': PATH_WIDTH,
+          ...(dashed && { 'line-dasharray': [1, 2] }),
+        },
+      })),
     ],
   };
 }
