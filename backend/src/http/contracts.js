@@ -39,7 +39,7 @@ function guardFor(ctx, { url, access, limit = 'general' }) {
     } else {
       const token = request.headers.authorization?.replace(/^bearer /i, '');
       const deviceId = ctx.tokens.deviceIdOf(token);
-      await ctx.limits.spend(limit, deviceId);
+      await ctx.limits.spend(limit, ctx.tokens.limitKeyOf(token));
       request.caller = access === 'device' ? { deviceId } : await identify(ctx, deviceId);
       CHECKS[access]?.(request.caller);
     }

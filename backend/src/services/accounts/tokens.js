@@ -1,5 +1,6 @@
 import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import { MINUTE, SECOND } from '@family/common/time';
 import { Refusal } from '../../errors.js';
 import { keepFirstValue } from '../../models/serverValues.js';
@@ -23,16 +24,16 @@ export function createTokens(key, clock) {
   const seconds = (ms) => Math.floor(ms / SECOND);
 
   // A live phone shows the same token every 15 s, and its signature needs checking only once.
-  const known = new Map();
+  const verified = new LRUCache({ max: MAX_KNOWN_TOKENS, memoMethod: (token) => verify(token) });
   function claimsOf(token) {
-    if (!known.has(token)) {
-      if (known.size >= MAX_KNOWN_TOKENS) known.clear();
-      known.set(token, verify(token));
+    try {
+      return verified.memo(token);
+    } catch {
+      throw new Refusal(401, 'UNAUTHENTICATED', 'Sign in to go on.');
     }
-    return known.get(token);
   }
 
-  // Worked out and not drawn at random, so a repeated refresh gets the same answer.
+  // A refresh token is computed and not random, so a repeated refresh gets the same answer.
   function refreshToken(deviceId, count) {
     const stem = `${deviceId}.${count}`;
     return `${stem}.${createHmac('sha256', key).update(`refresh ${stem}`).digest('base64url')}`;
@@ -53,21 +54,27 @@ export function createTokens(key, clock) {
     },
 
     /** A child cannot sign in again, so this lasts until the device is revoked. */
-    forChildDevice: (deviceId) => sign({ did: deviceId, iat: seconds(clock.now()) }),
+    forChildDevice: (deviceId, memberId) =>
+      sign({ did: deviceId, mid: memberId, iat: seconds(clock.now()) }),
 
     /** The device that an access token or a child's token names. */
     deviceIdOf(token) {
-      let claims;
-      try {
-        claims = claimsOf(token);
-      } catch {
-        throw new Refusal(401, 'UNAUTHENTICATED', 'Sign in to go on.');
-      }
+      const claims = claimsOf(token);
       if (claims.exp * SECOND <= clock.now()) {
         throw new Refusal(401, 'TOKEN_EXPIRED', 'Your sign-in needs refreshing.');
       }
       return claims.did;
     },
+
+    /** Whom rate limits count a token's calls against: its account, or else its child. */
+    limitKeyOf(token) {
+      const { sub, mid, did } = claimsOf(token);
+      return sub ?? mid ?? did;
+    },
+
+    /** A secret of 32 hex digits that only this server can compute, the same for the same parts. */
+    derive: (...parts) =>
+      createHmac('sha256', key).update(JSON.stringify(parts)).digest('hex').slice(0, 32),
 
     /** `{ deviceId, count }` for a refresh token that this server made, and otherwise null. */
     readRefreshToken(token) {
