@@ -25,13 +25,17 @@ export function conflict(code, message) {
   return new Refusal(409, code, message);
 }
 
+/** The message is for people. Only `field` holds the code name, so that a form can place it. */
 export function invalid(field, message, code = 'INVALID_INPUT') {
-  return new Refusal(400, code, `${field}: ${message}`, field);
+  return new Refusal(400, code, message, field);
 }
 
-/** Returns what a zod schema makes of `value`, or refuses it, naming the first bad field. */
+// This stands in for zod's own wording where a schema gives no message, since that names types.
+const PLAIN_WORDING = { error: () => 'Something that was sent is missing or not allowed.' };
+
+/** Returns what a zod schema makes of `value`, or refuses it for its first bad field. */
 export function parse(schema, value) {
-  const result = schema.safeParse(value ?? {});
+  const result = schema.safeParse(value ?? {}, PLAIN_WORDING);
   if (result.success) return result.data;
   const [{ path, message }] = result.error.issues;
   throw invalid(path.join('.') || 'body', message);

@@ -4,15 +4,23 @@ import { MAX_NAME_LENGTH } from './limits.js';
 // Each input's rules, declared once for the app's forms and the server.
 
 // PostgreSQL cannot store a NUL, and half a surrogate pair is not text.
-const UNSTORABLE = /[\p{Cc}\p{Cs}]/u;
+const NOT_ONE_LINE = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
+// These would also reverse the rest of any sentence that the text is put into.
+const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/gu;
+// Spaces, lone accents, fillers, and the few symbols that are drawn as a blank.
+const ALL_INVISIBLE = /^[\p{Z}\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\ufffc\u{1d159}]+$/u;
 
 /** One line of text, trimmed, counted in characters and not in UTF-16 units. */
 export function textField(min, max, message = `Use ${min} to ${max} characters.`) {
-  return z
-    .string(message)
+  return oneLine(z.string(message), min, max, message);
+}
+
+function oneLine(string, min, max, message) {
+  return string
+    .overwrite((text) => text.replace(DIRECTION_CONTROLS, ''))
     .trim()
     .refine((text) => text.length <= max * 2 && within([...text].length, min, max), message)
-    .refine((text) => !UNSTORABLE.test(text), 'Use one line of ordinary text.')
+    .refine((text) => !NOT_ONE_LINE.test(text), 'Use one line of ordinary text.')
     .meta({ minLength: min, maxLength: max });
 }
 
@@ -24,8 +32,18 @@ export function numberField(min, max, message) {
   return z.number(message).min(min, message).max(max, message);
 }
 
+const NAME_MESSAGE = `Use 1 to ${MAX_NAME_LENGTH} characters.`;
+const undirectedName = z
+  .string(NAME_MESSAGE)
+  .refine(
+    (name) => name.search(DIRECTION_CONTROLS) === -1,
+    'This name has a hidden character that reverses text. Type it again.',
+  );
+export const nameField = oneLine(undirectedName, 1, MAX_NAME_LENGTH, NAME_MESSAGE)
+  .refine((name) => !ALL_INVISIBLE.test(name), 'Use a name that can be seen.')
+  .meta({ minLength: 1, maxLength: MAX_NAME_LENGTH });
+
 export const idField = z.guid('Use an id in UUID form.').toLowerCase();
-export const nameField = textField(1, MAX_NAME_LENGTH);
 export const flagField = z.boolean('Use true or false.');
 export const latField = numberField(-90, 90, 'Use a latitude from -90 to 90.');
 export const lngField = numberField(-180, 180, 'Use a longitude from -180 to 180.');
