@@ -6,13 +6,17 @@ const SILENCE_MS = 35 * MINUTE;
 
 /**
  * What a viewer can honestly be told about a member from `GET /members`: one of notSharing,
- * needsConsent, paused, locationOff, noPosition, live, silent, waiting or resting.
+ * needsConsent, paused, notLinked, signedOut, locationOff, noneSharing, noPosition, live, silent,
+ * waiting or resting.
  */
-export function pinState({ canSee, consentStatus, sharingPaused, location, tracking }, nowMs) {
+export function pinState(member, nowMs) {
+  const { canSee, consentStatus, sharingPaused, missingDevice, location, tracking } = member;
   if (!canSee.live) return 'notSharing';
   if (consentStatus === 'pending' || consentStatus === 'failed') return 'needsConsent';
   if (sharingPaused) return 'paused';
+  if (missingDevice === 'notLinked' || missingDevice === 'signedOut') return missingDevice;
   if (['denied', 'servicesOff'].includes(tracking?.permission)) return 'locationOff';
+  if (missingDevice === 'noneSharing') return missingDevice;
   if (!location) return 'noPosition';
   const wanted = tracking?.mode === 'live';
   if (wanted && nowMs - Date.parse(location.recordedAt) <= LIVE_FIX_MS) return 'live';

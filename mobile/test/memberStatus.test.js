@@ -29,6 +29,10 @@ test.each([
   ['Not heard from since 2:00 PM', 'grey', { fix: 120, heard: 60 }],
   ['Not heard from since Feb 28, 3:00 PM', 'grey', { fix: 24 * 60 }],
   ['Location turned off', 'grey', { permission: 'denied' }],
+  ['No device linked', 'grey', { mode: 'live', missingDevice: 'notLinked' }],
+  ['No device linked', 'none', { location: null, missingDevice: 'notLinked' }],
+  ['Signed out', 'grey', { mode: 'live', fix: 5, missingDevice: 'signedOut' }],
+  ['No device is sharing', 'grey', { mode: 'live', missingDevice: 'noneSharing' }],
   ['Sharing paused', 'none', { sharingPaused: true }],
   ['Not sharing with you', 'none', { canSee: { live: false, places: false } }],
   ['Waiting for consent', 'none', { consentStatus: 'pending' }],
@@ -47,4 +51,14 @@ test('a screen reader hears the name, state, age and battery of a pin', () => {
   expect(memberPin(maya, memberStatus(maya, { now: NOW })).accessibilityLabel).toBe(
     'Maya, 7 min ago, 64% battery, Resting since 2:53 PM',
   );
+});
+
+test.each([
+  ['At School', {}, false],
+  ['Last at School', {}, true],
+  ['Last at School', { fix: 3 * 24 * 60 }, false],
+  ['Last at School', { missingDevice: 'signedOut' }, false],
+])('says “%s” of %j when a stale copy is %s', (label, facts, stale) => {
+  const maya = member({ ...facts, currentPlace: { id: 'school', name: 'School' } });
+  expect(memberStatus(maya, { now: NOW, stale }).place.label).toBe(label);
 });

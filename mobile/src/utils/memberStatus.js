@@ -8,6 +8,9 @@ const LOOKS = {
   resting: { tone: 'accent', icon: 'moon' },
   silent: { tone: 'warning', icon: 'alert-circle', muted: true },
   locationOff: { tone: 'warning', icon: 'location', muted: true },
+  notLinked: { tone: 'warning', icon: 'phone-portrait', muted: true },
+  signedOut: { tone: 'warning', icon: 'log-out', muted: true },
+  noneSharing: { tone: 'warning', icon: 'phone-portrait', muted: true },
   lastKnown: { tone: 'faint', icon: 'cloud-offline', muted: true },
   noPosition: { tone: 'info', icon: 'hourglass' },
   needsConsent: { tone: 'warning', icon: 'shield-half', hidden: true },
@@ -29,7 +32,15 @@ export function memberStatus(member, { now, stale }) {
     label: t(`status.${state}.label`, { since }),
     explanation: t(`status.${state}.explanation`),
     updated: location && formatAgo(location.recordedAt, now),
+    place: member.currentPlace ? placeStatus(member.currentPlace, LOOKS[state]) : null,
   };
+}
+
+/** Someone is "At" a place only while their position can be trusted, and otherwise "Last at" it. */
+function placeStatus(place, { muted, hidden }) {
+  const isCurrent = !muted && !hidden;
+  const label = t(isCurrent ? 'status.atPlace' : 'status.lastAtPlace', { place: place.name });
+  return { ...place, isCurrent, label };
 }
 
 /** The member's pin for MapCanvas, or null when there is no position to show. */

@@ -5,7 +5,7 @@ import {
   listActiveDevices,
   revokeDeviceRows,
 } from '../../models/devices.js';
-import { updateMember } from '../../models/members.js';
+import { findMember, updateMember } from '../../models/members.js';
 import { requestCheckIn, tellFamilyChanged } from '../base/announcements.js';
 import { afterCommit, transact } from '../base/work.js';
 
@@ -24,13 +24,17 @@ export async function addDevice(ctx, { accountId = null, memberId = null, platfo
   return device;
 }
 
-/** Revokes the devices that `match` (by id, accountId or memberId), and closes their sockets. */
+/** Revokes one person's devices that `match` (by id, accountId or memberId), and their sockets. */
 export function revokeDevices(ctx, match, exceptId) {
   return transact(ctx, async (ctx) => {
     const revoked = await revokeDeviceRows(ctx.db, match, exceptId);
     await afterCommit(ctx, (ctx) => ctx.sockets.remove(revoked.map((device) => device.id)));
+    const memberId = revoked[0]?.memberId;
+    const member = memberId && (await findMember(ctx.db, memberId));
+    if (!member) return;
     // One of them may have been the sharing device, whose role is now free.
-    await requestCheckIn(ctx, revoked.map((device) => device.memberId).filter(Boolean));
+    await requestCheckIn(ctx, [memberId]);
+    if (member.deviceId === null) await tellFamilyChanged(ctx, member.familyId);
   });
 }
 

@@ -4,6 +4,7 @@ import { distanceM } from '@family/common/geo';
 import { MAX_MEMBERS } from '@family/common/limits';
 import { toIso } from '@family/common/time';
 import { conflict } from '../../errors.js';
+import { listActiveDevices } from '../../models/devices.js';
 import { lockFamily } from '../../models/families.js';
 import { insertMember, listMembers } from '../../models/members.js';
 import { selectPlacesOfFamilies } from '../../models/places.js';
@@ -46,13 +47,9 @@ export async function addMember(
 /** The caller's family, each member with as much as the caller may see of them. */
 export async function describeMembers(ctx, caller) {
   const members = await listMembers(ctx.db, caller.familyId);
-  const states = indexBy(
-    await listStates(
-      ctx.db,
-      members.map(({ id }) => id),
-    ),
-    'memberId',
-  );
+  const ids = members.map(({ id }) => id);
+  const states = indexBy(await listStates(ctx.db, ids), 'memberId');
+  const devices = indexBy(await listActiveDevices(ctx.db, ids), 'memberId');
   const places = await selectPlacesOfFamilies(ctx.db, { familyIds: [caller.familyId] });
   const sees = await whatViewerSees(ctx, caller.memberId);
   const now = ctx.clock.now();
@@ -61,19 +58,27 @@ export async function describeMembers(ctx, caller) {
     .filter((member) => states.has(member.id))
     .map((member) => {
       const state = states.get(member.id);
-      const sight = sees(member.id);
+      const seen = sees(member.id);
       const fix = keptFix(state, now);
       const looksAfter = caller.role === 'guardian' && member.role === 'child';
       return {
         ...memberView(member),
-        ...(!sight.live && !looksAfter && { sharingPaused: null, deviceId: null }),
-        canSee: { live: Boolean(sight.live), places: Boolean(sight.places) },
-        location: sight.position && fix ? locationView(fix) : null,
-        tracking: sight.position ? trackingView(state) : null,
+        missingDevice: missingDevice(member, devices.has(member.id), fix),
+        ...(!seen.live &&
+          !looksAfter && { sharingPaused: null, deviceId: null, missingDevice: null }),
+        canSee: { live: Boolean(seen.live), places: Boolean(seen.places) },
+        location: seen.position && fix ? locationView(fix) : null,
+        tracking: seen.position ? trackingView(state) : null,
         currentPlace:
-          sight.places && fix && !member.sharingPaused ? currentPlace(state, places) : null,
+          seen.places && fix && !member.sharingPaused ? currentPlace(state, places) : null,
       };
     });
+}
+
+/** Why no device reports this member's position, or null when one does or is about to. */
+function missingDevice(member, hasDevice, fix) {
+  if (!hasDevice) return member.role === 'child' ? 'notLinked' : 'signedOut';
+  return fix && member.deviceId === null ? 'noneSharing' : null;
 }
 
 // Where places overlap, the member is at the one whose centre is nearest.

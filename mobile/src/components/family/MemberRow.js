@@ -8,8 +8,7 @@ import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
 export default function MemberRow({ member, status, isMe, onPress }) {
-  const { tone, icon, label, location, muted, hidden } = status;
-  const place = member.currentPlace?.name;
+  const { tone, icon, label, location, muted, hidden, place } = status;
   return (
     <Touchable testID={`member-${member.id}`} onPress={onPress} style={styles.row}>
       <Avatar member={member} muted={muted || hidden} />
@@ -17,9 +16,11 @@ export default function MemberRow({ member, status, isMe, onPress }) {
         <View style={styles.line}>
           <Text variant="row" numberOfLines={2} style={styles.label}>
             {isMe ? t('member.me', { name: member.displayName }) : member.displayName}
-            {Boolean(place) && (
+            {place && (
               <Text tone="supporting">
-                {t(muted || hidden ? 'member.lastAtPlace' : 'member.atPlace', { place })}
+                {t(place.isCurrent ? 'member.atPlace' : 'member.lastAtPlace', {
+                  place: place.name,
+                })}
               </Text>
             )}
           </Text>

@@ -91,6 +91,8 @@ export default {
     done: '%{name} was removed',
   },
   status: {
+    atPlace: 'At %{place}',
+    lastAtPlace: 'Last at %{place}',
     live: { label: 'Live', explanation: 'The position updates about every 15 seconds.' },
     waiting: {
       label: 'Waiting for the phone',
@@ -108,6 +110,18 @@ export default {
     locationOff: {
       label: 'Location turned off',
       explanation: 'The phone is not letting this app use its location.',
+    },
+    notLinked: {
+      label: 'No device linked',
+      explanation: 'Nothing is shared until a guardian sets up a device.',
+    },
+    signedOut: {
+      label: 'Signed out',
+      explanation: 'Nothing is shared until they sign in again.',
+    },
+    noneSharing: {
+      label: 'No device is sharing',
+      explanation: 'The device that sent this position was signed out, and no other has sent one.',
     },
     lastKnown: {
       label: 'Last known at %{since}',
