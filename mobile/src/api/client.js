@@ -2,9 +2,9 @@ import { SECOND } from '@family/common/time';
 import { Mutex } from 'async-mutex';
 import axios from 'axios';
 import { bearerToken, endCredentials, loadCredentials, replaceCredentials } from './credentials';
-import { serverAddress } from './serverAddress';
+import { currentServer } from './serverAddress';
 
-const CONNECTION = { baseURL: serverAddress, timeout: 20 * SECOND };
+const CONNECTION = { timeout: 20 * SECOND };
 /** How long a screen waits before it tries a failed load again. */
 export const RELOAD_AFTER_MS = 15 * SECOND;
 const STALE_TOKEN_CODES = ['TOKEN_EXPIRED', 'UNAUTHENTICATED'];
@@ -20,11 +20,21 @@ class ApiError extends Error {
 /** Resolves to the reply's body, and rejects with an ApiError. */
 export const api = axios.create(CONNECTION);
 
-const tokenApi = axios.create(CONNECTION);
+/** Calls the server at `address` with no token, so it is safe for any server. */
+export async function callWithoutToken(address, request) {
+  try {
+    return (await axios.request({ ...CONNECTION, ...request, baseURL: address })).data;
+  } catch (failure) {
+    throw toApiError(failure);
+  }
+}
+
 const refreshing = new Mutex();
 
 api.interceptors.request.use(async (request) => {
   request.credentials = await (request.isRetry ? loadCredentials() : freshCredentials());
+  request.baseURL = currentServer();
+  if (!request.baseURL) throw toApiError({});
   if (request.credentials) {
     request.headers.Authorization = `Bearer ${bearerToken(request.credentials)}`;
   }
@@ -32,12 +42,16 @@ api.interceptors.request.use(async (request) => {
 });
 
 api.interceptors.response.use(
-  (reply) => reply.data,
+  (reply) => {
+    // Tokens that one server gave must never be kept for a server that was chosen meanwhile.
+    if (reply.config.baseURL !== currentServer()) throw toApiError({});
+    return reply.data;
+  },
   async (failure) => {
     if (!axios.isAxiosError(failure) || axios.isCancel(failure)) throw failure;
     const error = toApiError(failure);
-    const { credentials, isRetry } = failure.config;
-    if (error.status !== 401 || !credentials) throw error;
+    const { credentials, isRetry, baseURL } = failure.config;
+    if (error.status !== 401 || !credentials || baseURL !== currentServer()) throw error;
     if (isRetry && STALE_TOKEN_CODES.includes(error.code)) throw error;
     if (!(await recoverFromRefusal(error.code, credentials))) throw error;
     return api.request({ ...failure.config, isRetry: true });
@@ -71,10 +85,9 @@ function refresh(stale) {
     const { refreshToken } = stale;
     if ((await loadCredentials())?.refreshToken !== refreshToken) return;
     try {
-      const reply = await tokenApi.post('/auth/refresh', { refreshToken });
-      await replaceCredentials(stale, reply.data);
-    } catch (failure) {
-      const error = toApiError(failure);
+      const request = { method: 'post', url: '/auth/refresh', data: { refreshToken } };
+      await replaceCredentials(stale, await callWithoutToken(currentServer(), request));
+    } catch (error) {
       if (FINAL_REFUSAL_CODES.includes(error.code)) await endCredentials(stale);
       throw error;
     }

@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from '@family/common/time';
 import { Mutex } from 'async-mutex';
 import { jwtDecode } from 'jwt-decode';
 import { createListeners } from './listeners';
+import { currentServer, loadServer, saveServer } from './serverAddress';
 import { readStored, writeStored } from './storage';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -14,14 +15,30 @@ const changing = new Mutex();
 const wipeListeners = createListeners();
 const endListeners = createListeners();
 
-/** Read from storage each time, because another browser tab may have rotated them. */
-export function loadCredentials() {
-  return readStored(CREDENTIALS_KEY);
+/**
+ * They are read from storage each time, because another browser tab may have rotated them. Once
+ * this has resolved, `currentServer()` is the server that they belong to.
+ */
+export async function loadCredentials() {
+  const credentials = await readStored(CREDENTIALS_KEY);
+  await loadServer({ isSignedIn: credentials !== null });
+  return currentServer() ? credentials : null;
+}
+
+/** Points a signed-out phone at another server, leaving nothing of the last. Says whether it did. */
+export function moveToServer(address) {
+  return changing.runExclusive(async () => {
+    if (await loadCredentials()) return false;
+    await wipe(false);
+    await saveServer(address);
+    return true;
+  });
 }
 
 /** Takes `{ accessToken, refreshToken }`, or a child's `{ deviceToken }`. */
 export function saveCredentials(tokens) {
   return changing.runExclusive(async () => {
+    await loadServer({ isSignedIn: true });
     await store(tokens);
     await AsyncStorage.removeItem(REMOVED_KEY);
   });

@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-import { serverAddress } from '../api/serverAddress';
 import { APP_SCHEME, WEB_FOLDER } from '../utils/links';
 import { HOME_ROUTES, screensFor } from './registry';
 
@@ -7,7 +6,7 @@ import { HOME_ROUTES, screensFor } from './registry';
 export function linkingFor(status) {
   const { tabs, stacked } = screensFor(status);
   return {
-    prefixes: [APP_SCHEME, `${serverAddress}/${WEB_FOLDER}`],
+    prefixes: [APP_SCHEME],
     config: {
       path: Platform.OS === 'web' ? WEB_FOLDER : undefined,
       initialRouteName: HOME_ROUTES[status],

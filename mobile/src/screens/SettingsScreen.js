@@ -1,6 +1,6 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { removeMember } from '../api/family';
-import { serverAddress } from '../api/serverAddress';
+import { currentServer } from '../api/serverAddress';
 import Card from '../components/ui/Card';
 import FamilyLoaded from '../components/family/FamilyLoaded';
 import NotificationsRow from '../components/alerts/NotificationsRow';
@@ -28,7 +28,7 @@ export default function SettingsScreen({ navigation }) {
   const { preference, setPreference } = useAppearance();
   const { confirm } = useFeedback();
   const signOut = useSignOut();
-  const openPolicy = useAction(() => openBrowserAsync(`${serverAddress}/privacy`));
+  const openPolicy = useAction(() => openBrowserAsync(`${currentServer()}/privacy`));
   const share = useAction(async () => {
     await shareFromThisDevice();
     await refreshSession();
@@ -63,7 +63,7 @@ export default function SettingsScreen({ navigation }) {
         <Row
           icon="eye"
           title={t('settings.visibility')}
-          subtitle={t('settings.visibilityHint')}
+          subtitle={t(account ? 'settings.visibilityHint' : 'settings.childVisibilityHint')}
           onPress={go('Visibility')}
         />
         {account && (

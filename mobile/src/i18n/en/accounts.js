@@ -15,6 +15,16 @@ export default {
     childDevice: 'Set up a child device',
     signedOut: 'This device was signed out. Sign in again to continue.',
   },
+  server: {
+    askTitle: 'Use %{host}?',
+    askMessage:
+      'Whoever runs %{host} will hold your sign-in and where this phone goes. Go on only if you know them, or trust the person who sent you there.',
+    use: 'Use this server',
+    needsHttps: 'This app connects only to addresses that start with https://.',
+    signedInElsewhere:
+      'This link is for %{host}, but this phone is signed in to %{current}. Sign out first to use it.',
+    notFound: 'No Family Carpool server answers at %{host}. Check the address and your connection.',
+  },
   signIn: {
     title: 'Welcome back',
     subtitle: 'Sign in to see your family.',
@@ -37,6 +47,7 @@ export default {
     privacy: 'Privacy',
     visibility: 'Visibility',
     visibilityHint: 'Who can see you, and pausing',
+    childVisibilityHint: 'Who can see you',
     shareHere: 'Share from this phone',
     sharesHere: 'Your pin follows this device',
     sharesElsewhere: 'Make your pin follow this device',

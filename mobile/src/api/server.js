@@ -1,0 +1,6 @@
+import { callWithoutToken } from './client';
+
+/** Resolves to `{ signUps, operator }`, which a server tells anyone. */
+export function fetchServerFacts(address) {
+  return callWithoutToken(address, { url: '/server' });
+}
