@@ -10,6 +10,35 @@ export const carpoolInput = z.object({
   destinationPlaceId: idField.nullish(),
 });
 
+export const newCarpoolInput = carpoolInput.extend({ id: idField.optional() });
+
+/** An entry of a carpool's list is an event with its legs, or a leg with no event. */
+export const MAX_ENTRIES_PER_PAGE = 50;
+
+const PAGE_MESSAGE = `Ask for 1 to ${MAX_ENTRIES_PER_PAGE} entries.`;
+const CURSOR_MESSAGE = 'Use the value that the page before gave.';
+
+export const carpoolPageInput = z
+  .object({
+    endingAfter: timeField,
+    limit: z.coerce
+      .number(PAGE_MESSAGE)
+      .int(PAGE_MESSAGE)
+      .min(1, PAGE_MESSAGE)
+      .max(MAX_ENTRIES_PER_PAGE, PAGE_MESSAGE),
+    after: z
+      .string(CURSOR_MESSAGE)
+      .regex(/^\d{1,14}_[\da-f-]{36}$/, CURSOR_MESSAGE)
+      .transform((text) => ({ at: parseInt(text, 10), id: text.split('_')[1] })),
+    past: z.stringbool('Use true or false.'),
+    show: z.enum(['mine', 'needsDriver'], 'Use mine or needsDriver.'),
+    ids: z
+      .string(PAGE_MESSAGE)
+      .transform((text) => text.split(',').filter(Boolean))
+      .pipe(z.array(idField).max(MAX_ENTRIES_PER_PAGE, PAGE_MESSAGE)),
+  })
+  .partial();
+
 const windowTimeField = timeField.refine(isPlausibleTime, 'Use a year from 2000 to 2099.');
 
 export const legInput = z

@@ -1,6 +1,14 @@
 import { locking } from './dialect.js';
 import { insertAll, overwriting } from './inserts.js';
 
+export const NO_DESTINATION = {
+  destinationPlaceId: null,
+  destinationFamilyId: null,
+  destinationName: null,
+  destinationLat: null,
+  destinationLng: null,
+};
+
 export async function insertCarpool(db, carpool) {
   await db.insertInto('carpools').values(carpool).execute();
 }
@@ -70,4 +78,14 @@ export async function listParticipantIds(db, carpoolId) {
     .where('status', '=', 'joined')
     .execute();
   return rows.map((row) => row.id);
+}
+
+/** Erases the destinations that were copied from a family's places, and gives their carpools. */
+export function eraseDestinationsOf(db, familyId) {
+  return db
+    .updateTable('carpools')
+    .set(NO_DESTINATION)
+    .where('destinationFamilyId', '=', familyId)
+    .returningAll()
+    .execute();
 }

@@ -1,6 +1,6 @@
-import { MAX_WINDOW_MS } from '@family/common/legs';
 import { LEG_LEAD_MS } from '@family/common/limits';
 import { insertAll } from './inserts.js';
+import { legEndsAfter } from './legWindows.js';
 
 export function insertLegs(db, rows) {
   return insertAll(db, 'legs', rows);
@@ -10,14 +10,48 @@ export function findLeg(db, id) {
   return db.selectFrom('legs').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-// The bound on the start, which the index holds, keeps a read from slowing as past legs pile up.
-const endsAfter = (eb, time) =>
-  eb.and([eb('legs.windowEnd', '>', time), eb('legs.windowStart', '>', time - MAX_WINDOW_MS)]);
-
-/** The condition that a leg's columns equal `match`, and that it ends after `endingAfter`. */
-export function legMatches({ endingAfter, ...match }) {
+/**
+ * The condition that a leg's columns equal `match`. It may also have to end after `endingAfter`,
+ * be among `legIds`, or belong to one of `eventIds`.
+ */
+export function legMatches({ endingAfter, legIds, eventIds, ...match }) {
+  const among = (eb, column, ids) => ids && (ids.length > 0 ? eb(column, 'in', ids) : eb.or([]));
   return (eb) =>
-    endingAfter === undefined ? eb.and(match) : eb.and(match).and(endsAfter(eb, endingAfter));
+    eb.and(
+      [
+        eb.and(match),
+        endingAfter !== undefined && legEndsAfter(eb, endingAfter),
+        among(eb, 'legs.id', legIds),
+        among(eb, 'legs.eventId', eventIds),
+      ].filter(Boolean),
+    );
+}
+
+/** The legs that `match` as `{ id, eventId }`, in order. */
+export function listLegIds(db, match) {
+  return db
+    .selectFrom('legs')
+    .select(['id', 'eventId'])
+    .where(legMatches(match))
+    .orderBy('windowStart')
+    .orderBy('id')
+    .execute();
+}
+
+/** A Map from a family's id to the number of legs that it has driven or claimed. */
+export async function countDrivesByFamily(db, carpoolId) {
+  const byDriver = db
+    .selectFrom('legs')
+    .select(({ fn }) => ['driverMemberId', fn.countAll().as('drives')])
+    .where('carpoolId', '=', carpoolId)
+    .groupBy('driverMemberId');
+  const rows = await db
+    .selectFrom(byDriver.as('byDriver'))
+    .innerJoin('members', 'members.id', 'byDriver.driverMemberId')
+    .select((eb) => ['familyId', eb.cast(eb.fn.sum('drives'), 'integer').as('drives')])
+    .groupBy('familyId')
+    .execute();
+  return new Map(rows.map(({ familyId, drives }) => [familyId, drives]));
 }
 
 export async function hasLegsEndedBy(db, carpoolId, time) {
@@ -39,7 +73,7 @@ export function listLegs(db, match) {
     .leftJoin('events', 'events.id', 'legs.eventId')
     .leftJoin('members as driver', 'driver.id', 'legs.driverMemberId')
     .selectAll('legs')
-    .select(['events.title', 'events.location'])
+    .select(['events.title', 'events.location', 'events.start as eventStart', 'events.arriveBy'])
     .select(['driver.displayName as driverName', 'driver.familyId as driverFamilyId'])
     .where(legMatches(match))
     .orderBy('windowStart')
@@ -52,7 +86,7 @@ export function comingLegs(db, carpoolId, now) {
   return db
     .selectFrom('legs')
     .where('carpoolId', '=', carpoolId)
-    .where((eb) => endsAfter(eb, now))
+    .where((eb) => legEndsAfter(eb, now))
     .where('state', 'not in', ['done', 'cancelled']);
 }
 

@@ -1,10 +1,15 @@
-import { z } from 'zod';
-import { carpoolInput, legInput, riderInput } from '@family/common/carpoolInputs';
-import { timeField } from '@family/common/inputs';
+import {
+  carpoolInput,
+  carpoolPageInput,
+  legInput,
+  newCarpoolInput,
+  riderInput,
+} from '@family/common/carpoolInputs';
+import { sendInParts } from '../http/sendInParts.js';
 import { removeFamily } from '../services/carpools/carpoolFamilies.js';
+import { describeCarpool } from '../services/carpools/carpoolPages.js';
 import {
   createCarpool,
-  describeCarpool,
   inviteToCarpool,
   listCarpools,
   updateCarpool,
@@ -21,7 +26,7 @@ export default async function carpoolRoutes(api, { ctx }) {
 
   api.post(
     '/carpools',
-    { access: 'guardian', body: carpoolInput, about: '`carpool`' },
+    { access: 'guardian', body: newCarpoolInput, about: '`carpool`' },
     async ({ caller, body }) => ({
       carpool: await createCarpool(ctx, caller, body),
     }),
@@ -31,10 +36,12 @@ export default async function carpoolRoutes(api, { ctx }) {
     '/carpools/:id',
     {
       access: 'member',
-      query: z.object({ endingAfter: timeField.optional() }),
-      about: '`carpool`, `legs` with their `riders` and `driverLocation`, and `hasEarlierLegs`',
+      query: carpoolPageInput,
+      about:
+        '`carpool`, `events`, `legs` with their `riders` and `driverLocation`, `hasEarlierLegs`, and `next`, which is the `after` of the next page. See [pages](schedules.md#pages)',
     },
-    ({ caller, params, query }) => describeCarpool(ctx, caller, params.id, query.endingAfter),
+    async ({ caller, params, query }, reply) =>
+      sendInParts(reply, await describeCarpool(ctx, caller, params.id, query)),
   );
 
   api.put(

@@ -1,3 +1,4 @@
+import { MAX_ENTRIES_PER_PAGE } from '@family/common/carpoolInputs';
 import { forbidden, notFound } from '../../errors.js';
 import { findJoinedCarpool, listParticipantIds, lockCarpool } from '../../models/carpools.js';
 import { findLeg } from '../../models/legs.js';
@@ -24,22 +25,37 @@ export function assertOrganizer(caller, carpool) {
     throw forbidden('Only the family that organizes this carpool can do this.');
 }
 
-export function tellCarpoolChanged(ctx, carpoolId) {
+/** A carpool that the caller may organize. */
+export async function organizedCarpool(ctx, caller, carpoolId) {
+  const carpool = await joinedCarpool(ctx, caller, carpoolId);
+  assertOrganizer(caller, carpool);
+  return carpool;
+}
+
+/** Tells the open apps. With the few `legs` that changed, they need to fetch only those. */
+export function tellCarpoolChanged(ctx, carpoolId, legs) {
+  const entryIds = legs && [...new Set(legs.map((leg) => leg.eventId ?? leg.id))];
+  const change = entryIds?.length <= MAX_ENTRIES_PER_PAGE ? { carpoolId, entryIds } : { carpoolId };
   return afterCommit(ctx, async (ctx) => {
-    await tellMembers(ctx, await listParticipantIds(ctx.db, carpoolId), 'carpool:changed', {
-      carpoolId,
-    });
+    await tellMembers(ctx, await listParticipantIds(ctx.db, carpoolId), 'carpool:changed', change);
   });
 }
 
-/** Runs a guardian's `change(ctx, carpool)` under the carpool's lock, and then tells everyone in it. */
-export function changeCarpool(ctx, caller, carpoolId, change) {
+/** Runs a guardian's `work(ctx, carpool)` in a transaction, under the carpool's lock. */
+export function withCarpoolLocked(ctx, caller, carpoolId, work) {
   return transact(ctx, async (ctx) => {
     await lockCarpool(ctx.db, carpoolId);
     const carpool = await joinedCarpool(ctx, caller, carpoolId);
     assertGuardian(caller);
+    return work(ctx, carpool);
+  });
+}
+
+/** Does the same for a `change`, and then tells everyone in the carpool, naming any `legs`. */
+export function changeCarpool(ctx, caller, carpoolId, change, legs) {
+  return withCarpoolLocked(ctx, caller, carpoolId, async (ctx, carpool) => {
     const result = await change(ctx, carpool);
-    await tellCarpoolChanged(ctx, carpoolId);
+    await tellCarpoolChanged(ctx, carpoolId, legs);
     return result;
   });
 }

@@ -6,6 +6,7 @@ import { listRiders, listStandingRiders } from '../../models/riders.js';
 import { groupBy, indexBy } from '../base/groupBy.js';
 import { locationView } from '../base/views.js';
 import { legViewers } from '../visibility/visibility.js';
+import { carpoolDestination, eventDestination } from './destinations.js';
 
 // Other families read these, so they hold carpool data only: first names, and no Place.
 
@@ -13,7 +14,6 @@ const firstName = (displayName) => displayName?.split(/\s/, 1)[0] ?? null;
 
 export async function carpoolView(ctx, caller, carpool) {
   const isOrganizer = carpool.organizerFamilyId === caller.familyId;
-  const { destinationName: name, destinationLat: lat, destinationLng: lng } = carpool;
   const families = await listJoinedFamilies(ctx.db, carpool.id);
   const riders = await listStandingRiders(ctx.db, carpool.id);
   return {
@@ -24,11 +24,27 @@ export async function carpoolView(ctx, caller, carpool) {
     createdByMemberId: carpool.createdByMemberId,
     organizerFamilyId: carpool.organizerFamilyId,
     destinationPlaceId: isOrganizer ? carpool.destinationPlaceId : null,
-    destination: name === null ? null : { name, lat, lng },
+    destination: carpoolDestination(carpool),
     families: families.map((family) => ({ id: family.id, name: family.name })),
     standingRiderIds: riders
       .filter(({ familyId }) => familyId === caller.familyId)
       .map((rider) => rider.riderMemberId),
+  };
+}
+
+export function eventView(carpool, event) {
+  return {
+    id: event.id,
+    carpoolId: event.carpoolId,
+    title: event.title,
+    location: event.location,
+    start: toIso(event.start),
+    end: toIso(event.end),
+    arriveBy: toIso(event.arriveBy),
+    point: event.lat === null ? null : { lat: event.lat, lng: event.lng },
+    destination: eventDestination(carpool, event),
+    cancelled: event.cancelledAt !== null,
+    cancelReason: event.cancelReason,
   };
 }
 
@@ -49,6 +65,8 @@ export async function legViews(ctx, caller, match) {
     eventId: leg.eventId,
     title: leg.title,
     location: leg.location,
+    eventStart: toIso(leg.eventStart),
+    arriveBy: toIso(leg.arriveBy),
     direction: leg.direction,
     windowStart: toIso(leg.windowStart),
     windowEnd: toIso(leg.windowEnd),
@@ -56,6 +74,8 @@ export async function legViews(ctx, caller, match) {
     driverMemberId: leg.driverMemberId,
     driverName: firstName(leg.driverName),
     driverFamilyId: leg.driverFamilyId,
+    askedToDriveAgain:
+      leg.formerDriverMemberId === caller.memberId && legStateAt(leg, now) === 'open',
     riders: (riders.get(leg.id) ?? []).map(({ riderMemberId, displayName, familyId }) => ({
       memberId: riderMemberId,
       name: firstName(displayName),

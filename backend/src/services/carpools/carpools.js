@@ -1,28 +1,41 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '@family/common/time';
 import { notFound } from '../../errors.js';
-import { insertCarpool, listJoinedCarpools, updateCarpoolRow } from '../../models/carpools.js';
-import { hasLegsEndedBy, summarizeComingLegs } from '../../models/legs.js';
+import {
+  insertCarpool,
+  listJoinedCarpools,
+  lockCarpool,
+  NO_DESTINATION,
+  updateCarpoolRow,
+} from '../../models/carpools.js';
+import { summarizeComingLegs } from '../../models/legs.js';
 import { findFamilyPlace } from '../../models/places.js';
-import { assertOrganizer, changeCarpool, joinedCarpool } from './carpoolAccess.js';
+import { assertOrganizer, changeCarpool, organizedCarpool } from './carpoolAccess.js';
 import { joinCarpool } from './carpoolFamilies.js';
-import { carpoolView, legViews } from './carpoolViews.js';
+import { carpoolView } from './carpoolViews.js';
 import { issueInvite } from '../family/invites.js';
 import { transact } from '../base/work.js';
 
 // The carpool keeps a copy of the place. Left out, the destination stays; null clears it.
 async function destinationColumns(ctx, caller, destinationPlaceId) {
   if (destinationPlaceId === undefined) return {};
-  const place =
-    destinationPlaceId && (await findFamilyPlace(ctx.db, caller.familyId, destinationPlaceId));
-  if (destinationPlaceId && !place) throw notFound();
-  const { name = null, lat = null, lng = null } = place ?? {};
-  return { destinationPlaceId, destinationName: name, destinationLat: lat, destinationLng: lng };
+  if (destinationPlaceId === null) return NO_DESTINATION;
+  const place = await findFamilyPlace(ctx.db, caller.familyId, destinationPlaceId);
+  if (!place) throw notFound();
+  return {
+    destinationPlaceId,
+    destinationFamilyId: caller.familyId,
+    destinationName: place.name,
+    destinationLat: place.lat,
+    destinationLng: place.lng,
+  };
 }
 
-export function createCarpool(ctx, caller, { destinationPlaceId, ...fields }) {
+/** With an `id` from the app, a request that is sent twice makes one carpool. */
+export function createCarpool(ctx, caller, { id = randomUUID(), destinationPlaceId, ...fields }) {
   return transact(ctx, async (ctx) => {
-    const id = randomUUID();
+    if (await lockCarpool(ctx.db, id))
+      return carpoolView(ctx, caller, await organizedCarpool(ctx, caller, id));
     await insertCarpool(ctx.db, {
       ...fields,
       ...(await destinationColumns(ctx, caller, destinationPlaceId)),
@@ -44,18 +57,8 @@ export function updateCarpool(ctx, caller, id, { destinationPlaceId, ...fields }
 }
 
 export async function inviteToCarpool(ctx, caller, carpoolId) {
-  assertOrganizer(caller, await joinedCarpool(ctx, caller, carpoolId));
+  await organizedCarpool(ctx, caller, carpoolId);
   return issueInvite(ctx, caller, { carpoolId });
-}
-
-export async function describeCarpool(ctx, caller, carpoolId, endingAfter) {
-  const carpool = await joinedCarpool(ctx, caller, carpoolId);
-  return {
-    carpool: await carpoolView(ctx, caller, carpool),
-    legs: await legViews(ctx, caller, { 'legs.carpoolId': carpoolId, endingAfter }),
-    hasEarlierLegs:
-      endingAfter !== undefined && (await hasLegsEndedBy(ctx.db, carpoolId, endingAfter)),
-  };
 }
 
 /** The family's carpools, the one with the soonest leg first. */

@@ -6,7 +6,13 @@ import { countLegs, findLeg, insertLegs, takeOpenLeg, updateLegRow } from '../..
 import { insertLegRiders, listRidersGuardianIds, listStandingRiders } from '../../models/riders.js';
 import { raiseAlerts } from '../alerts/alerts.js';
 import { requestCheckIn } from '../base/announcements.js';
-import { assertOrganizer, changeCarpool, joinedLeg } from './carpoolAccess.js';
+import {
+  assertOrganizer,
+  changeCarpool,
+  joinedLeg,
+  tellCarpoolChanged,
+  withCarpoolLocked,
+} from './carpoolAccess.js';
 import { legView } from './carpoolViews.js';
 import { announceModes } from '../location/trackingModes.js';
 
@@ -55,11 +61,10 @@ export function createLeg(ctx, caller, carpoolId, window) {
 
 /** Runs a guardian's `change(ctx, leg, carpool)` under the carpool's lock, and gives the leg. */
 export async function changeLeg(ctx, caller, legId, change) {
-  const {
-    carpool: { id },
-  } = await joinedLeg(ctx, caller, legId);
-  return changeCarpool(ctx, caller, id, async (ctx, carpool) => {
+  const { leg } = await joinedLeg(ctx, caller, legId);
+  return withCarpoolLocked(ctx, caller, leg.carpoolId, async (ctx, carpool) => {
     await change(ctx, await findLeg(ctx.db, legId), carpool);
+    await tellCarpoolChanged(ctx, carpool.id, [leg]);
     return legView(ctx, caller, legId);
   });
 }

@@ -1,0 +1,69 @@
+// A carpool's list is made of entries. An entry is an event with its legs, or a leg with no event.
+
+/** For each filter, the condition that one of an entry's legs has to meet. */
+const FILTERS = {
+  needsDriver: (eb, { now }) => eb('legs.state', '=', 'open').and('legs.windowEnd', '>', now),
+  mine: (eb, { memberIds }) =>
+    eb('legs.driverMemberId', 'in', memberIds).or(
+      hasRow(
+        eb,
+        eb
+          .selectFrom('legRiders')
+          .whereRef('legId', '=', 'legs.id')
+          .where('riderMemberId', 'in', memberIds),
+      ),
+    ),
+};
+
+// PostgreSQL turns an EXISTS into a join of whole tables. This form stops once the page is full.
+const hasRow = (eb, query) => eb(query.select(eb.lit(1).as('found')).limit(1), 'is not', null);
+
+/**
+ * Up to `limit` entries as `{ id, at }`, from the one that follows `after`. They are those with a
+ * leg that ends after `endingAfter`, soonest first; or with `past` the others, newest first.
+ */
+export async function listEntries(db, carpoolId, { limit, after, past, endingAfter, filter }) {
+  const [order, follows] = past ? ['desc', '<'] : ['asc', '>'];
+  const isComing = (eb) => eb('legs.windowEnd', '>', endingAfter);
+  const isShown = (eb) => FILTERS[filter.show](eb, filter);
+
+  const page = (table, time, anyLeg) =>
+    db
+      .selectFrom(table)
+      .select(['id', `${time} as at`])
+      .where('carpoolId', '=', carpoolId)
+      .$if(Boolean(after), (query) =>
+        query.where((eb) => eb(eb.refTuple(time, 'id'), follows, eb.tuple(after.at, after.id))),
+      )
+      .where((eb) => (past ? eb.not(anyLeg(eb, isComing)) : anyLeg(eb, isComing)))
+      .$if(Boolean(filter), (query) => query.where((eb) => anyLeg(eb, isShown)))
+      .orderBy(time, order)
+      .orderBy('id', order)
+      .limit(limit);
+
+  const events = page('events', 'start', (eb, condition) =>
+    hasRow(eb, eb.selectFrom('legs').whereRef('eventId', '=', 'events.id').where(condition)),
+  );
+  const loneLegs = page('legs', 'windowStart', (eb, condition) => condition(eb));
+  return db
+    .selectFrom(events.as('eventPage'))
+    .selectAll()
+    .unionAll(db.selectFrom(loneLegs.where('eventId', 'is', null).as('legPage')).selectAll())
+    .orderBy('at', order)
+    .orderBy('id', order)
+    .limit(limit)
+    .execute();
+}
+
+/** The ids of these entries' legs, each with its entry's id and whether it meets `filter`. */
+export async function listLegsOfEntries(db, carpoolId, entryIds, filter) {
+  if (entryIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('legs')
+    .select((eb) => ['id', 'carpoolId', eb.fn.coalesce('eventId', 'id').as('entryId')])
+    .select((eb) => (filter ? FILTERS[filter.show](eb, filter) : eb.lit(1)).as('isShown'))
+    .where((eb) => eb('eventId', 'in', entryIds).or('id', 'in', entryIds))
+    .execute();
+  // Asked for the carpool too, SQLite would walk through all of its legs.
+  return rows.filter((leg) => leg.carpoolId === carpoolId && entryIds.includes(leg.entryId));
+}

@@ -1,0 +1,55 @@
+import { idsIn } from './dialect.js';
+import { insertAll, overwriting } from './inserts.js';
+
+export const NO_POINT = { lat: null, lng: null, pointSource: null, pointFamilyId: null };
+
+export function insertEvents(db, rows) {
+  return insertAll(db, 'events', rows);
+}
+
+/** Writes back whole rows that were read and then changed. */
+export async function overwriteEvents(db, rows) {
+  const columns = Object.keys(rows[0] ?? {}).filter((name) => !['id', 'carpoolId'].includes(name));
+  await insertAll(db, 'events', rows, overwriting(['id'], columns));
+}
+
+export function findEvent(db, id) {
+  return db.selectFrom('events').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** The events whose columns equal `match` and that are among any `ids`, the earliest first. */
+export function listEvents(db, { ids, ...match }) {
+  return db
+    .selectFrom('events')
+    .selectAll()
+    .where((eb) => eb.and(match))
+    .$if(Boolean(ids), (query) => query.where('id', 'in', idsIn(db, JSON.stringify(ids))))
+    .orderBy('start')
+    .orderBy('id')
+    .execute();
+}
+
+/** The location of each event that has no point and is neither over nor cancelled, soonest first. */
+export async function listLocationsWithNoPoint(db, carpoolId, now) {
+  const rows = await db
+    .selectFrom('events')
+    .select('location')
+    .where('carpoolId', '=', carpoolId)
+    .where('lat', 'is', null)
+    .where('cancelledAt', 'is', null)
+    .where('end', '>', now)
+    .orderBy('start')
+    .execute();
+  return rows.map(({ location }) => location);
+}
+
+/** Erases the points that were copied from a family's places, and gives their carpools' ids. */
+export async function eraseEventPointsOf(db, familyId) {
+  const rows = await db
+    .updateTable('events')
+    .set(NO_POINT)
+    .where('pointFamilyId', '=', familyId)
+    .returning('carpoolId')
+    .execute();
+  return rows.map(({ carpoolId }) => carpoolId);
+}

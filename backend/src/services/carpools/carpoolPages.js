@@ -1,0 +1,105 @@
+import { setImmediate } from 'node:timers/promises';
+import pLimit from 'p-limit';
+import { listEntries, listLegsOfEntries } from '../../models/carpoolEntries.js';
+import { listEvents } from '../../models/events.js';
+import { countDrivesByFamily, hasLegsEndedBy, listLegIds } from '../../models/legs.js';
+import { listMembers } from '../../models/members.js';
+import { joinedCarpool } from './carpoolAccess.js';
+import { carpoolView, eventView, legViews } from './carpoolViews.js';
+
+const ROWS_PER_PART = 100;
+const oneAtATime = pLimit(1);
+
+/**
+ * A carpool with some of its events and legs: a page when the query has a `limit`, the entries
+ * that it names in `ids`, or else all of them, in parts.
+ */
+export async function describeCarpool(ctx, caller, carpoolId, query) {
+  const carpool = await joinedCarpool(ctx, caller, carpoolId);
+  const isPaged = Boolean(query.limit || query.ids);
+  const endingAfter = query.endingAfter ?? (isPaged ? ctx.clock.now() : undefined);
+  const read = query.ids ? readNamed : isPaged ? readPage : readWhole;
+  return {
+    carpool: await carpoolWithDrives(ctx, caller, carpool),
+    hasEarlierLegs:
+      endingAfter !== undefined && (await hasLegsEndedBy(ctx.db, carpoolId, endingAfter)),
+    next: null,
+    ...(await read(ctx, caller, carpool, { ...query, endingAfter })),
+  };
+}
+
+async function carpoolWithDrives(ctx, caller, carpool) {
+  const view = await carpoolView(ctx, caller, carpool);
+  const drives = await countDrivesByFamily(ctx.db, carpool.id);
+  const withDrives = (family) => ({ ...family, drives: drives.get(family.id) ?? 0 });
+  return { ...view, families: view.families.map(withDrives) };
+}
+
+async function filterFor(ctx, caller, show) {
+  if (!show) return null;
+  const members = await listMembers(ctx.db, caller.familyId);
+  return { show, memberIds: members.map(({ id }) => id), now: ctx.clock.now() };
+}
+
+async function readPage(ctx, caller, carpool, { limit, show, ...range }) {
+  const filter = await filterFor(ctx, caller, show);
+  const found = await listEntries(ctx.db, carpool.id, { ...range, filter, limit: limit + 1 });
+  const entries = found.slice(0, limit);
+  const ids = entries.map(({ id }) => id);
+  return {
+    ...(await readNamed(ctx, caller, carpool, { ids, past: range.past })),
+    next: found.length > limit ? `${entries.at(-1).at}_${entries.at(-1).id}` : null,
+  };
+}
+
+async function readNamed(ctx, caller, carpool, { ids, show, past }) {
+  const rows = await listLegsOfEntries(ctx.db, carpool.id, ids, await filterFor(ctx, caller, show));
+  const shown = new Set(rows.filter((leg) => leg.isShown).map((leg) => leg.entryId));
+  const legIds = rows.filter((leg) => shown.has(leg.entryId)).map((leg) => leg.id);
+  const events = await eventViews(ctx, carpool, [...shown]);
+  return {
+    events: past ? events.reverse() : events,
+    legs: (await legViews(ctx, caller, { legIds })).sort(byEntry(past ? -1 : 1)),
+  };
+}
+
+/** The legs of one entry keep their order, which is by time. */
+function byEntry(direction) {
+  const place = (leg) => `${leg.eventStart ?? leg.windowStart} ${leg.eventId ?? leg.id}`;
+  return (a, b) => direction * (Number(place(a) > place(b)) - Number(place(a) < place(b)));
+}
+
+async function eventViews(ctx, carpool, ids) {
+  return (await listEvents(ctx.db, { ids })).map((event) => eventView(carpool, event));
+}
+
+async function readWhole(ctx, caller, carpool, { endingAfter }) {
+  const legs = await inTurn(() => listLegIds(ctx.db, { carpoolId: carpool.id, endingAfter }));
+  return legsWithEvents(ctx, caller, carpool, legs);
+}
+
+/**
+ * The views of any number of `legs` and of their events. A season's legs with their riders run to
+ * megabytes, so each list comes in parts that are read only as the reply is sent.
+ */
+export function legsWithEvents(ctx, caller, carpool, legs) {
+  const eventIds = [...new Set(legs.flatMap(({ eventId }) => eventId ?? []))];
+  return {
+    events: inParts(eventIds, (ids) => eventViews(ctx, carpool, ids)),
+    legs: inParts(
+      legs.map(({ id }) => id),
+      (legIds) => legViews(ctx, caller, { legIds }),
+    ),
+  };
+}
+
+async function* inParts(ids, read) {
+  for (let start = 0; start < ids.length; start += ROWS_PER_PART) {
+    yield inTurn(() => read(ids.slice(start, start + ROWS_PER_PART)));
+  }
+}
+
+/** However many long replies are under way, other requests get a turn between any two parts. */
+function inTurn(read) {
+  return oneAtATime(() => setImmediate().then(read));
+}
