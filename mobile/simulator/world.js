@@ -4,11 +4,14 @@ import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND } from '@family/common/time';
 import FakeTimers from '@sinonjs/fake-timers';
+import { Cron } from 'croner';
+import { openRegion } from '../../backend/src/adapters/region.js';
 import { buildApp } from '../../backend/src/app.js';
-import { locationJobs } from '../../backend/src/jobs/location.js';
+import { JOBS } from '../../backend/src/jobs/index.js';
 import { createLog } from '../../backend/src/log.js';
 import { openDatabase } from '../../backend/src/models/database.js';
 import { readSettings } from '../../backend/src/settings.js';
+import { startCardProcessor } from '../../backend/src/startCardProcessor.js';
 import { SERVER_ADDRESS } from './nativeModules.js';
 import { Wire } from './wire.js';
 
@@ -20,24 +23,28 @@ const FAKED = ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterv
 const QUIET_TURNS = 3;
 
 /**
- * The real backend, on a new SQLite database and a virtual clock that the whole process shares.
- * Only one world can run at a time. A long run may slow the server's 2 s jobs with `jobsEveryMs`.
+ * The whole backend, on a new SQLite database and a virtual clock that the whole process shares.
+ * Only one world can run at a time. No job runs more often than `jobsEveryMs`, which a long run may
+ * raise. Any other option replaces that part of the app, such as its `region`.
  */
-export async function startWorld({ startAt = WORLD_START, jobsEveryMs = 2 * SECOND } = {}) {
+export async function startWorld({
+  startAt = WORLD_START,
+  jobsEveryMs = 2 * SECOND,
+  ...given
+} = {}) {
   const clock = FakeTimers.install({ now: startAt, toFake: FAKED, shouldClearNativeTimers: true });
   const dataDir = mkdtempSync(join(tmpdir(), 'simulator-'));
-  const settings = readSettings({ DATA_DIR: dataDir, PUBLIC_URL: SERVER_ADDRESS });
+  const settings = readSettings({ DATA_DIR: dataDir, PUBLIC_URL: SERVER_ADDRESS, PORT: '0' });
   const log = createLog('error');
   const db = await openDatabase(settings, log);
-  const { http, io, ctx } = await buildApp({ settings, db, log, clock: { now: () => Date.now() } });
+  const region = await openRegion({ dataDir, log });
+  const parts = { settings, db, log, region, clock: { now: () => Date.now() } };
+  const cards = await startCardProcessor(parts);
+  const { http, io, ctx } = await buildApp({ ...parts, processor: cards.processor, ...given });
   await http.ready();
   const wire = new Wire(http.server);
-
-  setInterval(() => {
-    for (const [name, job] of Object.entries(locationJobs)) {
-      if (wire.isServerUp) ctx.background.run(name, () => job.run(ctx));
-    }
-  }, jobsEveryMs);
+  const runDueJobs = scheduleJobs(ctx);
+  setInterval(() => wire.isServerUp && runDueJobs(), jobsEveryMs);
 
   let settledWrites = 0;
   async function settle() {
@@ -62,6 +69,7 @@ export async function startWorld({ startAt = WORLD_START, jobsEveryMs = 2 * SECO
   }
 
   return {
+    ctx,
     db,
     wire,
     runUntil,
@@ -82,9 +90,27 @@ export async function startWorld({ startAt = WORLD_START, jobsEveryMs = 2 * SECO
       await settle();
       io.engine.close();
       await ctx.background.settled();
-      await db.destroy();
+      await Promise.all([cards.close(), region.close(), db.destroy()]);
       clock.uninstall();
       rmSync(dataDir, { recursive: true, force: true });
     },
+  };
+}
+
+function scheduleJobs(ctx) {
+  const jobs = Object.entries(JOBS).map(([name, { cron, run }]) => ({
+    name,
+    run,
+    schedule: new Cron(cron),
+    dueAt: 0,
+  }));
+  return () => {
+    for (const job of jobs.filter(({ dueAt }) => dueAt <= Date.now())) {
+      // As on a real server, a job never overlaps itself.
+      job.dueAt = Infinity;
+      ctx.background
+        .run(`The ${job.name} job`, () => job.run(ctx))
+        .then(() => (job.dueAt = job.schedule.nextRun().getTime()));
+    }
   };
 }
