@@ -1,20 +1,20 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MAX_POINTS_PER_UPLOAD } from '@family/common/limits';
 import { Mutex } from 'async-mutex';
-import { api } from './client';
 import { onBeforeWipe } from './credentials';
 import { createListeners } from './listeners';
+import { appendItem, readItems, removeItems, replaceItems } from './queuePages';
 import { readStored, writeStored } from './storage';
 
-// The queue is a run of numbered pages of `{ id, point }` and `{ id, claim }` items, so adding one
-// writes one page. A key for each item would not do: iOS keeps all small values in a single file.
-const PAGE_PREFIX = 'queue:page:';
-const PAGE_SIZE = 50;
+export { hasItems as hasQueued } from './queuePages';
+
+// The queue holds `{ id, point }`, `{ id, claim }` and `{ id, request }` items, oldest first.
 const OUTCOMES_KEY = 'queue:claimOutcomes';
-const RETRYABLE_STATUSES = [401, 408, 412, 429];
+const REFUSALS_KEY = 'queue:refusedRequests';
+const REMEMBERED_REFUSALS = 50;
+const RETRYABLE_STATUSES = [401, 408, 429];
 
 const storing = new Mutex();
-const claimListeners = createListeners();
+const listeners = createListeners();
 let wipes = 0;
 
 onBeforeWipe(() => {
@@ -22,8 +22,16 @@ onBeforeWipe(() => {
   return storing.waitForUnlock();
 });
 
+/** Calls back whenever a claim or a request is added, answered, withdrawn or dismissed. */
+export const onQueueChanged = listeners.add;
+export const onClaimsChanged = onQueueChanged;
+
+export async function countQueued() {
+  return (await storing.runExclusive(() => readItems())).length;
+}
+
 export function queuePoint(point) {
-  return storing.runExclusive(() => append({ point }));
+  return storing.runExclusive(() => appendItem({ point }));
 }
 
 /** Replaces the queued points with what `revise(points)` makes of them, one for one. */
@@ -31,26 +39,28 @@ export function reviseQueuedPoints(revise) {
   return storing.runExclusive(async () => {
     const items = (await readItems()).filter((item) => item.point);
     const points = revise(items.map((item) => item.point));
-    const byId = new Map(items.map(({ id }, index) => [id, { id, point: points[index] }]));
-    for (const number of await pageNumbers()) {
-      const page = (await readPage(number)).map((item) => byId.get(item.id) ?? item);
-      await writeStored(PAGE_PREFIX + number, page);
-    }
+    await replaceItems(items.map(({ id }, index) => ({ id, point: points[index] })));
   });
 }
 
 /** `claim` is `{ legId, body? }` plus anything that its outcome should carry. One for each leg. */
-export async function queueClaim(claim) {
-  await storing.runExclusive(async () => {
-    const queued = (await readItems()).some((item) => item.claim?.legId === claim.legId);
-    if (!queued) await append({ claim });
+export function queueClaim(claim) {
+  return change(async () => {
+    if ((await claimItems(claim.legId)).length === 0) await appendItem({ claim });
   });
-  await claimListeners.notify();
 }
 
-export async function listPendingClaims() {
-  const items = await storing.runExclusive(() => readItems());
-  return items.flatMap((item) => item.claim ?? []);
+/** Takes back a pending claim. It may have reached the server unanswered, so a release follows. */
+export function withdrawClaim(legId) {
+  return change(async () => {
+    const items = await claimItems(legId);
+    await appendItem({ request: { method: 'post', url: `/legs/${legId}/release` } });
+    await removeItems(items);
+  });
+}
+
+export function listPendingClaims() {
+  return listPending('claim');
 }
 
 /** `[{ id, claim, error }]`, oldest first. `error` is `{ code, message }`, or null for a win. */
@@ -58,54 +68,80 @@ export function listClaimOutcomes() {
   return readStored(OUTCOMES_KEY, []);
 }
 
-export async function dismissClaimOutcome(id) {
-  await storing.runExclusive(() => replaceOutcome(id, []));
-  await claimListeners.notify();
-}
-
-/** Called whenever the pending claims or their outcomes change. */
-export const onClaimsChanged = claimListeners.add;
-
-export async function hasQueued() {
-  return (await pageNumbers()).length > 0;
-}
-
-export async function countQueued() {
-  return (await storing.runExclusive(() => readItems())).length;
+export function dismissClaimOutcome(id) {
+  return change(async () => writeStored(OUTCOMES_KEY, await allBut(OUTCOMES_KEY, id)));
 }
 
 /**
- * Sends the queue in order, points in batches through `sendPoints`, and rejects at the first
- * failure worth retrying. An item leaves only once the server has taken or refused it.
+ * Queues `{ method, url, body? }`, which must be safe to send twice. With `dated`, the body gains
+ * `at`: this moment, on the server's clock. With a `kind`, a refusal is kept for a screen to show.
+ * Any other fields are kept for that screen too.
  */
-export async function drainQueue(sendPoints) {
+export function queueRequest(request) {
+  return change(() => appendItem({ request: { ...request, queuedAt: Date.now() } }));
+}
+
+export function listPendingRequests() {
+  return listPending('request');
+}
+
+/** `[{ id, request, error: { code, message } }]`, oldest first. */
+export function listRefusedRequests() {
+  return readStored(REFUSALS_KEY, []);
+}
+
+export function dismissRefusedRequest(id) {
+  return change(async () => writeStored(REFUSALS_KEY, await allBut(REFUSALS_KEY, id)));
+}
+
+/**
+ * Sends the queue in order, and rejects at the first failure worth retrying. Points leave only once
+ * acknowledged: the server drops a bad point by itself, so no refusal is about one of them. A claim
+ * or a request also leaves when the server refuses it.
+ */
+export async function drainQueue({ sendPoints, sendRequest }) {
   const wipesAtStart = wipes;
-  while (wipes === wipesAtStart) {
+  const isCurrent = () => wipes === wipesAtStart;
+  while (isCurrent()) {
     const batch = nextBatch(await storing.runExclusive(() => readItems(MAX_POINTS_PER_UPLOAD)));
     if (batch.length === 0) return;
-    const [{ id, claim }] = batch;
-    const error = await refusalOf(
-      claim
-        ? api.post(`/legs/${claim.legId}/claim`, claim.body ?? {})
-        : sendPoints(batch.map((item) => item.point)),
-    );
-    await storing.runExclusive(async () => {
-      if (wipes !== wipesAtStart) return;
-      if (claim) await replaceOutcome(id, [{ id, claim, error }]);
-      await remove(batch);
-    });
-    if (claim) await claimListeners.notify();
+    const [item] = batch;
+    if (item.point) {
+      await sendPoints(batch.map(({ point }) => point));
+      await storing.runExclusive(() => isCurrent() && removeItems(batch));
+    } else {
+      const error = await refusalOf(sendRequest(item.request ?? claimRequest(item.claim)));
+      await change(() => isCurrent() && noteAnswer(item, error));
+    }
   }
 }
 
-function nextBatch(items) {
-  const claimAt = items.findIndex((item) => item.claim);
-  return claimAt === -1 ? items : items.slice(0, Math.max(claimAt, 1));
+async function change(work) {
+  await storing.runExclusive(work);
+  await listeners.notify();
 }
 
-async function refusalOf(request) {
+async function listPending(field) {
+  const items = await storing.runExclusive(() => readItems());
+  return items.flatMap((item) => item[field] ?? []);
+}
+
+async function claimItems(legId) {
+  return (await readItems()).filter((item) => item.claim?.legId === legId);
+}
+
+function claimRequest({ legId, body }) {
+  return { method: 'post', url: `/legs/${legId}/claim`, body };
+}
+
+function nextBatch(items) {
+  const otherAt = items.findIndex((item) => !item.point);
+  return otherAt === -1 ? items : items.slice(0, Math.max(otherAt, 1));
+}
+
+async function refusalOf(sending) {
   try {
-    await request;
+    await sending;
     return null;
   } catch (error) {
     const { status, code, message } = error;
@@ -115,47 +151,17 @@ async function refusalOf(request) {
   }
 }
 
-async function replaceOutcome(id, replacement) {
-  const others = (await listClaimOutcomes()).filter((outcome) => outcome.id !== id);
-  await writeStored(OUTCOMES_KEY, [...others, ...replacement]);
-}
-
-async function pageNumbers() {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys
-    .filter((key) => key.startsWith(PAGE_PREFIX))
-    .map((key) => Number(key.slice(PAGE_PREFIX.length)))
-    .sort((first, second) => first - second);
-}
-
-function readPage(number) {
-  return readStored(PAGE_PREFIX + number, []);
-}
-
-async function readItems(limit = Infinity) {
-  const items = [];
-  for (const number of await pageNumbers()) {
-    if (items.length >= limit) break;
-    items.push(...(await readPage(number)));
+async function noteAnswer(item, error) {
+  const including = async (key) => [...(await allBut(key, item.id)), { ...item, error }];
+  if (item.claim) {
+    const isWithdrawn = !(await claimItems(item.claim.legId)).some(({ id }) => id === item.id);
+    if (!isWithdrawn) await writeStored(OUTCOMES_KEY, await including(OUTCOMES_KEY));
+  } else if (error && item.request.kind) {
+    await writeStored(REFUSALS_KEY, (await including(REFUSALS_KEY)).slice(-REMEMBERED_REFUSALS));
   }
-  return items.slice(0, limit);
+  await removeItems([item]);
 }
 
-async function append(content) {
-  const item = { id: Math.random().toString(36).slice(2), ...content };
-  const last = (await pageNumbers()).pop() ?? 0;
-  const page = await readPage(last);
-  if (page.length < PAGE_SIZE) await writeStored(PAGE_PREFIX + last, [...page, item]);
-  else await writeStored(PAGE_PREFIX + (last + 1), [item]);
-}
-
-async function remove(items) {
-  const ids = new Set(items.map((item) => item.id));
-  for (const number of await pageNumbers()) {
-    const page = await readPage(number);
-    const kept = page.filter((item) => !ids.has(item.id));
-    if (kept.length === page.length) return;
-    if (kept.length > 0) await writeStored(PAGE_PREFIX + number, kept);
-    else await AsyncStorage.removeItem(PAGE_PREFIX + number);
-  }
+async function allBut(key, id) {
+  return (await readStored(key, [])).filter((answer) => answer.id !== id);
 }

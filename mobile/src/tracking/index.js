@@ -4,11 +4,11 @@ import { api } from '../api/client';
 import { onConnectivityChange } from '../api/connectivity';
 import { loadCredentials, onBeforeWipe } from '../api/credentials';
 import { logFailure } from '../api/logFailure';
-import { countQueued, onClaimsChanged } from '../api/queue';
+import { countQueued, onQueueChanged, queueRequest } from '../api/queue';
 import { onSocketEvent, onSocketPing, reconnectSocket } from '../api/socket';
 import { clearAlerts, receiveAlerts } from './alerts';
 import { noteLook, noteRegion } from './engine/fixes';
-import { announce, hurry, noteMode } from './engine/state';
+import { announce, hurry, noteMode, noteOwnPause } from './engine/state';
 import { listen, readFix, requestAccess } from './os/adapter';
 import { canIgnore, recordFixes, updateTracker } from './tracker';
 import { abandonUploads, checkInIfDue, remindOfDrives } from './uploader';
@@ -60,6 +60,15 @@ export async function askForLocation(step) {
 export async function shareFromThisDevice() {
   await api.post('/devices/current/share');
   await flushQueue();
+}
+
+/** Pauses or resumes on this phone at once. The server hears of it in order, through the queue. */
+export async function setOwnPause(memberId, paused) {
+  const request = { method: 'put', url: `/members/${memberId}/pause`, body: { paused } };
+  await updateTracker(async (state, now) => {
+    await queueRequest({ ...request, dated: true, isPause: true });
+    noteOwnPause(state, paused, now);
+  });
 }
 
 /** Applies a change, then does whatever is due. An OS task waits for it, to keep the app awake. */
@@ -118,7 +127,7 @@ onConnectivityChange((online) => {
   reconnectSocket();
   wake((state) => state.failures > 0 && hurry(state));
 });
-onClaimsChanged(() => {
+onQueueChanged(() => {
   wake(hurry);
 });
 onBeforeWipe(stopTracking);

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { api } from '../api/client';
 import { wipeDevice } from '../api/credentials';
 import { logFailure } from '../api/logFailure';
-import { drainQueue, hasQueued, reviseQueuedPoints } from '../api/queue';
+import { drainQueue, listPendingRequests, reviseQueuedPoints } from '../api/queue';
 import { listAlertsToAck, noteAlertsAcked, receiveAlerts } from './alerts';
 import { isForeground } from './appState';
 import { noteCheckIn, noteFailedCheckIn } from './engine/checkIns';
@@ -29,8 +29,7 @@ export function checkInIfDue(link) {
     const { checkInAt } = await updateTracker((state) => (news = state.news), link);
     if (checkInAt > Date.now()) return;
     try {
-      if (await hasQueued()) await uploadQueue(isCurrent);
-      else await checkIn([], isCurrent);
+      await uploadQueue(isCurrent);
       await updateTracker((state, now) => isCurrent() && noteCheckIn(state, news, now));
     } catch (error) {
       if (!error.offline) logFailure('check in')(error);
@@ -41,18 +40,44 @@ export function checkInIfDue(link) {
   });
 }
 
+// It always ends with a check-in, whose reply shows what the requests before it have changed.
 async function uploadQueue(isCurrent) {
-  const drain = () => drainQueue((points) => checkIn(points, isCurrent));
-  await drain().catch(async (error) => {
+  let owesCheckIn = true;
+  const senders = {
+    async sendPoints(points) {
+      await checkIn(points, isCurrent);
+      owesCheckIn = false;
+    },
+    sendRequest(request) {
+      owesCheckIn = true;
+      return send(request);
+    },
+  };
+  await drainQueue(senders).catch(async (error) => {
     if (error.code !== 'CLOCK_CHANGED') throw error;
     await checkIn([], isCurrent);
-    await drain();
+    await drainQueue(senders);
   });
+  if (owesCheckIn && isCurrent()) await checkIn([], isCurrent);
+}
+
+async function send({ method, url, body, dated, queuedAt }) {
+  const at = dated ? toIso(queuedAt - (await readState()).pointOffsetMs) : undefined;
+  await api.request({ method, url, data: { at, ...body } });
+}
+
+async function readState() {
+  let copy;
+  await updateTracker((state) => (copy = { ...state }));
+  return copy;
+}
+
+async function isPauseQueued() {
+  return (await listPendingRequests()).some((request) => request.isPause);
 }
 
 async function checkIn(points, isCurrent) {
-  let known;
-  await updateTracker((state) => (known = { ...state }));
+  const known = await readState();
   const ackAlertIds = await listAlertsToAck();
   const batteryPct = await readBattery();
   const sentAt = Date.now();
@@ -76,6 +101,7 @@ async function checkIn(points, isCurrent) {
     if (!isCurrent()) return;
     if (points.length === 0) await followClock(state, reply, sentAt);
     noteReply(state, reply, { sentAt, sentFixAt });
+    if (state.pendingPause !== null && !(await isPauseQueued())) state.pendingPause = null;
     await noteAlertsAcked(ackAlertIds);
     await receiveAlerts(reply.alerts);
     await remindOfDrives(state);

@@ -1,10 +1,9 @@
-import { setPaused } from '../../api/sharing';
 import { useFamily } from '../../context/FamilyContext';
 import { useAction } from '../../hooks/useAction';
 import { usePermissionSteps } from '../../hooks/usePermissionSteps';
 import { useTrackingStatus } from '../../hooks/useTrackingStatus';
 import { t } from '../../i18n';
-import { flushQueue, shareFromThisDevice } from '../../tracking';
+import { setOwnPause, shareFromThisDevice } from '../../tracking';
 import { openSettings, sharesWhenClosed } from '../../tracking/os/adapter';
 import Banner from '../ui/Banner';
 
@@ -21,14 +20,11 @@ const LOOKS = {
 /** The one thing that most stands between this device and sharing, with the way to fix it. */
 export default function SharingBanners() {
   const status = useTrackingStatus();
-  const { me, refreshFamily } = useFamily();
+  const { me } = useFamily();
   const steps = usePermissionSteps();
   const settings = useAction(() => openSettings(status.permission));
   const takeOver = useAction(shareFromThisDevice);
-  const resume = useAction(async () => {
-    await setPaused(me.id, false);
-    await Promise.all([refreshFamily(), flushQueue()]);
-  });
+  const resume = useAction(() => setOwnPause(me.id, false));
 
   const problem = status && problemOf(status);
   if (!problem) return null;

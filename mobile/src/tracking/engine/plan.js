@@ -1,6 +1,6 @@
 import { distanceM } from '@family/common/geo';
 import { SECOND } from '@family/common/time';
-import { liveUntil } from './state';
+import { liveUntil, sharingOf } from './state';
 
 /** The levels that use high accuracy, and how often each takes a fix. */
 export const FIX_INTERVAL_MS = { live: 15 * SECOND, burst: 5 * SECOND };
@@ -11,12 +11,12 @@ const EXIT_MARGIN_M = 75;
 const BLOCKING_PERMISSIONS = [null, 'undetermined', 'denied', 'servicesOff'];
 
 export function isCapturing(state) {
-  return state.enabled && state.sharing === 'on' && !isBlocked(state);
+  return state.enabled && sharingOf(state) === 'on' && !isBlocked(state);
 }
 
 /** Whether all that is missing is the server's first answer. */
 export function isStarting(state) {
-  return state.enabled && state.sharing === null && !isBlocked(state);
+  return state.enabled && sharingOf(state) === null && !isBlocked(state);
 }
 
 export function isLive(state, now) {
@@ -54,8 +54,8 @@ function isBlocked(state) {
 
 function levelFor(state, now) {
   // Only a guardian can resume a paused child, and their phone has to wake to hear of it.
-  const listening = state.sharing === 'paused' && state.isChildDevice;
-  if (!state.enabled || (state.sharing !== 'on' && !listening)) return 'off';
+  const listening = state.pendingPause || (state.sharing === 'paused' && state.isChildDevice);
+  if (!state.enabled || (sharingOf(state) !== 'on' && !listening)) return 'off';
   if (isBlocked(state)) return 'blocked';
   if (listening) return 'rest';
   if (state.permission !== 'approximate') {

@@ -16,6 +16,8 @@ export function initialState() {
     isChildDevice: false,
     permission: null,
     seenAt: 0,
+    // True for a pause, or false for a resume, that was made here and is still in the queue.
+    pendingPause: null,
 
     // What the server last said.
     sharing: null,
@@ -65,6 +67,17 @@ export function notePermission(state, permission, now) {
   if (permission === state.permission) return;
   state.permission = permission;
   announce(state, now);
+}
+
+export function noteOwnPause(state, paused, now) {
+  state.pendingPause = paused;
+  if (!paused) announce(state, now);
+}
+
+/** 'on', 'paused' or 'otherDevice', or null until the server has said. */
+export function sharingOf({ sharing, pendingPause }) {
+  if (pendingPause) return 'paused';
+  return pendingPause === false && sharing === 'paused' ? 'on' : sharing;
 }
 
 /** A clock set back would stretch every deadline, so they are all dropped and asked for again. */

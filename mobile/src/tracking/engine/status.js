@@ -1,6 +1,6 @@
 import { MINUTE } from '@family/common/time';
 import { isLive, isStarting, planFor } from './plan';
-import { openWindows } from './state';
+import { openWindows, sharingOf } from './state';
 
 /** What this phone is doing and why, for its owner to read. */
 export function statusOf(state, now) {
@@ -10,7 +10,8 @@ export function statusOf(state, now) {
     level: planFor(state, now).level,
     starting: isStarting(state),
     permission: state.permission,
-    sharing: state.sharing,
+    sharing: sharingOf(state),
+    pendingPause: state.pendingPause,
     reasons: isLive(state, now) ? [...reasons, ...legs] : [],
     preciseMinutes: Math.ceil(state.precise.ms / MINUTE),
     uploadFailed: state.failures > 0,
