@@ -39,7 +39,7 @@ export async function startServer(settings, { jobs = true, ...given } = {}) {
       ...given,
     });
     if (settings.databaseUrl) {
-      const { joinCluster } = await import('./realtime/cluster.js');
+      const { joinCluster } = await import('./joinCluster.js');
       closers.push(joinCluster(app.io, settings.databaseUrl, log));
     }
     closers.push(() => stopServing(app));

@@ -8,7 +8,7 @@ import { Server } from 'socket.io';
 import { DAY, MINUTE } from '@family/common/time';
 import { createLog } from '../src/log.js';
 import { lockStatesOfDevices } from '../src/models/trackingStates.js';
-import { joinCluster } from '../src/realtime/cluster.js';
+import { joinCluster } from '../src/joinCluster.js';
 import { pay, startCheck } from './support/cards.js';
 import {
   addLeg,
@@ -96,9 +96,9 @@ test('two server processes behave as one', onPostgres, async (t) => {
   });
 });
 
-// cluster.js batches this adapter's notifications and manages its listening connection, and both
+// joinCluster.js batches this adapter's notifications and manages its listening connection, and both
 // depend on how the adapter uses its pool. Read its util.js again before changing this version.
-test('the PostgreSQL adapter is the release that cluster.js was written against', () => {
+test('the PostgreSQL adapter is the release that joinCluster.js was written against', () => {
   const manifest = new URL('../package.json', import.meta.resolve('@socket.io/postgres-adapter'));
   assert.equal(JSON.parse(readFileSync(manifest)).version, '0.5.0');
 });

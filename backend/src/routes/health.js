@@ -1,8 +1,7 @@
-import { ping } from '../models/upkeep.js';
+import { checkHealth } from '../services/upkeep/health.js';
 
 export default async function healthRoutes(api, { ctx }) {
-  api.get('/health', { access: 'public', about: '200 when the database answers' }, async () => {
-    await ping(ctx.db);
-    return { status: 'ok' };
-  });
+  api.get('/health', { access: 'public', about: '200 when the database answers' }, () =>
+    checkHealth(ctx),
+  );
 }

@@ -1,6 +1,6 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { createClient, createPool } from '../models/postgres.js';
-import { createBatcher } from '../services/base/batcher.js';
+import { createClient, createPool } from './models/postgres.js';
+import { createBatcher } from './services/base/batcher.js';
 
 const EVENTS_PER_STATEMENT = 1000;
 // A notification must be under 8,000 bytes, with the number that is added to it here.
