@@ -1,5 +1,7 @@
-import { comingLegs, legMatches } from './legs.js';
+import { sql } from 'kysely';
+import { idsIn } from './dialect.js';
 import { insertAll, keepingExisting } from './inserts.js';
+import { comingLegs, legMatches } from './legs.js';
 
 export function insertLegRiders(db, rows) {
   return insertAll(db, 'legRiders', rows, keepingExisting);
@@ -18,52 +20,114 @@ export function listStandingRiders(db, carpoolId) {
     .execute();
 }
 
+export async function deleteStandingRiders(db, carpoolId, memberIds) {
+  await db
+    .deleteFrom('standingRiders')
+    .where('carpoolId', '=', carpoolId)
+    .where('riderMemberId', 'in', memberIds)
+    .execute();
+}
+
 /** The riders of the legs that `match`. */
 export function listRiders(db, match) {
   return db
     .selectFrom('legs')
     .innerJoin('legRiders', 'legRiders.legId', 'legs.id')
     .innerJoin('members', 'members.id', 'legRiders.riderMemberId')
-    .select(['legId', 'riderMemberId', 'displayName', 'familyId'])
+    .innerJoin('families', 'families.id', 'members.familyId')
+    .select(['legId', 'riderMemberId', 'mark', 'markedAt'])
+    .select(['displayName', 'familyId', 'families.name as familyName'])
     .where(legMatches(match))
     .execute();
 }
 
-export async function listRidersGuardianIds(db, legId) {
-  const rows = await db
+/**
+ * Each guardian of each rider, to join against: `legId`, `riderMemberId`, `familyId` and
+ * `guardianId`. A family that leaves a carpool takes its riders along, so all of them are in it.
+ */
+export function ridersGuardians(db) {
+  return db
     .selectFrom('legRiders')
     .innerJoin('members as rider', 'rider.id', 'legRiders.riderMemberId')
     .innerJoin('members as guardian', 'guardian.familyId', 'rider.familyId')
-    .select('guardian.id')
+    .select(['legId', 'riderMemberId', 'rider.familyId', 'guardian.id as guardianId'])
+    .where('guardian.role', '=', sql.lit('guardian'))
+    .as('ridersGuardians');
+}
+
+/** `{ legId, familyId, guardianId }`, once for each leg and each guardian who has a rider on it. */
+export function listRidersGuardians(db, legIds) {
+  return db
+    .selectFrom(ridersGuardians(db))
+    .select(['legId', 'familyId', 'guardianId'])
     .distinct()
-    .where('legId', '=', legId)
-    .where('guardian.role', '=', 'guardian')
-    .execute();
-  return rows.map((row) => row.id);
-}
-
-export async function deleteLegRider(db, legId, riderMemberId) {
-  await db
-    .deleteFrom('legRiders')
-    .where('legId', '=', legId)
-    .where('riderMemberId', '=', riderMemberId)
+    .where('legId', 'in', idsIn(db, JSON.stringify(legIds)))
     .execute();
 }
 
-/** Takes these riders off a carpool: off its legs still to come at `now`, or with no `now` off all. */
-export async function deleteCarpoolRiders(db, carpoolId, memberIds, now) {
+export async function listRidersGuardianIds(db, legId) {
+  return (await listRidersGuardians(db, [legId])).map(({ guardianId }) => guardianId);
+}
+
+// A `scope` below is `{ carpoolId, now, only }`: a carpool's legs that are still to come at `now`,
+// or all of them with no `now`, and of those only the ones whose columns equal `only`.
+function legsIn(db, { carpoolId, now, only = {} }) {
   const legs =
     now === undefined
       ? db.selectFrom('legs').where('carpoolId', '=', carpoolId)
       : comingLegs(db, carpoolId, now);
-  await db
+  return legs.where((eb) => eb.and(only)).select('legs.id');
+}
+
+/** Puts a rider on the legs in `scope`, and gives `{ legId, riderMemberId }` for each new seat. */
+export function seatRider(db, scope, riderMemberId) {
+  return db
+    .insertInto('legRiders')
+    .columns(['legId', 'riderMemberId'])
+    .expression(legsIn(db, scope).select(sql`cast(${riderMemberId} as text)`.as('riderMemberId')))
+    .$call(keepingExisting)
+    .returning(['legId', 'riderMemberId'])
+    .execute();
+}
+
+/** Takes riders off the legs in `scope`, and gives `{ legId, riderMemberId, mark }` for each seat. */
+export function unseatRiders(db, scope, memberIds) {
+  return db
     .deleteFrom('legRiders')
     .where('riderMemberId', 'in', memberIds)
-    .where('legId', 'in', legs.select('id'))
+    .where('legId', 'in', legsIn(db, scope))
+    .returning(['legId', 'riderMemberId', 'mark'])
     .execute();
-  await db
-    .deleteFrom('standingRiders')
-    .where('carpoolId', '=', carpoolId)
-    .where('riderMemberId', 'in', memberIds)
+}
+
+export async function hasLegWithMoreRiders(db, scope, limit) {
+  const riderCount = (eb) =>
+    eb
+      .selectFrom('legRiders')
+      .select(({ fn }) => fn.countAll().as('count'))
+      .whereRef('legId', '=', 'legs.id');
+  return Boolean(await legsIn(db, scope).where(riderCount, '>', limit).limit(1).executeTakeFirst());
+}
+
+/** The members of a family who ride in a carpool, on every leg or on any one. */
+export async function listFamilyRiderIds(db, carpoolId, familyId) {
+  const hasRow = (eb, rows) =>
+    eb.exists(
+      rows
+        .select('riderMemberId')
+        .whereRef('riderMemberId', '=', 'members.id')
+        .where('carpoolId', '=', carpoolId),
+    );
+  const riders = await db
+    .selectFrom('members')
+    .select('id')
+    .where('familyId', '=', familyId)
+    .where((eb) =>
+      eb.or([
+        hasRow(eb, eb.selectFrom('standingRiders')),
+        hasRow(eb, eb.selectFrom('legRiders').innerJoin('legs', 'legs.id', 'legId')),
+      ]),
+    )
     .execute();
+  return riders.map(({ id }) => id);
 }

@@ -8,16 +8,22 @@ import {
   saveCarpoolFamilies,
   updateCarpoolRow,
 } from '../../models/carpools.js';
+import { listCarpoolGuardians, listClaimedLegs } from '../../models/drives.js';
 import { revokeCarpoolInvites } from '../../models/invites.js';
-import { listComingLegs } from '../../models/legs.js';
 import { listMembers } from '../../models/members.js';
-import { deleteCarpoolRiders } from '../../models/riders.js';
-import { raiseAlerts } from '../alerts/alerts.js';
+import { deleteStandingRiders, unseatRiders } from '../../models/riders.js';
+import { deleteScheduleLink } from '../../models/scheduleLinks.js';
+import { deleteStopRow } from '../../models/stops.js';
 import { tellMembers } from '../base/announcements.js';
 import { assertGuardian } from '../base/callers.js';
+import { releaseLegs } from '../driving/claims.js';
+import { alertOfDeparture } from '../driving/departureAlerts.js';
+import { alertDrivers } from '../driving/driverAlerts.js';
+import { forgetRiderAtStop } from '../driving/stops.js';
 import { assertOrganizer, changeCarpool, tellCarpoolChanged } from './carpoolAccess.js';
 import { carpoolView } from './carpoolViews.js';
-import { reopenLeg } from './legs.js';
+import { eraseFamilyDestinations } from './destinations.js';
+import { alertOrganizers } from './organizerAlerts.js';
 
 const idsOf = (rows) => rows.map(({ id }) => id);
 
@@ -46,63 +52,77 @@ export async function joinCarpool(ctx, caller, carpoolId) {
   ]);
   await tellCarpoolChanged(ctx, carpoolId);
   const view = await carpoolView(ctx, caller, carpool);
-  if (families.length > 0)
-    await alertOrganizers(
-      ctx,
-      view,
-      view.families.find(({ id }) => id === familyId),
-    );
+  if (families.length > 0) {
+    await alertOrganizers(ctx, carpool, {
+      title: `A family joined ${carpool.name}`,
+      body: `${view.families.find(({ id }) => id === familyId).name} joined with an invite link.`,
+      data: { type: 'carpool:joined' },
+    });
+  }
   return view;
-}
-
-async function alertOrganizers(ctx, carpool, newcomer) {
-  const members = await listMembers(ctx.db, carpool.organizerFamilyId);
-  await raiseAlerts(
-    ctx,
-    members
-      .filter(({ role }) => role === 'guardian')
-      .map(({ id }) => ({
-        memberId: id,
-        title: `A family joined ${carpool.name}`,
-        body: `${newcomer.name} joined with an invite link.`,
-        data: { type: 'carpool:joined', carpoolId: carpool.id },
-      })),
-  );
 }
 
 /** A family leaves by its own choice, or is removed by the organizer. */
 export function removeFamily(ctx, caller, carpoolId, familyId) {
   return changeCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
-    if (!idsOf(await listJoinedFamilies(ctx.db, carpoolId)).includes(familyId)) throw notFound();
-    if (familyId !== caller.familyId) assertOrganizer(caller, carpool);
-    await withdraw(ctx, carpool, await listMembers(ctx.db, familyId), true);
+    const family = (await listJoinedFamilies(ctx.db, carpoolId)).find(({ id }) => id === familyId);
+    if (!family) throw notFound();
+    const wasRemoved = familyId !== caller.familyId;
+    if (wasRemoved) assertOrganizer(caller, carpool);
+    await withdrawFamily(ctx, carpool, await listMembers(ctx.db, familyId), {
+      familyName: family.name,
+      wasRemoved,
+      byMemberId: caller.memberId,
+    });
   });
 }
 
-/** Call it inside the transaction that erases these members of one family. */
+/** Call it inside the transaction that erases these members of one family. No alert names them. */
 export async function withdrawFromCarpools(ctx, members, { familyGoes }) {
-  for (const { id } of await listJoinedCarpools(ctx.db, members[0].familyId)) {
-    await withdraw(ctx, await lockCarpool(ctx.db, id), members, familyGoes);
+  const [{ familyId }] = members;
+  for (const { id } of await listJoinedCarpools(ctx.db, familyId)) {
+    const carpool = await lockCarpool(ctx.db, id);
+    if (familyGoes) await withdrawFamily(ctx, carpool, members, {});
+    else await withdrawMembers(ctx, carpool, members);
     await tellCarpoolChanged(ctx, id);
   }
+  if (familyGoes) await eraseFamilyDestinations(ctx, familyId);
 }
 
-async function withdraw(ctx, carpool, members, wholeFamily) {
+/** Takes members off a carpool as riders and as drivers, and gives the seats that they had. */
+async function takeOffLegs(ctx, carpool, members) {
   const memberIds = idsOf(members);
-  await deleteCarpoolRiders(ctx.db, carpool.id, memberIds);
-  for (const leg of await listComingLegs(ctx.db, carpool.id, ctx.clock.now())) {
-    if (memberIds.includes(leg.driverMemberId)) await reopenLeg(ctx, carpool, leg, 'released');
-  }
-  if (!wholeFamily) return;
+  const seats = await unseatRiders(ctx.db, { carpoolId: carpool.id }, memberIds);
+  await deleteStandingRiders(ctx.db, carpool.id, memberIds);
+  const claimed = await listClaimedLegs(ctx.db, carpool.id, ctx.clock.now());
+  const theirDrives = claimed.filter((leg) => memberIds.includes(leg.driverMemberId));
+  await releaseLegs(ctx, carpool, theirDrives);
+  return seats;
+}
 
-  const { familyId } = members[0];
-  await saveCarpoolFamilies(ctx.db, [
-    { carpoolId: carpool.id, familyId, status: 'left', joinedAt: 0 },
-  ]);
-  await revokeCarpoolInvites(ctx.db, carpool.id, familyId);
-  await tellMembers(ctx, memberIds, 'carpool:changed', { carpoolId: carpool.id });
-  if (carpool.organizerFamilyId !== familyId) return;
-  // The others still count on their rides, so the family that joined first takes over.
+async function withdrawMembers(ctx, carpool, members) {
+  for (const member of members) await forgetRiderAtStop(ctx, carpool.id, member);
+  await alertDrivers(ctx, carpool, await takeOffLegs(ctx, carpool, members), {
+    type: 'leg:riders',
+    title: (rides) => `A rider was taken off ${rides} that you drive`,
+  });
+}
+
+async function withdrawFamily(ctx, carpool, members, departure) {
+  const key = { carpoolId: carpool.id, familyId: members[0].familyId };
+  const guardians = await listCarpoolGuardians(ctx.db, carpool.id);
+  const seats = await takeOffLegs(ctx, carpool, members);
+  await deleteStopRow(ctx.db, key);
+  await deleteScheduleLink(ctx.db, carpool.id, key.familyId);
+  await saveCarpoolFamilies(ctx.db, [{ ...key, status: 'left', joinedAt: 0 }]);
+  await revokeCarpoolInvites(ctx.db, carpool.id, key.familyId);
+  await tellMembers(ctx, idsOf(members), 'carpool:changed', { carpoolId: carpool.id });
+  const heirId = carpool.organizerFamilyId === key.familyId ? await handOver(ctx, carpool) : null;
+  await alertOfDeparture(ctx, carpool, { ...departure, ...key, guardians, seats, heirId });
+}
+
+/** The others still count on their rides, so the family that joined first takes over. */
+async function handOver(ctx, carpool) {
   const [heir] = await listJoinedFamilies(ctx.db, carpool.id);
   if (heir)
     await updateCarpoolRow(ctx.db, carpool.id, {
@@ -110,4 +130,5 @@ async function withdraw(ctx, carpool, members, wholeFamily) {
       destinationPlaceId: null,
     });
   else await deleteCarpoolRow(ctx.db, carpool.id);
+  return heir?.id;
 }

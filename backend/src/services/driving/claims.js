@@ -1,0 +1,129 @@
+import { conflict, forbidden, notFound, Refusal } from '../../errors.js';
+import { listCarpoolLegsById, setDriver } from '../../models/drives.js';
+import { listRidersGuardians } from '../../models/riders.js';
+import { raiseAlerts } from '../alerts/alerts.js';
+import { requestCheckIn } from '../base/announcements.js';
+import { groupBy, indexBy } from '../base/groupBy.js';
+import { changeCarpool } from '../carpools/carpoolAccess.js';
+import { assertNotOver, changeLeg } from '../carpools/legs.js';
+import { announceModes } from '../location/trackingModes.js';
+import { resetLegProgress } from './legProgress.js';
+import { aboutRides, countRides, needsDriverTitle } from './rideWords.js';
+import { firstName } from './riderViews.js';
+
+// Every change here is made under the carpool's lock, which is what makes claims first come,
+// first served.
+
+export function assertDriver(caller, leg) {
+  if (leg.driverMemberId !== caller.memberId)
+    throw forbidden("Only this leg's driver can do this.");
+}
+
+/** Has these drivers' phones learn that the times during which they are seen have changed. */
+export async function wakeDrivers(ctx, memberIds) {
+  if (memberIds.length === 0) return;
+  await announceModes(ctx, memberIds);
+  await requestCheckIn(ctx, memberIds);
+}
+
+/** Refuses a claim that cannot stand. `shown` is what the driver saw of the leg. */
+function assertClaimable(ctx, caller, leg, shown) {
+  if (!leg) throw notFound();
+  assertNotOver(ctx, leg);
+  if (leg.driverMemberId === caller.memberId) return;
+  if (leg.driverMemberId) throw conflict('LEG_TAKEN', 'Someone else took this leg');
+  if (Object.entries(shown).some(([column, value]) => leg[column] !== value))
+    throw conflict('LEG_MOVED', "This leg's time has changed. Look at it again.");
+}
+
+export function claimLeg(ctx, caller, legId, shown) {
+  return changeLeg(ctx, caller, legId, (ctx, leg, carpool) => {
+    assertClaimable(ctx, caller, leg, shown);
+    return takeLegs(ctx, caller, carpool, [leg]);
+  });
+}
+
+/** Claims each leg that is still to be had, and says why each of the others was not. */
+export function claimLegs(ctx, caller, carpoolId, claims) {
+  const shownById = indexBy(claims, 'id');
+  return changeCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
+    const legs = indexBy(await listCarpoolLegsById(ctx.db, carpoolId, [...shownById.keys()]), 'id');
+    const refused = [];
+    for (const [legId, shown] of shownById) {
+      try {
+        assertClaimable(ctx, caller, legs.get(legId), shown);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        refused.push({ legId, code: error.code, error: error.message });
+        legs.delete(legId);
+      }
+    }
+    await takeLegs(ctx, caller, carpool, [...legs.values()]);
+    return { claimed: [...legs.keys()], refused };
+  });
+}
+
+async function takeLegs(ctx, caller, carpool, claimable) {
+  const legs = claimable.filter((leg) => !leg.driverMemberId);
+  if (legs.length === 0) return;
+  await changeDriver(ctx, legs, caller.memberId);
+  const readers = await legsByGuardian(ctx, legs);
+  readers.delete(caller.memberId);
+  await raiseAlerts(
+    ctx,
+    [...readers].map(([memberId, theirLegs]) => ({
+      memberId,
+      aboutMemberId: caller.memberId,
+      title: `${firstName(caller.displayName)} will drive ${countRides(theirLegs)}`,
+      ...aboutRides('leg:covered', carpool, theirLegs),
+    })),
+  );
+}
+
+export function releaseLeg(ctx, caller, legId) {
+  return changeLeg(ctx, caller, legId, (ctx, leg, carpool) => {
+    assertDriver(caller, leg);
+    assertNotOver(ctx, leg);
+    if (ctx.clock.now() >= leg.windowStart)
+      throw conflict('LEG_STARTED', 'This leg has started, so it cannot be released.');
+    return releaseLegs(ctx, carpool, [leg], caller.memberId);
+  });
+}
+
+/**
+ * Takes legs from their drivers, with one alert for each of their riders' guardians and for a
+ * driver who `releasedBy` choice. It names nobody, so it outlives a driver who is being erased.
+ */
+export async function releaseLegs(ctx, carpool, legs, releasedBy) {
+  if (legs.length === 0) return;
+  await changeDriver(ctx, legs, null);
+  const readers = await legsByGuardian(ctx, legs);
+  if (releasedBy) readers.set(releasedBy, legs);
+  await raiseAlerts(
+    ctx,
+    [...readers].map(([memberId, theirLegs]) => ({
+      memberId,
+      title: needsDriverTitle(theirLegs),
+      ...aboutRides('leg:released', carpool, theirLegs),
+    })),
+  );
+}
+
+async function changeDriver(ctx, legs, driverMemberId) {
+  const legIds = legs.map(({ id }) => id);
+  await setDriver(ctx.db, legIds, driverMemberId);
+  await resetLegProgress(ctx, legIds);
+  await wakeDrivers(ctx, [...new Set(legs.map((leg) => driverMemberId ?? leg.driverMemberId))]);
+}
+
+/** A Map from each guardian to those of these legs that they have a rider on, soonest first. */
+async function legsByGuardian(ctx, legs) {
+  const byId = indexBy(legs, 'id');
+  const guardians = groupBy(await listRidersGuardians(ctx.db, [...byId.keys()]), 'guardianId');
+  return new Map(
+    [...guardians].map(([guardianId, rows]) => [
+      guardianId,
+      rows.map(({ legId }) => byId.get(legId)).sort((a, b) => a.windowStart - b.windowStart),
+    ]),
+  );
+}

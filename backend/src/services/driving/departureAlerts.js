@@ -1,0 +1,48 @@
+import { raiseAlerts } from '../alerts/alerts.js';
+import { legsByDriver } from './driverAlerts.js';
+import { countRides } from './rideWords.js';
+
+/**
+ * Tells the organizer, the drivers of the family's `seats` and the family itself that it has gone
+ * from a carpool, in one alert each. `guardians` are all that the carpool had, and `heirId` is the
+ * family that takes over as organizer. A family that is being erased has no `familyName`.
+ */
+export async function alertOfDeparture(ctx, carpool, departure) {
+  const drivers = await legsByDriver(ctx, carpool, departure.seats);
+  const alerts = departure.guardians.flatMap((guardian) => {
+    const alert =
+      guardian.familyId === departure.familyId
+        ? toThoseWhoGo(carpool, departure)
+        : toThoseWhoStay(carpool, departure, guardian, drivers.get(guardian.id));
+    // Whoever did it keeps a record of it, and needs no sound.
+    const quiet = guardian.id === departure.byMemberId;
+    return alert ? { ...alert, memberId: guardian.id, quiet } : [];
+  });
+  await raiseAlerts(ctx, alerts);
+}
+
+const typeOf = ({ wasRemoved }) => (wasRemoved ? 'carpool:removed' : 'carpool:left');
+const titleFor = (who, carpool, { wasRemoved }) =>
+  `${who} ${wasRemoved ? 'was removed from' : 'left'} ${carpool.name}`;
+
+function toThoseWhoGo(carpool, departure) {
+  if (!departure.familyName) return null;
+  return {
+    title: titleFor('Your family', carpool, departure),
+    body: 'Nobody in it will collect your riders, and your drives are released.',
+    data: { type: typeOf(departure) },
+  };
+}
+
+function toThoseWhoStay(carpool, departure, guardian, theirLegs) {
+  const isHeir = guardian.familyId === departure.heirId;
+  if (!isHeir && !theirLegs && guardian.familyId !== carpool.organizerFamilyId) return null;
+  const effect = theirLegs
+    ? `Their riders are off ${countRides(theirLegs)} that you drive.`
+    : 'Their riders are off every ride, and their drives are released.';
+  return {
+    title: titleFor(departure.familyName ?? 'A family', carpool, departure),
+    body: isHeir ? `Your family now organizes it. ${effect}` : effect,
+    data: { type: typeOf(departure), carpoolId: carpool.id },
+  };
+}

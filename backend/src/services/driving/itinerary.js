@@ -1,0 +1,116 @@
+import { LRUCache } from 'lru-cache';
+import { MINUTE } from '@family/common/time';
+import { listRiderProgress } from '../../models/marks.js';
+import { findMember } from '../../models/members.js';
+import { findStop, listStopsOfLeg } from '../../models/stops.js';
+import { groupBy } from '../base/groupBy.js';
+import { legDestination } from '../carpools/destinations.js';
+import { estimateTimes } from '../region/eta.js';
+import { shortestOrder } from './shortestOrder.js';
+
+// The driver's list, each ETA and each update all come from `planRest`, so they agree on the order.
+
+/** What a claimed leg's drive is made of. `home` is the stop of the driver's own family. */
+export async function loadDrive(ctx, carpool, leg) {
+  const riders = await listRiderProgress(ctx.db, leg.id);
+  const ridersByFamily = groupBy(riders, 'familyId');
+  const stops = await listStopsOfLeg(ctx.db, leg);
+  const driver = await findMember(ctx.db, leg.driverMemberId);
+  return {
+    leg,
+    driver,
+    riders,
+    stops: stops.map((stop) => ({ ...stop, riders: ridersByFamily.get(stop.familyId) ?? [] })),
+    destination: await legDestination(ctx, carpool, leg),
+    home: driver && (await findStop(ctx.db, { carpoolId: carpool.id, familyId: driver.familyId })),
+  };
+}
+
+export const isWaiting = ({ mark }) => mark === 'waiting';
+export const isAboard = ({ mark }) => mark === 'aboard';
+
+export const stopOf = (drive, familyId) => drive.stops.find((stop) => stop.familyId === familyId);
+
+/** Where a family's riders get in and where they get out. Either may be unknown. */
+export function endsOfRide(drive, familyId) {
+  const [stop, { destination }] = [stopOf(drive, familyId), drive];
+  return drive.leg.direction === 'to'
+    ? { pickup: stop, dropOff: destination }
+    : { pickup: destination, dropOff: stop };
+}
+
+/** The riders whom the driver has still to mark at this stop. */
+export function ridersDueAt(drive, stop) {
+  const isRideHome = drive.leg.direction === 'from';
+  return stop.riders.filter((rider) => isWaiting(rider) || (isRideHome && isAboard(rider)));
+}
+
+// A driver who forgets to mark a rider is not sent back, so a stop that they have been to is behind.
+function isAhead(drive, stop) {
+  const reached = drive.leg.direction === 'to' ? 'reachedPickup' : 'reachedDropOff';
+  return ridersDueAt(drive, stop).some((rider) => !rider[reached]);
+}
+
+function hasYetToCollect({ riders }) {
+  const wasThere = (rider) => rider.reachedPickup || ['aboard', 'dropped'].includes(rider.mark);
+  return !riders.some(wasThere);
+}
+
+/**
+ * The rest of a drive from `origin`, or from its first call when that is null. Gives the `stops`
+ * that are still ahead in the order of the shortest whole drive, and `secTo(place)`, the seconds to
+ * a stop or the destination by way of the calls before it. Call it outside a transaction.
+ */
+export async function planRest(ctx, drive, origin) {
+  const { leg, destination, home } = drive;
+  const places = [...drive.stops, destination, home].filter(Boolean);
+  const { secBetween, approximate } = await roadTimes(ctx, origin, places);
+  const isRideThere = leg.direction === 'to';
+  const first = !isRideThere && hasYetToCollect(drive) ? destination : null;
+  const end = isRideThere ? destination : home;
+
+  const ahead = drive.stops.filter((stop) => isAhead(drive, stop));
+  const stops = shortestOrder({
+    fromStart: ahead.map((stop) => secBetween(first ?? origin, stop)),
+    between: ahead.map((from) => ahead.map((to) => secBetween(from, to))),
+    toEnd: ahead.map((stop) => secBetween(stop, end)),
+  }).map((index) => ahead[index]);
+
+  const arrivals = new Map();
+  let [previous, total] = [origin, 0];
+  for (const place of [first, ...stops, end].filter(Boolean)) {
+    total += secBetween(previous, place);
+    arrivals.set(place, total);
+    previous = place;
+  }
+  return { stops, approximate, secTo: (place) => arrivals.get(place) ?? secBetween(origin, place) };
+}
+
+// An unknown start or end costs nothing, so the drive begins or ends at whichever stop suits it.
+async function roadTimes(ctx, origin, places) {
+  const [among, fromOrigin] = await Promise.all([
+    rememberedTimes(ctx, places, places),
+    rememberedTimes(ctx, origin ? [origin] : [], places),
+  ]);
+  const rowOf = (from) => (from === origin ? fromOrigin.sec[0] : among.sec[places.indexOf(from)]);
+  return {
+    approximate: among.approximate || fromOrigin.approximate,
+    secBetween: (from, to) => (from && to ? rowOf(from)[places.indexOf(to)] : 0),
+  };
+}
+
+// Every waiting parent asks after each fix, and the stops stay where they are, so answers are
+// shared. They are kept briefly, so that a fallback after a routing failure does not last.
+const timesByRegion = new WeakMap();
+
+function rememberedTimes(ctx, sources, targets) {
+  if (sources.length === 0 || targets.length === 0) return { sec: [], approximate: false };
+  if (!timesByRegion.has(ctx.region))
+    timesByRegion.set(ctx.region, new LRUCache({ max: 2000, ttl: 2 * MINUTE }));
+  const cache = timesByRegion.get(ctx.region);
+  const points = [sources, targets].map((list) => list.map(({ lat, lng }) => ({ lat, lng })));
+  const key = JSON.stringify(points);
+  const times = cache.get(key) ?? estimateTimes(ctx, ...points);
+  cache.set(key, times, { noUpdateTTL: true });
+  return times;
+}

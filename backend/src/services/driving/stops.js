@@ -1,0 +1,77 @@
+import { DAY } from '@family/common/time';
+import { listJoinedCarpools } from '../../models/carpools.js';
+import { listClaimedLegs } from '../../models/drives.js';
+import { listFamilyRiderIds, listRidersGuardians } from '../../models/riders.js';
+import { deleteStopRow, findStop, saveStopRow } from '../../models/stops.js';
+import { assertGuardian } from '../base/callers.js';
+import { changeCarpool, joinedCarpool } from '../carpools/carpoolAccess.js';
+import { alertDrivers } from './driverAlerts.js';
+import { firstName } from './riderViews.js';
+
+// The one stop that a family may give each of its carpools. driverStops.js is the driver's side.
+
+const UNNAMED_LABEL = 'Family stop';
+
+export async function readOwnStop(ctx, caller, carpoolId) {
+  await joinedCarpool(ctx, caller, carpoolId);
+  assertGuardian(caller);
+  return (await findStop(ctx.db, { carpoolId, familyId: caller.familyId })) ?? null;
+}
+
+/** Saves the family's stop, or with null removes it. */
+export function setOwnStop(ctx, caller, carpoolId, stop) {
+  return changeCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
+    const key = { carpoolId, familyId: caller.familyId };
+    const before = await findStop(ctx.db, key);
+    await (stop ? saveStopRow(ctx.db, key, stop) : deleteStopRow(ctx.db, key));
+    if (before && (before.lat !== stop?.lat || before.lng !== stop?.lng))
+      await alertNextDrivers(ctx, caller, carpool);
+  });
+}
+
+// A driver of the coming day may have looked already, and would go to the old stop.
+async function alertNextDrivers(ctx, caller, carpool) {
+  const now = ctx.clock.now();
+  const claimed = await listClaimedLegs(ctx.db, carpool.id, now);
+  const soonIds = claimed.filter(({ windowStart }) => windowStart <= now + DAY).map(({ id }) => id);
+  const seats = (await listRidersGuardians(ctx.db, soonIds)).filter(
+    ({ familyId }) => familyId === caller.familyId,
+  );
+  await alertDrivers(ctx, carpool, seats, {
+    type: 'leg:stop',
+    except: caller.memberId,
+    title: () => 'A stop on your drive has changed',
+  });
+}
+
+/** The stops at which a member is collected, for a child's export. */
+export async function stopsOfRider(ctx, { id, familyId }) {
+  const stops = [];
+  for (const carpool of await listJoinedCarpools(ctx.db, familyId)) {
+    const stop = await findStop(ctx.db, { carpoolId: carpool.id, familyId });
+    if (stop && (await listFamilyRiderIds(ctx.db, carpool.id, familyId)).includes(id))
+      stops.push({ carpoolName: carpool.name, ...stop });
+  }
+  return stops;
+}
+
+/**
+ * Call it before a member who is being erased is taken off the carpool. The stop goes if they were
+ * the family's only rider. If not, it stays for the others, without any text that names them.
+ */
+export async function forgetRiderAtStop(ctx, carpoolId, { id, familyId, displayName }) {
+  const key = { carpoolId, familyId };
+  const stop = await findStop(ctx.db, key);
+  if (!stop) return;
+  const riderIds = await listFamilyRiderIds(ctx.db, carpoolId, familyId);
+  if (riderIds.length === 1 && riderIds[0] === id) return deleteStopRow(ctx.db, key);
+  const namesThem = (text) => asWords(text ?? '').includes(asWords(firstName(displayName)));
+  await saveStopRow(ctx.db, key, {
+    ...stop,
+    label: namesThem(stop.label) ? UNNAMED_LABEL : stop.label,
+    note: namesThem(stop.note) ? null : stop.note,
+  });
+}
+
+// Each word stands between spaces, so that "Mia's gate" names Mia and "Miami Road" does not.
+const asWords = (text) => ` ${text.toLowerCase()} `.replace(/[^\p{L}\p{N}]+/gu, ' ');
