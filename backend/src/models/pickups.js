@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { locking } from './dialect.js';
+import { idsIn, locking } from './dialect.js';
 import { keepingExisting } from './inserts.js';
 
 function pickups(db) {
@@ -10,7 +10,7 @@ function pickups(db) {
     .leftJoin('places', 'places.id', 'pickups.placeId')
     .selectAll('pickups')
     .select(['driver.displayName as driverName', 'rider.displayName as riderName'])
-    .select(['places.name as placeName', 'places.lat as placeLat', 'places.lng as placeLng']);
+    .select('places.name as placeName');
 }
 
 const isActive = (eb) => eb('pickups.state', '=', sql.lit('active'));
@@ -28,11 +28,12 @@ export function lockPickup(db, id) {
   return pickups(db).where('pickups.id', '=', id).$call(locking(db, 'pickups')).executeTakeFirst();
 }
 
-export function findActivePickup(db, { driverMemberId, riderMemberId }) {
+export function lockActivePickup(db, { driverMemberId, riderMemberId }) {
   return pickups(db)
     .where(isActive)
     .where('driverMemberId', '=', driverMemberId)
     .where('riderMemberId', '=', riderMemberId)
+    .$call(locking(db, 'pickups'))
     .executeTakeFirst();
 }
 
@@ -47,15 +48,28 @@ export function listPickupsOf(db, memberIds, since) {
     .execute();
 }
 
+/** Each active pickup, with the time and accuracy of its driver's newest fix. */
 export function listActivePickups(db) {
   return db
     .selectFrom('pickups')
     .innerJoin('trackingStates', 'trackingStates.memberId', 'pickups.driverMemberId')
-    .select(['id', 'state', 'startedAt', 'etaAt', 'trackingStates.recordedAt as driverFixAt'])
+    .select(['id', 'state', 'startedAt', 'etaAt', 'recordedAt', 'accuracyM'])
     .where(isActive)
     .execute();
 }
 
 export async function updatePickup(db, id, changes) {
   await db.updateTable('pickups').set(changes).where('id', '=', id).execute();
+}
+
+/** Those of these alerts that are updates of a pickup in which this member is the rider. */
+export function listUpdatesAmong(db, riderMemberId, alertIds) {
+  return db
+    .selectFrom('alerts')
+    .innerJoin('pickups', 'pickups.id', 'alerts.topicId')
+    .innerJoin('members as rider', 'rider.id', 'pickups.riderMemberId')
+    .select(['pickups.id', 'driverMemberId', 'alerts.data', 'rider.deviceId as riderDeviceId'])
+    .where('alerts.id', 'in', idsIn(db, JSON.stringify(alertIds)))
+    .where('riderMemberId', '=', riderMemberId)
+    .execute();
 }

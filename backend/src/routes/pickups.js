@@ -2,12 +2,18 @@ import { z } from 'zod';
 import { idField } from '@family/common/inputs';
 import {
   cancelPickup,
+  changeTarget,
   describePickup,
   listPickups,
   startPickup,
 } from '../services/pickups/pickups.js';
 
-const pickupInput = z.object({ riderMemberId: idField, placeId: idField.nullish() });
+const pickupInput = z.object({
+  id: idField.optional(),
+  riderMemberId: idField,
+  placeId: idField.nullish(),
+});
+const targetInput = z.object({ placeId: idField.nullable() });
 
 export default async function pickupRoutes(api, { ctx }) {
   api.post(
@@ -38,6 +44,19 @@ export default async function pickupRoutes(api, { ctx }) {
     { access: 'member', about: '`pickup`, for its driver and rider only' },
     async ({ caller, params }) => ({
       pickup: await describePickup(ctx, caller, params.id),
+    }),
+  );
+
+  api.put(
+    '/pickups/:id/target',
+    {
+      access: 'member',
+      body: targetInput,
+      about:
+        "`pickup`, for its driver. A null `placeId` takes the rider's last position, however old. 403 `PLACE_NEEDED`, 409 `PICKUP_ENDED`",
+    },
+    async ({ caller, params, body }) => ({
+      pickup: await changeTarget(ctx, caller, params.id, body),
     }),
   );
 

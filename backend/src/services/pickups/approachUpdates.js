@@ -7,6 +7,11 @@ const FIRST_UPDATE_SEC = 600;
 const SECOND_UPDATE_SEC = 120;
 const FRESH_FIX_MS = 2 * MINUTE;
 
+export const ARRIVAL_RADIUS_M = 100;
+
+// For each pickup or leg, the last step in line on this server.
+const lastSteps = new Map();
+
 /** Whether a driver's fix is precise and recent enough to give an ETA or an arrival. */
 export function givesEta(fix, now) {
   return Boolean(fix) && isUsableFix(fix) && now - fix.recordedAt < FRESH_FIX_MS;
@@ -26,4 +31,14 @@ export function updateWords(update, driverName, { etaSec, approximate }) {
     title: `${driverName} is ${approximate ? 'roughly' : 'about'} ${minutes} min away`,
     body: update === 2 ? 'Time to head out.' : 'Time to get ready.',
   };
+}
+
+/**
+ * Calls `apply` with what `measuring` resolves to, once the earlier steps for this id are done. So
+ * routes can be asked for at once, and a slow answer neither loses an update nor undoes a newer one.
+ */
+export async function applyInOrder(id, measuring, apply) {
+  const step = Promise.allSettled([measuring, lastSteps.get(id)]).then(() => measuring.then(apply));
+  lastSteps.set(id, step);
+  await step.finally(() => lastSteps.get(id) === step && lastSteps.delete(id));
 }

@@ -1,4 +1,3 @@
-import { isUsableFix } from '@family/common/arrivals';
 import { distanceM } from '@family/common/geo';
 import { PICKUP_LIFETIME_MS } from '@family/common/limits';
 import { quietenAlerts } from '../../models/alerts.js';
@@ -11,134 +10,103 @@ import {
 } from '../../models/pickups.js';
 import { raiseAlerts } from '../alerts/alerts.js';
 import { requestCheckIn, tellMembers } from '../base/announcements.js';
-import { estimateEta } from './eta.js';
-import { ARRIVAL_RADIUS_M, dueUpdate, expiresAt, isFresh, pickupStateAt } from './pickupRules.js';
-import { announceModes } from '../location/trackingModes.js';
-import { pickupDriverFix, visibleFix } from '../visibility/visibility.js';
 import { transact } from '../base/work.js';
+import { announceModes } from '../location/trackingModes.js';
+import { estimateEta } from '../region/eta.js';
+import { applyInOrder, ARRIVAL_RADIUS_M, dueUpdate, givesEta } from './approachUpdates.js';
+import { endingAlerts, updateAlert } from './pickupAlerts.js';
+import { expiresAt, pickupStateAt } from './pickupRules.js';
+import { journeyOf, targetColumns } from './pickupTargets.js';
 
-const ENDING_TITLES = { cancelled: 'was cancelled', expired: 'has timed out' };
-
-// For each pickup, the last step in line on this server.
-const lastSteps = new Map();
+export const NO_ETA = { lastEtaSec: null, etaAt: null };
 
 const bothSides = (pickup) => [pickup.driverMemberId, pickup.riderMemberId];
 
-/** The driver's fix and the target, or null while either may not be used. */
-export async function journeyOf(ctx, pickup) {
-  const from = await pickupDriverFix(ctx, pickup.driverMemberId);
-  const to = pickup.placeId
-    ? { lat: pickup.placeLat, lng: pickup.placeLng }
-    : await visibleFix(ctx, pickup.driverMemberId, pickup.riderMemberId);
-  return from && to ? { from, to } : null;
+function tellBothSides(ctx, pickup) {
+  return tellMembers(ctx, bothSides(pickup), 'pickup:update', { id: pickup.id });
 }
 
 /** Tells both sides' apps and phones that a pickup has begun or ended. */
 export async function announcePickup(ctx, pickup) {
-  await tellMembers(ctx, bothSides(pickup), 'pickup:update', { id: pickup.id });
+  await tellBothSides(ctx, pickup);
   await announceModes(ctx, bothSides(pickup));
   await requestCheckIn(ctx, bothSides(pickup));
 }
 
-/**
- * Works out a pickup's ETA from the newest positions. Routes are asked for at once but applied in
- * order, so a slow answer neither loses an update nor overwrites a newer one.
- */
-export async function followPickup(ctx, id) {
-  const step = Promise.allSettled([measure(ctx, id), lastSteps.get(id)]).then(([measured]) => {
-    if (measured.status === 'rejected') throw measured.reason;
-    return measured.value && apply(ctx, id, measured.value);
-  });
-  lastSteps.set(id, step);
-  await step.finally(() => lastSteps.get(id) === step && lastSteps.delete(id));
+/** Stores these changes and tells both sides' apps, unless nothing differs. */
+export async function saveProgress(ctx, pickup, changes) {
+  if (Object.entries(changes).every(([column, value]) => pickup[column] === value)) return;
+  await updatePickup(ctx.db, pickup.id, changes);
+  await tellBothSides(ctx, pickup);
 }
 
+/** Works out a pickup's target and ETA from the newest positions. */
+export function followPickup(ctx, id) {
+  return applyInOrder(id, measure(ctx, id), (measured) => measured && apply(ctx, id, measured));
+}
+
+/** Gives null for a pickup that has ended, and no `etaAt` where the positions give no ETA. */
 async function measure(ctx, id) {
   const pickup = await findPickup(ctx.db, id);
   if (pickup?.state !== 'active') return null;
-  const journey = await journeyOf(ctx, pickup);
-  if (!journey) return { hidden: true };
-  const { from, to } = journey;
-  if (!isFresh(from.recordedAt, ctx.clock.now())) return null;
-  const etaAt = from.recordedAt;
-  if (isUsableFix(from) && distanceM(from, to) <= ARRIVAL_RADIUS_M) return { etaAt, arrived: true };
-  return { etaAt, ...(await estimateEta(ctx, from, to)) };
+  const { from, to } = await journeyOf(ctx, pickup);
+  if (!to || !givesEta(from, ctx.clock.now())) return {};
+  const basis = { etaAt: from.recordedAt, targetChanges: pickup.targetChanges };
+  if (distanceM(from, to) <= ARRIVAL_RADIUS_M) return { ...basis, arrived: true };
+  return { ...basis, eta: await estimateEta(ctx, from, to) };
 }
 
-function apply(ctx, id, { hidden, arrived, etaSec, approximate, etaAt }) {
+function apply(ctx, id, { etaAt, targetChanges, arrived, eta }) {
   return transact(ctx, async (ctx) => {
     const pickup = await lockPickup(ctx.db, id);
     if (!pickup || pickupStateAt(pickup, ctx.clock.now()) !== 'active') return;
-    // Sharing may have stopped while the route was being worked out.
-    if (!(await journeyOf(ctx, pickup))) {
-      if (pickup.lastEtaSec !== null)
-        await saveProgress(ctx, pickup, { lastEtaSec: null, etaAt: null });
-      return;
-    }
-    if (hidden || etaAt < pickup.etaAt) return;
+    // While the route was being worked out, sharing may have stopped or the target been changed.
+    const { from, to } = await journeyOf(ctx, pickup);
+    const target = targetColumns(to);
+    if (!from || !to) return saveProgress(ctx, pickup, { ...target, ...NO_ETA });
+    if (!etaAt || etaAt < pickup.etaAt || targetChanges !== pickup.targetChanges)
+      return saveProgress(ctx, pickup, target);
     if (arrived) return endPickup(ctx, id, 'arrived');
 
-    const update = dueUpdate(pickup, etaSec);
-    const sent = update && { [`sent${update}`]: 1 };
+    const update = dueUpdate(pickup, eta.etaSec);
     await saveProgress(ctx, pickup, {
-      lastEtaSec: etaSec,
-      approximate: Number(approximate),
+      ...target,
+      lastEtaSec: eta.etaSec,
+      approximate: Number(eta.approximate),
       etaAt,
-      ...sent,
+      ...(update && { [`sent${update}`]: 1 }),
     });
-    if (!update) return;
-    const minutes = Math.max(1, Math.round(etaSec / 60));
-    await alertRider(ctx, pickup, {
-      title: `${pickup.driverName} is ${approximate ? 'roughly' : 'about'} ${minutes} min away`,
-      body: update === 2 ? 'Time to head out.' : 'Time to get ready.',
-      data: { type: `pickup:${update}`, pickupId: id, etaSec, approximate },
-      topicId: id,
-    });
+    if (update) await raiseAlerts(ctx, [updateAlert(pickup, update, eta)]);
   });
 }
 
-async function saveProgress(ctx, pickup, changes) {
-  await updatePickup(ctx.db, pickup.id, changes);
-  await tellMembers(ctx, bothSides(pickup), 'pickup:update', { id: pickup.id });
-}
-
-function alertRider(ctx, pickup, alert) {
-  return raiseAlerts(ctx, [
-    { memberId: pickup.riderMemberId, aboutMemberId: pickup.driverMemberId, ...alert },
-  ]);
-}
-
-/** Ends an active pickup as arrived, cancelled or expired. Ending it again changes nothing. */
-export function endPickup(ctx, id, wanted) {
+/**
+ * Ends an active pickup as arrived, cancelled or expired. Ending it again changes nothing. Neither
+ * the member who cancelled it nor those who are leaving the family are alerted.
+ */
+export function endPickup(ctx, id, wanted, { cancelledBy, leavingIds = [] } = {}) {
   return transact(ctx, async (ctx) => {
     const pickup = await lockPickup(ctx.db, id);
     if (pickup?.state !== 'active') return;
     const endedAt = Math.min(ctx.clock.now(), expiresAt(pickup));
     const state = endedAt === expiresAt(pickup) ? 'expired' : wanted;
-    await updatePickup(ctx.db, id, { state, endedAt, lastEtaSec: state === 'arrived' ? 0 : null });
+    const lastEtaSec = state === 'arrived' ? 0 : null;
+    await updatePickup(ctx.db, id, { state, endedAt, lastEtaSec, ...targetColumns(null) });
     await quietenAlerts(ctx.db, id);
     if (state !== 'arrived') {
-      // It names nobody, so it outlives a driver who is leaving the family.
-      await alertRider(ctx, pickup, {
-        aboutMemberId: null,
-        title: `Your pickup ${ENDING_TITLES[state]}`,
-        body: 'No more updates will come. Check with your driver.',
-        data: { type: `pickup:${state}`, pickupId: id },
-      });
+      const isTold = ({ memberId }) => state === 'expired' || memberId !== cancelledBy;
+      await raiseAlerts(ctx, endingAlerts(pickup, state, leavingIds).filter(isTold));
     }
     await announcePickup(ctx, pickup);
   });
 }
 
-/** Call it inside the transaction that erases these members. */
+/** Cancels these members' pickups. Call it inside the transaction that erases them. */
 export async function endPickupsOf(ctx, members) {
+  const leavingIds = members.map((member) => member.id);
   const since = ctx.clock.now() - PICKUP_LIFETIME_MS;
-  for (const { id } of await listPickupsOf(
-    ctx.db,
-    members.map((member) => member.id),
-    since,
-  )) {
-    await endPickup(ctx, id, 'cancelled');
+  for (const { id } of await listPickupsOf(ctx.db, leavingIds, since)) {
+    await endPickup(ctx, id, 'cancelled', { leavingIds });
   }
 }
 
@@ -147,9 +115,10 @@ export async function sweepPickups(ctx) {
   const now = ctx.clock.now();
   const pickups = await listActivePickups(ctx.db);
   await Promise.all(
-    pickups.map(({ id, driverFixAt, ...pickup }) => {
+    pickups.map(({ id, recordedAt, accuracyM, ...pickup }) => {
       if (pickupStateAt(pickup, now) === 'expired') return endPickup(ctx, id, 'expired');
-      return driverFixAt > pickup.etaAt && isFresh(driverFixAt, now) && followPickup(ctx, id);
+      const isUnhandled = recordedAt > pickup.etaAt && givesEta({ recordedAt, accuracyM }, now);
+      return isUnhandled && followPickup(ctx, id);
     }),
   );
 }

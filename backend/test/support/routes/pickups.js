@@ -8,5 +8,9 @@ export default {
   ],
   'GET /pickups': [MEMBERS],
   'GET /pickups/:id': ['401 403 404 404 200 404 200', (f) => ({ ids: [f.pickup.id] })],
+  'PUT /pickups/:id/target': [
+    '401 403 404 404 403 404 200',
+    (f) => ({ ids: [f.pickup.id], body: { placeId: f.place.id } }),
+  ],
   'POST /pickups/:id/cancel': ['401 403 404 404 403 404 200', (f) => ({ ids: [f.pickup.id] })],
 };
