@@ -5,6 +5,11 @@ import { z } from 'zod';
 /** Where this machine reaches a server that listens on every address. */
 export const LOOPBACK_FOR = { '0.0.0.0': '127.0.0.1', '::': '::1' };
 
+export function addressOf(host, port) {
+  const name = LOOPBACK_FOR[host] ?? host;
+  return `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
+}
+
 const PORT_MESSAGE = 'use a whole number from 0 to 65535';
 const port = z.coerce
   .number(PORT_MESSAGE)

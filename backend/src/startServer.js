@@ -4,7 +4,7 @@ import { startJobs } from './jobs/index.js';
 import { createLog } from './log.js';
 import { openDatabase } from './models/database.js';
 import { checkSqliteLeftBehind } from './services/upkeep/postgresMove.js';
-import { LOOPBACK_FOR } from './settings.js';
+import { addressOf } from './settings.js';
 import { startCardProcessor } from './startCardProcessor.js';
 
 const IDLE_SWEEP_MS = 50;
@@ -53,11 +53,6 @@ export async function startServer(settings, { jobs = true, ...given } = {}) {
     await close();
     throw error;
   }
-}
-
-function addressOf(host, port) {
-  const name = LOOPBACK_FOR[host] ?? host;
-  return `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
 }
 
 // Requests in flight finish first. Sockets are only cut, so that phones reconnect by themselves.

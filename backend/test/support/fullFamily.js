@@ -26,6 +26,12 @@ export async function createFullFamily(backend, childName = 'Mia') {
 
   const carpool = await createCarpool([guardian, partner], { destinationPlaceId: place.id });
   await guardian.put(`/carpools/${carpool.id}/riders/${child.id}`, { shareName: true });
+  const stop = { label: '12 Elm Street', lat: 47.111222, lng: SCHOOL.lng };
+  await guardian.put(`/carpools/${carpool.id}/stop`, {
+    ...stop,
+    note: 'Blue door',
+    phone: '555-0100',
+  });
   const [leg, openLeg] = [
     await addLeg(guardian, carpool, now + 10 * MINUTE),
     await addLeg(guardian, carpool, now + 90 * MINUTE),

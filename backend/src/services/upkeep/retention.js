@@ -1,5 +1,6 @@
 import { RETENTION_MS } from '@family/common/limits';
 import { HOUR } from '@family/common/time';
+import { clearMarksBefore } from '../../models/marks.js';
 import { deletePoints } from '../../models/points.js';
 import { keepFirstValue, swapValue } from '../../models/serverValues.js';
 import { deleteOldRows, forgetLastPositions, listMemberIdsAfter } from '../../models/upkeep.js';
@@ -35,6 +36,7 @@ export async function purgeOldData(ctx) {
     await forgetLastPositions(ctx.db, memberIds, before);
     memberIds = await listMemberIdsAfter(ctx.db, memberIds.at(-1), MEMBERS_PER_CHUNK);
   }
+  await clearMarksBefore(ctx.db, before);
   for (const [table, column] of Object.entries(DATED_TABLES)) {
     await inChunks((limit) => deleteOldRows(ctx.db, table, column, { before, limit }));
   }
