@@ -1,5 +1,5 @@
 import { PRESENCE_LEASE_MS } from '@family/common/limits';
-import { deleteLeases, saveLeases } from '../../models/presence.js';
+import { deleteExpiredLeases, deleteLeases, saveLeases } from '../../models/presence.js';
 import { identify } from '../base/callers.js';
 import { announceModes } from './trackingModes.js';
 import { whatViewerSees } from '../visibility/visibility.js';
@@ -21,4 +21,8 @@ export function startWatching(ctx, { socketId, deviceId }, subjectMemberId) {
 /** Ends the leases that `match`: a socket's on one `subjectMemberId`, or all of that socket's. */
 export async function stopWatching(ctx, match) {
   await announceModes(ctx, await deleteLeases(ctx.db, match));
+}
+
+export function endExpiredLeases(ctx) {
+  return deleteExpiredLeases(ctx.db, ctx.clock.now());
 }

@@ -16,7 +16,7 @@ import { afterCommit, transact } from '../base/work.js';
 // The server says when a phone is live, and the phone holds that as a lease which it ends by itself.
 
 const WATCH_LEASE_MS = 60 * SECOND;
-// A suspended iPhone hears nothing, so it schedules its reminders well ahead.
+// A phone whose app has been ended hears nothing, so it schedules its reminders well ahead.
 const WINDOWS_AHEAD_MS = 14 * DAY;
 
 export const AT_REST = Object.freeze({ mode: 'rest', liveForSec: 0, reasons: [], windows: [] });
@@ -106,6 +106,7 @@ export async function announceStatuses(ctx, states) {
   for (const { memberId, deviceIds } of await devicesThatSeePins(ctx, [...byMember.keys()])) {
     ctx.sockets.toScreens(deviceIds, 'member:status', {
       memberId,
+      batteryPct: byMember.get(memberId).batteryPct,
       tracking: trackingView(byMember.get(memberId)),
     });
   }
