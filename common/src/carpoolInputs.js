@@ -1,16 +1,18 @@
 import { z } from 'zod';
+import { scheduleTimeField } from './eventInputs.js';
 import { flagField, idField, nameField, timeField, timeZoneField } from './inputs.js';
 import { MAX_WINDOW_MS } from './legs.js';
-import { isPlausibleTime } from './schedules.js';
 
 export const carpoolInput = z.object({
   name: nameField,
-  kind: z.enum(['season', 'one_off'], 'Choose season or one_off.'),
+  kind: z.enum(['season', 'one_off'], 'Choose a season or a single event.'),
   timeZone: timeZoneField,
   destinationPlaceId: idField.nullish(),
 });
 
 export const newCarpoolInput = carpoolInput.extend({ id: idField.optional() });
+
+export const carpoolInviteInput = z.object({ id: idField.optional() });
 
 /** An entry of a carpool's list is an event with its legs, or a leg with no event. */
 export const MAX_ENTRIES_PER_PAGE = 50;
@@ -39,13 +41,11 @@ export const carpoolPageInput = z
   })
   .partial();
 
-const windowTimeField = timeField.refine(isPlausibleTime, 'Use a year from 2000 to 2099.');
-
 export const legInput = z
   .object({
-    direction: z.enum(['to', 'from'], 'Choose to or from.'),
-    windowStart: windowTimeField,
-    windowEnd: windowTimeField,
+    direction: z.enum(['to', 'from'], 'Choose the ride there or the ride home.'),
+    windowStart: scheduleTimeField,
+    windowEnd: scheduleTimeField,
   })
   .refine((leg) => leg.windowEnd > leg.windowStart, {
     error: 'A leg has to end after it starts.',
@@ -55,6 +55,8 @@ export const legInput = z
     error: 'A leg can last 3 hours at most.',
     path: ['windowEnd'],
   });
+
+export const newLegInput = legInput.safeExtend({ id: idField.optional() });
 
 /** The times that the driver was shown, so that a queued claim never takes a leg that has moved. */
 export const claimInput = z.object({ windowStart: timeField, windowEnd: timeField }).partial();

@@ -1,1 +1,5 @@
-export const scheduleJobs = {};
+import { seatForgottenRiders } from '../services/carpools/standingSeats.js';
+
+export const scheduleJobs = {
+  standingRiders: { cron: '* * * * *', run: seatForgottenRiders },
+};

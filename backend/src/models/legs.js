@@ -1,9 +1,26 @@
+import { sql } from 'kysely';
 import { LEG_LEAD_MS } from '@family/common/limits';
-import { insertAll } from './inserts.js';
+import { insertAll, overwriting } from './inserts.js';
 import { legEndsAfter } from './legWindows.js';
 
 export function insertLegs(db, rows) {
   return insertAll(db, 'legs', rows);
+}
+
+const RESCHEDULED_COLUMNS = [
+  'direction',
+  'windowStart',
+  'windowEnd',
+  'state',
+  'driverMemberId',
+  'formerDriverMemberId',
+  'cancelledWithEvent',
+  'awaitsStandingRiders',
+];
+
+/** Writes back whole rows that were read and then moved, cancelled or restored. */
+export function overwriteLegs(db, rows) {
+  return insertAll(db, 'legs', rows, overwriting(['id'], RESCHEDULED_COLUMNS));
 }
 
 export function findLeg(db, id) {
@@ -25,6 +42,10 @@ export function legMatches({ endingAfter, legIds, eventIds, ...match }) {
         among(eb, 'legs.eventId', eventIds),
       ].filter(Boolean),
     );
+}
+
+export function listLegRows(db, match) {
+  return db.selectFrom('legs').selectAll().where(legMatches(match)).execute();
 }
 
 /** The legs that `match` as `{ id, eventId }`, in order. */
@@ -144,4 +165,28 @@ export async function advanceLegStates(db, now) {
     ...(await move('live', 'done', 'windowEnd', now)),
   ];
   return [...new Set(moved.map((leg) => leg.carpoolId))];
+}
+
+// SQLite uses a partial index only when the value is written into the query.
+const awaitingRiders = (db) => db.selectFrom('legs').where('awaitsStandingRiders', '=', sql.lit(1));
+
+/** Takes the mark off the soonest legs that wait for their standing riders, and gives their ids. */
+export async function takeLegsAwaitingRiders(db, carpoolId, limit) {
+  const soonest = awaitingRiders(db)
+    .select('id')
+    .where('carpoolId', '=', carpoolId)
+    .orderBy('windowStart')
+    .limit(limit);
+  const rows = await db
+    .updateTable('legs')
+    .set({ awaitsStandingRiders: 0 })
+    .where('id', 'in', soonest)
+    .returning('id')
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+export async function listCarpoolsAwaitingRiders(db) {
+  const rows = await awaitingRiders(db).select('carpoolId').distinct().execute();
+  return rows.map(({ carpoolId }) => carpoolId);
 }

@@ -1,8 +1,9 @@
 import {
   carpoolInput,
+  carpoolInviteInput,
   carpoolPageInput,
-  legInput,
   newCarpoolInput,
+  newLegInput,
   riderInput,
 } from '@family/common/carpoolInputs';
 import { sendInParts } from '../http/sendInParts.js';
@@ -54,8 +55,15 @@ export default async function carpoolRoutes(api, { ctx }) {
 
   api.post(
     '/carpools/:id/invites',
-    { access: 'member', limit: 'invite', about: '`invite`, for `POST /invites/accept`' },
-    async ({ caller, params }) => ({ invite: await inviteToCarpool(ctx, caller, params.id) }),
+    {
+      access: 'member',
+      limit: 'invite',
+      body: carpoolInviteInput,
+      about: '`invite`, for `POST /invites/accept`',
+    },
+    async ({ caller, params, body }) => ({
+      invite: await inviteToCarpool(ctx, caller, params.id, body),
+    }),
   );
 
   api.delete(
@@ -91,7 +99,7 @@ export default async function carpoolRoutes(api, { ctx }) {
 
   api.post(
     '/carpools/:id/legs',
-    { access: 'member', body: legInput, about: '`leg`' },
+    { access: 'member', body: newLegInput, about: '`leg`' },
     async ({ caller, params, body }) => ({
       leg: await createLeg(ctx, caller, params.id, body),
     }),

@@ -51,7 +51,15 @@ export function withCarpoolLocked(ctx, caller, carpoolId, work) {
   });
 }
 
-/** Does the same for a `change`, and then tells everyone in the carpool, naming any `legs`. */
+/** Does the same for work that only the organizer may do. */
+export function withOrganizedCarpool(ctx, caller, carpoolId, work) {
+  return withCarpoolLocked(ctx, caller, carpoolId, (ctx, carpool) => {
+    assertOrganizer(caller, carpool);
+    return work(ctx, carpool);
+  });
+}
+
+/** Does the same for any guardian's `change`, and then tells everyone in the carpool, naming any `legs`. */
 export function changeCarpool(ctx, caller, carpoolId, change, legs) {
   return withCarpoolLocked(ctx, caller, carpoolId, async (ctx, carpool) => {
     const result = await change(ctx, carpool);

@@ -84,6 +84,13 @@ async function readWhole(ctx, caller, carpool, { endingAfter }) {
  */
 export function legsWithEvents(ctx, caller, carpool, legs) {
   const eventIds = [...new Set(legs.flatMap(({ eventId }) => eventId ?? []))];
+  async function* inParts(ids, read) {
+    for (let start = 0; start < ids.length; start += ROWS_PER_PART) {
+      // The reader's family may have been removed since the reply began.
+      await joinedCarpool(ctx, caller, carpool.id);
+      yield inTurn(() => read(ids.slice(start, start + ROWS_PER_PART)));
+    }
+  }
   return {
     events: inParts(eventIds, (ids) => eventViews(ctx, carpool, ids)),
     legs: inParts(
@@ -91,12 +98,6 @@ export function legsWithEvents(ctx, caller, carpool, legs) {
       (legIds) => legViews(ctx, caller, { legIds }),
     ),
   };
-}
-
-async function* inParts(ids, read) {
-  for (let start = 0; start < ids.length; start += ROWS_PER_PART) {
-    yield inTurn(() => read(ids.slice(start, start + ROWS_PER_PART)));
-  }
 }
 
 /** However many long replies are under way, other requests get a turn between any two parts. */

@@ -8,11 +8,15 @@ import {
   NO_DESTINATION,
   updateCarpoolRow,
 } from '../../models/carpools.js';
-import { summarizeComingLegs } from '../../models/legs.js';
+import { listEvents } from '../../models/events.js';
+import { listComingLegs, summarizeComingLegs } from '../../models/legs.js';
 import { findFamilyPlace } from '../../models/places.js';
 import { assertOrganizer, changeCarpool, organizedCarpool } from './carpoolAccess.js';
 import { joinCarpool } from './carpoolFamilies.js';
 import { carpoolView } from './carpoolViews.js';
+import { alertAllOnLegs } from './changeAlerts.js';
+import { carpoolDestination, eventDestination, keepNamedDestination } from './destinations.js';
+import { indexBy } from '../base/groupBy.js';
 import { issueInvite } from '../family/invites.js';
 import { transact } from '../base/work.js';
 
@@ -48,17 +52,39 @@ export function createCarpool(ctx, caller, { id = randomUUID(), destinationPlace
 }
 
 export function updateCarpool(ctx, caller, id, { destinationPlaceId, ...fields }) {
-  return changeCarpool(ctx, caller, id, async (ctx, carpool) => {
-    assertOrganizer(caller, carpool);
+  return changeCarpool(ctx, caller, id, async (ctx, before) => {
+    assertOrganizer(caller, before);
     const changes = { ...fields, ...(await destinationColumns(ctx, caller, destinationPlaceId)) };
+    const after = { ...before, ...changes };
     await updateCarpoolRow(ctx.db, id, changes);
-    return carpoolView(ctx, caller, { ...carpool, ...changes });
+    if (before.destinationName !== after.destinationName)
+      await keepNamedDestination(ctx, before, after);
+    await alertOfNewDestination(ctx, caller, before, after);
+    return carpoolView(ctx, caller, after);
   });
 }
 
-export async function inviteToCarpool(ctx, caller, carpoolId) {
+// The alert does not name the place, since it could outlive the family whose place that is.
+async function alertOfNewDestination(ctx, caller, before, after) {
+  const [from, to] = [before, after].map(carpoolDestination);
+  if (!from || !to || (from.lat === to.lat && from.lng === to.lng)) return;
+  const goingElsewhere = (await listEvents(ctx.db, { carpoolId: after.id })).filter(
+    (event) => event.lat !== null || !eventDestination(after, event),
+  );
+  const elsewhere = indexBy(goingElsewhere, 'id');
+  const legs = (await listComingLegs(ctx.db, after.id, ctx.clock.now())).filter(
+    (leg) => !elsewhere.has(leg.eventId),
+  );
+  await alertAllOnLegs(ctx, caller, after, legs, {
+    title: `${after.name} has a new destination`,
+    body: 'Open the carpool to see where its rides now go.',
+    data: { type: 'schedule:changed', carpoolId: after.id },
+  });
+}
+
+export async function inviteToCarpool(ctx, caller, carpoolId, { id }) {
   await organizedCarpool(ctx, caller, carpoolId);
-  return issueInvite(ctx, caller, { carpoolId });
+  return issueInvite(ctx, caller, { id, carpoolId });
 }
 
 /** The family's carpools, the one with the soonest leg first. */

@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { isOver, legStateAt } from '@family/common/legs';
 import { MAX_LEGS_PER_CARPOOL } from '@family/common/limits';
-import { conflict, forbidden } from '../../errors.js';
+import { conflict, forbidden, invalid, notFound } from '../../errors.js';
+import { findEvent } from '../../models/events.js';
 import { countLegs, findLeg, insertLegs, takeOpenLeg, updateLegRow } from '../../models/legs.js';
-import { insertLegRiders, listRidersGuardianIds, listStandingRiders } from '../../models/riders.js';
+import { listRidersGuardianIds } from '../../models/riders.js';
 import { raiseAlerts } from '../alerts/alerts.js';
 import { requestCheckIn } from '../base/announcements.js';
 import {
   assertOrganizer,
-  changeCarpool,
   joinedLeg,
   tellCarpoolChanged,
   withCarpoolLocked,
+  withOrganizedCarpool,
 } from './carpoolAccess.js';
 import { legView } from './carpoolViews.js';
+import { alertAffected } from './changeAlerts.js';
+import { legChangeWords } from './changeWords.js';
+import { lostLegsOf, rewriteLegs, withoutDriver } from './legChanges.js';
+import { seatStandingRiders } from './standingSeats.js';
 import { announceModes } from '../location/trackingModes.js';
 
 const CHANGE_TITLES = {
@@ -29,32 +34,44 @@ const LEG_TIME = {
   minute: '2-digit',
 };
 
-/** Adds legs, those to come with the standing riders, and gives their ids. Hold the carpool's lock. */
-export async function addLegs(ctx, carpool, windows) {
-  if ((await countLegs(ctx.db, carpool.id)) + windows.length > MAX_LEGS_PER_CARPOOL) {
+export async function assertRoomForLegs(ctx, carpool, count) {
+  if ((await countLegs(ctx.db, carpool.id)) + count > MAX_LEGS_PER_CARPOOL)
     throw conflict('TOO_MANY_LEGS', `A carpool can have at most ${MAX_LEGS_PER_CARPOOL} legs.`);
-  }
-  const legs = windows.map((window) => ({
-    eventId: null,
-    ...window,
-    id: randomUUID(),
-    carpoolId: carpool.id,
-    state: 'open',
-  }));
-  const riders = await listStandingRiders(ctx.db, carpool.id);
-  const coming = legs.filter((leg) => !isOver(leg, ctx.clock.now()));
-  await insertLegs(ctx.db, legs);
-  await insertLegRiders(
-    ctx.db,
-    coming.flatMap(({ id }) => riders.map(({ riderMemberId }) => ({ legId: id, riderMemberId }))),
-  );
-  return legs.map(({ id }) => id);
 }
 
-export function createLeg(ctx, caller, carpoolId, window) {
-  return changeCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
-    assertOrganizer(caller, carpool);
-    const [id] = await addLegs(ctx, carpool, [window]);
+/** A time that is typed in the past is a slip, and would vanish from the list once saved. */
+export function assertEndIsToCome(ctx, field, end) {
+  if (end <= ctx.clock.now())
+    throw invalid(field, 'That ends in the past. Check the date and the time.', 'ENDS_IN_PAST');
+}
+
+/** Adds legs and gives them. Those to come get the standing riders. Hold the carpool's lock. */
+export async function addLegs(ctx, carpool, windows) {
+  const now = ctx.clock.now();
+  const legs = windows.map(({ id = randomUUID(), eventId = null, ...window }) => ({
+    ...window,
+    id,
+    eventId,
+    carpoolId: carpool.id,
+    state: 'open',
+    awaitsStandingRiders: Number(window.windowEnd > now),
+  }));
+  await insertLegs(ctx.db, legs);
+  await seatStandingRiders(ctx, carpool.id);
+  await tellCarpoolChanged(ctx, carpool.id, legs);
+  return legs;
+}
+
+/** With an `id` from the app, a request that is sent twice adds one leg. */
+export function createLeg(ctx, caller, carpoolId, { id = randomUUID(), ...window }) {
+  return withOrganizedCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
+    const earlier = await findLeg(ctx.db, id);
+    if (earlier && earlier.carpoolId !== carpoolId) throw notFound();
+    if (!earlier) {
+      assertEndIsToCome(ctx, 'windowEnd', window.windowEnd);
+      await assertRoomForLegs(ctx, carpool, 1);
+      await addLegs(ctx, carpool, [{ id, ...window }]);
+    }
     return legView(ctx, caller, id);
   });
 }
@@ -145,15 +162,14 @@ export function finishLeg(ctx, caller, legId) {
   });
 }
 
-/** A new time releases the claim, so nobody can stretch the time during which a driver is seen. */
 export function editLeg(ctx, caller, legId, window) {
   return changeLeg(ctx, caller, legId, async (ctx, leg, carpool) => {
     assertOrganizer(caller, carpool);
     assertNotOver(ctx, leg);
-    await updateLegRow(ctx.db, leg.id, window);
-    if (window.windowStart !== leg.windowStart || window.windowEnd !== leg.windowEnd) {
-      await reopenLeg(ctx, carpool, { ...leg, ...window }, 'moved');
-    }
+    assertEndIsToCome(ctx, 'windowEnd', window.windowEnd);
+    if (Object.entries(window).every(([column, value]) => leg[column] === value)) return;
+    const after = withoutDriver({ ...leg, ...window }, 'open');
+    await rewriteLeg(ctx, caller, carpool, { before: leg, after }, 'leg:moved');
   });
 }
 
@@ -162,6 +178,20 @@ export function cancelLeg(ctx, caller, legId) {
     assertOrganizer(caller, carpool);
     if (leg.state === 'cancelled') return;
     assertNotOver(ctx, leg);
-    await reopenLeg(ctx, carpool, leg, 'cancelled');
+    const after = withoutDriver(leg, 'cancelled');
+    await rewriteLeg(ctx, caller, carpool, { before: leg, after }, 'leg:cancelled');
   });
+}
+
+async function rewriteLeg(ctx, caller, carpool, change, type) {
+  const { before, after } = change;
+  const event = before.eventId && (await findEvent(ctx.db, before.eventId));
+  await rewriteLegs(ctx, [change]);
+  const told = {
+    ...legChangeWords(carpool, before, after, event?.title),
+    legs: [before],
+    lostLegs: lostLegsOf([change]),
+    data: { legId: before.id },
+  };
+  await alertAffected(ctx, caller, carpool, [told], { type });
 }

@@ -1,0 +1,103 @@
+import { listParticipants, listSeats } from '../../models/legAudiences.js';
+import { raiseAlerts } from '../alerts/alerts.js';
+import { groupBy, indexBy } from '../base/groupBy.js';
+
+const CHANGES_NAMED = 3;
+const MAX_LOST_LEGS_LISTED = 20;
+
+/**
+ * Raises one alert for each person whom any of these changes affects, except the caller. The
+ * `changes` come soonest first, each as `{ legs, lostLegs, title, describe, data }`. `legs` are
+ * the legs concerned as they were, and `lostLegs` those whose former driver is asked again.
+ */
+export async function alertAffected(ctx, caller, carpool, changes, { type, reason }) {
+  if (changes.length === 0) return;
+  const heard = await changesByReader(ctx, carpool, changes);
+  heard.delete(caller.memberId);
+  const lost = groupBy(
+    changes.flatMap(({ lostLegs }) => lostLegs),
+    'formerDriverMemberId',
+  );
+  const alerts = [...heard].map(([memberId, theirs]) => {
+    const [first] = theirs;
+    const legIds = lost
+      .get(memberId)
+      ?.slice(0, MAX_LOST_LEGS_LISTED)
+      .map(({ id }) => id);
+    const sentences = [
+      ...[...theirs].slice(0, CHANGES_NAMED).map((change) => (change.words ??= change.describe())),
+      theirs.size > CHANGES_NAMED && 'Open the carpool to see the other changes.',
+      reason && `Reason: ${reason.replace(/(?<![.!?])$/, '.')}`,
+      legIds && 'Can you still drive?',
+    ];
+    return {
+      memberId,
+      title: theirs.size === 1 ? first.title : 'The schedule has changed',
+      body: `${carpool.name}: ${sentences.filter(Boolean).join(' ')}`,
+      data: { type, carpoolId: carpool.id, ...(theirs.size === 1 && first.data), legIds },
+    };
+  });
+  await raiseAlerts(ctx, alerts);
+}
+
+/** Raises the same alert for everyone whom these legs concern, except the caller. */
+export async function alertAllOnLegs(ctx, caller, carpool, legs, alert) {
+  const heard = await changesByReader(
+    ctx,
+    carpool,
+    legs.map((leg) => ({ legs: [leg] })),
+  );
+  heard.delete(caller.memberId);
+  await raiseAlerts(
+    ctx,
+    [...heard.keys()].map((memberId) => ({ ...alert, memberId })),
+  );
+}
+
+/**
+ * A Map from each affected member to their first few changes. Riders who already have enough are
+ * left out of later queries, so the rows read do not grow as legs times riders.
+ */
+async function changesByReader(ctx, carpool, changes) {
+  const people = await listParticipants(ctx.db, carpool.id);
+  const byId = indexBy(people, 'id');
+  // These are the positions in `changes` that concern a member's id or a family's id.
+  const concerns = new Map();
+  const hasEnough = (id) => concerns.get(id)?.size > CHANGES_NAMED;
+  function note(id, position) {
+    if (id && !hasEnough(id)) concerns.set(id, (concerns.get(id) ?? new Set()).add(position));
+  }
+
+  for (let from = 0, to = CHANGES_NAMED + 1; from < changes.length; from = to, to *= 2) {
+    const batch = changes.slice(from, to);
+    const legIds = batch.flatMap(({ legs }) => legs.map(({ id }) => id));
+    const settled = people.filter(({ id, familyId }) => hasEnough(id) && hasEnough(familyId));
+    const seats = groupBy(
+      await listSeats(
+        ctx.db,
+        legIds,
+        settled.map(({ id }) => id),
+      ),
+      'legId',
+    );
+    for (const [offset, { legs }] of batch.entries()) {
+      const ids = legs.flatMap((leg) => [
+        leg.driverMemberId ?? leg.formerDriverMemberId,
+        ...(seats.get(leg.id) ?? []).flatMap(({ riderMemberId: id }) => [
+          id,
+          byId.get(id)?.familyId,
+        ]),
+      ]);
+      for (const id of [carpool.organizerFamilyId, ...ids]) note(id, from + offset);
+    }
+  }
+
+  const heard = new Map();
+  for (const { id, familyId, role } of people) {
+    const sources = { guardian: [id, familyId], teen: [id], child: [] }[role];
+    const positions = sources.flatMap((source) => [...(concerns.get(source) ?? [])]);
+    positions.sort((a, b) => a - b);
+    if (positions.length > 0) heard.set(id, new Set(positions.map((at) => changes[at])));
+  }
+  return heard;
+}
