@@ -30,7 +30,7 @@ async function season() {
 const legAlerts = async (person) =>
   (await person.get('/alerts')).alerts
     .map(({ data }) => data.type)
-    .filter((type) => type.startsWith('leg:'));
+    .filter((type) => type.startsWith('leg:') && type !== 'leg:covered');
 const act = (person, leg, action, body) =>
   person.refusal('POST', `/legs/${leg.id}/${action}`, body);
 

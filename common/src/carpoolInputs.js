@@ -58,7 +58,4 @@ export const legInput = z
 
 export const newLegInput = legInput.safeExtend({ id: idField.optional() });
 
-/** The times that the driver was shown, so that a queued claim never takes a leg that has moved. */
-export const claimInput = z.object({ windowStart: timeField, windowEnd: timeField }).partial();
-
 export const riderInput = z.object({ shareName: flagField.optional() });

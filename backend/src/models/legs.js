@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { LEG_LEAD_MS } from '@family/common/limits';
 import { insertAll, overwriting } from './inserts.js';
 import { legEndsAfter } from './legWindows.js';
 
@@ -134,37 +133,8 @@ export async function countLegs(db, carpoolId) {
   return count;
 }
 
-/** First come, first served: says whether this driver got the leg. */
-export async function takeOpenLeg(db, id, driverMemberId) {
-  const { numUpdatedRows } = await db
-    .updateTable('legs')
-    .set({ driverMemberId, state: 'claimed' })
-    .where('id', '=', id)
-    .where('driverMemberId', 'is', null)
-    .where('state', '=', 'open')
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
-}
-
 export async function updateLegRow(db, id, changes) {
   await db.updateTable('legs').set(changes).where('id', '=', id).execute();
-}
-
-/** Stores the states that the clock has brought, and returns each changed leg's carpool id once. */
-export async function advanceLegStates(db, now) {
-  const move = (from, to, column, dueBy) =>
-    db
-      .updateTable('legs')
-      .set({ state: to })
-      .where('state', '=', from)
-      .where(column, '<=', dueBy)
-      .returning('carpoolId')
-      .execute();
-  const moved = [
-    ...(await move('claimed', 'live', 'windowStart', now + LEG_LEAD_MS)),
-    ...(await move('live', 'done', 'windowEnd', now)),
-  ];
-  return [...new Set(moved.map((leg) => leg.carpoolId))];
 }
 
 // SQLite uses a partial index only when the value is written into the query.

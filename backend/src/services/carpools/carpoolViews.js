@@ -5,12 +5,11 @@ import { listLegs } from '../../models/legs.js';
 import { listRiders, listStandingRiders } from '../../models/riders.js';
 import { groupBy, indexBy } from '../base/groupBy.js';
 import { locationView } from '../base/views.js';
+import { firstName, riderViews } from '../driving/riderViews.js';
 import { legViewers } from '../visibility/visibility.js';
 import { carpoolDestination, eventDestination } from './destinations.js';
 
 // Other families read these, so they hold carpool data only: first names, and no Place.
-
-const firstName = (displayName) => displayName?.split(/\s/, 1)[0] ?? null;
 
 export async function carpoolView(ctx, caller, carpool) {
   const isOrganizer = carpool.organizerFamilyId === caller.familyId;
@@ -76,11 +75,7 @@ export async function legViews(ctx, caller, match) {
     driverFamilyId: leg.driverFamilyId,
     askedToDriveAgain:
       leg.formerDriverMemberId === caller.memberId && legStateAt(leg, now) === 'open',
-    riders: (riders.get(leg.id) ?? []).map(({ riderMemberId, displayName, familyId }) => ({
-      memberId: riderMemberId,
-      name: firstName(displayName),
-      familyId,
-    })),
+    riders: riderViews(ctx, caller, leg, riders.get(leg.id)),
     driverLocation: seen.has(leg.id) ? locationView(seen.get(leg.id).fix) : null,
   }));
 }

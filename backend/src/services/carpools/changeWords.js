@@ -1,12 +1,13 @@
 import { dueAt } from '@family/common/legs';
-
-const CLOCK = { hour: 'numeric', minute: '2-digit' };
-const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
-const RIDES = { to: 'ride there', from: 'ride home' };
+import { clockWords, rideName } from '../driving/rideWords.js';
 
 function timeWriters({ timeZone }) {
-  const write = (parts) => (time) => new Date(time).toLocaleString('en-US', { ...parts, timeZone });
-  return { clock: write(CLOCK), when: write({ ...DAY, ...CLOCK }) };
+  const parts = { weekday: 'short', month: 'short', day: 'numeric', timeZone };
+  const clock = (time) => clockWords(time, timeZone);
+  return {
+    clock,
+    when: (time) => `${new Date(time).toLocaleString('en-US', parts)}, ${clock(time)}`,
+  };
 }
 
 /** An alert's `title` and `describe()` for a change to an event, or null if nobody needs telling. */
@@ -52,7 +53,7 @@ export function eventChangeWords(carpool, before, after) {
 export function legChangeWords(carpool, before, after, eventTitle) {
   const { clock, when } = timeWriters(carpool);
   const ride = (leg) =>
-    `the ${RIDES[leg.direction]} on ${when(leg.windowStart)} to ${clock(leg.windowEnd)}`;
+    `the ${rideName(leg)} on ${when(leg.windowStart)} to ${clock(leg.windowEnd)}`;
   const subject = `${eventTitle ? `for ${eventTitle}, ` : ''}${ride(before)}`;
   if (after.state === 'cancelled')
     return { title: 'A ride was cancelled', describe: () => `${subject} is cancelled.` };

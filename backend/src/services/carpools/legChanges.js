@@ -1,5 +1,6 @@
 import { overwriteLegs } from '../../models/legs.js';
 import { requestCheckIn } from '../base/announcements.js';
+import { resetLegProgress } from '../driving/legProgress.js';
 import { announceModes } from '../location/trackingModes.js';
 
 // Every move, cancellation and restoring of a leg is a `{ before, after }` that ends up here.
@@ -23,7 +24,20 @@ export async function rewriteLegs(ctx, changes) {
     ctx.db,
     changes.map(({ after }) => after),
   );
-  const driverIds = [...new Set(changes.flatMap(({ before }) => before.driverMemberId ?? []))];
-  await announceModes(ctx, driverIds);
-  await requestCheckIn(ctx, driverIds);
+  // A ride that was driven keeps its marks.
+  const startingAfresh = changes.filter(({ after }) => after.state !== 'done');
+  await resetLegProgress(
+    ctx,
+    startingAfresh.map(({ after }) => after.id),
+  );
+  await wakeDrivers(ctx, [
+    ...new Set(changes.flatMap(({ before }) => before.driverMemberId ?? [])),
+  ]);
+}
+
+/** Has these drivers' phones learn at once when they are, or are no longer, to be seen. */
+export async function wakeDrivers(ctx, memberIds) {
+  if (memberIds.length === 0) return;
+  await announceModes(ctx, memberIds);
+  await requestCheckIn(ctx, memberIds);
 }
