@@ -1,8 +1,8 @@
-import { MINUTE, SECOND } from './time.js';
+import { LONGEST_HEALTHY_SILENCE_MS } from './heartbeat.js';
+import { SECOND } from './time.js';
 
-// Three missed reports, and two missed check-ins of a resting Android phone.
+// A live phone reports every 15 seconds, so this allows for three missed reports.
 const LIVE_FIX_MS = 50 * SECOND;
-const SILENCE_MS = 35 * MINUTE;
 
 /**
  * What a viewer can honestly be told about a member from `GET /members`: one of notSharing,
@@ -20,7 +20,7 @@ export function pinState(member, nowMs) {
   if (!location) return 'noPosition';
   const wanted = tracking?.mode === 'live';
   if (wanted && nowMs - Date.parse(location.recordedAt) <= LIVE_FIX_MS) return 'live';
-  if (nowMs - Date.parse(tracking?.lastHeardAt ?? location.recordedAt) > SILENCE_MS)
+  if (nowMs - Date.parse(tracking?.lastHeardAt ?? location.recordedAt) > LONGEST_HEALTHY_SILENCE_MS)
     return 'silent';
   return wanted ? 'waiting' : 'resting';
 }
