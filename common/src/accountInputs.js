@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { flagField, nameField, platformField, textField } from './inputs.js';
+import { flagField, idField, nameField, platformField, textField } from './inputs.js';
 import { MIN_PASSWORD_LENGTH } from './limits.js';
 
 const EMAIL_MESSAGE = 'Enter an email address, such as name@example.com.';
@@ -12,6 +12,7 @@ const newPasswordField = z.string(PASSWORD_MESSAGE).min(MIN_PASSWORD_LENGTH, PAS
 const passwordField = z.string('Enter your password.').min(1, 'Enter your password.');
 
 export const signInInput = z.object({
+  id: idField.optional(),
   email: emailField,
   password: passwordField,
   platform: platformField,
@@ -20,6 +21,12 @@ export const signInInput = z.object({
 export const signUpInput = signInInput.extend({
   password: newPasswordField,
   displayName: nameField,
+  inviteCode: textField(0, 200, 'Use the code from the invite link.').nullish(),
+});
+
+export const recoveryInput = signInInput.omit({ password: true }).extend({
+  recoveryCode: textField(1, 100, 'Enter your recovery code.'),
+  newPassword: newPasswordField,
 });
 
 export const passwordChangeInput = z.object({
@@ -27,7 +34,6 @@ export const passwordChangeInput = z.object({
   newPassword: newPasswordField,
 });
 
-export const accountDeletionInput = z.object({
-  password: passwordField,
-  deleteFamily: flagField.optional(),
-});
+export const passwordInput = z.object({ password: passwordField });
+
+export const accountDeletionInput = passwordInput.extend({ deleteFamily: flagField.optional() });

@@ -1,13 +1,14 @@
 import { z } from 'zod';
-import { birthYearField, codeField, flagField, nameField } from './inputs.js';
+import { birthYearField, codeField, flagField, idField, nameField } from './inputs.js';
 
-export const familyInput = z.object({ name: nameField });
+export const familyInput = z.object({ id: idField.optional(), name: nameField });
 
 export const inviteInput = z.discriminatedUnion(
   'role',
   [
-    z.object({ role: z.literal('guardian') }),
+    z.object({ id: idField.optional(), role: z.literal('guardian') }),
     z.object({
+      id: idField.optional(),
       role: z.literal('teen'),
       birthYear: birthYearField,
       hasTurned13: flagField.optional(),

@@ -17,6 +17,7 @@ const ACCESS_LEVELS = ['public', 'device', ...Object.keys(CHECKS)];
  * Holds each route to the contract in its options, which docs/routes.md is also made from:
  *   access, limit        who may call it, and which rate limit counts the call
  *   body, query, params  zod schemas, whose results the handler gets
+ *   knowsCaller          a public route gets the caller too, when a good token came
  *   takesFile            the body may be a file's bytes instead
  *   about                what it does and gives, for the docs
  */
@@ -30,14 +31,15 @@ export function enforceContracts(api, ctx) {
   });
 }
 
-function guardFor(ctx, { url, access, limit = 'general' }) {
+function guardFor(ctx, { url, access, knowsCaller, limit = 'general' }) {
   const idParams = url.match(/(?<=:)(id|\w+Id)\b/g) ?? [];
   return async (request, reply) => {
     reply.header('cache-control', 'no-store');
+    const token = request.headers.authorization?.replace(/^bearer /i, '');
     if (access === 'public') {
       await ctx.limits.spend(limit, request.ip);
+      if (knowsCaller && token) request.caller = await callerIfAny(ctx, token);
     } else {
-      const token = request.headers.authorization?.replace(/^bearer /i, '');
       const deviceId = ctx.tokens.deviceIdOf(token);
       await ctx.limits.spend(limit, ctx.tokens.limitKeyOf(token));
       request.caller = access === 'device' ? { deviceId } : await identify(ctx, deviceId);
@@ -49,6 +51,15 @@ function guardFor(ctx, { url, access, limit = 'general' }) {
       request.params[name] = id.data;
     }
   };
+}
+
+async function callerIfAny(ctx, token) {
+  try {
+    return await identify(ctx, ctx.tokens.deviceIdOf(token));
+  } catch (error) {
+    if (error.status === 401) return null;
+    throw error;
+  }
 }
 
 function readerFor({ body, query, params, takesFile }) {

@@ -28,8 +28,8 @@ export function lockAccount(db, id) {
     .executeTakeFirst();
 }
 
-export async function setPasswordHash(db, id, passwordHash) {
-  await db.updateTable('accounts').set({ passwordHash }).where('id', '=', id).execute();
+export async function updateAccount(db, id, changes) {
+  await db.updateTable('accounts').set(changes).where('id', '=', id).execute();
 }
 
 export async function deleteAccountRow(db, id) {

@@ -5,6 +5,10 @@ export async function insertDevice(db, device) {
   await db.insertInto('devices').values(device).execute();
 }
 
+export function findDevice(db, id) {
+  return db.selectFrom('devices').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
 export function lockDevice(db, id) {
   return db
     .selectFrom('devices')
@@ -48,6 +52,41 @@ export function listDevices(db, memberId) {
     .where('memberId', '=', memberId)
     .orderBy('linkedAt')
     .execute();
+}
+
+// An access token lasts 15 minutes, so any sign-in that is in use keeps refreshing.
+const lastUsedAt = (eb) => eb.fn.coalesce('refreshedAt', 'linkedAt');
+
+/** An account's active sign-ins, the one unused for longest first. */
+export function listSignIns(db, accountId) {
+  return db
+    .selectFrom('devices')
+    .select('id')
+    .where('accountId', '=', accountId)
+    .where('status', '=', 'active')
+    .orderBy(lastUsedAt)
+    .execute();
+}
+
+function signInsUnusedSince(db, status, before) {
+  return db
+    .selectFrom('devices')
+    .select('id')
+    .where('accountId', 'is not', null)
+    .where('status', '=', status)
+    .where(lastUsedAt, '<', before);
+}
+
+export function listIdleSignIns(db, before) {
+  return signInsUnusedSince(db, 'active', before).execute();
+}
+
+export async function deleteEndedSignIns(db, { before, limit }) {
+  const { numDeletedRows } = await db
+    .deleteFrom('devices')
+    .where('id', 'in', signInsUnusedSince(db, 'revoked', before).limit(limit))
+    .executeTakeFirst();
+  return Number(numDeletedRows);
 }
 
 export async function listActiveDeviceIds(db, ids) {

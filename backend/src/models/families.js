@@ -18,6 +18,10 @@ export function lockFamily(db, id) {
     .executeTakeFirst();
 }
 
+export async function renameFamily(db, id, name) {
+  await db.updateTable('families').set({ name }).where('id', '=', id).execute();
+}
+
 export async function bumpPlacesVersion(db, id) {
   await db
     .updateTable('families')

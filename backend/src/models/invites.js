@@ -49,3 +49,20 @@ export async function revokeCarpoolInvites(db, carpoolId, familyId) {
 export async function updateInvite(db, id, changes) {
   await db.updateTable('invites').set(changes).where('id', '=', id).execute();
 }
+
+export async function insertFirstFamilyInvite(db, invite) {
+  await db.insertInto('firstFamilyInvites').values(invite).execute();
+}
+
+export function findFirstFamilyInvite(db, codeHash) {
+  return db
+    .selectFrom('firstFamilyInvites')
+    .selectAll()
+    .where('codeHash', '=', codeHash)
+    .$call(locking(db))
+    .executeTakeFirst();
+}
+
+export async function updateFirstFamilyInvite(db, id, changes) {
+  await db.updateTable('firstFamilyInvites').set(changes).where('id', '=', id).execute();
+}

@@ -2,33 +2,48 @@ import { z } from 'zod';
 import {
   accountDeletionInput,
   passwordChangeInput,
+  passwordInput,
+  recoveryInput,
   signInInput,
   signUpInput,
 } from '@family/common/accountInputs';
-import {
-  confirmPassword,
-  refresh,
-  setPassword,
-  signIn,
-  signUp,
-} from '../services/accounts/accounts.js';
-import { deleteAccount } from '../services/family/leaving.js';
+import { textField } from '@family/common/inputs';
+import { signIn, signUp } from '../services/accounts/accounts.js';
 import { revokeDevices } from '../services/accounts/devices.js';
+import { changePassword } from '../services/accounts/passwords.js';
+import { makeRecoveryCode, recoverAccount } from '../services/accounts/recovery.js';
+import { refresh, signOutByKey } from '../services/accounts/signIns.js';
 import { describeCaller } from '../services/family/families.js';
+import { deleteAccount } from '../services/family/leaving.js';
 
 const TOKENS = '`accessToken`, `refreshToken`';
 
 export default async function accountRoutes(api, { ctx }) {
+  api.get(
+    '/server',
+    { access: 'public', about: '`signUps` (open or invite), and the `operator` or null' },
+    async () => {
+      const { name = null, email = null, phone = null } = ctx.settings.operator;
+      const isNamed = name ?? email ?? phone;
+      return { signUps: ctx.settings.signUps, operator: isNamed && { name, email, phone } };
+    },
+  );
+
   api.post(
     '/auth/signup',
-    { access: 'public', limit: 'signUp', body: signUpInput, about: TOKENS },
-    ({ body }) => signUp(ctx, body),
+    {
+      access: 'public',
+      limit: 'signUp',
+      body: signUpInput,
+      about: `${TOKENS}. 403 \`INVITE_REQUIRED\` where a live invite is needed`,
+    },
+    ({ body, ip }) => signUp(ctx, { ...body, address: ip }),
   );
 
   api.post(
     '/auth/login',
     { access: 'public', limit: 'signIn', body: signInInput, about: TOKENS },
-    ({ body }) => signIn(ctx, body),
+    ({ body, ip }) => signIn(ctx, { ...body, address: ip }),
   );
 
   api.post(
@@ -38,7 +53,7 @@ export default async function accountRoutes(api, { ctx }) {
       body: z.object({ refreshToken: z.string('Send the refresh token.') }),
       about: TOKENS,
     },
-    ({ body }) => refresh(ctx, body.refreshToken),
+    ({ body, ip }) => refresh(ctx, { ...body, address: ip }),
   );
 
   api.post(
@@ -51,17 +66,48 @@ export default async function accountRoutes(api, { ctx }) {
   );
 
   api.post(
+    '/auth/late-logout',
+    {
+      access: 'public',
+      body: z.object({ signOutKey: textField(1, 200, 'Send the sign-out key.') }),
+      about: 'Revokes the device that `GET /me` gave this key to',
+    },
+    async ({ body }) => {
+      await signOutByKey(ctx, body.signOutKey);
+      return {};
+    },
+  );
+
+  api.post(
     '/auth/password',
     {
       access: 'account',
       body: passwordChangeInput,
-      about: 'Changes it, and revokes the other devices',
+      about: 'Changes it, revokes the other devices and cancels the recovery code',
     },
     async ({ caller, body }) => {
-      await confirmPassword(ctx, caller, 'currentPassword', body.currentPassword);
-      await setPassword(ctx, caller.accountId, body.newPassword, caller.deviceId);
+      await changePassword(ctx, caller, body);
       return {};
     },
+  );
+
+  api.post(
+    '/auth/recovery-code',
+    { access: 'account', body: passwordInput, about: 'A new `recoveryCode`, in place of the last' },
+    async ({ caller, body }) => ({
+      recoveryCode: await makeRecoveryCode(ctx, caller, body.password),
+    }),
+  );
+
+  api.post(
+    '/auth/recover',
+    {
+      access: 'public',
+      limit: 'signIn',
+      body: recoveryInput,
+      about: `Sets the password, and revokes every other device. ${TOKENS}`,
+    },
+    ({ body, ip }) => recoverAccount(ctx, { ...body, address: ip }),
   );
 
   api.get(

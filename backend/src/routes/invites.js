@@ -1,11 +1,6 @@
 import { codeInput, inviteInput } from '@family/common/familyInputs';
-import {
-  acceptInvite,
-  inviteToFamily,
-  listOpenInvites,
-  previewInvite,
-  revokeInvite,
-} from '../services/family/invites.js';
+import { inviteToFamily, listOpenInvites, revokeInvite } from '../services/family/invites.js';
+import { acceptInvite, previewInvite } from '../services/family/joining.js';
 
 export default async function inviteRoutes(api, { ctx }) {
   api.post(
@@ -36,11 +31,12 @@ export default async function inviteRoutes(api, { ctx }) {
     '/invites/preview',
     {
       access: 'public',
+      knowsCaller: true,
       limit: 'code',
       body: codeInput,
-      about: '`invite: { role, familyName, carpoolName }`',
+      about: '`invite: { kind, role, familyName, carpoolName, admitsSignUp, joined }`',
     },
-    async ({ body }) => ({ invite: await previewInvite(ctx, body.code) }),
+    async ({ caller, body }) => ({ invite: await previewInvite(ctx, caller, body.code) }),
   );
 
   api.post(

@@ -10,9 +10,12 @@ import { requestCheckIn, tellFamilyChanged } from '../base/announcements.js';
 import { afterCommit, transact } from '../base/work.js';
 
 /** Adds a Device row: an account's sign-in, or with no `accountId` a child's linked phone. */
-export async function addDevice(ctx, { accountId = null, memberId = null, platform }) {
+export async function addDevice(
+  ctx,
+  { id = randomUUID(), accountId = null, memberId = null, platform },
+) {
   const device = {
-    id: randomUUID(),
+    id,
     accountId,
     memberId,
     platform,

@@ -1,7 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { Refusal } from '../../errors.js';
 
-// Single-use codes, for invites and device links. Only the hash is stored.
+// Invites and device links use single-use codes, of which only the hash is stored.
 
 export function newCode() {
   const code = randomBytes(16).toString('hex');
@@ -12,13 +12,28 @@ export function hashCode(code) {
   return createHash('sha256').update(code.toLowerCase()).digest('hex');
 }
 
-/** Refuses unless the code's row is there and still good. `noun` names it for the user. */
+/** The refusal for a code whose row is missing or no longer good. `noun` names it for the user. */
+export function codeRefusal(row, now, noun) {
+  const refusal = (status, code, fault) =>
+    new Refusal(status, code, `This ${noun} ${fault}. Ask for a new one.`);
+  if (!row) return refusal(404, 'CODE_UNKNOWN', 'is not known');
+  if (row.usedAt !== null) return refusal(410, 'CODE_USED', 'was already used');
+  if (row.revoked) return refusal(410, 'CODE_REVOKED', 'was cancelled');
+  if (row.expiresAt <= now) return refusal(410, 'CODE_EXPIRED', 'has expired');
+  return null;
+}
+
 export function assertCodeUsable(row, now, noun) {
-  const refuse = (status, code, fault) => {
-    throw new Refusal(status, code, `This ${noun} ${fault}. Ask for a new one.`);
-  };
-  if (!row) refuse(404, 'CODE_UNKNOWN', 'is not known');
-  if (row.usedAt !== null) refuse(410, 'CODE_USED', 'was already used');
-  if (row.revoked) refuse(410, 'CODE_REVOKED', 'was cancelled');
-  if (row.expiresAt <= now) refuse(410, 'CODE_EXPIRED', 'has expired');
+  const refusal = codeRefusal(row, now, noun);
+  if (refusal) throw refusal;
+}
+
+/**
+ * The id for what an account's request creates, the same each time that `requestId` is sent. It is
+ * not the request's own id, so that nobody can take over the id of a deleted device or family.
+ */
+export function idForRequest(ctx, accountId, requestId) {
+  if (!requestId) return randomUUID();
+  const digits = ctx.tokens.derive('id', accountId, requestId);
+  return digits.replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-');
 }

@@ -1,11 +1,15 @@
+import { LRUCache } from 'lru-cache';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { DAY } from '@family/common/time';
 import { Refusal } from '../../errors.js';
 
-// Each server counts for itself: [calls, seconds, what is being counted].
+// Each limit is [calls, seconds, what is being counted]. Each server counts for itself, by account
+// where the caller is signed in and by address where not.
 const LIMITS = {
   signUp: [100, 600, 'sign-ups'],
   signIn: [200, 600, 'sign-ins'],
   password: [20, 600, 'wrong passwords'],
+  passwordFromAnywhere: [100, 600, 'wrong passwords'],
   code: [100, 600, 'tries of a code'],
   invite: [60, 600, 'invites'],
   consentStart: [60, 600, 'card checks'],
@@ -25,6 +29,8 @@ export function createRateLimits(scale) {
       keyPrefix: '',
     });
   }
+  // Addresses are personal, so they are held in memory only.
+  const familiar = new LRUCache({ max: 50_000, ttl: 30 * DAY });
   return {
     /** Counts one use of the named limit by `key`, and refuses once it is spent. */
     spend(name, key) {
@@ -37,5 +43,8 @@ export function createRateLimits(scale) {
       });
     },
     refund: (name, key) => limiters[name].reward(key),
+    /** Remembers that an account was rightly used from this address. */
+    noteAddress: (accountId, address) => familiar.set(`${accountId} ${address}`, true),
+    isFamiliar: (accountId, address) => familiar.has(`${accountId} ${address}`),
   };
 }

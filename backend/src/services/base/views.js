@@ -1,6 +1,10 @@
 import { toIso } from '@family/common/time';
 
-// Rows as the API shows them.
+// These turn rows into what the API shows.
+
+export function accountView({ id, email, displayName, recoveryCodeHash, removalReason }) {
+  return { id, email, displayName, hasRecoveryCode: recoveryCodeHash !== null, removalReason };
+}
 
 export function familyView({ id, name, createdAt }) {
   return { id, name, createdAt: toIso(createdAt) };

@@ -1,17 +1,28 @@
-import { randomUUID } from 'node:crypto';
-import { conflict } from '../../errors.js';
-import { findAccount, lockAccount } from '../../models/accounts.js';
+import { conflict, notFound } from '../../errors.js';
+import { findAccount, lockAccount, updateAccount } from '../../models/accounts.js';
 import { attachDevicesToMember } from '../../models/devices.js';
-import { findFamily, insertFamily } from '../../models/families.js';
+import { findFamily, insertFamily, renameFamily } from '../../models/families.js';
 import { findMember, findMemberOfAccount } from '../../models/members.js';
+import { signOutKeyOf } from '../accounts/signIns.js';
 import { deviceRemoved } from '../base/callers.js';
-import { familyView, memberView } from '../base/views.js';
+import { idForRequest } from '../base/codes.js';
+import { accountView, familyView, memberView } from '../base/views.js';
 import { transact } from '../base/work.js';
 import { addMember } from './members.js';
 
-export function createFamily(ctx, caller, { name }) {
+/** A resend gives the same family, under the name that was sent last. */
+export function createFamily(ctx, caller, { id: requestId, name }) {
+  const id = idForRequest(ctx, caller.accountId, requestId);
   return transact(ctx, async (ctx) => {
-    const family = { id: randomUUID(), name, createdAt: ctx.clock.now() };
+    await lockAccount(ctx.db, caller.accountId);
+    const earlier = await findFamily(ctx.db, id);
+    if (earlier) {
+      const founder = await findMemberOfAccount(ctx.db, caller.accountId);
+      if (founder?.familyId !== id || founder.role !== 'guardian') throw notFound();
+      await renameFamily(ctx.db, id, name);
+      return { family: familyView({ ...earlier, name }), member: memberView(founder) };
+    }
+    const family = { id, name, createdAt: ctx.clock.now() };
     await insertFamily(ctx.db, family);
     const member = await admitAccount(ctx, caller.accountId, {
       familyId: family.id,
@@ -34,6 +45,7 @@ export async function admitAccount(ctx, accountId, { familyId, role, birthYear }
   const { displayName } = account;
   const member = await addMember(ctx, { familyId, role, birthYear, displayName, accountId });
   await attachDevicesToMember(ctx.db, accountId, member.id);
+  await updateAccount(ctx.db, accountId, { removalReason: null });
   return member;
 }
 
@@ -42,10 +54,12 @@ export async function describeCaller(ctx, caller) {
   const member = caller.memberId && (await findMember(ctx.db, caller.memberId));
   const family = member && (await findFamily(ctx.db, member.familyId));
   return {
-    account: account
-      ? { id: account.id, email: account.email, displayName: account.displayName }
-      : null,
-    device: { id: caller.deviceId, platform: caller.platform },
+    account: account ? accountView(account) : null,
+    device: {
+      id: caller.deviceId,
+      platform: caller.platform,
+      signOutKey: account ? signOutKeyOf(ctx, caller.deviceId) : null,
+    },
     member: family ? memberView(member) : null,
     family: family ? familyView(family) : null,
   };

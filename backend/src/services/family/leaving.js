@@ -1,22 +1,31 @@
 import { confirmsName } from '@family/common/childInputs';
 import { conflict, forbidden, Refusal } from '../../errors.js';
-import { deleteAccountRow, lockAccount } from '../../models/accounts.js';
+import { deleteAccountRow, lockAccount, updateAccount } from '../../models/accounts.js';
 import { listActiveDevices } from '../../models/devices.js';
 import { deleteFamilyRow, lockFamily } from '../../models/families.js';
 import { deleteMemberRows, findMemberOfAccount, listMembers } from '../../models/members.js';
-import { confirmPassword } from '../accounts/accounts.js';
+import { confirmPassword } from '../accounts/passwords.js';
 import { tellFamilyChanged } from '../base/announcements.js';
 import { assertAccount, assertGuardian, relative } from '../base/callers.js';
 import { withdrawFromCarpools } from '../carpools/carpoolFamilies.js';
 import { revokeDevices } from '../accounts/devices.js';
-import { finishErasures, noteErasure } from '../upkeep/erasure.js';
+import { deleteHistory, eraseInSteps, finishErasures, noteErasure } from '../upkeep/erasure.js';
 import { endPickupsOf } from '../pickups/pickupProgress.js';
-import { afterCommit, transact } from '../base/work.js';
+import { afterCommit } from '../base/work.js';
+import { alertAccountDeleted, alertRemoved } from './memberAlerts.js';
 
 // Leaving, being removed and being deleted all erase the Member and everything about them.
 
+const HISTORY = [
+  ['placeEvents', 'memberId'],
+  ['alerts', 'memberId'],
+  ['alerts', 'aboutMemberId'],
+];
+const idsOf = (rows) => rows.map(({ id }) => id);
+const NAMES = new Intl.ListFormat('en-GB');
+
 export function removeMember(ctx, caller, memberId, { confirmName = '' }) {
-  return transact(ctx, async (ctx) => {
+  return eraseInSteps(ctx, async (ctx) => {
     await lockFamily(ctx.db, caller.familyId);
     const member = await relative(ctx, caller, memberId);
     const members = await listMembers(ctx.db, caller.familyId);
@@ -38,47 +47,89 @@ export function removeMember(ctx, caller, memberId, { confirmName = '' }) {
         throw new Refusal(400, 'NAME_MISMATCH', "Type the child's name to confirm.", 'confirmName');
       }
     }
+    const unfinished = await eraseHistory(ctx, [member]);
+    if (unfinished) return unfinished;
     await eraseMembers(ctx, [member], members.length === 1);
+    if (member.id !== caller.memberId) await explainRemoval(ctx, [member], 'removed');
+    await alertRemoved(ctx, member, caller);
+    await scrub(ctx);
   });
 }
 
 export async function deleteAccount(ctx, caller, { password, deleteFamily }) {
-  await confirmPassword(ctx, caller, 'password', password);
-  await transact(ctx, async (ctx) => {
-    await lockAccount(ctx.db, caller.accountId);
-    await revokeDevices(ctx, { accountId: caller.accountId });
-    const member = await findMemberOfAccount(ctx.db, caller.accountId);
+  await confirmPassword(ctx, caller, password);
+  await eraseAccount(ctx, caller.accountId, (effects) => {
+    if (!deleteFamily) throw conflict('FAMILY_GOES_TOO', `You are the only guardian. ${effects}`);
+  });
+}
+
+/** Before the last guardian takes the family along, `checkFamilyMayGo(effects)` can throw. */
+export function eraseAccount(ctx, accountId, checkFamilyMayGo) {
+  return eraseInSteps(ctx, async (ctx) => {
+    await lockAccount(ctx.db, accountId);
+    const member = await findMemberOfAccount(ctx.db, accountId);
     if (member) {
       await lockFamily(ctx.db, member.familyId);
       const members = await listMembers(ctx.db, member.familyId);
+      const others = members.filter(({ id }) => id !== member.id);
       const familyGoes = isLastGuardian(member, members);
-      if (familyGoes && !deleteFamily) {
-        throw conflict(
-          'FAMILY_GOES_TOO',
-          "You are the only guardian, so the family and its children's data will be deleted too.",
-        );
-      }
-      await eraseMembers(ctx, familyGoes ? members : [member], familyGoes);
+      if (familyGoes) checkFamilyMayGo(effectsOn(others));
+      const going = familyGoes ? members : [member];
+      const unfinished = await eraseHistory(ctx, going);
+      if (unfinished) return unfinished;
+      await eraseMembers(ctx, going, familyGoes);
+      if (familyGoes) await explainRemoval(ctx, others, 'familyDeleted');
+      else await alertAccountDeleted(ctx, member);
     }
-    await deleteAccountRow(ctx.db, caller.accountId);
-    if (!member) await scrub(ctx);
+    // These are the alerts that named them when they left a family.
+    const unfinished = await deleteHistory(ctx, [['alerts', 'topicId']], [accountId]);
+    if (unfinished) return unfinished;
+    await revokeDevices(ctx, { accountId });
+    await deleteAccountRow(ctx.db, accountId);
+    await scrub(ctx);
   });
+}
+
+/** Says what deleting the family does to each of its other members. */
+function effectsOn(others) {
+  const named = (wanted) =>
+    NAMES.format(others.filter(({ role }) => role === wanted).map((one) => one.displayName));
+  const [children, teens] = [named('child'), named('teen')];
+  return [
+    'The family and its places will be deleted too.',
+    children && `All data about ${children} will be erased.`,
+    teens && `${teens} will be put out of the family, and their history erased.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Keeps the reason that their app gives when it next shows Create Family. */
+async function explainRemoval(ctx, members, removalReason) {
+  for (const { accountId } of members) {
+    if (accountId) await updateAccount(ctx.db, accountId, { removalReason });
+  }
 }
 
 function isLastGuardian(member, members) {
   return members.every(({ id, role }) => (role === 'guardian') === (id === member.id));
 }
 
-async function eraseMembers(ctx, members, familyGoes) {
-  const { familyId } = members[0];
-  const ids = members.map(({ id }) => id);
-  await endPickupsOf(ctx, members);
-  await withdrawFromCarpools(ctx, members, { familyGoes });
+/** Stops a child's device at once, and deletes one chunk of what the members leave behind. */
+async function eraseHistory(ctx, members) {
   for (const { id, role } of members) {
     if (role === 'child') await revokeDevices(ctx, { memberId: id });
   }
+  return deleteHistory(ctx, HISTORY, idsOf(members));
+}
+
+async function eraseMembers(ctx, members, familyGoes) {
+  const { familyId } = members[0];
+  const ids = idsOf(members);
+  await endPickupsOf(ctx, members);
+  await withdrawFromCarpools(ctx, members, { familyGoes });
   // Teens and guardians stay signed in, and their phones have to learn that they are out.
-  const deviceIds = (await listActiveDevices(ctx.db, ids)).map(({ id }) => id);
+  const deviceIds = idsOf(await listActiveDevices(ctx.db, ids));
   await afterCommit(ctx, ({ sockets }) => {
     sockets.toScreens(deviceIds, 'family:changed', {});
     sockets.toDevices(deviceIds, 'tracking:sync', {});
@@ -86,7 +137,6 @@ async function eraseMembers(ctx, members, familyGoes) {
   await deleteMemberRows(ctx.db, ids);
   if (familyGoes) await deleteFamilyRow(ctx.db, familyId);
   else await tellFamilyChanged(ctx, familyId);
-  await scrub(ctx);
 }
 
 async function scrub(ctx) {
