@@ -1,5 +1,5 @@
-import { MINUTE } from '@family/common/time';
-import { addLeg, createCarpool } from './carpools.js';
+import { DAY, MINUTE } from '@family/common/time';
+import { addEvent, addLeg, createCarpool } from './carpools.js';
 import { addLinkedChild } from './children.js';
 import { createGuardian, invite } from './people.js';
 
@@ -37,6 +37,7 @@ export async function createFullFamily(backend, childName = 'Mia') {
     await addLeg(guardian, carpool, now + 90 * MINUTE),
   ];
   await guardian.post(`/legs/${leg.id}/claim`);
+  const { event } = await addEvent(guardian, carpool, now + 30 * DAY);
   const { invite: openInvite } = await guardian.post('/invites', { role: 'guardian' });
   const { consent } = await guardian.get(`/members/${child.id}/consent`);
   return {
@@ -49,6 +50,7 @@ export async function createFullFamily(backend, childName = 'Mia') {
     carpool,
     leg,
     openLeg,
+    event,
     openInvite,
     consent,
   };

@@ -7,6 +7,6 @@ export { createGuardian, invite, PASSWORD, signInAgain, signUp } from './people.
 export { spawnServer } from './serverProcess.js';
 export { createStorage, postgresUrl } from './storage.js';
 export { addPendingChild, cardsOf, giveConsent, readLedger } from './cards.js';
-export { addLeg, createCarpool, legSeenBy } from './carpools.js';
+export { addEvent, addLeg, createCarpool, legSeenBy } from './carpools.js';
 export { addLinkedChild, linkDevice } from './children.js';
 export { createFullFamily, SCHOOL } from './fullFamily.js';
