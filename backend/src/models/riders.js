@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { idsIn } from './dialect.js';
 import { insertAll, keepingExisting } from './inserts.js';
-import { comingLegs, legMatches } from './legs.js';
+import { legMatches } from './legs.js';
 
 export function insertLegRiders(db, rows) {
   return insertAll(db, 'legRiders', rows, keepingExisting);
@@ -69,14 +69,15 @@ export async function listRidersGuardianIds(db, legId) {
   return (await listRidersGuardians(db, [legId])).map(({ guardianId }) => guardianId);
 }
 
-// A `scope` below is `{ carpoolId, now, only }`: a carpool's legs that are still to come at `now`,
-// or all of them with no `now`, and of those only the ones whose columns equal `only`.
-function legsIn(db, { carpoolId, now, only = {} }) {
-  const legs =
-    now === undefined
-      ? db.selectFrom('legs').where('carpoolId', '=', carpoolId)
-      : comingLegs(db, carpoolId, now);
-  return legs.where((eb) => eb.and(only)).select('legs.id');
+// A `scope` below is `{ carpoolId, now, only }`: a carpool's legs that have not ended at `now`, or
+// all of them with no `now`, and of those only the ones whose columns equal `only`. A cancelled leg
+// is among them, since it may be restored.
+function legsIn(db, { carpoolId, now, only }) {
+  return db
+    .selectFrom('legs')
+    .select('legs.id')
+    .where(legMatches({ ...only, carpoolId, endingAfter: now }))
+    .$if(now !== undefined, (legs) => legs.where('state', '!=', 'done'));
 }
 
 /** Puts a rider on the legs in `scope`, and gives `{ legId, riderMemberId }` for each new seat. */

@@ -24,6 +24,16 @@ export async function deleteStopRow(db, key) {
     .execute();
 }
 
+export function listStopsOfFamily(db, familyId) {
+  return db
+    .selectFrom('stops')
+    .innerJoin('carpools', 'carpools.id', 'stops.carpoolId')
+    .select(['carpoolId', 'carpools.name as carpoolName', ...STOP_COLUMNS])
+    .where('familyId', '=', familyId)
+    .orderBy('carpools.name')
+    .execute();
+}
+
 /** The stops of the families that have a rider on this leg. */
 export function listStopsOfLeg(db, leg) {
   const ridingFamilies = db

@@ -10,7 +10,7 @@ import { claimLeg, claimLegs, releaseLeg } from '../services/driving/claims.js';
 import { describeStops } from '../services/driving/driverStops.js';
 import { legEta } from '../services/driving/legEta.js';
 import { finishLeg, markRider } from '../services/driving/marks.js';
-import { readOwnStop, setOwnStop } from '../services/driving/stops.js';
+import { readOwnStop, readOwnStops, setOwnStop } from '../services/driving/stops.js';
 
 export default async function drivingRoutes(api, { ctx }) {
   api.get(
@@ -83,7 +83,10 @@ export default async function drivingRoutes(api, { ctx }) {
 
   api.get(
     '/legs/:id/eta',
-    { access: 'member', about: '`eta: { etaSec, approximate, target }`, or null with a `reason`' },
+    {
+      access: 'member',
+      about: '`eta: { etaSec, approximate, target }` and its `place`, or null with a `reason`',
+    },
     ({ caller, params }) => legEta(ctx, caller, params.id),
   );
 
@@ -95,6 +98,12 @@ export default async function drivingRoutes(api, { ctx }) {
         'For its driver: `stops` in driving order, `ridersWithoutStop`, `destination`, `leaveBy`, `leaveFrom` and `approximate`',
     },
     ({ caller, params }) => describeStops(ctx, caller, params.id),
+  );
+
+  api.get(
+    '/stops',
+    { access: 'member', about: "The family's own `stops: [{ carpoolId, carpoolName, label }]`" },
+    async ({ caller }) => ({ stops: await readOwnStops(ctx, caller) }),
   );
 
   api.get(

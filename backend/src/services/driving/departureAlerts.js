@@ -1,4 +1,5 @@
 import { raiseAlerts } from '../alerts/alerts.js';
+import { requestCheckIn } from '../base/announcements.js';
 import { legsByDriver } from './driverAlerts.js';
 import { countRides } from './rideWords.js';
 
@@ -19,6 +20,8 @@ export async function alertOfDeparture(ctx, carpool, departure) {
     return alert ? { ...alert, memberId: guardian.id, quiet } : [];
   });
   await raiseAlerts(ctx, alerts);
+  // The drivers' phones drop the family's stop from what they have saved.
+  await requestCheckIn(ctx, [...drivers.keys()]);
 }
 
 const typeOf = ({ wasRemoved }) => (wasRemoved ? 'carpool:removed' : 'carpool:left');

@@ -7,7 +7,7 @@ import { endsOfRide, isAboard, isWaiting, loadDrive, planRest, stopOf } from './
 
 const noEta = (reason) => ({ eta: null, reason });
 
-/** `{ eta }` to where the caller's rider next gets in or out, or the `reason` that there is none. */
+/** The `eta` to the `place` where the caller's rider next gets in or out, or a `reason` for none. */
 export async function legEta(ctx, caller, legId) {
   const { leg, carpool } = await joinedLeg(ctx, caller, legId);
   const driverFix = async () =>
@@ -40,5 +40,8 @@ async function etaFrom(ctx, caller, drive, fix) {
   if (!place) return noEta('noDestination');
   const { secTo, approximate } = await planRest(ctx, drive, fix);
   const target = place === stop ? 'stop' : 'destination';
-  return { eta: { etaSec: secTo(place), approximate, target } };
+  return {
+    eta: { etaSec: secTo(place), approximate, target },
+    place: { name: place.name ?? place.label, lat: place.lat, lng: place.lng },
+  };
 }

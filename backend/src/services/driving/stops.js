@@ -1,8 +1,7 @@
 import { DAY } from '@family/common/time';
-import { listJoinedCarpools } from '../../models/carpools.js';
 import { listClaimedLegs } from '../../models/drives.js';
 import { listFamilyRiderIds, listRidersGuardians } from '../../models/riders.js';
-import { deleteStopRow, findStop, saveStopRow } from '../../models/stops.js';
+import { deleteStopRow, findStop, listStopsOfFamily, saveStopRow } from '../../models/stops.js';
 import { assertGuardian } from '../base/callers.js';
 import { changeCarpool, joinedCarpool } from '../carpools/carpoolAccess.js';
 import { alertDrivers } from './driverAlerts.js';
@@ -16,6 +15,12 @@ export async function readOwnStop(ctx, caller, carpoolId) {
   await joinedCarpool(ctx, caller, carpoolId);
   assertGuardian(caller);
   return (await findStop(ctx.db, { carpoolId, familyId: caller.familyId })) ?? null;
+}
+
+/** What the Visibility screen lists, for anyone in the family. */
+export async function readOwnStops(ctx, caller) {
+  const stops = await listStopsOfFamily(ctx.db, caller.familyId);
+  return stops.map(({ carpoolId, carpoolName, label }) => ({ carpoolId, carpoolName, label }));
 }
 
 /** Saves the family's stop, or with null removes it. */
@@ -47,10 +52,8 @@ async function alertNextDrivers(ctx, caller, carpool) {
 /** The stops at which a member is collected, for a child's export. */
 export async function stopsOfRider(ctx, { id, familyId }) {
   const stops = [];
-  for (const carpool of await listJoinedCarpools(ctx.db, familyId)) {
-    const stop = await findStop(ctx.db, { carpoolId: carpool.id, familyId });
-    if (stop && (await listFamilyRiderIds(ctx.db, carpool.id, familyId)).includes(id))
-      stops.push({ carpoolName: carpool.name, ...stop });
+  for (const stop of await listStopsOfFamily(ctx.db, familyId)) {
+    if ((await listFamilyRiderIds(ctx.db, stop.carpoolId, familyId)).includes(id)) stops.push(stop);
   }
   return stops;
 }

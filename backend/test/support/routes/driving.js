@@ -56,6 +56,7 @@ export default {
     (f) => ({ ...carpool(f), body: { legs: [{ id: f.openLeg.id, direction: 'to' }] } }),
   ],
   'GET /agenda': [MEMBERS],
+  'GET /stops': [MEMBERS],
   'GET /drives': [MEMBERS],
   'GET /legs/:id': [PARTICIPANTS, leg],
   'GET /legs/:id/eta': [PARTICIPANTS, leg],
