@@ -9,8 +9,13 @@ import { listRidersGuardians } from '../../models/riders.js';
 import { raiseAlerts } from '../alerts/alerts.js';
 import { groupBy } from '../base/groupBy.js';
 import { transact } from '../base/work.js';
-import { dueUpdate, givesEta, updateWords } from '../pickups/approachUpdates.js';
-import { ARRIVAL_RADIUS_M } from '../pickups/pickupRules.js';
+import {
+  applyInOrder,
+  ARRIVAL_RADIUS_M,
+  dueUpdate,
+  givesEta,
+  updateWords,
+} from '../pickups/approachUpdates.js';
 import { legViewers } from '../visibility/visibility.js';
 import { endsOfRide, isAboard, isWaiting, loadDrive, planRest } from './itinerary.js';
 import { rideName } from './rideWords.js';
@@ -29,14 +34,18 @@ export async function quietenUpdates(ctx, riders) {
 }
 
 /** Sends the updates that the driver's newest fix calls for. It may wait for routing. */
-export async function sendDueUpdates(ctx, legId) {
+export function sendDueUpdates(ctx, legId) {
+  return applyInOrder(legId, findDueUpdates(ctx, legId), (due) => due && sendUpdates(ctx, due));
+}
+
+async function findDueUpdates(ctx, legId) {
   const fix = await driverFix(ctx, legId);
   const [leg, carpool] = [await findLeg(ctx.db, legId), await findCarpoolOfLeg(ctx.db, legId)];
-  if (!fix || !isUsableFix(fix) || !carpool || !leg.driverMemberId) return;
+  if (!fix || !isUsableFix(fix) || !carpool || !leg.driverMemberId) return null;
   const drive = await loadDrive(ctx, carpool, leg);
   await notePlacesReached(ctx, drive, fix);
   const awaited = drive.riders.filter((rider) => awaitsUpdate(drive, rider));
-  if (awaited.length === 0 || !givesEta(fix, ctx.clock.now())) return;
+  if (awaited.length === 0 || !givesEta(fix, ctx.clock.now())) return null;
 
   const { secTo, approximate } = await planRest(ctx, drive, fix);
   const etas = new Map();
@@ -44,11 +53,11 @@ export async function sendDueUpdates(ctx, legId) {
     const etaSec = secTo(endsOfRide(drive, rider.familyId).pickup);
     if (dueUpdate(rider, etaSec)) etas.set(rider.familyId, { etaSec, approximate });
   }
-  if (etas.size > 0) await sendUpdates(ctx, carpool, drive, etas);
+  return etas.size > 0 ? { ...drive, carpool, etasByFamily: etas } : null;
 }
 
 function awaitsUpdate(drive, rider) {
-  // The driver's own family needs no word that the car is on their own drive.
+  // The driver's own family needs no word that the car is already with them.
   const isWithDriver = rider.familyId === drive.driver?.familyId && rider.reachedPickup;
   const { pickup } = endsOfRide(drive, rider.familyId);
   return pickup && isWaiting(rider) && !rider.sent2 && !isWithDriver;
@@ -68,7 +77,7 @@ async function notePlacesReached(ctx, drive, fix) {
   }
 }
 
-function sendUpdates(ctx, carpool, { leg, driver }, etasByFamily) {
+function sendUpdates(ctx, { carpool, leg, driver, etasByFamily }) {
   return transact(ctx, async (ctx) => {
     await lockCarpool(ctx.db, carpool.id);
     // The leg may have ended or changed hands, or a rider got in, while the route was worked out.

@@ -1,5 +1,6 @@
+import { SECOND } from '@family/common/time';
 import { StyleSheet, View } from 'react-native';
-import { fetchLegEta } from '../../api/carpools';
+import { fetchLegEta } from '../../api/driving';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../i18n';
 import { radius, spacing } from '../../theme';
@@ -9,25 +10,36 @@ import Card from '../ui/Card';
 import MapCanvas from '../map/MapCanvas';
 import Text from '../ui/Text';
 
+// A driver with no signal sends nothing, so the ETA is asked for again before it can grow old.
+const ASK_AGAIN_MS = 30 * SECOND;
+
 /** The driver's pin and ETA, for a rider's guardian during the leg's window. */
-export default function DriverProgress({ leg, carpool, now, offline }) {
+export default function DriverProgress({ leg, now, offline, tall }) {
   const { driverLocation: location, driverName: name } = leg;
-  const { data: eta } = useResource(() => fetchLegEta(leg.id), {
+  const marks = leg.riders.map(({ state }) => state);
+  const { data, error } = useResource(() => fetchLegEta(leg.id), {
     key: leg.id,
-    events: ['leg:live'],
+    variant: [location?.recordedAt, marks, Math.floor(now / ASK_AGAIN_MS)].join(),
   });
-  const target = eta?.target === 'destination' ? carpool.destination?.name : t('legs.you');
+  const {
+    eta,
+    place,
+    reason = 'loading',
+  } = offline || error ? { reason: 'offline' } : (data ?? {});
+  const target =
+    eta && (eta.target === 'destination' ? place.name : t(`rides.targets.${eta.target}`));
+
   return (
     <Card>
-      <Text variant="heading">{t('legs.theirs.live', { name })}</Text>
+      <Text variant="heading">{t('rides.drivers.other.live', { name })}</Text>
       {location ? (
-        <View style={styles.progress}>
-          {eta && !offline ? (
-            <Text tone="accent">
-              {t('legs.eta', { target, eta: formatEta(eta.etaSec, eta.approximate) })}
+        <View style={[styles.progress, tall && styles.tall]}>
+          {eta ? (
+            <Text variant="row" tone="accent">
+              {t('rides.eta', { target, eta: formatEta(eta.etaSec, eta.approximate) })}
             </Text>
           ) : (
-            <Text tone="supporting">{t('legs.noEta')}</Text>
+            <Text tone="supporting">{t(`rides.noEta.${reason}`, { name })}</Text>
           )}
           <MapCanvas
             label={t('member.map', { name })}
@@ -38,14 +50,17 @@ export default function DriverProgress({ leg, carpool, now, offline }) {
                 title: name,
                 icon: 'car',
                 caption: formatAgo(location.recordedAt, now),
-                muted: offline,
+                muted: ['offline', 'poorPosition'].includes(reason),
               },
             ]}
+            markers={place ? [{ ...place, id: 'target', label: target, icon: 'flag' }] : []}
             style={styles.map}
           />
         </View>
       ) : (
-        <Text tone="supporting">{t('legs.noPosition', { name })}</Text>
+        <Text tone="supporting">
+          {t(`rides.noEta.${reason === 'offline' ? reason : 'noPosition'}`, { name })}
+        </Text>
       )}
     </Card>
   );
@@ -54,5 +69,6 @@ export default function DriverProgress({ leg, carpool, now, offline }) {
 const styles = StyleSheet.create({
   // The map gives way to a longer ETA, so that the legs below keep their place.
   progress: { height: 254, gap: spacing.md },
+  tall: { height: 380 },
   map: { flex: 1, borderRadius: radius.field },
 });
