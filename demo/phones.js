@@ -1,19 +1,33 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { destination } from '@family/common/geo';
+import { destination, distanceM } from '@family/common/geo';
 import { SECOND } from '@family/common/time';
 
 const STEP_MS = 3 * SECOND;
 
-/** An endless round of the stops: `steps` fixes on the way to each, and `rest` fixes there. */
-export function* roundOf(stops, { steps, rest }) {
-  for (let index = 0; ; index++) {
-    const [from, to] = [stops[index % stops.length], stops[(index + 1) % stops.length]];
-    for (let step = 0; step < rest; step++) yield destination(from, 30, 90 * step);
-    for (let step = 1; step < steps; step++) {
+/** The fixes of a journey through these corners, about `stepM` apart, its end included. */
+export function* journeyThrough(corners, stepM) {
+  for (const [index, to] of corners.slice(1).entries()) {
+    const from = corners[index];
+    const steps = Math.ceil(distanceM(from, to) / stepM);
+    for (let step = 1; step <= steps; step++) {
       const along = (key) => from[key] + ((to[key] - from[key]) * step) / steps;
       yield { lat: along('lat'), lng: along('lng') };
     }
   }
+}
+
+/** An endless round of the spots: `rest` fixes at each, and then the `wayBetween` it and the next. */
+export function* roundOf(spots, { wayBetween, stepM, rest }) {
+  for (let index = 0; ; index++) {
+    const [from, to] = [spots[index % spots.length], spots[(index + 1) % spots.length]];
+    for (let step = 0; step < rest; step++) yield destination(from, 5, 90 * step);
+    yield* journeyThrough(wayBetween(from, to), stepM);
+  }
+}
+
+/** Endless fixes at wherever `where()` says. */
+export function* stayingAt(where) {
+  for (;;) yield { lat: where().lat, lng: where().lng };
 }
 
 /** Sends each fix of a route through the API, as a phone would, until `signal` aborts. */
