@@ -2,11 +2,10 @@ import { conflict, forbidden, notFound, Refusal } from '../../errors.js';
 import { listCarpoolLegsById, setDriver } from '../../models/drives.js';
 import { listRidersGuardians } from '../../models/riders.js';
 import { raiseAlerts } from '../alerts/alerts.js';
-import { requestCheckIn } from '../base/announcements.js';
 import { groupBy, indexBy } from '../base/groupBy.js';
 import { changeCarpool } from '../carpools/carpoolAccess.js';
+import { wakeDrivers } from '../carpools/legChanges.js';
 import { assertNotOver, changeLeg } from '../carpools/legs.js';
-import { announceModes } from '../location/trackingModes.js';
 import { resetLegProgress } from './legProgress.js';
 import { aboutRides, countRides, needsDriverTitle } from './rideWords.js';
 import { firstName } from './riderViews.js';
@@ -17,13 +16,6 @@ import { firstName } from './riderViews.js';
 export function assertDriver(caller, leg) {
   if (leg.driverMemberId !== caller.memberId)
     throw forbidden("Only this leg's driver can do this.");
-}
-
-/** Has these drivers' phones learn that the times during which they are seen have changed. */
-export async function wakeDrivers(ctx, memberIds) {
-  if (memberIds.length === 0) return;
-  await announceModes(ctx, memberIds);
-  await requestCheckIn(ctx, memberIds);
 }
 
 /** Refuses a claim that cannot stand. `shown` is what the driver saw of the leg. */

@@ -5,9 +5,10 @@ import { listRiderProgress, updateRiderProgress } from '../../models/marks.js';
 import { listRidersGuardians } from '../../models/riders.js';
 import { raiseAlerts } from '../alerts/alerts.js';
 import { afterCommit } from '../base/work.js';
+import { wakeDrivers } from '../carpools/legChanges.js';
 import { changeLeg } from '../carpools/legs.js';
 import { quietenUpdates, sendDueUpdates } from './approach.js';
-import { assertDriver, wakeDrivers } from './claims.js';
+import { assertDriver } from './claims.js';
 import { clockWords, rideName } from './rideWords.js';
 import { firstName } from './riderViews.js';
 
