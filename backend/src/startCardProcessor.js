@@ -1,12 +1,19 @@
 import { createStripeProcessor } from './adapters/stripeProcessor.js';
 
+/** What production has when no key is set. It can check no card, and believes no webhook. */
+const NO_PROCESSOR = { mode: 'none', hasWebhook: false, readWebhook: () => null };
+
 /**
- * Gives `{ processor, close }`. With no processor key, which production's settings do not allow, it
- * starts the stand-in and gives that too, as `testCards`.
+ * Gives `{ processor, close }`. Outside production, with no processor key, it starts the stand-in
+ * and gives that too, as `testCards`.
  */
 export async function startCardProcessor({ settings, clock, log }) {
   if (settings.stripe.secretKey) {
     return { processor: createStripeProcessor(settings.stripe), close() {} };
+  }
+  if (settings.production) {
+    log.warn('STRIPE_SECRET_KEY is not set, so no guardian can give consent for a child’s device');
+    return { processor: NO_PROCESSOR, close() {} };
   }
   const { startTestCards } = await import('../test-cards/index.js');
   const { host, testCardsPort: port, dataDir, publicUrl } = settings;

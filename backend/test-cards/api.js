@@ -1,7 +1,7 @@
 import { DAY } from '@family/common/time';
 import { z } from 'zod';
 import { newId, Refusal } from './payments.js';
-import { toIntent, toSession } from './wire.js';
+import { toCharges, toIntent, toSession } from './wire.js';
 
 const ITEM = 'line_items[0]';
 const count = z.coerce.number().int().positive();
@@ -18,6 +18,7 @@ const sessionInput = z.strictObject({
   'allowed_payment_method_types[0]': z.literal('card').optional(),
   'wallet_options[link][display]': z.enum(['auto', 'never']).optional(),
   'adaptive_pricing[enabled]': z.stringbool().optional(),
+  'managed_payments[enabled]': z.stringbool().default(true),
   'custom_text[submit][message]': z.string().optional(),
   [`${ITEM}[quantity]`]: count,
   [`${ITEM}[price_data][currency]`]: z.string().length(3),
@@ -28,6 +29,12 @@ const sessionInput = z.strictObject({
 function readSession(body) {
   const { data, error } = sessionInput.safeParse(body);
   if (error) throw new Refusal(z.prettifyError(error));
+  // The stand-in is the stricter kind of account, on which Managed Payments is on by default.
+  if (data['managed_payments[enabled]'] && data['custom_text[submit][message]']) {
+    throw new Refusal(
+      'custom_text cannot be used with Managed Payments, which is on by default for this account.',
+    );
+  }
   return {
     reference: data.client_reference_id,
     intentReference: data['payment_intent_data[metadata][consentId]'],
@@ -42,16 +49,21 @@ function readSession(body) {
 }
 
 const failure = (status, error) => ({ status, body: { error } });
-const OUTAGE = failure(500, { type: 'api_error', message: 'The processor had a problem.' });
-const WRONG_KEY = failure(401, { type: 'invalid_request_error', message: 'Invalid API key.' });
+const refusal = (status, message, code) =>
+  failure(status, { type: 'invalid_request_error', code, message });
+const FAILURES = {
+  error: failure(500, { type: 'api_error', message: 'The processor had a problem.' }),
+  wrongKey: refusal(401, 'Invalid API Key provided: sk_test_****0000'),
+  badRequest: refusal(400, 'This account cannot take payments yet.'),
+  rateLimit: refusal(429, 'Too many requests.', 'rate_limit'),
+};
 
 function answer(operation, request) {
   try {
     return { status: 200, body: operation(request) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    const { status, code, message } = error;
-    return failure(status, { type: 'invalid_request_error', code, message });
+    return refusal(error.status, error.message, error.code);
   }
 }
 
@@ -71,10 +83,11 @@ export function addApi(app, { payments, records, faults, clock, secretKey, publi
   function route(name, method, url, operation) {
     async function handler(request, reply) {
       const send = ({ status, body }) => reply.code(status).send(body);
-      if (request.headers.authorization !== `Bearer ${secretKey}`) return send(WRONG_KEY);
+      if (request.headers.authorization !== `Bearer ${secretKey}`) return send(FAILURES.wrongKey);
       const fault = await faults.take(name);
-      const result = once(request.headers['idempotency-key'], () =>
-        fault === 'error' ? OUTAGE : answer(operation, request),
+      const result = once(
+        request.headers['idempotency-key'],
+        () => FAILURES[fault] ?? answer(operation, request),
       );
       if (fault !== 'lostReply') return send(result);
       reply.hijack();
@@ -89,6 +102,10 @@ export function addApi(app, { payments, records, faults, clock, secretKey, publi
   route('read', 'GET', '/checkout/sessions/:id', ({ params, query }) =>
     toSession(payments.read(params.id), publicUrl(), Object.values(query).flat()),
   );
+  route('listCharges', 'GET', '/charges', ({ query: { payment_intent: intentId, limit = 10 } }) => {
+    const charges = toCharges(payments.readByIntent(String(intentId)).intent);
+    return { object: 'list', data: charges.slice(0, limit), has_more: charges.length > limit };
+  });
   route('expire', 'POST', '/checkout/sessions/:id/expire', ({ params }) =>
     toSession(payments.expire(params.id), publicUrl()),
   );

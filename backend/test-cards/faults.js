@@ -1,9 +1,10 @@
 /**
  * Faults for tests to inject. They are set in process; no route reaches them.
  *
- * Operations: create, read, expire, cancel, capture, refund and webhook. A fault is 'error'
- * (nothing is done: a 500, or a webhook never sent), 'lostReply' (done, then the connection drops),
- * or a function that the operation waits for, which may return either.
+ * The operations are create, read, listCharges, expire, cancel, capture, refund and webhook. A fault
+ * is 'error' (nothing is done: a 500, or a webhook never sent), 'wrongKey' (401), 'badRequest' (400),
+ * 'rateLimit' (429), 'lostReply' (done, then the connection drops), or a function that the
+ * operation waits for, which may return any of these.
  */
 export function createFaults() {
   const active = new Map();

@@ -84,7 +84,12 @@ export function createPayments({ records, clock, onEvent }) {
       events.push('payment_intent.requires_action');
     } else {
       const error = PAYMENT_ERRORS[outcome];
-      Object.assign(intentOf(checkout), { status: 'requires_payment_method', error });
+      const intent = Object.assign(intentOf(checkout), {
+        status: 'requires_payment_method',
+        error,
+      });
+      // A card that fails 3-D Secure is never sent to its bank, and so leaves no charge.
+      if (error.code === 'card_declined') intent.declines = (intent.declines ?? 0) + 1;
       events.push('payment_intent.payment_failed');
     }
   }
@@ -104,6 +109,8 @@ export function createPayments({ records, clock, onEvent }) {
 
   return {
     read,
+
+    readByIntent: (intentId) => read(find(intentId, 'pi_').checkoutId),
 
     open({ expiresAtSec, ...details }) {
       const expiresAt = expiresAtSec ? expiresAtSec * SECOND : clock.now() + DAY;

@@ -1,12 +1,23 @@
 import { SECOND } from '@family/common/time';
 
-// A stored checkout, in the shapes that the SDK's types describe.
+// These give a stored checkout in the shapes that the SDK's types describe.
+
+/** An intent's charges, newest first: one for its hold, if any, and one for each declined card. */
+export function toCharges({ id, declines = 0, heldAt, refunded }) {
+  const statuses = [...Array(declines).fill('failed'), ...(heldAt ? ['succeeded'] : [])];
+  return statuses
+    .map((status, index) => ({
+      id: `${id.replace('pi_', 'ch_')}${index}`,
+      object: 'charge',
+      status,
+      refunded: refunded && status === 'succeeded',
+    }))
+    .reverse();
+}
 
 export function toIntent({ intent, amount, currency, intentReference }, expand = []) {
-  const chargeId = intent.id.replace('pi_', 'ch_');
-  const charge = expand.includes('payment_intent.latest_charge')
-    ? { id: chargeId, object: 'charge', refunded: intent.refunded }
-    : chargeId;
+  const [charge = null] = toCharges(intent);
+  const isExpanded = expand.includes('payment_intent.latest_charge');
   return {
     id: intent.id,
     object: 'payment_intent',
@@ -18,7 +29,7 @@ export function toIntent({ intent, amount, currency, intentReference }, expand =
     amount_capturable: intent.status === 'requires_capture' ? amount : 0,
     amount_received: intent.status === 'succeeded' ? amount : 0,
     last_payment_error: intent.error && { type: 'card_error', ...intent.error },
-    latest_charge: intent.heldAt ? charge : null,
+    latest_charge: charge && (isExpanded ? charge : charge.id),
     metadata: { consentId: intentReference },
   };
 }

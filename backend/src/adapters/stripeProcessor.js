@@ -16,16 +16,33 @@ const INTENT_STATUSES = [
   'succeeded',
 ];
 
-/** The processor refused, failed or said something unknown. The message is safe to log. */
-export class ProcessorError extends Error {}
+const { StripeError, StripeAuthenticationError, StripePermissionError, StripeInvalidRequestError } =
+  Stripe.errors;
+const KEY_REFUSALS = [StripeAuthenticationError, StripePermissionError];
+const LASTING_REFUSALS = [...KEY_REFUSALS, StripeInvalidRequestError];
+/** The processor's messages can quote part of a key, or a checkout's id, which opens its page. */
+const SECRETS = /\b[a-z]+_(live|test)_[\w*]+/g;
 
-async function call(request) {
+/**
+ * The processor refused, failed or said something unknown. The message is safe to log. `isLasting`
+ * says that trying again will not help until the operator has mended something.
+ */
+export class ProcessorError extends Error {
+  constructor(message, { cause, isLasting = false } = {}) {
+    super(message, { cause });
+    this.isLasting = isLasting;
+  }
+}
+
+async function call(request, lastingRefusals = LASTING_REFUSALS) {
   try {
     return await request();
   } catch (cause) {
-    if (!(cause instanceof Stripe.errors.StripeError)) throw cause;
+    if (!(cause instanceof StripeError)) throw cause;
+    const isLasting = lastingRefusals.some((kind) => cause instanceof kind);
     const facts = [cause.type, cause.statusCode, cause.code, cause.param, cause.requestId];
-    throw new ProcessorError(facts.filter(Boolean).join(' '), { cause });
+    if (isLasting) facts.push(cause.message.replace(SECRETS, '…'));
+    throw new ProcessorError(facts.filter(Boolean).join(' '), { cause, isLasting });
   }
 }
 
@@ -55,6 +72,7 @@ function toCheckout({ payment_intent: intent, ...session }) {
       captured: intent.status === 'succeeded' || intent.amount_received > 0,
       refunded: intent.latest_charge?.refunded === true,
       decline: declineOf(intent.last_payment_error),
+      declinedChargeId: intent.latest_charge?.status === 'failed' ? intent.latest_charge.id : null,
     },
   };
 }
@@ -71,6 +89,8 @@ function checkoutRequest({ consentId, returnUrl, expiresAt }) {
     wallet_options: { link: { display: 'never' } },
     // Left to the dashboard, this could offer the hold in another currency.
     adaptive_pricing: { enabled: false },
+    // Some accounts have this on by default, and it refuses a checkout such as this one.
+    managed_payments: { enabled: false },
     custom_text: {
       submit: { message: 'A $1 hold is placed and released at once. You are never charged.' },
     },
@@ -108,6 +128,7 @@ export function createStripeProcessor({ secretKey, webhookSecret, standIn }) {
 
   return {
     mode: modeOf({ secretKey, standIn }),
+    hasWebhook: Boolean(webhookSecret),
 
     createCheckout: async (details) =>
       toCheckout(await call(() => sessions.create(checkoutRequest(details)))),
@@ -117,7 +138,16 @@ export function createStripeProcessor({ secretKey, webhookSecret, standIn }) {
         await call(() => sessions.retrieve(id, { expand: ['payment_intent.latest_charge'] })),
       ),
 
-    expireCheckout: (id) => call(() => sessions.expire(id)),
+    /** An intent shows only its last decline, but each one leaves a failed charge behind. */
+    async countDeclines(intentId) {
+      const { data } = await call(() =>
+        stripe.charges.list({ payment_intent: intentId, limit: 100 }),
+      );
+      return data.filter(({ status }) => status === 'failed').length;
+    },
+
+    // A page that is being paid at that moment may refuse to expire, which soon mends itself.
+    expireCheckout: (id) => call(() => sessions.expire(id), KEY_REFUSALS),
 
     voidHold: (intentId) => call(() => stripe.paymentIntents.cancel(intentId)),
 
@@ -125,6 +155,7 @@ export function createStripeProcessor({ secretKey, webhookSecret, standIn }) {
 
     /** Null for a bad signature; otherwise the consent that the event is about, if any. */
     readWebhook(rawBody, signature, now) {
+      if (!webhookSecret) return null;
       let event;
       try {
         const { webhooks } = stripe;

@@ -24,6 +24,10 @@ try {
   if (broken.length > 0) throw new Error(`Broken assumptions: ${broken.length}. Do not launch.`);
   console.log('\nEvery assumption holds.');
 } catch (error) {
-  console.error([error.message, error.cause?.message].filter(Boolean).join('\n'));
+  console.error(
+    error.isLasting
+      ? error.message
+      : [error.message, error.cause?.message].filter(Boolean).join('\n'),
+  );
   process.exitCode = 1;
 }

@@ -37,12 +37,15 @@ export function moveConsent(db, id, expected, changes) {
     .executeTakeFirst();
 }
 
-/** Consents whose checkout can still change, the open ones first. */
+const isWatched = (eb) => eb('watched', '=', eb.lit(1));
+
+/** The consents whose checkout can still change. */
 export function listWatchedConsents(db) {
-  return select(db)
-    .where((eb) => eb('watched', '=', eb.lit(1)))
-    .orderBy(failedLast)
-    .execute();
+  return select(db).where(isWatched).orderBy('createdAt').execute();
+}
+
+export async function markWatchedConsentsUnread(db) {
+  await db.updateTable('consents').set({ readAt: 0 }).where(isWatched).execute();
 }
 
 export function listVerifiedTestConsents(db) {
@@ -58,12 +61,18 @@ function linkCodesSince(eb) {
 }
 
 /**
- * A guardian's consents that are open, or verified with no link code made since. Old link codes are
- * purged, so an old consent cannot be told from a finished one, and is left out.
+ * The consents whose page this guardian opened last, and that are open, or verified with no link
+ * code made since. Old link codes are purged, so an old consent cannot be told from a finished one,
+ * and is left out.
  */
 export function listUnfinishedConsents(db, guardianMemberId, now) {
   return select(db)
-    .where('guardianMemberId', '=', guardianMemberId)
+    .where((eb) =>
+      eb.or([
+        eb('payerMemberId', '=', guardianMemberId),
+        eb.and({ payerMemberId: null, guardianMemberId }),
+      ]),
+    )
     .where('childMemberId', 'is not', null)
     .where('state', '!=', 'failed')
     .where('createdAt', '>', now - RETENTION_MS)

@@ -8,10 +8,14 @@ import {
   takeBackTestConsents,
   withdrawConsent,
 } from '../services/consent/consents.js';
+import { followServerStart } from '../services/consent/consentWatch.js';
 
 export default async function consentRoutes(api, { ctx }) {
-  // Before the first request, so that production never honours a test card.
-  api.addHook('onReady', async () => takeBackTestConsents(ctx));
+  // This runs before the first request, so that production never honours a test card.
+  api.addHook('onReady', async () => {
+    await takeBackTestConsents(ctx);
+    await followServerStart(ctx);
+  });
 
   api.post(
     '/consents',
@@ -19,7 +23,8 @@ export default async function consentRoutes(api, { ctx }) {
       access: 'member',
       limit: 'consentStart',
       body: consentInput,
-      about: "`consent`: the child's open or verified one, or else a new one",
+      about:
+        "`consent`: the child's open or verified one, or else a new one. The caller becomes the payer of an open one. 409 `NO_CARD_PROCESSOR`; 429 past 20 new ones a day",
     },
     async ({ caller, body }) => ({
       consent: await startConsent(ctx, caller, body.childMemberId),
@@ -31,7 +36,7 @@ export default async function consentRoutes(api, { ctx }) {
     {
       access: 'guardian',
       about:
-        '`consents`: those the caller began in the last 90 days that are open, or verified with no link code made yet',
+        '`consents`: those of the last 90 days whose payer is the caller, and that are open, or verified with no link code made yet',
     },
     async ({ caller }) => ({
       consents: await listConsentsToResume(ctx, caller),
@@ -50,7 +55,8 @@ export default async function consentRoutes(api, { ctx }) {
     '/consents/:id/return',
     {
       access: 'member',
-      about: '`consent`. Says that the guardian is back in the app, for this call only',
+      about:
+        '`consent`. Says that the guardian is back in the app, for this call only. It ends a declined page only for its payer',
     },
     async ({ caller, params }) => ({
       consent: await returnToConsent(ctx, caller, params.id),
@@ -67,7 +73,10 @@ export default async function consentRoutes(api, { ctx }) {
 
   api.get(
     '/members/:id/consent',
-    { access: 'member', about: "A child's latest `consent` or null, and `testMode`" },
+    {
+      access: 'member',
+      about: "A child's latest `consent` or null, `testMode` and `canCheckCards`",
+    },
     ({ caller, params }) => describeChildConsent(ctx, caller, params.id),
   );
 }

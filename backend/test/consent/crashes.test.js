@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR } from '@family/common/time';
+import { HOUR, MINUTE } from '@family/common/time';
 import {
   addPendingChild,
   CARDS,
   comeBack,
+  decline,
   pay,
   readLedger,
   sdkFor,
@@ -16,6 +17,7 @@ import {
   createGuardian,
   createStorage,
   eventually,
+  invite,
   spawnServer,
 } from '../support/index.js';
 import { intercept } from './intercept.js';
@@ -51,6 +53,32 @@ const STORIES = {
         await pay(consent.paymentUrl, card);
         await comeBack(guardian, consent);
       }
+    },
+  },
+  'a second guardian who takes the page over': {
+    calls: ['expireCheckout'],
+    async tell({ start, guardian, second }) {
+      const consent = await start();
+      await pay(consent.paymentUrl, CARDS.declined);
+      await startCheck(second, { id: consent.childMemberId });
+      await comeBack(guardian, consent);
+      await comeBack(second, consent);
+    },
+  },
+  'a page that declines five cards': {
+    calls: ['countDeclines', 'expireCheckout'],
+    async tell({ start, tick }) {
+      await decline((await start()).paymentUrl, 5);
+      await tick();
+    },
+  },
+  'a void that the processor refuses for a while': {
+    calls: ['voidHold'],
+    async tell({ start, cards, tick }) {
+      await pay((await start()).paymentUrl);
+      cards.faults.set('cancel', 'wrongKey');
+      await tick().finally(() => cards.faults.clear('cancel'));
+      await tick(MINUTE);
     },
   },
   'a child deleted with the page open': {
@@ -103,12 +131,14 @@ async function assertRecovery(scene, child, pages) {
 /** Tells a story with the fuse at each length in turn, and gives the places where it blew. */
 async function crashEverywhere(whole, tell, recover) {
   const { backend, guardian } = whole;
+  const second = await invite(backend, guardian, 'guardian', 'Sam');
   const places = [];
   for (let length = 0; ; length++) {
     const child = await addPendingChild(guardian);
     const pages = new Map();
     const scene = {
       ...whole,
+      second,
       async start() {
         const consent = await startCheck(guardian, child);
         pages.set(consent.id, pages.get(consent.id) ?? consent.paymentUrl);

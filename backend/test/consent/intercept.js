@@ -1,5 +1,12 @@
 const WRITES = ['InsertQueryNode', 'UpdateQueryNode', 'DeleteQueryNode'];
-const CALLS = ['createCheckout', 'readCheckout', 'expireCheckout', 'voidHold', 'refund'];
+const CALLS = [
+  'createCheckout',
+  'readCheckout',
+  'countDeclines',
+  'expireCheckout',
+  'voidHold',
+  'refund',
+];
 
 /**
  * The app's own `db` and `processor`, with places where a test can pause or kill the server.

@@ -22,7 +22,7 @@ test('the stand-in meets every assumption, and the check leaves no hold behind',
   const { cards } = await startStandIn(t);
   const report = t.mock.fn();
   assert.deepEqual(await runCheck(cards, report), []);
-  assert.equal(report.mock.callCount(), 15);
+  assert.equal(report.mock.callCount(), 16);
   const ledger = (await readLedger(cards)).map(({ voided, captured }) => ({ voided, captured }));
   assert.deepEqual(ledger, [{ voided: true, captured: false }]);
 });
@@ -39,7 +39,7 @@ test('an outage stops the check, and is not taken for a refusal', async (t) => {
   const report = t.mock.fn();
   cards.faults.set('cancel', 'error');
   await assert.rejects(runCheck(cards, report), ProcessorError);
-  assert.equal(report.mock.calls.at(-1).arguments[0], 'A decline leaves the page payable');
+  assert.equal(report.mock.calls.at(-1).arguments[0], 'A decline can be counted');
 });
 
 test('the command does nothing without a sandbox key', async (t) => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { HOUR, SECOND } from '@family/common/time';
+import { HOUR, MINUTE, SECOND } from '@family/common/time';
 import Stripe from 'stripe';
 import {
   addPendingChild,
@@ -40,6 +40,7 @@ for (const prompt of ['webhook', 'timer']) {
     const child = await addPendingChild(guardian);
     const socket = await guardian.connect();
     await pay((await startCheck(guardian, child)).paymentUrl);
+    if (prompt === 'timer') backend.clock.advance(MINUTE);
 
     await eventually(async () => (await guardian.sees(child)).consentStatus === 'verified');
     await eventually(() => socket.received('family:changed').length >= 2);

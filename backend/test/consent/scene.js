@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { SECOND } from '@family/common/time';
+import { MINUTE, SECOND } from '@family/common/time';
 import { createStripeProcessor } from '../../src/adapters/stripeProcessor.js';
 import { addPendingChild, readLedger, startCheck, startStandIn } from '../support/cards.js';
 import { backendFor, createClock, createGuardian } from '../support/index.js';
@@ -7,12 +7,13 @@ import { backendFor, createClock, createGuardian } from '../support/index.js';
 /**
  * A guardian and a child on a real backend. The processor is a stand-in of its own, which outlives
  * the backend. Nothing moves unasked: there are no webhooks, and time and the timer wait for `tick`.
+ * With `hasWebhook` the server expects webhooks, so they are all lost. `env` adds settings.
  */
-export async function setScene(t) {
+export async function setScene(t, { hasWebhook = false, env } = {}) {
   const clock = createClock({ frozenAt: Date.now() });
   const { cards } = await startStandIn(t, { clock });
-  const processor = createStripeProcessor(cards.account);
-  const backend = await backendFor(t, { clock, processor, jobs: false });
+  const processor = { ...createStripeProcessor(cards.account), hasWebhook };
+  const backend = await backendFor(t, { clock, processor, env, jobs: false });
   const guardian = await createGuardian(backend);
   const child = await addPendingChild(guardian);
 
@@ -39,7 +40,7 @@ export async function setScene(t) {
     childStatus: async () => (await guardian.sees(child)).consentStatus,
     deleteChild: () => guardian.delete(`/members/${child.id}`, { confirmName: child.displayName }),
 
-    async tick(ms = 3 * SECOND) {
+    async tick(ms = hasWebhook ? MINUTE : 3 * SECOND) {
       clock.advance(ms);
       await backend.runJob('consents');
       await backend.runJob('orphanedConsents');

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { HOUR, SECOND } from '@family/common/time';
+import { HOUR, MINUTE, SECOND } from '@family/common/time';
 import { ProcessorError } from '../../src/adapters/stripeProcessor.js';
 import { Refusal } from '../../src/errors.js';
+import { insertAccount } from '../../src/models/accounts.js';
 import { insertFamily } from '../../src/models/families.js';
 import { findMember, insertMember } from '../../src/models/members.js';
 import { reconcile } from '../../src/services/consent/consentReconciler.js';
+import { MAX_DECLINES } from '../../src/services/consent/consentRules.js';
 import { pollConsent, returnToConsent, startConsent } from '../../src/services/consent/consents.js';
 import { eraseOrphanedConsents, sweepConsents } from '../../src/services/consent/consentWatch.js';
 import { removeMember } from '../../src/services/family/leaving.js';
@@ -15,6 +17,8 @@ import { checkoutIdOf } from './scene.js';
 // Plays one schedule against the real services, database, SDK and stand-in. Each request is a task
 // that stops on both sides of every query, transaction and processor call, and the schedule says
 // which task goes on. So a schedule replays exactly, and covers any number of servers.
+
+const LONGEST_BACK_OFF_MS = 15 * MINUTE;
 
 class Crash extends Error {}
 
@@ -62,7 +66,10 @@ async function addFamily({ db, clock }) {
   for (const role of ['guardian', 'guardian', 'child']) {
     const consentStatus = role === 'child' ? 'pending' : 'not_required';
     const id = randomUUID();
-    await insertMember(db, { id, familyId, role, displayName: 'Mia', consentStatus, createdAt: 0 });
+    const person = { id, displayName: 'Mia', createdAt: 0 };
+    const accountId = role === 'child' ? null : id;
+    if (accountId) await insertAccount(db, { ...person, email: id, passwordHash: '' });
+    await insertMember(db, { ...person, familyId, role, accountId, consentStatus });
     members.push({ memberId: id, familyId, role });
   }
   return { guardians: members.slice(0, 2), childId: members[2].memberId };
@@ -71,16 +78,31 @@ async function addFamily({ db, clock }) {
 const pick = (list, index) => list.at(-1 - (index % list.length));
 
 /** Throws when a promise is broken. Gives the names of the notable things that happened. */
-export async function playSchedule({ backend: { ctx }, cards }, moves) {
+export async function playSchedule({ backend, cards }, { moves, hasWebhook }) {
+  const ctx = {
+    ...backend.ctx,
+    processor: { ...backend.ctx.processor, hasWebhook, expireCheckout },
+  };
   const { guardians, childId } = await addFamily(ctx);
   const [owner] = guardians;
   const seen = new Set();
   const known = new Set();
   const pages = new Set();
+  const starters = new Set();
+  const returners = new Set();
+  const wronglyClosed = [];
   let tasks = [];
 
   const holds = () => [...pages].map(cards.payments.read).filter(({ intent }) => intent?.heldAt);
   const childStatus = async () => (await findMember(ctx.db, childId))?.consentStatus;
+
+  function expireCheckout(id) {
+    const isWornOut = cards.payments.read(id).intent?.declines >= MAX_DECLINES;
+    const payerCameBack = [...returners].some((guardian) => starters.has(guardian));
+    if (isWornOut) seen.add('too many declines');
+    if (!isWornOut && !payerCameBack && !seen.has('a deletion')) wronglyClosed.push(id);
+    return backend.ctx.processor.expireCheckout(id);
+  }
 
   function hear(consent) {
     known.add(consent.id);
@@ -122,25 +144,41 @@ export async function playSchedule({ backend: { ctx }, cards }, moves) {
   const onTask = (which, act) => tasks.length > 0 && act(pick(tasks, which));
 
   const play = {
-    start: (move) => send(move, (ctx) => startConsent(ctx, pick(guardians, move.who), childId)),
+    start(move) {
+      const guardian = pick(guardians, move.who);
+      starters.add(guardian);
+      return send(move, (ctx) => startConsent(ctx, guardian, childId));
+    },
     poll: (move) => sendAbout(move, pollConsent),
-    comeBack: (move) => sendAbout(move, returnToConsent),
+    comeBack(move) {
+      const guardian = pick(guardians, move.who);
+      if (known.size === 0) return undefined;
+      returners.add(guardian);
+      if (!starters.has(guardian)) seen.add('an onlooker');
+      return sendAbout(move, returnToConsent);
+    },
     webhook: (move) => sendAbout(move, async (ctx, _, id) => void (await reconcile(ctx, id))),
     card: ({ which, outcome }) => onPage(which, (id) => cards.payments.submitCard(id, outcome)),
+    manyCards: ({ which, count }) =>
+      onPage(which, (id) => {
+        for (let tries = 0; tries < count; tries++)
+          cards.payments.submitCard(id, 'generic_decline');
+      }),
     challenge: ({ which, passed }) =>
       onPage(which, (id) => cards.payments.answerChallenge(id, passed)),
     wait: ({ ms }) => ctx.clock.advance(ms),
-    timer: () => tick(3 * SECOND),
+    timer: () => tick(hasWebhook ? MINUTE : 3 * SECOND),
     resume: ({ which, steps }) => onTask(which, (task) => advance(task, steps)),
     crash: ({ which }) => onTask(which, (task) => seen.add('a crash') && task.step(new Crash())),
-    // Before a call this is an outage. After one it is a lost reply.
-    fault: ({ which, side }) =>
+    // Before a call this is an outage or a lasting refusal. After one it is a lost reply.
+    fault: ({ which, kind }) =>
       onTask(which, async (task) => {
+        const side = kind === 'a lost reply' ? 'after' : 'before';
         const isAtCall = () => task.at.startsWith(side) && !task.at.endsWith('database');
         while (!task.isDone && !isAtCall()) await task.step();
         if (task.isDone) return;
-        seen.add(side === 'after' ? 'a lost reply' : 'an outage');
-        await task.step(new ProcessorError('Injected'));
+        seen.add(kind);
+        await task.step(new ProcessorError('Injected', { isLasting: kind === 'a refusal' }));
       }),
     deleteChild: () => remove(childId),
     deleteGuardian: () => guardians.length > 1 && remove(guardians.pop().memberId),
@@ -153,6 +191,7 @@ export async function playSchedule({ backend: { ctx }, cards }, moves) {
 
   async function assertSafe() {
     assert.ok(holds().length <= 1, 'More than one hold');
+    assert.deepEqual(wronglyClosed, [], 'A page was closed under its payer');
     if ((await childStatus()) !== 'verified') return;
     assert.equal(holds()[0]?.intent.status, 'canceled', 'Verified with no voided hold');
   }
@@ -163,18 +202,32 @@ export async function playSchedule({ backend: { ctx }, cards }, moves) {
     await assertSafe();
   }
   for (const task of tasks) await advance(task, Infinity);
-  await tick(3 * SECOND);
+  await tick(LONGEST_BACK_OFF_MS);
   await assertSafe();
+  for (const { status, intent } of [...pages].map(cards.payments.read)) {
+    assert.ok(status !== 'open' || !(intent?.declines >= MAX_DECLINES), 'A page goes on declining');
+  }
 
   // Last, a good card goes into every page that was ever handed out, and only the timer runs.
   for (const id of pages) cards.payments.submitCard(id, 'pass');
-  await tick(3 * SECOND);
+  await tick(LONGEST_BACK_OFF_MS);
   await assertSafe();
   for (const { intent } of holds())
     assert.equal(intent.status, 'canceled', 'A hold was not voided');
   const status = await childStatus();
   if (status) assert.equal(status === 'verified', holds().length === 1, 'A hold was wasted');
   if (status === 'verified') seen.add('a verified child');
+
+  const rowsWith = async (table, column, ids) =>
+    (await ctx.db.selectFrom(table).select('id').where(column, 'in', ids).execute()).length;
+  if (!seen.has('a deletion')) {
+    const accountIds = guardians.map(({ memberId }) => memberId);
+    assert.equal(
+      await rowsWith('cardChecks', 'accountId', accountIds),
+      await rowsWith('consents', 'childMemberId', [childId]),
+      'The daily limit did not count each check once',
+    );
+  }
 
   await tick(HOUR);
   await tick(12 * HOUR);

@@ -97,6 +97,12 @@ test('the API needs its key, and refuses anything but a manual capture', async (
   await assert.rejects(create({}, { apiKey: 'sk_test_wrong' }), { statusCode: 401 });
   await assert.rejects(create({ payment_intent_data: undefined }), /capture_method/);
   await assert.rejects(create({ payment_method_types: ['card'] }), /payment_method_types/);
+  const custom_text = { submit: { message: 'A note' } };
+  await assert.rejects(create({ custom_text }), { statusCode: 400, message: /Managed Payments/ });
+  assert.equal(
+    (await create({ custom_text, managed_payments: { enabled: false } })).status,
+    'open',
+  );
 
   const once = { idempotencyKey: 'once' };
   assert.equal((await create({}, once)).id, (await create({}, once)).id);

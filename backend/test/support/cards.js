@@ -18,6 +18,10 @@ export const submit = (url, fields) =>
 
 export const pay = (url, cardNumber = CARDS.good) => submit(url, { cardNumber });
 
+export async function decline(url, times) {
+  for (let tries = 0; tries < times; tries++) await pay(url, CARDS.declined);
+}
+
 export async function readLedger(cards) {
   return (await (await fetch(`${cards.url}/ledger`)).json()).authorizations;
 }

@@ -4,7 +4,14 @@ import { findConsent, moveConsent } from '../../models/consents.js';
 import { lockFamily } from '../../models/families.js';
 import { findMember, updateMember } from '../../models/members.js';
 import { tellFamilyChanged } from '../base/announcements.js';
-import { CHECKOUT_LIFETIME_MS, isBeingDeleted, isExpectedCheck, nextStep } from './consentRules.js';
+import {
+  CHECKOUT_LIFETIME_MS,
+  isExpectedCheck,
+  MAX_DECLINES,
+  nextStep,
+  payerOf,
+  reasonForExpiry,
+} from './consentRules.js';
 import { transact } from '../base/work.js';
 
 // Nothing here holds a lock while the processor is called. Each write is a compare-and-set on the
@@ -15,13 +22,15 @@ const LATE_HOLD_WATCH_MS = 12 * HOUR;
 const MAX_PASSES = 10;
 /** What a step gives when it called the processor, or lost a compare-and-set. */
 const READ_AGAIN = Symbol('read again');
+const NO_TROUBLE = { unreachable: 0, refusedAt: null };
 
 /**
  * Reads the processor and moves the consent as far as it can go. Gives the row as it then is, or
  * nothing if it has been erased. Trouble with the processor is noted on the row, not thrown.
+ * `returningMemberId` is a guardian who says, for this call only, that they are back in the app.
  */
-export async function reconcile(ctx, consentId, { guardianIsBack = false } = {}) {
-  const run = { guardianIsBack, attempts: new Map() };
+export async function reconcile(ctx, consentId, { returningMemberId } = {}) {
+  const run = { returningMemberId, attempts: new Map() };
   for (let passes = 0; passes < MAX_PASSES; passes++) {
     // The row is read first, so that what the processor says is never older than the row.
     const consent = await findConsent(ctx.db, consentId);
@@ -43,7 +52,8 @@ async function takeStep(ctx, consent, run) {
   const checkout = consent.checkoutId && (await ctx.processor.readCheckout(consent.checkoutId));
   const noted = checkout ? await save(ctx, consent, factsOf(consent, checkout)) : consent;
   if (!noted) return READ_AGAIN;
-  return STEPS[nextStep(noted, checkout, run.guardianIsBack)](ctx, noted, checkout, run);
+  const payerIsBack = run.returningMemberId === payerOf(noted);
+  return STEPS[nextStep(noted, checkout, payerIsBack)](ctx, noted, checkout, run);
 }
 
 const STEPS = {
@@ -54,13 +64,26 @@ const STEPS = {
       expiresAt: ctx.clock.now() + CHECKOUT_LIFETIME_MS,
     });
     // If another reconcile saved its checkout first, this one's address is never told to anyone.
-    return save(ctx, consent, { checkoutId: id, paymentUrl: url, unreachable: 0 });
+    return save(ctx, consent, { checkoutId: id, paymentUrl: url, ...NO_TROUBLE });
   },
 
   async voidHold(ctx, consent, { intent }, run) {
-    const isNews = consent.state === 'created';
-    if (isNews && !(await save(ctx, consent, { state: 'authorized' }))) return READ_AGAIN;
+    const isNewHold = consent.state === 'created';
+    if (isNewHold && !(await save(ctx, consent, { state: 'authorized' }))) return READ_AGAIN;
     return attempt(run, 'void', () => ctx.processor.voidHold(intent.id));
+  },
+
+  async countDeclines(ctx, consent, { intent }) {
+    const declines = await ctx.processor.countDeclines(intent.id);
+    const counted = await save(ctx, consent, {
+      declines,
+      countedChargeId: intent.declinedChargeId,
+    });
+    if (!counted) return READ_AGAIN;
+    if (declines < MAX_DECLINES) return STEPS.wait(ctx, counted);
+    const facts = { consentId: consent.id, memberId: payerOf(consent), declines };
+    ctx.log.warn(facts, 'A payment page has declined too many cards, and is being closed');
+    return READ_AGAIN;
   },
 
   expireCheckout: (ctx, consent, { id }, run) =>
@@ -86,9 +109,8 @@ const STEPS = {
   },
 
   failExpired(ctx, consent) {
-    const reason = isBeingDeleted(consent) ? 'cancelled' : (consent.failureReason ?? 'expired');
     // A bank's approval can still land on an expired page, and would have to be voided.
-    return fail(ctx, consent, reason, { watched: 1 });
+    return fail(ctx, consent, reasonForExpiry(consent), { watched: 1 });
   },
 
   failUnopened: (ctx, consent) => fail(ctx, consent, 'cancelled'),
@@ -96,7 +118,7 @@ const STEPS = {
   wait(ctx, consent) {
     const isOver =
       consent.state === 'failed' && ctx.clock.now() >= consent.completedAt + LATE_HOLD_WATCH_MS;
-    return save(ctx, consent, { unreachable: 0, watched: Number(!isOver) });
+    return save(ctx, consent, { ...NO_TROUBLE, watched: Number(!isOver) });
   },
 };
 
@@ -127,21 +149,28 @@ async function attempt({ attempts }, name, call) {
 
 /** The operator has changed keys. A test check is dropped; a real one waits for its key. */
 function leaveOtherProcessor(ctx, consent) {
-  if (consent.processorMode === 'live') throw new ProcessorError('This check needs a live key');
-  return fail(ctx, consent, 'testCard');
+  if (consent.processorMode !== 'live') return fail(ctx, consent, 'testCard');
+  throw new ProcessorError('This check needs a live key', { isLasting: true });
 }
 
-async function noteTrouble(ctx, consent, error) {
-  if (consent.unreachable) return;
-  ctx.log.warn({ consentId: consent.id, reason: error.message }, 'The card processor has trouble');
-  await moveConsent(ctx.db, consent.id, { watched: 1 }, { unreachable: 1 });
+/** Only the call that marks the row writes to the log, so each spell of trouble is logged once. */
+async function noteTrouble(ctx, { id }, error) {
+  const facts = { consentId: id, reason: error.message };
+  const mark = (unmarked, changes) => moveConsent(ctx.db, id, { watched: 1, ...unmarked }, changes);
+  if (error.isLasting) {
+    if (await mark({ refusedAt: null }, { refusedAt: ctx.clock.now(), unreachable: 0 })) {
+      ctx.log.error(facts, 'The card processor refuses this server. Check its key and account');
+    }
+  } else if (await mark({ unreachable: 0 }, { unreachable: 1, refusedAt: null })) {
+    ctx.log.warn(facts, 'The card processor has trouble');
+  }
 }
 
 /** Gives the changed row, or nothing when someone else has moved it since it was read. */
 function save(ctx, consent, changes) {
   if (Object.entries(changes).every(([column, value]) => consent[column] === value)) return consent;
-  const { id, state, watched, checkoutId, childMemberId } = consent;
-  return moveConsent(ctx.db, id, { state, watched, checkoutId, childMemberId }, changes);
+  const { id, state, watched, checkoutId, childMemberId, declines } = consent;
+  return moveConsent(ctx.db, id, { state, watched, checkoutId, childMemberId, declines }, changes);
 }
 
 function fail(ctx, consent, failureReason, changes) {
@@ -155,7 +184,7 @@ function conclude(ctx, consent, changes) {
   return transact(ctx, async (ctx) => {
     const child = consent.childMemberId && (await findMember(ctx.db, consent.childMemberId));
     if (child) await lockFamily(ctx.db, child.familyId);
-    const ending = { completedAt: ctx.clock.now(), paymentUrl: null, unreachable: 0, watched: 0 };
+    const ending = { completedAt: ctx.clock.now(), paymentUrl: null, watched: 0, ...NO_TROUBLE };
     const ended = await save(ctx, consent, { ...ending, ...changes });
     if (ended && child) {
       await updateMember(ctx.db, child.id, { consentStatus: ended.state });

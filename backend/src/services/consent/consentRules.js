@@ -1,11 +1,16 @@
-import { DAY, MINUTE, SECOND } from '@family/common/time';
+import { MINUTE } from '@family/common/time';
 import { HOLD } from '../../adapters/stripeProcessor.js';
 
-/** Just over the processor's minimum of 30 minutes, since an open page is read every few seconds. */
+/** This is just over the processor's minimum of 30 minutes, since an open page costs reads. */
 export const CHECKOUT_LIFETIME_MS = 35 * MINUTE;
 
-const OPEN_READ_GAP_MS = 3 * SECOND;
-const LONGEST_READ_GAP_MS = 5 * MINUTE;
+/** A page is closed once it has declined this many cards. */
+export const MAX_DECLINES = 5;
+
+/** The guardian who last opened the payment page, and so is taken to be the one who pays. */
+export function payerOf(consent) {
+  return consent.payerMemberId ?? consent.guardianMemberId;
+}
 
 /** Deleting a member empties the consent's reference to them and leaves the processor's ids. */
 export function isBeingDeleted(consent) {
@@ -28,7 +33,7 @@ export function isExpectedCheck(consent, { id, consentId, live, intent }) {
  * What to do about a consent, given its checkout as the processor has just described it (null when
  * none is saved). The first match wins, so the order is the rule: money comes before all else.
  */
-export function nextStep(consent, checkout, guardianIsBack) {
+export function nextStep(consent, checkout, payerIsBack) {
   if (!checkout) return isBeingDeleted(consent) ? 'failUnopened' : 'createCheckout';
 
   const { status, intent } = checkout;
@@ -40,17 +45,18 @@ export function nextStep(consent, checkout, guardianIsBack) {
   const wasHeld = consent.state !== 'created' || status === 'complete';
   if (wasHeld) return intent?.status === 'canceled' ? 'finish' : 'wait';
   if (status === 'expired') return 'failExpired';
-  if (isBeingDeleted(consent)) return 'expireCheckout';
+  if (isBeingDeleted(consent) || consent.declines >= MAX_DECLINES) return 'expireCheckout';
 
   // A declined page can still be paid. It has to be closed before a retry may open another.
   const isDeclined = intent?.status === 'requires_payment_method' && intent.decline;
-  return isDeclined && guardianIsBack ? 'expireCheckout' : 'wait';
+  if (isDeclined && payerIsBack) return 'expireCheckout';
+  const chargeId = intent?.declinedChargeId;
+  return chargeId && chargeId !== consent.countedChargeId ? 'countDeclines' : 'wait';
 }
 
-/** How long the timer leaves between reads. A closed page is read less often as it ages. */
-export function readGapMs(consent, now) {
-  if (now - consent.createdAt > DAY) return LONGEST_READ_GAP_MS;
-  if (consent.state !== 'failed') return OPEN_READ_GAP_MS;
-  const gap = (now - consent.completedAt) / 4;
-  return Math.min(Math.max(gap, OPEN_READ_GAP_MS), LONGEST_READ_GAP_MS);
+/** Why a consent fails when its page has expired with no hold. */
+export function reasonForExpiry(consent) {
+  if (isBeingDeleted(consent)) return 'cancelled';
+  if (consent.declines >= MAX_DECLINES) return 'tooManyDeclines';
+  return consent.failureReason ?? 'expired';
 }

@@ -1,41 +1,50 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { idField } from '@family/common/inputs';
-import { SECOND } from '@family/common/time';
-import pLimit from 'p-limit';
 import { Refusal } from '../../errors.js';
 import {
   deleteOrphanedConsents,
   findConsent,
   listWatchedConsents,
+  markWatchedConsentsUnread,
   moveConsent,
 } from '../../models/consents.js';
 import { reconcile } from './consentReconciler.js';
-import { readGapMs } from './consentRules.js';
+import { chooseForSweep, isDueForPoll, isDueForReturnPage, SWEEP } from './readSchedule.js';
 import { noteErasure } from '../upkeep/erasure.js';
 import { transact } from '../base/work.js';
 
-// The prompts to look at the processor. None of them is believed: each only leads to a reconcile.
+// These are the prompts to look at the processor. None is believed: each only leads to a reconcile.
 
-const POLL_GAP_MS = SECOND;
-const READS_AT_ONCE = 8;
-
-/** Reconciles, unless some server has taken its turn at this consent in the last `gapMs`. */
-export async function reconcileIfDue(ctx, consent, gapMs = POLL_GAP_MS) {
+/** Reconciles, unless some server has taken a turn at this consent since its row was read. */
+async function takeTurn(ctx, consent) {
   const { id, watched, readAt } = consent;
-  const now = ctx.clock.now();
-  // A clock that was set back must not hold up a void.
-  const isDue = watched && Math.abs(now - readAt) >= gapMs;
-  const isMyTurn = isDue && (await moveConsent(ctx.db, id, { readAt }, { readAt: now }));
+  const isMyTurn =
+    watched && (await moveConsent(ctx.db, id, { readAt }, { readAt: ctx.clock.now() }));
   return isMyTurn ? reconcile(ctx, id) : consent;
 }
 
-/** The timer's work, which voids a hold with no app and no webhook. */
+export async function followPoll(ctx, consent) {
+  const isDue = isDueForPoll(consent, ctx.clock.now(), ctx.processor.hasWebhook);
+  return isDue ? takeTurn(ctx, consent) : consent;
+}
+
+/**
+ * The timer's work, which voids a hold with no app and no webhook. Every server goes through the
+ * same order at the same pace, so several together read no faster than one.
+ */
 export async function sweepConsents(ctx) {
-  const inTurn = pLimit(READS_AT_ONCE);
-  const check = (consent) =>
-    ctx.background.run('Checking a consent', () =>
-      reconcileIfDue(ctx, consent, readGapMs(consent, ctx.clock.now())),
-    );
-  await Promise.all((await listWatchedConsents(ctx.db)).map((consent) => inTurn(check, consent)));
+  const watched = await listWatchedConsents(ctx.db);
+  const checks = [];
+  for (const consent of chooseForSweep(watched, ctx.clock.now(), ctx.processor.hasWebhook)) {
+    if (checks.length > 0 && checks.length % SWEEP.batchSize === 0) await sleep(SWEEP.batchGapMs);
+    checks.push(ctx.background.run('Checking a consent', () => takeTurn(ctx, consent)));
+  }
+  await Promise.all(checks);
+}
+
+/** A stopped server misses webhooks, and may start with a mended key, so every check is due. */
+export function followServerStart(ctx) {
+  return markWatchedConsentsUnread(ctx.db);
 }
 
 export function eraseOrphanedConsents(ctx) {
@@ -44,10 +53,10 @@ export function eraseOrphanedConsents(ctx) {
   });
 }
 
-/** Anyone can open the return page, so it is throttled like a poll and never closes a page. */
+/** Anyone can open the return page, so it is throttled and never closes a page. */
 export async function followReturnPage(ctx, consentId) {
   const consent = await findConsent(ctx.db, consentId);
-  if (consent) await reconcileIfDue(ctx, consent);
+  if (consent && isDueForReturnPage(consent, ctx.clock.now())) await takeTurn(ctx, consent);
 }
 
 export async function followWebhook(ctx, rawBody, signature) {

@@ -15,9 +15,10 @@ import { revokeLinkCodes } from '../../models/linkCodes.js';
 import { findMember, updateMember } from '../../models/members.js';
 import { tellFamilyChanged } from '../base/announcements.js';
 import { relative, ownChild } from '../base/callers.js';
+import { spendCardCheck } from './cardCheckLimit.js';
 import { reconcile } from './consentReconciler.js';
-import { isBeingDeleted } from './consentRules.js';
-import { reconcileIfDue } from './consentWatch.js';
+import { isBeingDeleted, payerOf } from './consentRules.js';
+import { followPoll } from './consentWatch.js';
 import { revokeDevices } from '../accounts/devices.js';
 import { transact } from '../base/work.js';
 
@@ -27,11 +28,13 @@ export function consentView(consent) {
     id: consent.id,
     childMemberId: consent.childMemberId,
     guardianMemberId: consent.guardianMemberId,
+    payerMemberId: payerOf(consent),
     paymentIntentId: consent.paymentIntentId,
     state,
     paymentUrl: state === 'created' && !isBeingDeleted(consent) ? consent.paymentUrl : null,
     failureReason: state === 'failed' ? consent.failureReason : null,
     processorUnreachable: state !== 'failed' && Boolean(consent.unreachable),
+    processorMisconfigured: state !== 'failed' && consent.refusedAt !== null,
     testMode: consent.processorMode !== 'live',
     noticeVersion: consent.noticeVersion,
     createdAt: toIso(consent.createdAt),
@@ -51,6 +54,14 @@ async function consentOfOwnChild(ctx, caller, consentId) {
   if (!consent?.childMemberId) throw notFound();
   await ownChild(ctx, caller, consent.childMemberId);
   return consent;
+}
+
+function assertCardsCanBeChecked(ctx) {
+  if (ctx.processor.mode !== 'none') return;
+  throw conflict(
+    'NO_CARD_PROCESSOR',
+    'This server has no card processor, so consent cannot be given. Ask whoever runs it to add one.',
+  );
 }
 
 /** The child's open or verified consent, which is a new one only if the unique index allows. */
@@ -73,27 +84,42 @@ function standingConsent(ctx, caller, childMemberId) {
       readAt: now,
     });
     if (!added) return findLatestConsent(ctx.db, childMemberId);
+    // Either refusal undoes the insert, and neither stands in the way of resuming a check.
+    assertCardsCanBeChecked(ctx);
+    await spendCardCheck(ctx, guardian.accountId);
     await updateMember(ctx.db, childMemberId, { consentStatus: 'pending' });
     await tellFamilyChanged(ctx, caller.familyId);
     return added;
   });
 }
 
-/** Starts, resumes and retries alike. */
+/** Whoever is handed a page that can be paid becomes its payer. Gives the row as it then is. */
+async function notePayer(ctx, caller, consent) {
+  if (consent?.state !== 'created' || payerOf(consent) === caller.memberId) return consent;
+  return transact(ctx, async (ctx) => {
+    await lockFamily(ctx.db, caller.familyId);
+    const payer = await relative(ctx, caller, caller.memberId);
+    await moveConsent(ctx.db, consent.id, { state: 'created' }, { payerMemberId: payer.id });
+    return findConsent(ctx.db, consent.id);
+  });
+}
+
+/** Starting, resuming, retrying and opening the page again are all this one call. */
 export async function startConsent(ctx, caller, childMemberId) {
   const start = async () => reconcile(ctx, (await standingConsent(ctx, caller, childMemberId)).id);
   const consent = await start();
   // The earlier check turned out to have ended, which leaves room for a new one.
-  return answerWith(consent && consent.state !== 'failed' ? consent : await start());
+  const standing = consent && consent.state !== 'failed' ? consent : await start();
+  return answerWith(await notePayer(ctx, caller, standing));
 }
 
 export async function pollConsent(ctx, caller, consentId) {
-  return answerWith(await reconcileIfDue(ctx, await consentOfOwnChild(ctx, caller, consentId)));
+  return answerWith(await followPoll(ctx, await consentOfOwnChild(ctx, caller, consentId)));
 }
 
 export async function returnToConsent(ctx, caller, consentId) {
   await consentOfOwnChild(ctx, caller, consentId);
-  return answerWith(await reconcile(ctx, consentId, { guardianIsBack: true }));
+  return answerWith(await reconcile(ctx, consentId, { returningMemberId: caller.memberId }));
 }
 
 export async function describeChildConsent(ctx, caller, childMemberId) {
@@ -101,7 +127,8 @@ export async function describeChildConsent(ctx, caller, childMemberId) {
   const consent = await findLatestConsent(ctx.db, childMemberId);
   return {
     consent: consent ? consentView(consent) : null,
-    testMode: ctx.processor.mode !== 'live',
+    testMode: !['live', 'none'].includes(ctx.processor.mode),
+    canCheckCards: ctx.processor.mode !== 'none',
   };
 }
 

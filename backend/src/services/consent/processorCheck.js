@@ -30,6 +30,8 @@ async function checkDecline({ processor, openPage, expect }) {
   const { submit, read, stepFor } = await openPage();
   const declined = await submit('4000000000000002', (intent) => intent.decline);
   expect('A decline leaves the page payable', stepFor(declined) === 'expireCheckout');
+  const declines = await processor.countDeclines(declined.intent.id);
+  expect('A decline can be counted', declined.intent.declinedChargeId && declines === 1);
   const refused = await isRefused(processor.voidHold(declined.intent.id));
   expect('An unpaid intent cannot be voided', refused);
   await processor.expireCheckout(declined.id);
