@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idField } from '@family/common/inputs';
+import { toIso } from '@family/common/time';
 import {
   cancelPickup,
   changeTarget,
@@ -32,10 +33,12 @@ export default async function pickupRoutes(api, { ctx }) {
     '/pickups',
     {
       access: 'member',
-      about: "`pickups`: the caller's active ones, and those that ended in the last 10 minutes",
+      about:
+        "`pickups`: the caller's active ones, then those that ended in the last 10 minutes; and `serverTime`",
     },
     async ({ caller }) => ({
       pickups: await listPickups(ctx, caller),
+      serverTime: toIso(ctx.clock.now()),
     }),
   );
 

@@ -1,3 +1,4 @@
+import { isRecentForPickup } from '@family/common/pickups';
 import EmptyState from '../components/ui/EmptyState';
 import FamilyLoaded from '../components/family/FamilyLoaded';
 import Loaded from '../components/ui/Loaded';
@@ -11,15 +12,19 @@ import SharingBanners from '../components/location/SharingBanners';
 import Text from '../components/ui/Text';
 import { useFamily } from '../context/FamilyContext';
 import { useSession } from '../context/SessionContext';
+import { useNow } from '../hooks/useNow';
 import { usePickups } from '../hooks/usePickups';
 import { usePickupStart } from '../hooks/usePickupStart';
 import { t } from '../i18n';
+import { formatAgo } from '../utils/format';
 
 export default function OnMyWayScreen({ navigation }) {
   const { member: me, isGuardian } = useSession();
   const { members } = useFamily();
   const pickups = usePickups();
   const { begin, busy, sheet } = usePickupStart(pickups.reload);
+
+  const now = useNow();
 
   const others = members.filter(({ id }) => id !== me.id);
   const addSomeone = { label: t('map.addMember'), onPress: () => navigation.navigate('AddMember') };
@@ -30,7 +35,12 @@ export default function OnMyWayScreen({ navigation }) {
     return (
       <>
         {list.map((pickup) => (
-          <PickupCard key={pickup.id} pickup={pickup} onCancelled={pickups.reload} />
+          <PickupCard
+            key={pickup.id}
+            pickup={pickup}
+            onChanged={pickups.reload}
+            onDismiss={pickups.dismiss}
+          />
         ))}
         <FamilyLoaded>
           {others.length === 0 && (
@@ -51,7 +61,7 @@ export default function OnMyWayScreen({ navigation }) {
                   key={rider.id}
                   avatar={rider}
                   title={rider.displayName}
-                  subtitle={whereabouts(rider)}
+                  subtitle={whereabouts(rider, now)}
                   disabled={busy}
                   onPress={() => begin(rider)}
                 />
@@ -77,9 +87,9 @@ function isDriving({ state, driverMemberId, riderMemberId }, driver, rider) {
   return state === 'active' && driverMemberId === driver.id && riderMemberId === rider.id;
 }
 
-function whereabouts({ location, currentPlace }) {
+function whereabouts({ location }, now) {
   if (!location) return t('pickup.choosePlace');
-  return currentPlace
-    ? t('member.currentPlace', { place: currentPlace.name })
-    : t('pickup.toTheirPosition');
+  return isRecentForPickup(Date.parse(location.recordedAt), now)
+    ? t('pickup.toTheirPosition')
+    : t('pickup.lastSeen', { ago: formatAgo(location.recordedAt, now) });
 }

@@ -1,11 +1,9 @@
 import { isUsableFix } from '@family/common/arrivals';
-import { MINUTE } from '@family/common/time';
+import { isRecentForPickup } from '@family/common/pickups';
 import { pickupDriverFix, visibleFix } from '../visibility/visibility.js';
 
 // A pickup stores a copy of its target. So editing or deleting a place does not move it, and a
 // rider's poor fix leaves it at their last usable one.
-
-const RIDER_FIX_LASTS_MS = 30 * MINUTE;
 
 /** The columns that store a place or a rider's fix as the target. Null empties them. */
 export function targetColumns(target) {
@@ -30,7 +28,7 @@ export async function targetOf(ctx, pickup) {
   if (pickup.targetName !== null) return storedTarget(pickup);
   const fix = await visibleFix(ctx, pickup.driverMemberId, pickup.riderMemberId);
   if (!fix) return null;
-  const isRecent = fix.recordedAt > pickup.startedAt - RIDER_FIX_LASTS_MS;
+  const isRecent = isRecentForPickup(fix.recordedAt, pickup.startedAt);
   if (!isRecent || !isUsableFix(fix)) return storedTarget(pickup);
   const { lat, lng, accuracyM, recordedAt } = fix;
   return { lat, lng, accuracyM, recordedAt };

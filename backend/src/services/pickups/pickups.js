@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { isUsableFix } from '@family/common/arrivals';
 import { PICKUP_LIFETIME_MS, RETENTION_MS } from '@family/common/limits';
-import { MINUTE, toIso } from '@family/common/time';
+import { ENDED_PICKUP_SHOWN_MS } from '@family/common/pickups';
+import { toIso } from '@family/common/time';
 import { conflict, forbidden, invalid, notFound } from '../../errors.js';
 import {
   lockActivePickup,
@@ -19,8 +20,6 @@ import { newPlaceAlert } from './pickupAlerts.js';
 import { announcePickup, endPickup, followPickup, NO_ETA, saveProgress } from './pickupProgress.js';
 import { expiresAt, pickupStateAt } from './pickupRules.js';
 import { journeyOf, targetColumns, targetOf } from './pickupTargets.js';
-
-const ENDED_STAYS_LISTED_MS = 10 * MINUTE;
 
 async function pickupView(ctx, pickup) {
   const state = pickupStateAt(pickup, ctx.clock.now());
@@ -136,7 +135,7 @@ export async function describePickup(ctx, caller, id) {
 
 /** The caller's active pickups, and then those that have just ended. Each lot is newest first. */
 export async function listPickups(ctx, caller) {
-  const endedSince = ctx.clock.now() - ENDED_STAYS_LISTED_MS;
+  const endedSince = ctx.clock.now() - ENDED_PICKUP_SHOWN_MS;
   const pickups = await listPickupsOf(ctx.db, [caller.memberId], endedSince - PICKUP_LIFETIME_MS);
   const recent = pickups.filter(({ endedAt }) => endedAt === null || endedAt > endedSince);
   const views = await Promise.all(recent.map((pickup) => pickupView(ctx, pickup)));

@@ -6,13 +6,13 @@ import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
 
 /** Asks where to meet a rider whose position the driver cannot use. */
-export default function MeetingPlaceSheet({ rider, onChoose, onDismiss }) {
+export default function MeetingPlaceSheet({ riderName, onChoose, onDismiss }) {
   const { places } = useFamily();
   return (
-    <Sheet visible={Boolean(rider)} title={t('pickup.whereTitle')} onDismiss={onDismiss}>
+    <Sheet visible={Boolean(riderName)} title={t('pickup.whereTitle')} onDismiss={onDismiss}>
       <Text tone="supporting">
         {t(places.length > 0 ? 'pickup.whereMessage' : 'pickup.noPlaces', {
-          name: rider?.displayName,
+          name: riderName,
         })}
       </Text>
       {places.length > 0 && (

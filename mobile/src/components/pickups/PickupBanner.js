@@ -10,25 +10,18 @@ export default function PickupBanner() {
   const navigation = useNavigation();
   const { member, status: sessionStatus } = useSession();
   const now = useNow();
-  const pickups = usePickups().data ?? [];
-  const open = { label: t('pickup.details'), onPress: () => navigation.navigate('OnMyWay') };
+  const { data: pickups, dismiss } = usePickups();
 
-  // An ended pickup gives way to a newer one with the same driver and rider.
-  const isNewest = (pickup) =>
-    pickup ===
-    pickups.find(
-      (other) =>
-        other.driverMemberId === pickup.driverMemberId &&
-        other.riderMemberId === pickup.riderMemberId,
-    );
+  function actionFor({ id, state }) {
+    if (state !== 'active') return { label: t('common.dismiss'), onPress: () => dismiss(id) };
+    if (sessionStatus !== 'member') return undefined;
+    return { label: t('pickup.details'), onPress: () => navigation.navigate('OnMyWay') };
+  }
+
   return pickups
-    .filter(
-      (pickup) =>
-        isNewest(pickup) && (pickup.state === 'active' || pickup.riderMemberId === member.id),
-    )
+    ?.filter(({ state, riderMemberId }) => state === 'active' || riderMemberId === member.id)
     .map((pickup) => {
-      const { title, status, tone } = pickupWords(pickup, member.id, now);
-      const action = pickup.state === 'active' && sessionStatus === 'member' ? open : undefined;
+      const { title, status, detail, tone } = pickupWords(pickup, member.id, now);
       return (
         <Banner
           key={pickup.id}
@@ -36,7 +29,8 @@ export default function PickupBanner() {
           tone={tone}
           title={title}
           message={status}
-          action={action}
+          detail={detail}
+          action={actionFor(pickup)}
         />
       );
     });

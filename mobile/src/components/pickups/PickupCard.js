@@ -8,16 +8,21 @@ import { spacing } from '../../theme';
 import { pickupWords } from '../../utils/pickupWords';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
+import IconButton from '../ui/IconButton';
 import IconTile from '../ui/IconTile';
 import Text from '../ui/Text';
+import PickupTarget from './PickupTarget';
+import TargetChoices from './TargetChoices';
+import UpdateReceipts from './UpdateReceipts';
 
-export default function PickupCard({ pickup, onCancelled }) {
+export default function PickupCard({ pickup, onChanged, onDismiss }) {
   const { member } = useSession();
-  const { title, status, tone } = pickupWords(pickup, member.id, useNow());
+  const now = useNow();
+  const { title, status, detail, tone } = pickupWords(pickup, member.id, now);
   const isActive = pickup.state === 'active';
   const cancel = useAction(async () => {
     await cancelPickup(pickup.id);
-    await onCancelled();
+    await onChanged();
   });
 
   return (
@@ -29,11 +34,26 @@ export default function PickupCard({ pickup, onCancelled }) {
           <Text variant="heading" tone={tone} aria-live="polite">
             {status}
           </Text>
-          {isActive && Boolean(pickup.placeName) && (
-            <Text variant="supporting">{t('pickup.meetingAt', { place: pickup.placeName })}</Text>
-          )}
+          {Boolean(detail) && <Text variant="supporting">{detail}</Text>}
         </View>
+        {!isActive && (
+          <IconButton
+            icon="close"
+            label={`${t('common.dismiss')}: ${title}`}
+            onPress={() => onDismiss(pickup.id)}
+          />
+        )}
       </View>
+      {isActive && pickup.driverMemberId === member.id && (
+        <>
+          {pickup.target ? (
+            <PickupTarget pickup={pickup} now={now} />
+          ) : (
+            <TargetChoices pickup={pickup} now={now} onChanged={onChanged} />
+          )}
+          <UpdateReceipts pickup={pickup} />
+        </>
+      )}
       {isActive && (
         <Button
           variant="plain"

@@ -7,7 +7,7 @@ import Text from './Text';
 
 const ICONS = { success: 'checkmark-circle', warning: 'warning', danger: 'alert-circle' };
 
-export default function Banner({ tone = 'warning', icon, title, message, action }) {
+export default function Banner({ tone = 'warning', icon, title, message, detail, action }) {
   const { colors } = useAppearance();
   const wash = { backgroundColor: tint(colors[tone]), borderColor: tint(colors[tone], 'strong') };
   return (
@@ -21,6 +21,7 @@ export default function Banner({ tone = 'warning', icon, title, message, action 
               {message}
             </Text>
           )}
+          {Boolean(detail) && <Text variant="supporting">{detail}</Text>}
           {action && <Button {...action} variant="link" style={styles.action} />}
         </View>
       </View>

@@ -10,6 +10,7 @@ export default {
     close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
+    dismiss: 'Dismiss',
     done: 'Done',
     edit: 'Edit',
     loadFailed: 'This did not load',
@@ -23,6 +24,11 @@ export default {
     signOut: 'Sign out',
     unreachable: 'No connection',
     you: 'You',
+  },
+  crash: {
+    header: 'Something went wrong',
+    title: 'This screen could not be shown',
+    message: 'Nothing that you saved is lost, and your sharing has not changed.',
   },
   tabs: {
     Map: 'Map',
