@@ -34,14 +34,14 @@ export function createLoader({ fetch, onLoaded, savedCopy }) {
     await writeStored(key, data && keep(data)).catch(logFailure('save a copy'));
   }
 
-  /** Rejects with the failure, unless that is late too. */
-  async function load() {
+  /** Loads through another function than `fetch`. It rejects with a failure that is not late. */
+  async function loadWith(fetchThisTime) {
     const request = ++asked;
     const atStart = { wipes, signOuts };
     const isLate = () => request < answered || signOuts !== atStart.signOuts;
     let data;
     try {
-      data = await fetch();
+      data = await fetchThisTime();
     } catch (error) {
       if (isLate()) return;
       answered = request;
@@ -75,5 +75,5 @@ export function createLoader({ fetch, onLoaded, savedCopy }) {
     return wasWaiting;
   }
 
-  return { load, restore, save, dropPending };
+  return { load: () => loadWith(fetch), loadWith, restore, save, dropPending };
 }

@@ -14,7 +14,11 @@ const SAVE_EVERY_MS = 5 * SECOND;
 
 const MEMBER_EVENTS = {
   'location:update': withLocation,
-  'member:status': (member, { tracking }) => ({ ...member, tracking }),
+  'member:status': (member, { tracking, batteryPct = member.location?.batteryPct }) => ({
+    ...member,
+    tracking,
+    location: member.location && { ...member.location, batteryPct },
+  }),
 };
 
 /** The family as one member sees it: fetched, kept current by the socket, and saved. */

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { logFailure } from '../api/logFailure';
-import { onClaimsChanged } from '../api/queue';
+import { onQueueChanged } from '../api/queue';
 
 /** What `list`, one of the queue's lists of claims, holds now. */
 export function useClaims(list) {
@@ -8,7 +8,7 @@ export function useClaims(list) {
   useEffect(() => {
     const read = () => list().then(setClaims, logFailure('read the claims'));
     read();
-    return onClaimsChanged(read);
+    return onQueueChanged(read);
   }, [list]);
   return claims;
 }

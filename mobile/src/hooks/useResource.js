@@ -12,19 +12,18 @@ const NOTHING = { data: null, error: null, loading: true, isSaved: false };
  * Keeps the result of `load` current while the screen can be seen. It loads on focus, on
  * reconnecting, on each of the socket's `events` and when `variant` changes, and it starts afresh
  * when `key` changes. With `savedCopy: { key, keep? }`, the last result is shown until the server
- * answers, and `isSaved` says so.
+ * answers, and `isSaved` says so. `loadWith(fetch)` takes the next result from another function,
+ * such as one that adds a page.
  */
 export function useResource(load, { key, variant, events = [], savedCopy } = {}) {
   const onScreen = useOnScreen();
   const [state, setState] = useState({ ...NOTHING, key });
-  const fetch = useLatest(load);
   const keep = useLatest((data) => (savedCopy.keep ? savedCopy.keep(data) : data));
   const savedKey = savedCopy?.key;
 
   const loader = useMemo(
     () =>
       createLoader({
-        fetch,
         savedCopy: savedKey && { key: savedKey, keep },
         onLoaded: (data, { isSaved }) =>
           setState((last) => {
@@ -32,11 +31,11 @@ export function useResource(load, { key, variant, events = [], savedCopy } = {})
             return { key, data, error, loading: false, isSaved };
           }),
       }),
-    [key, savedKey, fetch, keep],
+    [key, savedKey, keep],
   );
 
-  const reload = useLatest(() =>
-    loader.load().catch((error) =>
+  const loadWith = useLatest((fetch) =>
+    loader.loadWith(fetch).catch((error) =>
       setState((last) => ({
         ...(isWithdrawn(error) || last.key !== key ? NOTHING : last),
         key,
@@ -45,6 +44,8 @@ export function useResource(load, { key, variant, events = [], savedCopy } = {})
       })),
     ),
   );
+
+  const reload = useLatest(() => loadWith(load));
 
   const setData = useLatest((next) => {
     setState((last) => ({ ...last, data: typeof next === 'function' ? next(last.data) : next }));
@@ -76,5 +77,5 @@ export function useResource(load, { key, variant, events = [], savedCopy } = {})
     return () => clearTimeout(timer);
   }, [onScreen, error, reload]);
 
-  return { data, error, loading, isSaved, reload, setData };
+  return { data, error, loading, isSaved, reload, loadWith, setData };
 }

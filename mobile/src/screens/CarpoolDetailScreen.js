@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { savedCarpool } from '../api/carpools';
-import { onClaimsChanged } from '../api/queue';
+import { onQueueChanged } from '../api/queue';
 import LegList from '../components/carpools/LegList';
 import IconButton from '../components/ui/IconButton';
 import Loaded from '../components/ui/Loaded';
@@ -17,7 +17,7 @@ export default function CarpoolDetailScreen({ navigation, route }) {
   const resource = useCarpool(carpoolId, { withPast, savedCopy: savedCarpool(carpoolId) });
   const { data, reload, setData } = resource;
 
-  useEffect(() => onClaimsChanged(() => void reload()), [reload]);
+  useEffect(() => onQueueChanged(() => void reload()), [reload]);
   useSocketEvent('leg:live', ({ legId, driverLocation }) =>
     setData(
       (last) =>
