@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashGuard from './src/components/ui/CrashGuard';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { FamilyProvider } from './src/context/FamilyContext';
 import { SessionProvider } from './src/context/SessionContext';
@@ -11,11 +12,13 @@ export default function App() {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <AppearanceProvider>
-          <SessionProvider>
-            <FamilyProvider>
-              <AppNavigator />
-            </FamilyProvider>
-          </SessionProvider>
+          <CrashGuard>
+            <SessionProvider>
+              <FamilyProvider>
+                <AppNavigator />
+              </FamilyProvider>
+            </SessionProvider>
+          </CrashGuard>
         </AppearanceProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

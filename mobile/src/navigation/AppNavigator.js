@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ThemeProvider, useTheme } from 'react-native-paper';
+import FeedbackProvider from '../components/ui/FeedbackProvider';
 import { useAppearance } from '../context/AppearanceContext';
-import { FeedbackProvider } from '../context/FeedbackContext';
 import { useSession } from '../context/SessionContext';
 import StartingScreen from '../screens/StartingScreen';
 import { paperTheme } from '../theme/libraryThemes';

@@ -4,8 +4,9 @@ import { useState } from 'react';
 import AlertToasts from '../components/alerts/AlertToasts';
 import ClaimOutcomes from '../components/carpools/ClaimOutcomes';
 import ConsentResumer from '../components/consent/ConsentResumer';
+import { withCrashGuard } from '../components/ui/CrashGuard';
+import FeedbackProvider from '../components/ui/FeedbackProvider';
 import { useAppearance } from '../context/AppearanceContext';
-import { FeedbackProvider } from '../context/FeedbackContext';
 import { t } from '../i18n';
 import { navigationTheme } from '../theme/libraryThemes';
 import { heldInvite } from './heldInvite';
@@ -31,7 +32,7 @@ export default function SessionNavigator({ status, followsLaunchLink }) {
       documentTitle={DOCUMENT_TITLE}
     >
       <FeedbackProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withCrashGuard}>
           {inFamily && <Stack.Screen name="Tabs" component={Tabs} />}
           {screensFor(status).stacked.map(({ name, component }) => (
             <Stack.Screen key={name} name={name} component={component} />

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { withCrashGuard } from '../components/ui/CrashGuard';
 import TabBar from '../components/ui/TabBar';
 import { useSession } from '../context/SessionContext';
 import { screensFor } from './registry';
@@ -11,6 +12,7 @@ export default function Tabs() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={withCrashGuard}
       tabBar={({ state, navigation }) => (
         <TabBar
           available={available}

@@ -1,33 +1,36 @@
 /** A screen, and the fields of an alert's `data` that it takes as parameters. */
 const screen = (name, ...needs) => ({ name, needs });
 
+const MAP = { ...screen('Tabs'), params: { screen: 'Map' } };
+// A device that cannot open a carpool has no Carpools tab either.
+const CARPOOLS = { ...screen('Tabs'), params: { screen: 'Carpools' }, onlyWith: 'CarpoolDetail' };
 const MEMBER = screen('MemberDetail', 'memberId');
-const CARPOOL = [screen('CarpoolDetail', 'carpoolId'), screen('Carpools')];
-const RIDE = [screen('Ride', 'legId'), ...CARPOOL];
-const IMPORT = screen('ImportSchedule', 'carpoolId');
+const CARPOOL = screen('CarpoolDetail', 'carpoolId');
+const LEG_IN_CARPOOL = [screen('CarpoolDetail', 'carpoolId', 'legId'), CARPOOL];
 
 // Each row lists its screens from the best to the worst. A type that is not listed takes the row of
 // its subject, which is the part before the colon.
 const TARGETS = {
   place: [MEMBER],
   phone: [MEMBER],
-  'member:left': [],
+  'member:left': [MAP],
   member: [MEMBER],
   visibility: [screen('Visibility')],
   pickup: [screen('OnMyWay')],
-  'leg:10': RIDE,
-  'leg:2': RIDE,
-  'leg:aboard': RIDE,
-  'leg:dropped': RIDE,
-  'leg:absent': RIDE,
-  'leg:riders': RIDE,
-  'leg:reminder': RIDE,
-  leg: CARPOOL,
-  'schedule:linkFailed': [IMPORT],
-  schedule: [screen('ImportSchedule', 'carpoolId', 'followed'), ...CARPOOL],
+  'leg:uncovered': [{ ...CARPOOL, params: { show: 'needsDriver' } }],
+  'leg:covered': LEG_IN_CARPOOL,
+  'leg:released': LEG_IN_CARPOOL,
+  'leg:moved': LEG_IN_CARPOOL,
+  'leg:cancelled': LEG_IN_CARPOOL,
+  leg: [screen('Ride', 'legId'), CARPOOL, CARPOOLS],
+  'schedule:linkFailed': [screen('ImportSchedule', 'carpoolId')],
+  schedule: [
+    screen('ImportSchedule', 'carpoolId', 'followed'),
+    screen('CarpoolDetail', 'carpoolId', 'eventId'),
+    CARPOOL,
+  ],
   'carpool:destination': [screen('CarpoolForm', 'carpoolId')],
-  'carpool:removed': [screen('Carpools')],
-  carpool: CARPOOL,
+  carpool: [CARPOOL, CARPOOLS],
 };
 
 /**
@@ -36,7 +39,11 @@ const TARGETS = {
  */
 export function alertTarget(data, screenNames) {
   const row = TARGETS[data.type] ?? TARGETS[data.type?.split(':')[0]] ?? [];
-  const opens = ({ name, needs }) => screenNames.includes(name) && needs.every((key) => data[key]);
-  const { name, needs } = row.find(opens) ?? screen('Map');
-  return { name, params: Object.fromEntries(needs.map((key) => [key, data[key]])) };
+  const opens = ({ name, needs, onlyWith = name }) =>
+    screenNames.includes(onlyWith) && needs.every((key) => data[key]);
+  const { name, needs, params } = row.find(opens) ?? MAP;
+  return {
+    name,
+    params: { ...params, ...Object.fromEntries(needs.map((key) => [key, data[key]])) },
+  };
 }

@@ -1,4 +1,5 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useAppearance } from '../../context/AppearanceContext';
 import { fonts, radius, spacing, tint, TOUCH_TARGET } from '../../theme';
 import Gradient from './Gradient';
@@ -46,7 +47,12 @@ export default function Button({
         </Text>
       </View>
       {busy && (
-        <ActivityIndicator aria-hidden color={colors[tone]} style={StyleSheet.absoluteFill} />
+        <ActivityIndicator
+          aria-hidden
+          size={20}
+          color={colors[tone]}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </Touchable>
   );

@@ -1,31 +1,47 @@
 import { StyleSheet, View } from 'react-native';
+import { Checkbox } from 'react-native-paper';
+import { useAppearance } from '../../context/AppearanceContext';
 import { spacing, TOUCH_TARGET } from '../../theme';
 import FieldError from './FieldError';
-import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function CheckRow({ label, hint, checked, onChange, error, disabled }) {
-  const emptyTone = error ? 'danger' : 'supporting';
+// Paper draws its box with this much room around it.
+const BOX = { size: 36, padding: 6 };
+
+export default function CheckRow({
+  label,
+  hint,
+  checked,
+  onChange,
+  error,
+  disabled,
+  accessibilityLabel,
+}) {
+  const { colors } = useAppearance();
   return (
     <View>
-      <Touchable
-        role="checkbox"
-        aria-checked={checked}
-        disabled={disabled}
-        onPress={() => onChange(!checked)}
-        style={styles.row}
-      >
-        <Icon
-          name={checked ? 'checkbox' : 'square-outline'}
-          size={26}
-          tone={checked ? 'accent' : emptyTone}
-        />
-        <View style={styles.words}>
+      <View>
+        <Touchable
+          role="checkbox"
+          aria-label={accessibilityLabel}
+          aria-checked={checked}
+          disabled={disabled}
+          onPress={() => onChange(!checked)}
+          style={styles.row}
+        >
           <Text>{label}</Text>
           {Boolean(hint) && <Text variant="supporting">{hint}</Text>}
+        </Touchable>
+        {/* The whole row is the control, since the box alone is too small a target. */}
+        <View aria-hidden style={styles.box}>
+          <Checkbox.Android
+            status={checked ? 'checked' : 'unchecked'}
+            disabled={disabled}
+            uncheckedColor={error ? colors.danger : colors.supporting}
+          />
         </View>
-      </Touchable>
+      </View>
       <FieldError message={error} />
     </View>
   );
@@ -34,10 +50,16 @@ export default function CheckRow({ label, hint, checked, onChange, error, disabl
 const styles = StyleSheet.create({
   row: {
     minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
+    paddingLeft: BOX.size,
     paddingVertical: spacing.xs,
   },
-  words: { flex: 1 },
+  box: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -BOX.padding,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

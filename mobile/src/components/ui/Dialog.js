@@ -1,15 +1,18 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radius, spacing } from '../../theme';
 import Overlay from './Overlay';
 import Text from './Text';
 
+const MAX_WIDTH = 400;
+
 export default function Dialog({ visible, title, message, onDismiss, children }) {
+  const { width } = useWindowDimensions();
   if (!visible) return null;
   return (
     <Overlay
       label={title}
       onDismiss={onDismiss}
-      frameStyle={styles.frame}
+      width={Math.min(width - 2 * spacing.lg, MAX_WIDTH)}
       panelStyle={styles.panel}
     >
       <Text variant="title" role="heading" aria-level={2}>
@@ -26,7 +29,6 @@ export default function Dialog({ visible, title, message, onDismiss, children })
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
-  panel: { width: '100%', maxWidth: 400, marginVertical: spacing.lg, borderRadius: radius.dialog },
+  panel: { borderRadius: radius.dialog },
   message: { marginBottom: spacing.xs },
 });

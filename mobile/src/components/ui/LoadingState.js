@@ -1,18 +1,10 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useAppearance } from '../../context/AppearanceContext';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 export default function LoadingState() {
-  const { colors } = useAppearance();
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.accent}
-      style={styles.spinner}
-    />
-  );
+  return <ActivityIndicator aria-label={t('common.loading')} size={36} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({

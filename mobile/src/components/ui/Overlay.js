@@ -1,57 +1,73 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { useContext, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../context/AppearanceContext';
-import { useModalBehavior } from '../../hooks/useModalBehavior';
+import { useFocusTrap } from '../../hooks/useFocusTrap';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import KeyboardFrame from './KeyboardFrame';
 
-/** A panel over a dimmed screen. Unlike native modals, these can stack. */
-export default function Overlay({ label, onDismiss, frameStyle, panelStyle, children }) {
+// The second half of a double tap lands on the backdrop of the panel that the first half opened.
+const DOUBLE_TAP_MS = 500;
+
+/** A panel over a dimmed screen, which stays above the keyboard. Unlike native modals, these stack. */
+export default function Overlay({ label, onDismiss, width, frameStyle, panelStyle, children }) {
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
-  const panel = useModalBehavior(onDismiss);
+  const panel = useFocusTrap(onDismiss);
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const [openedAt] = useState(() => performance.now());
+  // On iOS, Paper's panel is two nested views that do not shrink together, so its size is measured.
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  const maxHeight = height - insets.top - insets.bottom - spacing.xl;
+  const look = { width, maxHeight, backgroundColor: colors.card, borderColor: colors.hairline };
 
   return (
     <Portal>
-      <View aria-modal role="dialog" aria-label={label} style={StyleSheet.absoluteFill}>
-        <KeyboardFrame
-          style={[{ backgroundColor: colors.scrim, paddingTop: insets.top }, frameStyle]}
+      <KeyboardFrame>
+        <View
+          style={styles.room}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onDismiss}
-            style={StyleSheet.absoluteFill}
-          />
-          <View
-            ref={panel}
-            tabIndex={-1}
-            onAccessibilityEscape={onDismiss}
-            style={[
-              styles.panel,
-              { backgroundColor: colors.card, borderColor: colors.hairline },
-              panelStyle,
-            ]}
+          <Modal
+            visible
+            onDismiss={() => performance.now() - openedAt > DOUBLE_TAP_MS && onDismiss()}
+            overlayAccessibilityLabel={t('common.dismiss')}
+            style={[styles.frame, frameStyle]}
+            contentContainerStyle={[styles.panel, look, panelStyle]}
           >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {/* A portal draws outside the screen, so the screen's navigation is carried along. */}
-              <NavigationContext value={navigation}>
-                <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
-              </NavigationContext>
-            </ScrollView>
-          </View>
-        </KeyboardFrame>
-      </View>
+            <View
+              ref={panel}
+              aria-modal
+              role="dialog"
+              aria-label={label}
+              tabIndex={-1}
+              style={styles.dialog}
+            >
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {/* A portal draws outside the screen, so the screen's navigation is carried along. */}
+                <NavigationContext value={navigation}>
+                  <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+                </NavigationContext>
+              </ScrollView>
+            </View>
+          </Modal>
+        </View>
+      </KeyboardFrame>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexShrink: 1, borderWidth: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  room: { flex: 1 },
+  frame: { alignItems: 'center' },
+  panel: { borderWidth: 1 },
+  dialog: { flexShrink: 1, outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: spacing.md, padding: spacing.xl },
 });

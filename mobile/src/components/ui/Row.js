@@ -1,11 +1,12 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useAppearance } from '../../context/AppearanceContext';
 import { radius, spacing } from '../../theme';
 import Avatar from './Avatar';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Pill from './Pill';
-import SwitchMark from './SwitchMark';
+import SwitchRow from './SwitchRow';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -44,26 +45,30 @@ export default function Row({
         )}
         {trailing}
       </View>
-      {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
-      {toggle && <SwitchMark on={toggle.value} />}
+      {busy && <ActivityIndicator aria-hidden size={20} />}
       {onPress && !busy && <Icon name="chevron-forward" size={18} tone="faint" />}
     </>
   );
-  if (!toggle && !onPress) return <View style={styles.row}>{content}</View>;
-
-  const control = toggle
-    ? {
-        role: 'switch',
-        'aria-checked': toggle.value,
-        onPress: () => toggle.onChange(!toggle.value),
-      }
-    : { onPress: () => onPress() };
+  if (toggle) {
+    return (
+      <SwitchRow
+        label={accessibilityLabel ?? title}
+        value={toggle.value}
+        disabled={disabled || busy || toggle.disabled}
+        onChange={toggle.onChange}
+        style={styles.row}
+      >
+        {content}
+      </SwitchRow>
+    );
+  }
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      disabled={disabled || busy || toggle?.disabled}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
       style={styles.row}
-      {...control}
     >
       {content}
     </Touchable>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { column, radius, spacing } from '../../theme';
@@ -8,11 +8,13 @@ import Text from './Text';
 
 export default function Sheet({ visible, title, onDismiss, children }) {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   if (!visible) return null;
   return (
     <Overlay
       label={title}
       onDismiss={onDismiss}
+      width={Math.min(width, column.maxWidth)}
       frameStyle={styles.frame}
       panelStyle={[styles.panel, { paddingBottom: insets.bottom }]}
     >
@@ -28,10 +30,8 @@ export default function Sheet({ visible, title, onDismiss, children }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { justifyContent: 'flex-end' },
+  frame: { justifyContent: 'flex-end', marginBottom: 0 },
   panel: {
-    ...column,
-    marginTop: spacing.xl,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     borderBottomWidth: 0,

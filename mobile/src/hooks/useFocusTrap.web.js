@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { useLatest } from './useLatest';
 
-const FOCUSABLE = 'input, textarea, [tabindex="0"]';
+const FOCUSABLE = 'input:enabled, textarea, [tabindex="0"]';
 
 /** A ref that moves the keyboard's focus into a panel, keeps it there, and closes on Escape. */
-export function useModalBehavior(onDismiss) {
+export function useFocusTrap(onDismiss) {
   const dismiss = useLatest(onDismiss);
 
   return useCallback(
