@@ -36,7 +36,7 @@ function needed(part, name) {
 // SQLite blocks its thread, and a broad search of a large region must not hold up check-ins.
 function openAddresses(file) {
   return new Piscina({
-    filename: new URL('./region/searchWorker.js', import.meta.url).href,
+    filename: new URL('./region/search/worker.js', import.meta.url).href,
     workerData: { file },
     minThreads: 0,
     maxThreads: 1,

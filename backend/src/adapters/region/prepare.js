@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { buildAddresses } from './buildAddresses.js';
-import { buildRoads } from './buildRoads.js';
-import { checkExtract } from './extract.js';
+import { buildAddresses } from './build/readMap.js';
+import { buildRoads } from './build/buildRoads.js';
+import { checkExtract } from './build/extract.js';
 import { regionFiles, regionFolder } from './files.js';
 import { loadEngine } from './roads.js';
 

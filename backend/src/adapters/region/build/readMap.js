@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { readExtract } from './extract.js';
-import { wordsOf } from './words.js';
+import { wordsOf } from '../words.js';
 
 // Among equally good matches, the lower kind is listed first.
 const KIND = { town: 0, street: 1, spot: 2, address: 3 };

@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { Piscina } from 'piscina';
-import { wordsOf } from './words.js';
+import { wordsOf } from '../words.js';
 
 const MAX_RESULTS = 6;
 const MAX_WORDS = 12;
