@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { latField, lngField, textField } from './inputs.js';
 
+export const MIN_STREET_ZOOM = 6;
 export const MAX_STREET_ZOOM = 14;
 export const MAX_SEARCH_LENGTH = 200;
 

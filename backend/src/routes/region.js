@@ -1,6 +1,8 @@
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
 import { addressInput, addressSearchInput, etaInput, tileInput } from '@family/common/regionInputs';
 import { notFound } from '../errors.js';
-import { describePoints } from '../services/region/addresses.js';
+import { askerOf, describePoints, searchAddresses } from '../services/region/addresses.js';
 import { estimateEta } from '../services/region/eta.js';
 
 export default async function regionRoutes(api, { ctx }) {
@@ -15,41 +17,33 @@ export default async function regionRoutes(api, { ctx }) {
     {
       access: 'signedIn',
       query: addressSearchInput,
-      about: '`available`, `results: [{ label, lat, lng }]`',
+      about: '`available`, `results: [{ label, lat, lng, ignored }]`',
     },
-    async ({ query }) => {
-      const unavailable = { available: false, results: [] };
-      if (!ctx.region.hasAddresses) return unavailable;
-      try {
-        return { available: true, results: await ctx.region.search(query.q) };
-      } catch (error) {
-        // Not the message, which could quote the address.
-        ctx.log.warn({ kind: error.name, code: error.code }, 'An address search failed');
-        return unavailable;
-      }
-    },
+    ({ caller, query }) => searchAddresses(ctx, caller, query.q),
   );
 
   api.get(
     '/address',
     { access: 'signedIn', query: addressInput, about: '`label`, or null with nothing near' },
-    async ({ query: { at, accuracyM } }) => {
-      const [label] = await describePoints(ctx, [{ ...at, accuracyM }]);
+    async ({ caller, query: { at, accuracyM } }) => {
+      const [label] = await describePoints(ctx, [{ ...at, accuracyM }], caller);
       return { label };
     },
   );
 
   api.get('/streets', { access: 'signedIn', about: '`available`' }, async () => ({
-    available: ctx.region.hasRoads,
+    available: ctx.region.hasTiles,
   }));
 
   api.get(
     '/streets/:z/:x/:y',
     { access: 'signedIn', params: tileInput, about: 'A vector tile, up to zoom 14' },
-    async ({ params }, reply) => {
-      if (!ctx.region.hasRoads) throw notFound();
-      const tile = await ctx.region.tile(params.z, params.x, params.y);
+    async ({ caller, headers, params }, reply) => {
+      if (!ctx.region.hasTiles) throw notFound();
+      const tile = await ctx.region.tile(params, askerOf(caller));
       reply.type('application/vnd.mapbox-vector-tile');
+      if (!/\bgzip\b/.test(headers['accept-encoding'])) return promisify(gunzip)(tile);
+      reply.header('content-encoding', 'gzip');
       return tile;
     },
   );

@@ -6,7 +6,10 @@ export function regionFolder(dataDir) {
 
 export function regionFiles(folder) {
   return {
-    addresses: path.join(folder, 'addresses.sqlite'),
+    search: path.join(folder, 'search.sqlite'),
+    shapes: path.join(folder, 'shapes.sqlite'),
     roads: path.join(folder, 'roads.json'),
+    // Release 1.0 wrote this file in place of the first two.
+    firstAddresses: path.join(folder, 'addresses.sqlite'),
   };
 }

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 // Left alone, the engine snaps a point up to 35 km outside the region onto its edge.
 const MAX_SNAP_M = 500;
 const MAX_WAITING = 200;
-// The engine's codes for: unconnected areas, too far apart, no road nearby, no path.
+// These are the engine's codes for unconnected areas, too far apart, no road nearby and no path.
 const NO_ROUTE_CODES = new Set([170, 154, 171, 442]);
 const UNDRAWN_LAYERS = ['nodes', 'shortcuts', 'access_restrictions'];
 
@@ -23,13 +23,13 @@ export async function openRoads(configFile) {
   const slowLane = createLane();
 
   return {
+    /** Seconds by road, or null where the region has no road between the two points. */
     routeSec: (from, to, signal) => routeLane(() => driveSec(actor, [from, to]), signal),
+    /** The same from each source to each target, as rows and columns. */
     routeTable: (sources, targets, signal) =>
       slowLane(() => driveTable(actor, sources, targets), signal),
-    tile: (z, x, y) =>
-      slowLane(() =>
-        actor.tile({ tile: { z, x, y }, tile_options: { exclude_layers: UNDRAWN_LAYERS } }),
-      ),
+    roadTile: (tile) =>
+      slowLane(() => actor.tile({ tile, tile_options: { exclude_layers: UNDRAWN_LAYERS } })),
   };
 }
 

@@ -9,7 +9,7 @@ import { promisify, stripVTControlCharacters } from 'node:util';
 
 const GRAPH_CACHE_BYTES = 128 * 1024 * 1024;
 const UNUSED_PATHS = ['tile_extract', 'traffic_extract', 'admin', 'landmarks', 'timezone'];
-// The engine's log line that opens each of its longer stages.
+// Each of the engine's longer stages opens with one of these log lines.
 const STAGES = [
   [/Parsing ways/, 'reading roads'],
   [/Parsing nodes/, 'reading junctions'],
@@ -19,16 +19,18 @@ const STAGES = [
 ];
 
 /** Builds the road graph beside `configFile`, and writes that file. */
-export async function buildRoads(extract, configFile, onStage) {
+export async function buildRoads(extract, configFile, { signal, onStage }) {
   const folder = path.dirname(configFile);
   const config = await engineConfig();
   const binaries = (await engineCommand('print_bin_path')).trim();
   await writeFile(configFile, JSON.stringify(config));
 
-  // Run directly, since the engine's own launcher reports a killed build as a success.
+  signal.throwIfAborted();
+  // The builder is run directly, since the engine's launcher reports a killed build as a success.
   const build = spawn(path.join(binaries, 'valhalla_build_tiles'), ['-c', configFile, extract], {
     cwd: folder,
   });
+  signal.addEventListener('abort', () => build.kill());
   let lastLine = '';
   for (const input of [build.stdout, build.stderr]) {
     createInterface({ input }).on('line', (line) => {
@@ -37,9 +39,9 @@ export async function buildRoads(extract, configFile, onStage) {
       if (stage) onStage(stage[1]);
     });
   }
-  const [code, signal] = await once(build, 'close');
+  const [code, killedBy] = await once(build, 'close');
   if (code !== 0) {
-    throw new Error(`The routing engine stopped (${signal ?? `exit code ${code}`}): ${lastLine}`);
+    throw new Error(`The routing engine stopped (${killedBy ?? `exit code ${code}`}): ${lastLine}`);
   }
 
   // The engine would log every route it is asked for.
@@ -53,7 +55,7 @@ async function engineConfig() {
     }),
   );
   Object.assign(config.mjolnir, Object.fromEntries(UNUSED_PATHS.map((key) => [key, ''])), {
-    // A new name each time, so that a running server never mixes two builds' graphs.
+    // The name is new each time, so that a running server never mixes two builds' graphs.
     tile_dir: `roads-${randomUUID()}`,
     max_cache_size: GRAPH_CACHE_BYTES,
     include_bicycle: false,

@@ -37,11 +37,15 @@ async function firstBytes(file) {
 export async function readExtract(file, onBlock) {
   const { size } = await stat(file);
   const source = createReadStream(file);
+  const checkOrder = createOrderCheck(file);
   let ownFailure;
   try {
     await pipeline(source, new ExtractParser({}, { highWaterMark: 1 }), async (blocks) => {
-      for await (const elements of blocks) {
+      for await (const block of blocks) {
+        // The file's header comes as a block too, and has no type.
+        const elements = block.filter(({ type }) => type);
         try {
+          elements.forEach(checkOrder);
           onBlock(elements, source.bytesRead / size);
         } catch (error) {
           ownFailure = error;
@@ -53,4 +57,19 @@ export async function readExtract(file, onBlock) {
     // A full disk, say, is not the file's fault.
     throw ownFailure ?? new Error(`${file} is damaged or cut short. Download it again.`, { cause });
   }
+}
+
+/** The routing engine needs each type in the order of its ids, and this reader needs nodes first. */
+function createOrderCheck(file) {
+  const lastIds = { node: -Infinity, way: -Infinity, relation: -Infinity };
+  return ({ type, id }) => {
+    const earlier = type === 'node' && lastIds.way > -Infinity ? 'way' : type;
+    if (earlier !== type || id <= lastIds[type]) {
+      throw new Error(
+        `${file} is not sorted: ${type} ${id} comes after ${earlier} ${lastIds[earlier]}. ` +
+          'Sort it first, for example with: osmium sort FILE -o sorted.osm.pbf',
+      );
+    }
+    lastIds[type] = id;
+  };
 }

@@ -1,90 +1,65 @@
-import Database from 'better-sqlite3';
+import { existsSync } from 'node:fs';
+import { distanceM } from '@family/common/geo';
 import { Piscina } from 'piscina';
-import { wordsOf } from '../words.js';
+import { KIND } from '../kinds.js';
+import { openShapeFile } from '../shapeFile.js';
+import { clearMatchAmong } from './clearMatch.js';
+import { labelOfMatch, labelOfPosition } from './labels.js';
+import { phrasesOf, readQuery } from './query.js';
+import { rankMatches } from './ranking.js';
+import { openStore } from './store.js';
+
+// These functions run on the address search's own thread.
 
 const MAX_RESULTS = 6;
-const MAX_WORDS = 12;
-// Only those that are not simply the start of the full word, as "Ave" and "Str" are.
-const ABBREVIATIONS = new Map(
-  Object.entries({
-    blvd: 'boulevard',
-    ct: 'court',
-    hwy: 'highway',
-    ln: 'lane',
-    mt: 'mount',
-    pkwy: 'parkway',
-    rd: 'road',
-    st: 'saint',
-  }),
-);
+// A match that is this far behind the best one has missed the typed town, or several words.
+const MAX_POINTS_BEHIND = 15;
+const SAME_SPOT_M = 400;
+const SAME_STREET_M = 15_000;
 
-const db = new Database(Piscina.workerData.file, { readonly: true });
-const bestMatches = db.prepare(`
-  select name, street, number, town, lat, lng
-  from entryWords join entries on entries.id = entryWords.rowid
-  where entryWords match @match and (number = '' or not @lostNumber)
-  order by
-    (instr(@typed, ' ' || numberWords || ' ') > 0) * length(numberWords) desc,
-    (instr(@typed, ' ' || titleWords || ' ') > 0) * length(titleWords) desc,
-    name <> '' and @hasNumber,
-    instr(@typed, ' ' || townWords || ' ') > 0 desc,
-    kind,
-    bm25(entryWords, 4, 1)
-  limit ${MAX_RESULTS}`);
+const files = Piscina.workerData;
+const store = openStore(files.search);
+const shapesIn = existsSync(files.shapes) ? openShapeFile(files.shapes) : null;
 
-/** Runs on the address search's own thread. */
-export default function searchAddresses(text) {
-  const words = wordsOf(text).slice(0, MAX_WORDS);
-  const isNumberLast = words.findIndex(isNumber) > 0;
-  for (const attempt of attemptsFor(words)) {
-    const hasNumber = attempt.some(isNumber);
-    const rows = bestMatches.all({
-      match: matchExpression(attempt),
-      typed: ` ${attempt.join(' ')} `,
-      hasNumber: Number(hasNumber),
-      // For a house that is not on the map, offer its street and never another house.
-      lostNumber: Number(!hasNumber && words.some(isNumber)),
-    });
-    if (rows.length > 0) {
-      return rows.map((row) => ({ label: labelOf(row, isNumberLast), lat: row.lat, lng: row.lng }));
-    }
+export function search({ text, near, deadline }) {
+  const words = readQuery(text);
+  const ranked = rankMatches(store, { words, near, checkDeadline: checkerOf(deadline) });
+  const results = [];
+  for (const match of ranked) {
+    if (results.length === MAX_RESULTS) break;
+    if (ranked[0].points - match.points > MAX_POINTS_BEHIND) continue;
+    const result = resultOf(match);
+    const sameWithinM = match.place.kind === KIND.spot ? SAME_SPOT_M : SAME_STREET_M;
+    const isSame = (other) =>
+      other.label === result.label && distanceM(other, result) < sameWithinM;
+    const ignored = phrasesOf(words.filter((word) => !match.used.includes(word)));
+    if (!results.some(isSame)) results.push({ ...result, ignored });
   }
-  return [];
+  return results;
 }
 
-function isNumber(word) {
-  return /^\d/.test(word);
+export function clearMatch({ text, near, deadline }) {
+  const words = readQuery(text);
+  const ranked = rankMatches(store, { words, near, checkDeadline: checkerOf(deadline) });
+  const match = clearMatchAmong(ranked, words, near);
+  return match && resultOf(match);
 }
 
-/**
- * People type more than the map knows: a postcode, a state, a house that nobody has mapped.
- * So try all the words, then without later numbers, then without any, then the same with fewer words.
- */
-function* attemptsFor(words) {
-  const houseNumberAt = words.findIndex(isNumber);
-  for (let count = words.length; count > 0; count -= 1) {
-    const kept = words.slice(0, count);
-    const names = kept.filter((word) => !isNumber(word));
-    if (names.length === 0) return;
-    yield kept;
-    if (kept.length - names.length > 1) {
-      yield kept.filter((word, at) => !isNumber(word) || at === houseNumberAt);
-    }
-    if (kept.length > names.length) yield names;
-  }
-}
-
-/** Words hold only letters or digits and are quoted, so nothing typed is read as FTS5 syntax. */
-function matchExpression(words) {
-  const terms = words.map((word) => {
-    if (isNumber(word)) return `"${word}"`;
-    return ABBREVIATIONS.has(word) ? `("${word}"* OR "${ABBREVIATIONS.get(word)}")` : `"${word}"*`;
+export function describe({ points, deadline }) {
+  const checkDeadline = checkerOf(deadline);
+  return points.map((point) => {
+    checkDeadline();
+    return labelOfPosition({ store, shapesIn }, point);
   });
-  return terms.join(' AND ');
 }
 
-/** The house number goes on the side where it was typed, since countries differ. */
-function labelOf({ name, street, number, town }, isNumberLast) {
-  const address = isNumberLast ? `${street} ${number}` : `${number} ${street}`;
-  return [name, address.trim(), town].filter(Boolean).join(', ');
+function resultOf(match) {
+  return { label: labelOfMatch(store, match), lat: match.place.lat, lng: match.place.lng };
+}
+
+/** `deadline` is on the process's steady clock, which every thread shares. */
+function checkerOf(deadline) {
+  return () => {
+    if (process.hrtime.bigint() > deadline) throw new RangeError('The lookup missed its deadline.');
+  };
 }

@@ -1,0 +1,61 @@
+import { distanceM } from '@family/common/geo';
+import { KIND } from '../kinds.js';
+import { isCommon } from '../words.js';
+import { metresToClosest } from './candidates.js';
+
+// A team travels about this far, so two matches within it leave room for doubt.
+const TRAVEL_M = 80_000;
+const SAME_PLACE_M = 400;
+const SURELY_IN_AREA_M = 5000;
+const CLEAR_LEAD_POINTS = 3;
+// These say what sort of place it is, and not which one.
+const VENUE_WORDS = new Set(
+  `home away field fields pitch diamond rink gym pool stadium arena park school elementary middle
+  high center complex main lot parking gate door upper lower`.split(/\s+/),
+);
+
+/** The best of the `ranked` matches if nothing casts doubt on it, and otherwise null. */
+export function clearMatchAmong(ranked, words, near) {
+  const isPlausible = (match) => isExact(match, words) && isInReach(match, near);
+  const [best] = ranked;
+  if (!best || !isPlausible(best)) return null;
+  const isRival = (other) =>
+    best.points - other.points < CLEAR_LEAD_POINTS &&
+    other.name.used.some((word) => best.name.used.includes(word)) &&
+    distanceM(best.place, other.place) > SAME_PLACE_M &&
+    isPlausible(other);
+  return ranked.some(isRival) ? null : best;
+}
+
+function isInReach({ place, areas }, near) {
+  if (areas.length === 0) return metresToClosest(near, place) <= TRAVEL_M;
+  return areas.every(({ isOwn, fromCentreM }) => isOwn || fromCentreM <= SURELY_IN_AREA_M);
+}
+
+function isExact({ place, name, used, areas }, words) {
+  const isVague = (text) => isCommon(text) || VENUE_WORDS.has(text);
+  const ignored = words.filter((word) => !used.includes(word) && !word.isAside);
+  const [first, last] = [name.used[0], name.used.at(-1)];
+  // An ignored word that touches the name changes it, as the "S" of "123 S Main St" does.
+  const changesName = ({ at, part, isNumber, standard }) =>
+    part === first.part &&
+    (at === first.at - 1 || (at === last.at + 1 && !isNumber && isCommon(standard)));
+  if (ignored.some(changesName)) return false;
+
+  // Any other telling word may name a town or a street that the region lacks. The exceptions are
+  // the venue before a full address, and the state after a town.
+  const telling = ignored.filter(
+    ({ at, standard }) =>
+      standard.length > 1 && !isVague(standard) && !areas.some((area) => area.words[0].at < at),
+  );
+  if (place.kind === KIND.house) {
+    return name.untyped.every(isCommon) && telling.every(({ at }) => at < first.at);
+  }
+  return (
+    place.kind === KIND.spot &&
+    telling.length === 0 &&
+    name.used.length > 1 &&
+    name.untyped.every(isVague) &&
+    name.used.some(({ standard }) => !isVague(standard))
+  );
+}

@@ -1,0 +1,16 @@
+import { MINUTE } from '@family/common/time';
+import { Piscina } from 'piscina';
+
+const MAX_WAITING = 200;
+
+/** One thread, started on first use. SQLite blocks its thread, and check-ins must not wait for it. */
+export function threadFor(workerPath, files, { idleTimeout = 5 * MINUTE } = {}) {
+  return new Piscina({
+    filename: new URL(workerPath, import.meta.url).href,
+    workerData: files,
+    minThreads: 0,
+    maxThreads: 1,
+    maxQueue: MAX_WAITING,
+    idleTimeout,
+  });
+}

@@ -1,0 +1,50 @@
+import { gzipSync } from 'node:zlib';
+import { geoJSONToTile } from '@maplibre/geojson-vt';
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import { Piscina } from 'piscina';
+import { openShapeFile, positionsOf } from './shapeFile.js';
+
+const TILE = { extent: 4096, buffer: 64, clip: true };
+
+const shapesIn = openShapeFile(Piscina.workerData.shapes);
+
+/** Cuts one gzipped vector tile. It runs on a thread of its own. */
+export default function cutTile({ z, x, y }) {
+  const features = {};
+  for (const shape of shapesIn(boxOfTile(z, x, y), z)) {
+    (features[shape.layer] ??= []).push(featureOf(shape));
+  }
+  const layers = Object.entries(features).map(([layer, list]) => [
+    layer,
+    geoJSONToTile({ type: 'FeatureCollection', features: list }, z, x, y, TILE),
+  ]);
+  return gzipSync(fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: TILE.extent }));
+}
+
+function boxOfTile(z, x, y) {
+  const margin = TILE.buffer / TILE.extent;
+  const lngAt = (column) => (column / 2 ** z) * 360 - 180;
+  const latAt = (row) => (Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))) * 180) / Math.PI;
+  return {
+    west: lngAt(x - margin),
+    east: lngAt(x + 1 + margin),
+    north: latAt(y - margin),
+    south: latAt(y + 1 + margin),
+  };
+}
+
+function featureOf({ layer, type, name, rank, parts }) {
+  const properties = { [layer === 'edges' ? 'road_class' : 'rank']: rank, ...(name && { name }) };
+  return { type: 'Feature', properties, geometry: geometryOf(type, parts.map(positionsOf)) };
+}
+
+function geometryOf(type, parts) {
+  if (type === 'point') return { type: 'Point', coordinates: parts[0][0] };
+  if (type === 'line') return { type: 'MultiLineString', coordinates: parts };
+  const polygons = [];
+  for (const ring of parts) {
+    if (ring.length === 0) polygons.push([]);
+    else polygons.at(-1).push(ring);
+  }
+  return { type: 'MultiPolygon', coordinates: polygons };
+}

@@ -1,1 +1,0 @@
-export { estimateEta } from '../region/eta.js';
