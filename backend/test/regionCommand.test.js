@@ -5,10 +5,19 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { gunzipSync } from 'node:zlib';
+import { writeExtract } from '../made-up-town/extractWriter.js';
+import {
+  blocksOfState,
+  installTown,
+  SPOTS,
+  townsOfState,
+  writeTown,
+} from '../made-up-town/index.js';
 import { openRegion } from '../src/adapters/region.js';
-import { needsFieldData } from './support/fieldData.js';
-import { MALBUN, SAMPLE_EXTRACT, VADUZ, installSampleRegion } from './support/region.js';
+import { eventually } from './support/eventually.js';
 
+const FIRST_ADDRESSES = new URL('fixtures/region/addresses-1.0.sqlite.gz', import.meta.url);
 const COMMAND = fileURLToPath(new URL('../src/commands/region.js', import.meta.url));
 const ADAPTER = new URL('../src/adapters/region.js', import.meta.url);
 const WITHOUT_ENGINE = [
@@ -22,10 +31,17 @@ async function scratchFolder(t) {
   return folder;
 }
 
-function runNode(args, dataDir) {
+/** The file has no extension, as some downloads have none. */
+async function townExtract(t) {
+  const file = path.join(await scratchFolder(t), 'download');
+  await writeTown(file);
+  return file;
+}
+
+function runNode(args, dataDir, cwd) {
   return new Promise((resolve) => {
     const env = { ...process.env, DATA_DIR: dataDir };
-    execFile(process.execPath, args, { env }, (error, stdout, stderr) =>
+    execFile(process.execPath, args, { env, cwd }, (error, stdout, stderr) =>
       resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
     );
   });
@@ -53,28 +69,32 @@ test('a wrong file is refused with the reason, and nothing is written', async (t
   assert.deepEqual(await readdir(dataDir), []);
 });
 
-test('the command shows progress and replaces an earlier region', needsFieldData, async (t) => {
+test('the command shows progress and replaces an earlier region', async (t) => {
   const dataDir = await scratchFolder(t);
   await mkdir(path.join(dataDir, 'region/earlier'), { recursive: true });
   await mkdir(path.join(dataDir, 'region-in-progress-interrupted'));
 
-  const { exitCode, stdout } = await runNode([COMMAND, SAMPLE_EXTRACT], dataDir);
+  const { exitCode, stdout } = await runNode([COMMAND, await townExtract(t)], dataDir);
 
   assert.equal(exitCode, 0);
-  assert.match(stdout, /reading, 100%[^]*Roads: building the road graph[^]*The region is ready/);
+  assert.match(stdout, /reading, 100%[^]*The region is ready/);
+  assert.match(stdout, /Roads: building the road graph/);
   assert.deepEqual(await readdir(dataDir), ['region']);
   assert.ok(!(await readdir(path.join(dataDir, 'region'))).includes('earlier'));
   const region = await open(t, dataDir);
-  assert.ok((await region.routeSec(VADUZ, MALBUN)) > 0);
+  assert.ok((await region.routeSec(SPOTS.home, SPOTS.work)) > 0);
 });
 
-test('a damaged extract leaves the earlier region working', needsFieldData, async (t) => {
+test('a damaged extract leaves the earlier region working', async (t) => {
   const dataDir = await scratchFolder(t);
   const damaged = path.join(await scratchFolder(t), 'damaged.osm.pbf');
-  await installSampleRegion(dataDir);
-  const whole = await readFile(SAMPLE_EXTRACT);
+  await installTown(dataDir);
+  const whole = await readFile(await townExtract(t));
 
-  for (const bytes of [whole.subarray(0, 600_000), Buffer.from(whole).fill(7, 300_000, 301_000)]) {
+  for (const bytes of [
+    whole.subarray(0, whole.length / 2),
+    Buffer.from(whole).fill(7, 5000, 6000),
+  ]) {
     await writeFile(damaged, bytes);
     const { exitCode, stderr } = await runNode([COMMAND, damaged], dataDir);
     assert.equal(exitCode, 1);
@@ -83,18 +103,63 @@ test('a damaged extract leaves the earlier region working', needsFieldData, asyn
 
   assert.deepEqual(await readdir(dataDir), ['region']);
   const region = await open(t, dataDir);
-  assert.equal((await region.search('Malbun'))[0].label, 'Malbun');
+  assert.equal((await region.search('Springfield'))[0].label, 'Springfield');
 });
 
-test('without the routing engine, addresses are still prepared', needsFieldData, async (t) => {
+test('an unsorted extract is refused with the cause', async (t) => {
   const dataDir = await scratchFolder(t);
-  const { exitCode, stdout } = await runNode([...WITHOUT_ENGINE, COMMAND, SAMPLE_EXTRACT], dataDir);
+  const file = path.join(await scratchFolder(t), 'unsorted.osm.pbf');
+  const [nodes, ways] = blocksOfState(1);
+  for (const blocks of [
+    [ways, nodes],
+    [nodes.toReversed(), ways],
+    [nodes, ways.toReversed()],
+  ]) {
+    await writeExtract(file, blocks);
+    const { exitCode, stderr } = await runNode([COMMAND, file], dataDir);
+    assert.equal(exitCode, 1);
+    assert.match(stderr, /is not sorted: .* osmium sort/);
+  }
+  assert.deepEqual(await readdir(dataDir), []);
+});
+
+test('the command takes its data folder from .env', async (t) => {
+  const folder = await scratchFolder(t);
+  await writeFile(path.join(folder, '.env'), 'DATA_DIR=elsewhere\n');
+  await runNode([COMMAND, await townExtract(t)], undefined, folder);
+  assert.deepEqual(await readdir(path.join(folder, 'elsewhere')), ['region']);
+});
+
+test('a region that release 1.0 built keeps serving', async (t) => {
+  const dataDir = await scratchFolder(t);
+  await installTown(dataDir);
+  const inRegion = (name) => path.join(dataDir, 'region', name);
+  await Promise.all(['search.sqlite', 'shapes.sqlite'].map((name) => rm(inRegion(name))));
+  await writeFile(inRegion('addresses.sqlite'), gunzipSync(await readFile(FIRST_ADDRESSES)));
+
+  const region = await open(t, dataDir);
+
+  const [found] = await eventually(() => region.search('123 N Main St', [townsOfState(2)[1]]));
+  assert.equal(found.label, '123 North Main Street, Fairview');
+  const labels = await region.describe(
+    ['house', 'street'].map((detail) => ({ ...SPOTS.home, detail })),
+  );
+  assert.deepEqual(labels, [SPOTS.home.address, 'Eastern Avenue']);
+  assert.match(gunzipSync(await region.tile({ z: 12, x: 2157, y: 1438 })).toString(), /road_class/);
+});
+
+test('without the routing engine, addresses and tiles are still prepared', async (t) => {
+  const dataDir = await scratchFolder(t);
+  const { exitCode, stdout } = await runNode(
+    [...WITHOUT_ENGINE, COMMAND, await townExtract(t)],
+    dataDir,
+  );
 
   assert.equal(exitCode, 0);
   assert.match(stdout, /Roads: skipped/);
   const region = await open(t, dataDir);
-  assert.equal(region.hasRoads, false);
-  assert.equal((await region.search('Malbun'))[0].label, 'Malbun');
+  assert.deepEqual([region.hasRoads, region.hasTiles], [false, true]);
+  assert.equal((await region.search('Springfield'))[0].label, 'Springfield');
 });
 
 const useRegion = (steps) => [
@@ -105,9 +170,9 @@ const useRegion = (steps) => [
    ${steps}`,
 ];
 
-test('a whole region opens with a warning when the engine is gone', needsFieldData, async (t) => {
+test('a whole region opens with a warning when the engine is gone', async (t) => {
   const dataDir = await scratchFolder(t);
-  await installSampleRegion(dataDir);
+  await installTown(dataDir);
 
   const script = useRegion('console.log(region.hasRoads, region.hasAddresses)');
   const { stdout, stderr } = await runNode([...WITHOUT_ENGINE, ...script], dataDir);
@@ -116,14 +181,14 @@ test('a whole region opens with a warning when the engine is gone', needsFieldDa
   assert.match(stderr, /The routing engine did not load/);
 });
 
-test('the routing engine prints nothing of its own', needsFieldData, async (t) => {
+test('the routing engine prints nothing of its own', async (t) => {
   const dataDir = await scratchFolder(t);
-  await installSampleRegion(dataDir);
+  await installTown(dataDir);
 
   const script = useRegion(`
-    await region.routeSec(${JSON.stringify(VADUZ)}, ${JSON.stringify(MALBUN)});
-    await region.routeSec(${JSON.stringify(VADUZ)}, { lat: 48.2, lng: 9.5 });
-    await region.tile(14, 8625, 5753);`);
+    await region.routeSec(${JSON.stringify(SPOTS.home)}, ${JSON.stringify(SPOTS.work)});
+    await region.routeSec(${JSON.stringify(SPOTS.home)}, { lat: 48.2, lng: 9.5 });
+    await region.routeTable([${JSON.stringify(SPOTS.home)}], [${JSON.stringify(SPOTS.work)}]);`);
 
   assert.deepEqual(await runNode(script, dataDir), { exitCode: 0, stdout: '', stderr: '' });
 });

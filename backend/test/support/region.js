@@ -12,3 +12,10 @@ export function installSampleRegion(dataDir, name = 'liechtenstein') {
   const extract = fieldFile(`region/${name}.osm.pbf`);
   return installCachedRegion(dataDir, name, (file) => copyFile(extract, file));
 }
+
+/** The route of the map tile that holds a point. */
+export function tilePathAt({ lat, lng }, zoom) {
+  const x = (lng + 180) / 360;
+  const y = (1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2;
+  return `/streets/${zoom}/${Math.floor(x * 2 ** zoom)}/${Math.floor(y * 2 ** zoom)}`;
+}
