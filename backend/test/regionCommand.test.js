@@ -47,8 +47,8 @@ function runNode(args, dataDir, cwd) {
   });
 }
 
-async function open(t, dataDir) {
-  const region = await openRegion({ dataDir, log: console });
+async function open(t, dataDir, log = console) {
+  const region = await openRegion({ dataDir, log });
   t.after(() => region.close());
   return region;
 }
@@ -146,6 +146,22 @@ test('a region that release 1.0 built keeps serving', async (t) => {
   );
   assert.deepEqual(labels, [SPOTS.home.address, 'Eastern Avenue']);
   assert.match(gunzipSync(await region.tile({ z: 12, x: 2157, y: 1438 })).toString(), /road_class/);
+});
+
+test('damaged region files fail their own lookups and nothing else', async (t) => {
+  const dataDir = await scratchFolder(t);
+  await installTown(dataDir);
+  for (const name of ['search', 'shapes']) {
+    await writeFile(path.join(dataDir, `region/${name}.sqlite`), 'This is no database.');
+  }
+  const warn = t.mock.fn();
+
+  const region = await open(t, dataDir, { warn });
+
+  assert.match(warn.mock.calls[0].arguments[1], /Run npm run region again/);
+  await assert.rejects(region.search('Springfield'));
+  await assert.rejects(region.tile({ z: 0, x: 0, y: 0 }));
+  assert.ok((await region.routeSec(SPOTS.home, SPOTS.work)) > 0);
 });
 
 test('without the routing engine, addresses and tiles are still prepared', async (t) => {

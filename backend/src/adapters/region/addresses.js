@@ -17,8 +17,7 @@ export async function openAddresses(files, log) {
 
   async function getReady() {
     if (!existsSync(files.search)) await upgrader.run(files);
-    // This starts the thread, so that the first search does not spend its time on that.
-    await thread.run({ points: [] }, { name: 'describe' });
+    await thread.run(null, { name: 'open' });
     isReady = true;
   }
 

@@ -8,6 +8,8 @@ export function threadFor(workerPath, files, { idleTimeout = 5 * MINUTE } = {}) 
   return new Piscina({
     filename: new URL(workerPath, import.meta.url).href,
     workerData: files,
+    // A thread refuses to start with some of the options that Node itself may have been given.
+    execArgv: [],
     minThreads: 0,
     maxThreads: 1,
     maxQueue: MAX_WAITING,

@@ -6,10 +6,12 @@ import { openShapeFile, positionsOf } from './shapeFile.js';
 
 const TILE = { extent: 4096, buffer: 64, clip: true };
 
-const shapesIn = openShapeFile(Piscina.workerData.shapes);
+let shapesIn;
 
 /** Cuts one gzipped vector tile. It runs on a thread of its own. */
 export default function cutTile({ z, x, y }) {
+  // Opened inside a task, a damaged file fails that task and not the whole server.
+  shapesIn ??= openShapeFile(Piscina.workerData.shapes);
   const features = {};
   for (const shape of shapesIn(boxOfTile(z, x, y), z)) {
     (features[shape.layer] ??= []).push(featureOf(shape));

@@ -17,9 +17,15 @@ const MAX_POINTS_BEHIND = 15;
 const SAME_SPOT_M = 400;
 const SAME_STREET_M = 15_000;
 
-const files = Piscina.workerData;
-const store = openStore(files.search);
-const shapesIn = existsSync(files.shapes) ? openShapeFile(files.shapes) : null;
+let store;
+let shapesIn;
+
+/** This is the thread's first task, so a damaged file fails it and not the whole server. */
+export function open() {
+  const files = Piscina.workerData;
+  store = openStore(files.search);
+  shapesIn = existsSync(files.shapes) ? openShapeFile(files.shapes) : null;
+}
 
 export function search({ text, near, deadline }) {
   const words = readQuery(text);
