@@ -5,7 +5,8 @@ import { metresToClosest } from './candidates.js';
 
 // A team travels about this far, so two matches within it leave room for doubt.
 const TRAVEL_M = 80_000;
-const SAME_PLACE_M = 400;
+const SAME_HOUSE_M = 100;
+const SAME_SPOT_M = 400;
 const SURELY_IN_AREA_M = 5000;
 const CLEAR_LEAD_POINTS = 3;
 // These say what sort of place it is, and not which one.
@@ -19,10 +20,11 @@ export function clearMatchAmong(ranked, words, near) {
   const isPlausible = (match) => isExact(match, words) && isInReach(match, near);
   const [best] = ranked;
   if (!best || !isPlausible(best)) return null;
+  const sameWithinM = best.place.kind === KIND.house ? SAME_HOUSE_M : SAME_SPOT_M;
   const isRival = (other) =>
     best.points - other.points < CLEAR_LEAD_POINTS &&
     other.name.used.some((word) => best.name.used.includes(word)) &&
-    distanceM(best.place, other.place) > SAME_PLACE_M &&
+    distanceM(best.place, other.place) > sameWithinM &&
     isPlausible(other);
   return ranked.some(isRival) ? null : best;
 }
