@@ -4,12 +4,13 @@ import {
   browserForFile,
   createGuardian,
   eventually,
+  invite,
   PASSWORD,
   signInAgain,
   signUp,
   stage,
 } from './support/index.js';
-import { fillSignUp, press, shown } from './support/steps.js';
+import { fillSignUp, loseNextReply, press, shown } from './support/steps.js';
 
 const browser = await browserForFile();
 
@@ -107,4 +108,61 @@ test('a first start with no server offers a retry, and signs nobody out', async 
   await context.unrouteAll();
   await press(page, 'Try again');
   await shown(page, 'Add someone to your family');
+});
+
+test('a code that was offered after sign-up resets a forgotten password', async (t) => {
+  const env = { OPERATOR_NAME: 'Example Operator', OPERATOR_EMAIL: 'operator@example.com' };
+  const { backend, phone } = await stage(t, browser, { env });
+  const dana = await signUp(backend);
+  const { page: old } = await phone({ as: dana });
+  await press(old, 'Get a recovery code');
+  await old.getByLabel('Your password').fill(PASSWORD);
+  await press(old, 'Make a code');
+  const code = await old.getByTestId('recovery-code').textContent();
+  await press(old, 'I have saved it');
+  await old.getByText('Get a recovery code').waitFor({ state: 'detached' });
+
+  const { page } = await phone({ path: 'sign-in' });
+  await press(page, 'Forgot your password?');
+  await shown(page, /Example Operator, operator@example\.com/);
+  await page.getByRole('textbox', { name: 'Email' }).fill(dana.email);
+  await page.getByLabel('Recovery code').fill(code);
+  await page.getByLabel('New password').fill('another one');
+  await press(page, 'Reset and sign in');
+  await shown(page, 'Welcome, Dana');
+  await shown(old, /This device was signed out/);
+});
+
+test('a password change whose reply was lost succeeds when it is saved again', async (t) => {
+  const { backend, phone } = await stage(t, browser);
+  const { page } = await phone({ as: await createGuardian(backend), path: 'password' });
+  await page.getByLabel('Current password').fill(PASSWORD);
+  await page.getByLabel('New password').fill('another one');
+  await loseNextReply(page, '/auth/password');
+  await press(page, 'Save');
+  await shown(page, /cannot be reached/);
+  await press(page, 'Save');
+  await shown(page, 'Password changed');
+});
+
+test('after signing out offline, the server is told later and the next sign-in shares', async (t) => {
+  const { backend, phone } = await stage(t, browser);
+  const dana = await createGuardian(backend);
+  const sam = await invite(backend, dana, 'teen', 'Sam');
+  const { page, context } = await phone({ as: sam, at: { lat: 47, lng: 9 }, path: 'settings' });
+  const first = await eventually(async () => (await dana.sees(sam)).deviceId);
+  await shown(page, 'Sign out');
+  await context.setOffline(true);
+  await page.getByRole('button', { name: /Sign out/ }).click();
+  await press(page, 'Sign out anyway');
+  await shown(page, 'Get started');
+  assert.doesNotMatch(await page.evaluate(() => JSON.stringify({ ...localStorage })), /Token|Sam/);
+
+  await context.setOffline(false);
+  await eventually(async () => (await dana.sees(sam)).missingDevice === 'signedOut');
+  await press(page, 'Sign in');
+  await page.getByLabel('Email').fill(sam.email);
+  await page.getByLabel('Password').fill(PASSWORD);
+  await press(page, 'Sign in');
+  await eventually(async () => ![null, first].includes((await dana.sees(sam)).deviceId));
 });

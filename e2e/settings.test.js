@@ -60,7 +60,7 @@ test("a child's device reads who can see it, and a guardian changes that", async
   const { page } = await phone({ as: mia, path: 'settings' });
   await page.getByText('Appearance').waitFor();
   assert.equal(
-    await page.getByText(/Sign out|Delete account|Leave the family|Share from/).count(),
+    await page.getByText(/Sign out|Delete account|Leave the family|Share from|paus/).count(),
     0,
   );
   await tap(page, /Visibility/);
@@ -111,7 +111,7 @@ test('a teen leaves, another is removed, and the last guardian deletes everythin
   await tap(page, /Delete account/);
   await page.getByLabel('Your password').fill(PASSWORD);
   await tap(page, 'Delete my account');
-  await page.getByText(/the family and its children's data will be deleted too/).waitFor();
+  await page.getByText(/The family and its places will be deleted too/).waitFor();
   await tap(page, 'Delete everything');
   await welcome(page);
   assert.deepEqual(await backend.db.selectFrom('families').selectAll().execute(), []);

@@ -17,3 +17,14 @@ export async function fillSignUp(page, name, email = `${randomUUID()}@example.co
   await page.getByRole('checkbox', { name: 'I am 13 or older' }).click();
   await press(page, 'Create account');
 }
+
+/** Lets the next request to `path` reach the server, and loses its reply. */
+export async function loseNextReply(page, path) {
+  let isLost = false;
+  await page.route(`**${path}`, async (route) => {
+    if (isLost || route.request().method() === 'GET') return route.fallback();
+    isLost = true;
+    await route.fetch();
+    return route.abort();
+  });
+}

@@ -1,7 +1,7 @@
 import { api } from './client';
 
-export function createFamily({ name }) {
-  return api.post('/families', { name });
+export function createFamily({ id, name }) {
+  return api.post('/families', { id, name });
 }
 
 export async function fetchMembersAndPlaces() {
@@ -10,6 +10,11 @@ export async function fetchMembersAndPlaces() {
 }
 
 /** Leaves the family when the member is the caller. */
-export function removeMember(memberId) {
-  return api.delete(`/members/${memberId}`);
+export async function removeMember(memberId) {
+  try {
+    await api.delete(`/members/${memberId}`);
+  } catch (error) {
+    // They are already out: a first reply was lost, or another guardian was quicker.
+    if (!['NOT_FOUND', 'NO_FAMILY'].includes(error.code)) throw error;
+  }
 }

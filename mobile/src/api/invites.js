@@ -1,11 +1,22 @@
 import { api } from './client';
+import { readStored, writeStored } from './storage';
+
+// The server keeps only a hash of each code, so only the phone that made a link can show it again.
+const LINKS_KEY = 'inviteLinks';
 
 export async function createInvite(input) {
-  return (await api.post('/invites', input)).invite;
+  const { invite } = await api.post('/invites', input);
+  const made = await readStored(LINKS_KEY, []);
+  const unexpired = made.filter(({ expiresAt }) => Date.parse(expiresAt) > Date.now());
+  await writeStored(LINKS_KEY, [...unexpired, invite]);
+  return invite;
 }
 
+/** The family's open invites. Those that this phone made have their `url`. */
 export async function listInvites() {
-  return (await api.get('/invites')).invites;
+  const { invites } = await api.get('/invites');
+  const made = await readStored(LINKS_KEY, []);
+  return invites.map((invite) => made.find(({ id }) => id === invite.id) ?? invite);
 }
 
 export async function previewInvite(code) {

@@ -20,6 +20,14 @@ export function changePassword(input) {
   return api.post('/auth/password', input);
 }
 
+export async function makeRecoveryCode(input) {
+  return (await api.post('/auth/recovery-code', input)).recoveryCode;
+}
+
+export function recoverAccount(input) {
+  return api.post('/auth/recover', input);
+}
+
 export function deleteAccount(input) {
   return api.delete('/account', { data: input });
 }

@@ -1,45 +1,52 @@
+import { Linking } from 'react-native';
+import { onConnectivityChange } from '../api/connectivity';
 import {
   loadCredentials,
-  onBeforeWipe,
   onCredentialsEnded,
   saveCredentials,
   wasDeviceRemoved,
   wipeDevice,
 } from '../api/credentials';
+import { noteSignOut, sendSignOuts } from '../api/lateSignOuts';
 import { createListeners } from '../api/listeners';
+import { createLoader } from '../api/loader';
 import { logFailure } from '../api/logFailure';
 import { fetchIdentity } from '../api/session';
-import { readStored, writeStored } from '../api/storage';
+import { readLink } from '../utils/links';
 
-const IDENTITY_KEY = 'identity';
 const NOBODY = { account: null, device: null, member: null, family: null };
 
 /**
  * Who holds this phone. `status` is 'starting', 'unreachable' (signed in, but the server has not
- * yet said as whom), or one of the navigator's five states.
+ * yet said as whom), or one of the navigator's five states. `isSaved` is true until the server has
+ * confirmed what the phone remembered.
  */
 export function createSessionStore() {
   const listeners = createListeners();
   let session = { ...NOBODY, status: 'starting' };
-  let asked = 0;
-  let answered = 0;
+  let launchLink = null;
 
   function publish(next) {
-    session = { ...NOBODY, ...next };
+    // When the server overrules what the phone remembered, the screens are reset. The invite or
+    // setup link that launched the app then has to be followed again.
+    session = { ...NOBODY, ...next, launchLink: session.isSaved ? launchLink : null };
     listeners.notify();
   }
 
-  async function refreshSession() {
-    const request = ++asked;
-    const identity = await fetchIdentity();
-    if (request < answered) return;
-    answered = request;
-    const leftFamily = session.member && session.member.id !== identity.member?.id;
-    if (leftFamily) await wipeDevice({ keepCredentials: true });
-    if (request < answered) return;
-    publish({ ...identity, status: statusOf(identity) });
-    await writeStored(IDENTITY_KEY, identity);
-  }
+  const loader = createLoader({
+    fetch: fetchIdentity,
+    savedCopy: { key: 'identity' },
+    async onLoaded(identity, { isSaved, isLate }) {
+      const leftFamily = session.member && session.member.id !== identity.member?.id;
+      if (leftFamily) await wipeDevice({ keepCredentials: true });
+      if (isLate()) return;
+      publish({ ...identity, status: statusOf(identity), isSaved });
+      // The loader saves nothing across a wipe, and this is the one thing that outlives it.
+      if (leftFamily) await loader.save(identity);
+      if (!isSaved) finishSignOuts();
+    },
+  });
+  const refreshSession = loader.load;
 
   async function identify() {
     try {
@@ -54,10 +61,13 @@ export function createSessionStore() {
       publish({ status: (await wasDeviceRemoved()) ? 'removed' : 'signedOut' });
       return;
     }
-    const identity = await readStored(IDENTITY_KEY);
-    if (!identity) return identify();
-    publish({ ...identity, status: statusOf(identity) });
-    await refreshSession().catch(logFailure('refresh the session'));
+    if (await loader.restore()) await refreshSession().catch(logFailure('refresh the session'));
+    else await identify();
+  }
+
+  async function forgetSignIn() {
+    if (session.device?.signOutKey) await noteSignOut(session.device.signOutKey);
+    await wipeDevice();
   }
 
   return {
@@ -67,11 +77,11 @@ export function createSessionStore() {
     open() {
       const stops = [
         onCredentialsEnded((status) => publish({ status, revoked: true })),
-        // A reply that is still on its way must not bring back whoever was wiped.
-        onBeforeWipe(({ keepCredentials }) => {
-          if (!keepCredentials) answered = ++asked;
-        }),
+        onConnectivityChange((isOnline) => isOnline && finishSignOuts()),
       ];
+      Linking.getInitialURL()
+        .then((url) => (launchLink = readLink(url ?? '')))
+        .catch(logFailure('read the launch link'));
       restore().catch((error) => publish({ status: 'unreachable', error }));
       return () => stops.forEach((stop) => stop());
     },
@@ -79,16 +89,23 @@ export function createSessionStore() {
       refreshSession,
       identify,
       async startSession(credentials) {
-        await wipeDevice();
+        await forgetSignIn();
         await saveCredentials(credentials);
+        // An earlier sign-in on this phone has to give up sharing before this one's first point.
+        await finishSignOuts();
         await identify();
       },
       async endSession() {
-        await wipeDevice();
+        await forgetSignIn();
         publish({ status: 'signedOut' });
+        finishSignOuts();
       },
     },
   };
+}
+
+function finishSignOuts() {
+  return sendSignOuts().catch(logFailure('finish signing out'));
 }
 
 function statusOf({ member }) {

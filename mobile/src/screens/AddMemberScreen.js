@@ -21,6 +21,7 @@ import { useForm } from '../hooks/useForm';
 import { useNow } from '../hooks/useNow';
 import { useResource } from '../hooks/useResource';
 import { t } from '../i18n';
+import { newId } from '../utils/newId';
 
 const ROLES = ['teen', 'child', 'guardian'];
 
@@ -29,9 +30,10 @@ export default function AddMemberScreen({ navigation }) {
   const now = useNow();
   const [role, setRole] = useState('teen');
   const [created, setCreated] = useState(null);
+  const [id, setId] = useState(newId);
   const open = useResource(() => (isGuardian ? listInvites() : []), { events: ['family:changed'] });
 
-  const prepare = (typed) => ({ ...typed, role, birthYear: Number(typed.birthYear) });
+  const prepare = (typed) => ({ ...typed, id, role, birthYear: Number(typed.birthYear) });
   const form = useForm({
     schema: inviteInput,
     initial: { birthYear: '', hasTurned13: false },
@@ -39,6 +41,7 @@ export default function AddMemberScreen({ navigation }) {
     guard: false,
     async onSubmit(input) {
       setCreated(await createInvite(input));
+      setId(newId());
       open.reload();
     },
   });
@@ -87,7 +90,7 @@ export default function AddMemberScreen({ navigation }) {
         )}
       </Card>
       <Loaded resource={open}>
-        {(invites) => <OpenInvites invites={invites} onRevoked={open.reload} />}
+        {(invites) => <OpenInvites invites={invites} onShow={setCreated} onRevoked={open.reload} />}
       </Loaded>
       <Sheet
         visible={created !== null}

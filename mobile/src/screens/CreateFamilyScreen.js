@@ -1,6 +1,9 @@
 import { codeInput, familyInput } from '@family/common/familyInputs';
 import { useState } from 'react';
 import { createFamily } from '../api/family';
+import RecoveryOffer from '../components/accounts/RecoveryOffer';
+import InviteLinkField from '../components/family/InviteLinkField';
+import Banner from '../components/ui/Banner';
 import Button from '../components/ui/Button';
 import CheckRow from '../components/ui/CheckRow';
 import ErrorBanner from '../components/ui/ErrorBanner';
@@ -12,29 +15,31 @@ import { useForm } from '../hooks/useForm';
 import { useSignOut } from '../hooks/useSignOut';
 import { t } from '../i18n';
 import { adultField } from '../utils/confirmations';
-import { inviteCodeIn } from '../utils/links';
+import { inviteIn } from '../utils/links';
+import { newId } from '../utils/newId';
 
 const confirmedFamilyInput = familyInput.extend({ isAdult: adultField });
 
 export default function CreateFamilyScreen({ navigation }) {
   const { account, refreshSession } = useSession();
   const [way, setWay] = useState('create');
+  const [id] = useState(newId);
 
   const creating = useForm({
     schema: confirmedFamilyInput,
     initial: { name: '', isAdult: false },
     guard: false,
     async onSubmit(input) {
-      await createFamily(input);
+      await createFamily({ ...input, id });
       await refreshSession();
     },
   });
   const joining = useForm({
     schema: codeInput,
     initial: { code: '' },
-    prepare: ({ code }) => ({ code: inviteCodeIn(code) }),
+    prepare: ({ code }) => inviteIn(code),
     guard: false,
-    onSubmit: ({ code }) => navigation.navigate('Invite', { code }),
+    onSubmit: (_, typed) => navigation.navigate('Invite', inviteIn(typed.code)),
   });
   const leave = useSignOut();
 
@@ -45,6 +50,7 @@ export default function CreateFamilyScreen({ navigation }) {
       subtitle={t('createFamily.subtitle')}
       footer={
         <>
+          <RecoveryOffer />
           <Button
             variant="link"
             label={t('common.signOut')}
@@ -59,6 +65,9 @@ export default function CreateFamilyScreen({ navigation }) {
         </>
       }
     >
+      {Boolean(account?.removalReason) && (
+        <Banner tone="info" message={t(`createFamily.why.${account.removalReason}`)} />
+      )}
       <Segmented
         label={t('createFamily.way')}
         options={['create', 'join'].map((value) => ({ value, label: t(`createFamily.${value}`) }))}
@@ -81,13 +90,8 @@ export default function CreateFamilyScreen({ navigation }) {
         </>
       ) : (
         <>
-          <Field
-            label={t('createFamily.link')}
+          <InviteLinkField
             hint={t('createFamily.linkHint')}
-            icon="link-outline"
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
             onSubmitEditing={joining.submit}
             {...joining.field('code')}
           />

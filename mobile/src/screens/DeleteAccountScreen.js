@@ -1,10 +1,10 @@
 import { accountDeletionInput } from '@family/common/accountInputs';
 import { deleteAccount } from '../api/session';
+import PasswordField from '../components/accounts/PasswordField';
 import Banner from '../components/ui/Banner';
 import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
 import ErrorBanner from '../components/ui/ErrorBanner';
-import Field from '../components/ui/Field';
 import Screen from '../components/ui/Screen';
 import { useFeedback } from '../context/FeedbackContext';
 import { useSession } from '../context/SessionContext';
@@ -42,13 +42,7 @@ export default function DeleteAccountScreen() {
     <Screen title={t('deleteAccount.title')}>
       <Banner title={t('deleteAccount.warningTitle')} message={t('deleteAccount.warning')} />
       <Card>
-        <Field
-          label={t('deleteAccount.password')}
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete="current-password"
-          {...form.field('password')}
-        />
+        <PasswordField label={t('deleteAccount.password')} {...form.field('password')} />
         <ErrorBanner error={form.error} />
         <Button
           variant="danger"

@@ -1,6 +1,6 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { removeMember } from '../api/family';
 import { currentServer } from '../api/serverAddress';
+import AccountRows from '../components/accounts/AccountRows';
 import Card from '../components/ui/Card';
 import FamilyLoaded from '../components/family/FamilyLoaded';
 import NotificationsRow from '../components/alerts/NotificationsRow';
@@ -13,12 +13,11 @@ import Segmented from '../components/ui/Segmented';
 import Text from '../components/ui/Text';
 import { useAppearance } from '../context/AppearanceContext';
 import { useFamily } from '../context/FamilyContext';
-import { useFeedback } from '../context/FeedbackContext';
 import { useSession } from '../context/SessionContext';
 import { useAction } from '../hooks/useAction';
-import { useSignOut } from '../hooks/useSignOut';
 import { t } from '../i18n';
 import { shareFromThisDevice } from '../tracking';
+import { hostOf } from '../utils/links';
 
 const APPEARANCES = ['dark', 'light', 'system'];
 
@@ -26,21 +25,9 @@ export default function SettingsScreen({ navigation }) {
   const { account, device, member, family, refreshSession } = useSession();
   const { members, loaded, error } = useFamily();
   const { preference, setPreference } = useAppearance();
-  const { confirm } = useFeedback();
-  const signOut = useSignOut();
   const openPolicy = useAction(() => openBrowserAsync(`${currentServer()}/privacy`));
   const share = useAction(async () => {
     await shareFromThisDevice();
-    await refreshSession();
-  });
-  const leave = useAction(async () => {
-    const question = {
-      title: t('settings.leaveTitle', { family: family.name }),
-      message: t(members.length > 1 ? 'settings.leaveMessage' : 'settings.leaveAloneMessage'),
-    };
-    if (!(await confirm({ ...question, confirmLabel: t('settings.leaveConfirm'), danger: true })))
-      return;
-    await removeMember(member.id);
     await refreshSession();
   });
   const go = (name, params) => () => navigation.navigate(name, params);
@@ -125,33 +112,12 @@ export default function SettingsScreen({ navigation }) {
       {account && (loaded || error) && (
         <>
           <SectionLabel>{t('settings.account')}</SectionLabel>
-          <RowGroup>
-            <Row icon="key" title={t('password.title')} onPress={go('Password')} />
-            <Row
-              icon="log-out"
-              tone="danger"
-              title={t('common.signOut')}
-              busy={signOut.busy}
-              onPress={signOut.run}
-            />
-            {loaded && (
-              <Row
-                icon="exit"
-                tone="danger"
-                title={t('settings.leave')}
-                busy={leave.busy}
-                onPress={leave.run}
-              />
-            )}
-            <Row
-              icon="trash"
-              tone="danger"
-              title={t('deleteAccount.title')}
-              onPress={go('DeleteAccount')}
-            />
-          </RowGroup>
+          <AccountRows />
         </>
       )}
+      <Text variant="supporting" center selectable>
+        {t('server.current', { host: hostOf(currentServer()) })}
+      </Text>
       <Text variant="supporting" center>
         {t('app.notEmergency')}
       </Text>

@@ -1,19 +1,25 @@
 import { signInInput, signUpInput } from '@family/common/accountInputs';
 import { MIN_PASSWORD_LENGTH } from '@family/common/limits';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { signIn, signUp } from '../api/session';
+import EmailField from '../components/accounts/EmailField';
+import PasswordField from '../components/accounts/PasswordField';
+import InviteLinkField from '../components/family/InviteLinkField';
 import Button from '../components/ui/Button';
 import CheckRow from '../components/ui/CheckRow';
 import ErrorBanner from '../components/ui/ErrorBanner';
 import Field from '../components/ui/Field';
 import OnboardingFrame from '../components/accounts/OnboardingFrame';
-import Text from '../components/ui/Text';
+import { holdInvite } from '../context/heldInvite';
 import { useSession } from '../context/SessionContext';
 import { useForm } from '../hooks/useForm';
+import { useServerFacts } from '../hooks/useServer';
+import { useServerChoice } from '../hooks/useServerChoice';
 import { t } from '../i18n';
-import { holdInvite } from '../navigation/heldInvite';
 import { teenOrOlderField } from '../utils/confirmations';
+import { inviteIn } from '../utils/links';
+import { newId } from '../utils/newId';
 
 const confirmedSignUpInput = signUpInput.extend({ isTeenOrOlder: teenOrOlderField });
 
@@ -23,15 +29,25 @@ export default function SignInScreen({ navigation, route }) {
   const passwordInput = useRef(null);
   const isNew = route.params?.mode === 'signUp';
   const mode = isNew ? 'signUp' : 'signIn';
+  const [id] = useState(newId);
+  const chooseServer = useServerChoice();
+  const givenCode = route.params?.invite;
+  const asksForInvite = useServerFacts()?.signUps === 'invite' && isNew && !givenCode;
 
   const form = useForm({
     schema: isNew ? confirmedSignUpInput : signInInput,
-    initial: { displayName: '', email: '', password: '', isTeenOrOlder: false },
-    prepare: (typed) => ({ ...typed, platform: Platform.OS }),
+    initial: { displayName: '', email: '', password: '', link: '', isTeenOrOlder: false },
+    prepare: (typed) => ({ ...typed, id, platform: Platform.OS }),
     guard: isNew,
-    async onSubmit({ isTeenOrOlder, ...input }) {
-      const credentials = await (isNew ? signUp(input) : signIn(input));
-      holdInvite(route.params?.invite);
+    async onSubmit({ isTeenOrOlder, ...input }, { link }) {
+      if (!isNew) return startSession(await signIn(input));
+      const invite = asksForInvite ? inviteIn(link) : { code: givenCode };
+      if (!(await chooseServer(invite.server))) return;
+      const credentials = await signUp({ ...input, inviteCode: invite.code }).catch((error) => {
+        if (asksForInvite && error.field === 'inviteCode') error.field = 'link';
+        throw error;
+      });
+      if (asksForInvite) holdInvite(invite);
       await startSession(credentials);
     },
   });
@@ -57,9 +73,11 @@ export default function SignInScreen({ navigation, route }) {
               onPress={() => navigation.navigate('LinkDevice')}
             />
           ) : (
-            <Text variant="supporting" tone="faint" center>
-              {t('signIn.forgotten')}
-            </Text>
+            <Button
+              variant="link"
+              label={t('signIn.forgotten')}
+              onPress={() => navigation.navigate('RecoverAccount')}
+            />
           )}
         </>
       }
@@ -75,31 +93,23 @@ export default function SignInScreen({ navigation, route }) {
           {...form.field('displayName')}
         />
       )}
-      <Field
+      <EmailField
         ref={emailInput}
-        label={t('signIn.email')}
-        icon="mail-outline"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         onSubmitEditing={() => passwordInput.current.focus()}
         {...form.field('email')}
       />
-      <Field
+      <PasswordField
         ref={passwordInput}
+        isNew={isNew}
         label={t('signIn.password')}
         hint={isNew ? t('signUp.passwordHint', { count: MIN_PASSWORD_LENGTH }) : undefined}
         icon="lock-closed-outline"
-        secureTextEntry
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />
+      {asksForInvite && <InviteLinkField hint={t('signUp.inviteHint')} {...form.field('link')} />}
       {isNew && <CheckRow label={t('age.isTeenOrOlder')} {...form.check('isTeenOrOlder')} />}
       <ErrorBanner error={form.error} />
       <Button label={t(`${mode}.submit`)} busy={form.busy} onPress={form.submit} />

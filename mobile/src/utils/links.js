@@ -32,14 +32,19 @@ export function readLink(text) {
   return { kind: kind.toLowerCase(), code, server: readServerAddress(server) };
 }
 
-/** `{ code, server }` for a pasted invite link or message, or for a bare code. */
+/** `{ code, server? }` for a pasted invite link or message, or for a bare code. */
 export function inviteIn(text) {
   const link = readLink(text);
-  return link?.kind === 'join' ? link : { code: text.trim(), server: null };
+  if (link?.kind === 'join') return routeForLink(link).params;
+  return { code: text.trim().replace(/\.$/, '') };
 }
 
-export function inviteCodeIn(text) {
-  return inviteIn(text).code;
+/** The screen that a result of `readLink` opens. */
+export function routeForLink({ kind, code, server }) {
+  return {
+    name: kind === 'join' ? 'Invite' : 'LinkDevice',
+    params: { code, ...(server && { server }) },
+  };
 }
 
 /** The code in a device setup link, or null if the text holds no such link. */

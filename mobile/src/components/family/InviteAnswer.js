@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 import { acceptInvite } from '../../api/invites';
+import { currentServer } from '../../api/serverAddress';
+import { holdInvite } from '../../context/heldInvite';
 import { useSession } from '../../context/SessionContext';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
-import { holdInvite } from '../../navigation/heldInvite';
 import { adultField } from '../../utils/confirmations';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
@@ -15,14 +16,16 @@ import ErrorBanner from '../ui/ErrorBanner';
 export default function InviteAnswer({ invite, code }) {
   const navigation = useNavigation();
   const { status, isGuardian, family, refreshSession } = useSession();
-  const forCarpool = invite.role === null;
-  const asGuardian = invite.role === 'guardian';
+  const forCarpool = invite.kind === 'carpool';
+  const asGuardian = invite.kind === 'guardian';
 
   const form = useForm({
     schema: z.object(asGuardian ? { isAdult: adultField } : {}),
     initial: { isAdult: false },
     guard: false,
     async onSubmit() {
+      // The socket may report the new family before the reply does.
+      holdInvite(null);
       const { carpool } = await acceptInvite(code);
       if (carpool) navigation.replace('CarpoolDetail', { carpoolId: carpool.id });
       else await refreshSession();
@@ -30,18 +33,27 @@ export default function InviteAnswer({ invite, code }) {
   });
 
   if (status === 'signedOut') {
-    const signIn = (mode) => navigation.navigate('SignIn', { mode, invite: code });
+    const signIn = (mode) => {
+      // The operator's invite leaves nothing to accept afterwards.
+      if (invite.kind === 'firstFamily') holdInvite(null);
+      navigation.navigate('SignIn', { mode, invite: code });
+    };
     return (
       <>
-        <Button label={t('invite.signUp')} onPress={() => signIn('signUp')} />
+        {invite.admitsSignUp ? (
+          <Button label={t('invite.signUp')} onPress={() => signIn('signUp')} />
+        ) : (
+          <Banner tone="info" message={t('invite.hasAccount')} />
+        )}
         <Button label={t('invite.signIn')} variant="plain" onPress={() => signIn('signIn')} />
       </>
     );
   }
   if (forCarpool && !family) {
     const createFamily = () => {
-      holdInvite(code);
       navigation.popTo('CreateFamily');
+      // Leaving the screen has just let the invite go.
+      holdInvite({ code, server: currentServer() });
     };
     return (
       <>

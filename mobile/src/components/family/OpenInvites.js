@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { revokeInvite } from '../../api/invites';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAction } from '../../hooks/useAction';
@@ -9,7 +10,7 @@ import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import SectionLabel from '../ui/SectionLabel';
 
-export default function OpenInvites({ invites, onRevoked }) {
+export default function OpenInvites({ invites, onShow, onRevoked }) {
   const { confirm, toast } = useFeedback();
   const now = useNow();
 
@@ -41,12 +42,22 @@ export default function OpenInvites({ invites, onRevoked }) {
               title={kind}
               subtitle={t('addMember.expires', { when: formatMoment(invite.expiresAt, now) })}
               trailing={
-                <Button
-                  variant="link"
-                  label={t('addMember.revoke')}
-                  accessibilityLabel={t('addMember.revokeNamed', { kind })}
-                  onPress={() => revoke.run(invite)}
-                />
+                <View>
+                  {Boolean(invite.url) && (
+                    <Button
+                      variant="link"
+                      label={t('addMember.show')}
+                      accessibilityLabel={t('addMember.showNamed', { kind })}
+                      onPress={() => onShow(invite)}
+                    />
+                  )}
+                  <Button
+                    variant="link"
+                    label={t('addMember.revoke')}
+                    accessibilityLabel={t('addMember.revokeNamed', { kind })}
+                    onPress={() => revoke.run(invite)}
+                  />
+                </View>
               }
             />
           );

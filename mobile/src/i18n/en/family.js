@@ -17,6 +17,12 @@ export default {
     name: 'Family name',
     nameHint: 'Families in your carpools see this name.',
     submit: 'Create family',
+    why: {
+      removed:
+        'A guardian removed you from your family, and your location history was deleted. You need a new invite to go back.',
+      familyDeleted:
+        'Your family was deleted with its only guardian’s account, and so was your location history.',
+    },
     link: 'Invite link',
     linkHint: 'Paste the link that a guardian sent you.',
   },
@@ -24,19 +30,33 @@ export default {
     title: 'Your invite',
     refused: 'This invite does not work',
     askAgain: 'Ask the person who sent it for a new link.',
+    from: 'It is for the server %{host}.',
+    used: 'It was already used.',
+    usedByYou: 'If that was you, sign in. If not, ask the person who sent it for a new link.',
+    hasAccount: 'An account was already created with this invite. Sign in to it to join.',
+    nothingToDo: 'You have no more need of this link.',
+    firstFamily: {
+      title: 'Start your family',
+      subtitle: 'You are invited by the person who runs this server.',
+      sharing: 'Create an account, and then a family. You can invite everyone else yourself.',
+      joined: 'Your account is ready',
+    },
     teen: {
+      joined: 'You are already in %{family}',
       title: 'Join %{family}',
       subtitle: 'You are invited as a teen.',
       sharing:
         'Only the family’s guardians will see where you are. You can always check who sees you, and turn anyone off.',
     },
     guardian: {
+      joined: 'You are already in %{family}',
       title: 'Join %{family}',
       subtitle: 'You are invited as a guardian.',
       sharing:
         'Everyone in the family will see where you are. You can always check who sees you, and turn anyone off.',
     },
     carpool: {
+      joined: 'Your family is already in %{carpool}',
       title: 'Join %{carpool}',
       subtitle: '%{family} invites your family to this carpool.',
       sharing:
@@ -76,6 +96,8 @@ export default {
     openInvites: 'Open invites',
     inviteFor: { teen: 'Teen invite', guardian: 'Guardian invite', carpool: 'Carpool invite' },
     expires: 'Expires %{when}',
+    show: 'Show link',
+    showNamed: 'Show link: %{kind}',
     revoke: 'Revoke',
     revokeNamed: 'Revoke: %{kind}',
     revokeTitle: 'Revoke this invite?',
