@@ -4,14 +4,17 @@ import { MINUTE } from './time.js';
 export const WORST_USABLE_ACCURACY_M = 150;
 const GOOD_ACCURACY_M = 50;
 const LEAVE_MARGIN_M = 50;
+const FASTEST_ARRIVAL_MPS = 4;
 const REPEAT_GAP_MS = 5 * MINUTE;
 
-// A fix is `{ lat, lng, accuracyM, recordedAt }`, its time in milliseconds. A member's visits are
-// kept by place id, and a place with no entry is one they are outside of:
-//   inside       where the fixes say they are, and `since` when
-//   toldInside   what the last event said
-//   firstSeenAt  the time of a fix that still needs a second one in a row
-//   arrive/leave when the last event of that type happened
+// A fix is `{ lat, lng, accuracyM, speedMps?, recordedAt }`, with its time in milliseconds. A
+// member's visits are kept by place id, and they are outside any place that has no entry.
+//   inside         Whether the fixes put them inside, and `since` when.
+//   toldInside     Whether the last event said that they were inside.
+//   firstSeenAt    The time of a fix that crossed the edge and still needs a second one in a row.
+//   duringPause    That crossing happened while sharing was paused, so it raises no event.
+//   goodFix        The last good fix, which is kept while they are in or near the place.
+//   arrive, leave  When the last event of that type happened.
 
 export function isUsableFix(fix) {
   return (fix.accuracyM ?? 0) <= WORST_USABLE_ACCURACY_M;
@@ -22,44 +25,103 @@ export function isGoodFix(fix) {
   return fix.accuracyM > 0 && fix.accuracyM <= GOOD_ACCURACY_M;
 }
 
-function suggestsInside(fix, place) {
-  return distanceM(fix, place) <= place.radiusM + (fix.accuracyM ?? 0);
+/** A fix that is this fast may belong to someone who is only driving past. */
+export function isFastFix(fix) {
+  return fix.speedMps > FASTEST_ARRIVAL_MPS;
 }
 
-function suggestsOutside(fix, place) {
-  return distanceM(fix, place) > place.radiusM + Math.max(LEAVE_MARGIN_M, fix.accuracyM ?? 0);
+// Someone inside has to go further out to leave than they had to come in to arrive.
+function reachM(place, fix, wasInside) {
+  return place.radiusM + Math.max(wasInside ? LEAVE_MARGIN_M : 0, fix.accuracyM ?? 0);
 }
 
-/** Sets the visit for a new or moved place from the last usable fix, raising nothing. */
-export function resetVisit(visits, place, lastUsableFix) {
+/** Whether this one fix puts a member at a place, given their `visit` to it so far, if any. */
+export function suggestsInside(fix, place, visit) {
+  return distanceM(fix, place) <= reachM(place, fix, visit?.inside);
+}
+
+/**
+ * Sets the visit for a new or changed place from the last usable fix, and raises nothing. Someone
+ * who was inside and still is keeps the time at which they arrived.
+ */
+export function resetVisit(visits, place, fix) {
+  const before = visits[place.id];
   delete visits[place.id];
-  if (lastUsableFix && suggestsInside(lastUsableFix, place)) {
-    visits[place.id] = { inside: true, toldInside: true, since: lastUsableFix.recordedAt };
+  if (!fix) return;
+  if (suggestsInside(fix, place, before)) {
+    visits[place.id] = before?.inside
+      ? before
+      : { inside: true, toldInside: true, since: fix.recordedAt };
+    forgetCrossing(visits[place.id]);
   }
+  if (isGoodFix(fix)) keepGoodFix(visits, place, fix, distanceM(fix, place));
 }
 
-/** Moves `visits` on by one fix, newer than any before it, and returns the events it raises. */
-export function applyFix(visits, places, fix) {
+/**
+ * Moves `visits` on by one fix, which is newer than any before it, and returns the events that it
+ * raises. `afterPause` says that sharing has been paused since the last usable fix.
+ */
+export function applyFix(visits, places, fix, { afterPause = false } = {}) {
   const events = releaseHeldEvents(visits, fix.recordedAt);
   if (!isUsableFix(fix)) return events;
   for (const place of places) {
+    const metres = distanceM(fix, place);
     const known = visits[place.id];
-    const crossed = known?.inside ? suggestsOutside(fix, place) : suggestsInside(fix, place);
-    if (!crossed) {
-      if (known) settle(visits, place.id, fix.recordedAt);
-      continue;
-    }
-    const visit = (visits[place.id] ??= { inside: false, toldInside: false });
-    const certain = visit.firstSeenAt !== undefined || (visit.inside && isGoodFix(fix));
-    if (certain) {
-      visit.inside = !visit.inside;
-      visit.since = visit.firstSeenAt ?? fix.recordedAt;
-      delete visit.firstSeenAt;
-    } else {
-      visit.firstSeenAt = fix.recordedAt;
-    }
+    if (crosses(fix, metres, place, known)) noteCrossing(visitTo(visits, place), fix, afterPause);
+    else if (known) forgetCrossing(known);
+    if (isGoodFix(fix)) keepGoodFix(visits, place, fix, metres);
+    if (known && saysNothing(known, fix.recordedAt)) delete visits[place.id];
   }
   return [...events, ...releaseHeldEvents(visits, fix.recordedAt)];
+}
+
+function visitTo(visits, place) {
+  return (visits[place.id] ??= { inside: false, toldInside: false });
+}
+
+function crosses(fix, metres, place, visit) {
+  const wasInside = Boolean(visit?.inside);
+  const seemsInside = metres <= reachM(place, fix, wasInside);
+  if (seemsInside === wasInside) return false;
+  // A rough fix from a phone that may not have moved cannot overrule the last good one.
+  const mayBeStill =
+    visit?.goodFix &&
+    !isGoodFix(fix) &&
+    metres > place.radiusM &&
+    distanceM(fix, visit.goodFix) <= (fix.accuracyM ?? 0);
+  return !mayBeStill || suggestsInside(visit.goodFix, place, visit) === seemsInside;
+}
+
+function noteCrossing(visit, fix, afterPause) {
+  if (afterPause) visit.duringPause = true;
+  const isSecond = visit.firstSeenAt !== undefined;
+  const certain = visit.inside ? isSecond || isGoodFix(fix) : isSecond && !isFastFix(fix);
+  if (!certain) {
+    visit.firstSeenAt = fix.recordedAt;
+    return;
+  }
+  visit.inside = !visit.inside;
+  visit.since = visit.firstSeenAt ?? fix.recordedAt;
+  if (visit.duringPause) visit.toldInside = visit.inside;
+  forgetCrossing(visit);
+}
+
+function forgetCrossing(visit) {
+  delete visit.firstSeenAt;
+  delete visit.duringPause;
+}
+
+// From further out, no usable fix can both touch the place and hold the good fix in its circle.
+function keepGoodFix(visits, place, { lat, lng, accuracyM }, metres) {
+  const isNear = metres <= place.radiusM + 2 * WORST_USABLE_ACCURACY_M;
+  if (isNear) visitTo(visits, place).goodFix = { lat, lng, accuracyM };
+  else delete visits[place.id]?.goodFix;
+}
+
+function saysNothing(visit, time) {
+  if (visit.inside || visit.toldInside || visit.goodFix) return false;
+  const lastEventAt = Math.max(visit.arrive ?? -Infinity, visit.leave ?? -Infinity);
+  return visit.firstSeenAt === undefined && lastEventAt + REPEAT_GAP_MS <= time;
 }
 
 /** Raises each event whose visit differs from what was last told, and that is due by `time`. */
@@ -86,18 +148,15 @@ export function insidePlaceIds(visits) {
   return Object.keys(visits).filter((placeId) => visits[placeId].inside);
 }
 
+/** The smallest place that the member is inside. Of two alike, it is the one nearer to `fix`. */
+export function currentPlaceOf(visits, places, fix) {
+  return places
+    .filter(({ id }) => visits[id]?.inside)
+    .sort((a, b) => a.radiusM - b.radiusM || distanceM(fix, a) - distanceM(fix, b))[0];
+}
+
 function dueAt(visit) {
   if (visit.inside === visit.toldInside) return Infinity;
   const lastOfType = visit.inside ? visit.arrive : visit.leave;
   return lastOfType === undefined ? visit.since : lastOfType + REPEAT_GAP_MS;
-}
-
-// The fix agrees with the visit: forget a lone crossing, and the visit too once it says nothing.
-function settle(visits, placeId, time) {
-  const visit = visits[placeId];
-  delete visit.firstSeenAt;
-  const lastEventAt = Math.max(visit.arrive ?? -Infinity, visit.leave ?? -Infinity);
-  if (!visit.inside && !visit.toldInside && lastEventAt + REPEAT_GAP_MS <= time) {
-    delete visits[placeId];
-  }
 }

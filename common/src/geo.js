@@ -11,6 +11,11 @@ export function distanceM(from, to) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** A receiver that has no position reports exactly 0, 0. */
+export function isRealPosition({ lat, lng }) {
+  return lat !== 0 || lng !== 0;
+}
+
 /** The point `metres` away along a compass bearing. */
 export function destination(from, metres, bearingDeg) {
   const arc = metres / EARTH_RADIUS_M;

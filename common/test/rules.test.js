@@ -85,6 +85,31 @@ test('with good fixes, two inside arrive and one beyond 50 m more leaves', () =>
   );
 });
 
+test('nobody arrives while every fix says that they are moving fast', () => {
+  fc.assert(
+    fc.property(
+      anyFixes,
+      (sequence) => play(sequence.map((fix) => ({ ...fix, speedMps: 4.1 }))).told.length === 0,
+    ),
+    SEEDED,
+  );
+});
+
+test('after a good fix outside, no run of rough fixes from the same spot arrives', () => {
+  const accuracies = fc.array(fc.constantFrom(null, 0, 20, 51, 80, 150, 900), { maxLength: 40 });
+  fc.assert(
+    fc.property(fc.integer({ min: 171, max: 500 }), accuracies, (metres, later) => {
+      const sequence = [20, ...later].map((accuracyM, index) => ({
+        ...destination(PLACE, metres, 0),
+        accuracyM,
+        recordedAt: index * MINUTE,
+      }));
+      return play(sequence).told.length === 0;
+    }),
+    SEEDED,
+  );
+});
+
 test('distances hold anywhere on Earth, across the date line too', () => {
   const degrees = (max) => fc.double({ min: -max, max, noNaN: true });
   fc.assert(
