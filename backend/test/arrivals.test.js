@@ -25,9 +25,10 @@ async function familyWith(place) {
   return { guardian, teen, place: place && (await guardian.post('/places', place)).place };
 }
 
-const fixAt = (start, [seconds, metres, accuracyM]) => ({
+const fixAt = (start, [seconds, metres, accuracyM, speedMps]) => ({
   ...destination(SCHOOL, metres, 90),
   accuracyM,
+  speedMps,
   recordedAt: start + seconds * SECOND,
 });
 const eventsOf = async (viewer, { id }) => (await viewer.get(`/members/${id}/place-events`)).events;
@@ -37,18 +38,29 @@ const placeAlertsOf = async (viewer) =>
 for (const { name, radiusM, uploads, events } of cases) {
   test(name, async () => {
     const { guardian, teen } = await familyWith({ ...SCHOOL, radiusM });
-    const start = backend.clock.now() - HOUR;
-    for (const upload of uploads) await teen.checkIn(upload.map((fix) => fixAt(start, fix)));
+    const late = await invite(backend, guardian, 'teen', 'Kit');
+    const start = backend.clock.now();
+    for (const fix of uploads.flat().map((fix) => fixAt(start, fix))) {
+      backend.clock.set(Math.max(fix.recordedAt, backend.clock.now()));
+      await teen.checkIn([fix]);
+    }
+    backend.clock.advance(HOUR);
+    for (const upload of uploads) await late.checkIn(upload.map((fix) => fixAt(start, fix)));
     await backend.runJob('heldEvents');
 
-    assert.deepEqual(
-      (await eventsOf(guardian, teen)).map(({ type }) => type),
-      events,
-    );
-    assert.deepEqual(
-      (await placeAlertsOf(guardian)).map(({ data }) => data.type).reverse(),
-      events.map((type) => `place:${type}`),
-    );
+    for (const member of [teen, late]) {
+      assert.deepEqual(
+        (await eventsOf(guardian, member)).map(({ type }) => type),
+        events,
+      );
+    }
+    const alerts = (await placeAlertsOf(guardian)).map(({ data }) => data).reverse();
+    const typesAbout = ({ id }) =>
+      alerts.filter(({ memberId }) => memberId === id).map(({ type }) => type);
+    const expected = events.map((type) => `place:${type}`);
+    assert.deepEqual(typesAbout(teen), expected);
+    // Of the events that come late in one upload, only the last is alerted.
+    assert.deepEqual(typesAbout(late), expected.slice(-1));
   });
 }
 
@@ -158,6 +170,7 @@ test('a place alerts its creator about later members, and others only if they as
   });
   await guardian.put(`/places/${place.id}`, toggle(false));
   await partner.put(`/places/${place.id}`, toggle(true));
+  backend.clock.advance(MINUTE);
   for (const member of [teen, later, guardian]) await arrive(member);
 
   const titles = async (viewer) => (await placeAlertsOf(viewer)).map(({ title }) => title);

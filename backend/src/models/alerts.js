@@ -1,12 +1,15 @@
+import { sql } from 'kysely';
 import { idsIn } from './dialect.js';
-import { preparedInsert } from './prepared.js';
-import { sight } from './visibility.js';
+import { prepared, preparedInsert } from './prepared.js';
+import { maySeePlaceEvent, maySeePosition } from './visibility.js';
 
 export const insertAlerts = preparedInsert('alerts', [
   'id',
+  'serial',
   'memberId',
   'aboutMemberId',
   'needsPlaces',
+  'needsPosition',
   'topicId',
   'title',
   'body',
@@ -15,53 +18,77 @@ export const insertAlerts = preparedInsert('alerts', [
   'quiet',
 ]);
 
-export const insertDeliveries = preparedInsert('alertDeliveries', ['deviceId', 'alertId']);
+export const insertDeliveries = preparedInsert('alertDeliveries', ['deviceId', 'alertId', 'at']);
 
-// An arrival stays hidden for as long as its reader may not see that member's places.
-function readable(db, since) {
+// A query marks the alerts that their reader may not see now as `hidden`, and does not skip them.
+// That keeps its cost to one page of rows, however many are hidden.
+function columns(db) {
+  const [about, reader] = [sql.ref('alerts.aboutMemberId'), sql.ref('alerts.memberId')];
+  const hidden = sql`case
+    when "needsPlaces" = 1 then not ${maySeePlaceEvent(db, about, reader, sql.ref('alerts.at'))}
+    when "needsPosition" = 1 then not ${maySeePosition(db, about, reader)}
+    else false end`;
+  return ['id', 'serial', 'title', 'body', 'data', 'alerts.at', 'quiet', hidden.as('hidden')];
+}
+
+const newestFirst = (query) =>
+  query.orderBy('at', 'desc').orderBy('serial', 'desc').orderBy('id', 'desc');
+
+/** A member's alerts, newest first, that come after the row `last` if there is one. */
+export function listInbox(db, memberId, { since, last, limit }) {
+  const page = db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where('at', '>', since)
+    .$if(Boolean(last), (query) =>
+      query
+        .where('at', '<=', last.at)
+        .where((eb) =>
+          eb(eb.refTuple('at', 'serial', 'id'), '<', eb.tuple(last.at, last.serial, last.id)),
+        ),
+    )
+    .$call(newestFirst)
+    .limit(limit);
+  return db.selectFrom(page.as('alerts')).select(columns(db)).$call(newestFirst).execute();
+}
+
+/** The newest `limit` alerts that a device has not acknowledged, oldest first. */
+export const selectUndelivered = prepared((db, { deviceId, since, limit }) => {
+  const newest = db
+    .selectFrom('alertDeliveries')
+    .select('alertId')
+    .where('deviceId', '=', deviceId)
+    .where('alertDeliveries.at', '>', since)
+    .orderBy('alertDeliveries.at', 'desc')
+    .limit(limit);
   return db
     .selectFrom('alerts')
-    .select(['alerts.id', 'title', 'body', 'data', 'at', 'quiet'])
-    .where('at', '>', since)
-    .where((eb) =>
-      eb.or([
-        eb('needsPlaces', '=', 0),
-        eb.exists(
-          eb
-            .selectFrom(sight(db))
-            .select('sight.places')
-            .whereRef('sight.subjectMemberId', '=', 'alerts.aboutMemberId')
-            .whereRef('sight.viewerMemberId', '=', 'alerts.memberId')
-            .where('sight.places', '=', 1),
-        ),
-      ]),
-    );
-}
-
-export function listInbox(db, memberId, { since, limit }) {
-  return readable(db, since)
-    .where('alerts.memberId', '=', memberId)
-    .orderBy('at', 'desc')
-    .$if(limit !== undefined, (query) => query.limit(limit))
-    .execute();
-}
-
-export function listUndelivered(db, deviceId, { since, limit }) {
-  return readable(db, since)
-    .innerJoin('alertDeliveries', 'alertDeliveries.alertId', 'alerts.id')
-    .where('alertDeliveries.deviceId', '=', deviceId)
+    .select(columns(db))
+    .where('id', 'in', newest)
     .orderBy('at')
-    .limit(limit)
+    .orderBy('serial');
+});
+
+/** What was said about a member's phone, once each however many guardians were told. */
+export function listPhoneAlertsAbout(db, memberId, since) {
+  return db
+    .selectFrom('alerts')
+    .select(['title', 'body', 'data', 'at'])
+    .distinct()
+    .where('aboutMemberId', '=', memberId)
+    .where('needsPosition', '=', 1)
+    .where('at', '>', since)
+    .orderBy('at')
     .execute();
 }
 
-export async function deleteDeliveries(db, deviceId, alertIds) {
-  await db
+export const deleteDeliveries = prepared((db, { deviceId, alertIds }) =>
+  db
     .deleteFrom('alertDeliveries')
     .where('deviceId', '=', deviceId)
-    .where('alertId', 'in', idsIn(db, JSON.stringify(alertIds)))
-    .execute();
-}
+    .where('alertId', 'in', idsIn(db, alertIds)),
+);
 
 /** The topic is over, so its alerts stay in the inbox but no longer sound. */
 export async function quietenAlerts(db, topicId) {

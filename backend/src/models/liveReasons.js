@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { LEG_LEAD_MS, PICKUP_LIFETIME_MS } from '@family/common/limits';
 import { idsIn } from './dialect.js';
+import { legIsSeen } from './legWindows.js';
 import { prepared } from './prepared.js';
-import { legIsSeen, sight } from './visibility.js';
+import { allowed } from './visibility.js';
 
 const reasonColumns = (kind, memberId, id, name, from, until) => [
   sql.lit(kind).as('kind'),
@@ -18,10 +19,10 @@ const shifted = (column, ms) => sql`${sql.ref(column)} + ${sql.lit(ms)}`;
 function watchers(db, { now }) {
   return db
     .selectFrom('presenceLeases as lease')
-    .innerJoin(sight(db), (join) =>
+    .innerJoin(allowed(db), (join) =>
       join
-        .onRef('sight.subjectMemberId', '=', 'lease.subjectMemberId')
-        .onRef('sight.viewerMemberId', '=', 'lease.viewerMemberId'),
+        .onRef('allowed.subjectMemberId', '=', 'lease.subjectMemberId')
+        .onRef('allowed.viewerMemberId', '=', 'lease.viewerMemberId'),
     )
     .innerJoin('members as viewer', 'viewer.id', 'lease.viewerMemberId')
     .select(
@@ -35,7 +36,7 @@ function watchers(db, { now }) {
       ),
     )
     .where('lease.expiresAt', '>', now)
-    .where('sight.position', '=', sql.lit(1));
+    .where('allowed.position', '=', sql.lit(1));
 }
 
 function pickups(db, { now }, kind, ownColumn, otherColumn) {

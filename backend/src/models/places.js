@@ -1,6 +1,6 @@
 import { idsIn } from './dialect.js';
 import { insertAll, overwriting } from './inserts.js';
-import { prepared, preparedInsert } from './prepared.js';
+import { prepared } from './prepared.js';
 
 const PLACE_COLUMNS = ['id', 'familyId', 'name', 'lat', 'lng', 'radiusM', 'createdByMemberId'];
 const TOGGLE_KEY = ['placeId', 'subjectMemberId', 'watcherMemberId'];
@@ -16,6 +16,10 @@ export async function updatePlaceRow(db, id, changes) {
 
 export async function deletePlaceRow(db, id) {
   await db.deleteFrom('places').where('id', '=', id).execute();
+}
+
+export function findPlace(db, id) {
+  return db.selectFrom('places').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
 export function findFamilyPlace(db, familyId, id) {
@@ -35,24 +39,17 @@ export function savePlaceAlerts(db, rows) {
   return insertAll(db, 'placeAlerts', rows, overwriting(TOGGLE_KEY, TOGGLES));
 }
 
-const placeAlertsBy = (column) =>
-  prepared((db, { memberIds }) =>
-    db
-      .selectFrom('placeAlerts')
-      .select([...TOGGLE_KEY, ...TOGGLES])
-      .where(column, 'in', idsIn(db, memberIds)),
-  );
+const toggles = (db) => db.selectFrom('placeAlerts').select([...TOGGLE_KEY, ...TOGGLES]);
 
-export const selectTogglesOfWatchers = placeAlertsBy('watcherMemberId');
-export const selectTogglesOfSubjects = placeAlertsBy('subjectMemberId');
+export function listTogglesOfWatcher(db, memberId) {
+  return toggles(db).where('watcherMemberId', '=', memberId).execute();
+}
 
-export const insertPlaceEvents = preparedInsert('placeEvents', [
-  'id',
-  'memberId',
-  'placeId',
-  'type',
-  'at',
-]);
+export const selectTogglesOfSubject = prepared((db, { memberId, placeIds }) =>
+  toggles(db).where('subjectMemberId', '=', memberId).where('placeId', 'in', idsIn(db, placeIds)),
+);
+
+export { insertPlaceEvents } from './placeEvents.js';
 
 export function listPlaceEventRows(db, memberId, since) {
   return db

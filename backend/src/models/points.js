@@ -37,6 +37,17 @@ export async function countPointsBetween(db, memberId, times) {
   return times.slice(1).map((_, span) => counts[span]);
 }
 
+/** Those of `times` for which the member has a point. */
+export async function listStoredTimes(db, memberId, times) {
+  const rows = await db
+    .selectFrom('locationPoints')
+    .select('recordedAt')
+    .where('memberId', '=', memberId)
+    .where('recordedAt', 'in', times)
+    .execute();
+  return rows.map((row) => row.recordedAt);
+}
+
 export function findLastPointWithin(db, memberId, { worstAccuracyM, since }) {
   return db
     .selectFrom('locationPoints')

@@ -2,8 +2,10 @@ import { sql } from 'kysely';
 import { idsIn, locking } from './dialect.js';
 import { overwriting } from './inserts.js';
 import { prepared, preparedInsert } from './prepared.js';
+import { hasConsent } from './visibility.js';
 
-const STATE_COLUMNS = [
+/** The columns that a check-in reads and writes back. */
+export const STATE_COLUMNS = [
   'lat',
   'lng',
   'accuracyM',
@@ -16,6 +18,11 @@ const STATE_COLUMNS = [
   'visits',
   'releaseAt',
   'pauses',
+  'usableFixAt',
+  'unsentEvents',
+  'countedDay',
+  'countedPoints',
+  'phoneProblems',
 ];
 
 function states(db) {
@@ -23,10 +30,10 @@ function states(db) {
     .selectFrom('trackingStates as state')
     .innerJoin('members', 'members.id', 'state.memberId')
     .select(['memberId', ...STATE_COLUMNS].map((column) => `state.${column}`))
-    .select(['members.familyId', 'members.deviceId', 'members.sharingPaused']);
+    .select(['members.familyId', 'members.role', 'members.deviceId', 'members.sharingPaused']);
 }
 
-// Always in one order, so that two servers cannot deadlock.
+// Rows are always locked in one order, so that two servers cannot deadlock.
 const locked = (db, query) => query.orderBy('state.memberId').$call(locking(db, 'state'));
 
 /** One row for each of these devices that is active and may share: its member's state, locked. */
@@ -49,7 +56,7 @@ export const lockStatesOfDevices = prepared((db, { deviceIds }) =>
       )
       .where('devices.id', 'in', idsIn(db, deviceIds))
       .where('devices.status', '=', 'active')
-      .where('members.consentStatus', 'in', ['not_required', 'verified']),
+      .where(hasConsent('members')),
   ),
 );
 
@@ -60,18 +67,80 @@ export function lockStates(db, memberIds) {
   ).execute();
 }
 
+/**
+ * Waits for the family's uploads, and keeps new ones out until the transaction ends. An upload
+ * locks its state and then touches members, devices and alerts. So whatever changes those has to
+ * lock the family, then this, and only then the rest, or the two can deadlock on PostgreSQL.
+ */
+export function lockFamilyStates(db, familyId) {
+  return locked(db, states(db).where('members.familyId', '=', familyId)).execute();
+}
+
 export function listStates(db, memberIds) {
   return states(db)
     .where('state.memberId', 'in', idsIn(db, JSON.stringify(memberIds)))
     .execute();
 }
 
-/** Writes back states that were read with a lock. */
-export const saveStates = preparedInsert(
+const SAVED_COLUMNS = ['memberId', ...STATE_COLUMNS];
+const upsertStates = preparedInsert(
   'trackingStates',
-  ['memberId', ...STATE_COLUMNS],
+  SAVED_COLUMNS,
   overwriting(['memberId'], STATE_COLUMNS),
 );
+
+function ownColumns(state) {
+  const row = {};
+  for (const column of SAVED_COLUMNS) row[column] = state[column];
+  return row;
+}
+
+/** Writes back states that were read with a lock, without the columns that were joined to them. */
+export function saveStates(db, rows) {
+  return upsertStates(db, rows.map(ownColumns));
+}
+
+/** Dates the last contact with a sharing device, unless that is after `unlessAfter` already. */
+export function markHeardFrom(db, deviceId, { now, unlessAfter }) {
+  const sharer = db
+    .selectFrom('devices')
+    .innerJoin('members', 'members.id', 'devices.memberId')
+    .select('members.id')
+    .where('devices.id', '=', deviceId)
+    .where('members.deviceId', '=', deviceId);
+  return db
+    .updateTable('trackingStates')
+    .set({ lastHeardAt: now })
+    .where('memberId', 'in', sharer)
+    .where('lastHeardAt', '<=', unlessAfter)
+    .returning('memberId')
+    .executeTakeFirst();
+}
+
+/** The children whose phones have been silent since a time, and whose silence is not yet judged. */
+export function listSilentChildren(db, since) {
+  return states(db)
+    .innerJoin('devices', 'devices.id', 'members.deviceId')
+    .where('members.role', '=', 'child')
+    .where('members.sharingPaused', '=', 0)
+    .where('devices.platform', '!=', 'web')
+    .whereRef('devices.linkedAt', '<=', 'state.lastHeardAt')
+    .where('state.lastHeardAt', '<=', since)
+    .whereRef('state.judgedSilenceFrom', '<', 'state.lastHeardAt')
+    .execute();
+}
+
+/** Marks the silence that began at `lastHeardAt` as judged. Only one caller is answered true. */
+export async function markSilenceJudged(db, { memberId, lastHeardAt }) {
+  const { numUpdatedRows } = await db
+    .updateTable('trackingStates')
+    .set({ judgedSilenceFrom: lastHeardAt })
+    .where('memberId', '=', memberId)
+    .where('lastHeardAt', '=', lastHeardAt)
+    .where('judgedSilenceFrom', '<', lastHeardAt)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
 
 export async function listLiveMemberIds(db) {
   const rows = await db

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, latField, lngField, timeField } from '@family/common/inputs';
+import { flagField, idField, latField, lngField, timeField } from '@family/common/inputs';
 import { MAX_POINTS_PER_UPLOAD } from '@family/common/limits';
 import { createCheckIns } from '../services/location/checkIns.js';
 import { assertClockUnchanged } from '../services/location/pointIntake.js';
@@ -18,6 +18,7 @@ const pointInput = z.object({
   lng: lngField,
   accuracyM: z.number().min(0).nullable().default(null),
   batteryPct: batteryField,
+  speedMps: z.number().nullish().catch(null),
   recordedAt: timeField,
 });
 
@@ -30,10 +31,13 @@ const checkInInput = z.object({
     .transform((points) => points.flatMap((point) => pointInput.safeParse(point).data ?? [])),
   sentAt: timeField.nullish(),
   expectedServerTime: timeField.nullish(),
-  permission: z.enum(['always', 'whileUsing', 'approximate', 'denied', 'servicesOff']).optional(),
+  permission: z
+    .enum(['always', 'whileUsing', 'approximate', 'denied', 'servicesOff', 'undetermined'])
+    .optional(),
   batteryPct: batteryField,
   placesVersion: z.number().optional(),
   ackAlertIds: z.array(idField).optional(),
+  closeConnection: flagField.optional(),
 });
 
 export default async function checkInRoutes(api, { ctx }) {
@@ -47,7 +51,9 @@ export default async function checkInRoutes(api, { ctx }) {
       body: checkInInput,
       about: '[A check-in reply](api.md#check-ins)',
     },
-    ({ caller, body }) => {
+    ({ caller, body }, reply) => {
+      // Closing an idle connection later would wake a resting phone's radio a second time.
+      if (body.closeConnection) reply.header('connection', 'close');
       body.deviceId = caller.deviceId;
       body.receivedAt = ctx.clock.now();
       assertClockUnchanged(body);

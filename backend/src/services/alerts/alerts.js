@@ -1,17 +1,34 @@
 import { randomUUID } from 'node:crypto';
-import { RETENTION_MS } from '@family/common/limits';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { MAX_ALERTS_PER_PAGE, RETENTION_MS } from '@family/common/limits';
 import { toIso } from '@family/common/time';
-import { insertAlerts, insertDeliveries, listInbox, listUndelivered } from '../../models/alerts.js';
+import {
+  deleteDeliveries,
+  insertAlerts,
+  insertDeliveries,
+  listInbox,
+  listPhoneAlertsAbout,
+  selectUndelivered,
+} from '../../models/alerts.js';
 import { listActiveDevices } from '../../models/devices.js';
 import { groupBy } from '../base/groupBy.js';
 import { afterCommit, transact } from '../base/work.js';
+import { noteUpdatesReceived } from '../pickups/pickupReceipts.js';
 
 const ALERTS_PER_CHECK_IN = 50;
 
+// A serial number only orders alerts of the same millisecond, so it may start again with the server.
+let lastSerial = 0;
+
+const keptSince = (ctx) => ctx.clock.now() - RETENTION_MS;
+
 /**
  * Stores alerts with the change that caused them, and then hands them to the PushSender. Each is
- * `{ memberId, title, body, data: { type } }`, and may have `at` and `quiet`; `aboutMemberId`, so
- * that it is erased with the member it names; `needsPlaces`; and a `topicId` for `quietenAlerts`.
+ * `{ memberId, title, body, data: { type } }`, and may also have these fields.
+ *   at, quiet                   When it happened, and whether it comes without a sound.
+ *   aboutMemberId               The member whom it names, with whom it is erased.
+ *   needsPlaces, needsPosition  It is shown only while its reader may see that of the member.
+ *   topicId                     The pickup, leg or place that it belongs to.
  */
 export async function raiseAlerts(ctx, alerts) {
   if (alerts.length === 0) return;
@@ -21,27 +38,23 @@ export async function raiseAlerts(ctx, alerts) {
     at: ctx.clock.now(),
     ...alert,
     id: randomUUID(),
+    serial: ++lastSerial,
     data: JSON.stringify(alert.data),
     needsPlaces: Number(Boolean(alert.needsPlaces)),
+    needsPosition: Number(Boolean(alert.needsPosition)),
     quiet: Number(Boolean(alert.quiet)),
   }));
   await transact(ctx, async (ctx) => {
-    const devices = groupBy(
-      await listActiveDevices(
-        ctx.db,
-        rows.map((row) => row.memberId),
-      ),
-      'memberId',
-    );
-    const deliveries = rows.flatMap((alert) =>
-      (devices.get(alert.memberId) ?? []).map(({ id }) => ({
-        deviceId: id,
-        alertId: alert.id,
-        alert,
-      })),
+    const byReader = groupBy(rows, 'memberId');
+    const devices = await listActiveDevices(ctx.db, [...byReader.keys()]);
+    const deliveries = devices.flatMap(({ id, memberId }) =>
+      byReader.get(memberId).map((alert) => ({ deviceId: id, alert })),
     );
     await insertAlerts(ctx.db, rows);
-    await insertDeliveries(ctx.db, deliveries);
+    await insertDeliveries(
+      ctx.db,
+      deliveries.map(({ deviceId, alert }) => ({ deviceId, alertId: alert.id, at: alert.at })),
+    );
     await afterCommit(ctx, (ctx) => Promise.all(deliveries.map((delivery) => push(ctx, delivery))));
   });
 }
@@ -55,15 +68,60 @@ function alertView({ id, title, body, data, at, quiet }) {
   return { id, title, body, data: JSON.parse(data), at: toIso(at), quiet: Boolean(quiet) };
 }
 
-/** The member's inbox, newest first: all of it, or the newest `limit` alerts. */
-export async function readInbox(ctx, memberId, limit) {
-  const since = ctx.clock.now() - RETENTION_MS;
-  return (await listInbox(ctx.db, memberId, { since, limit })).map(alertView);
+// Reads the alerts that a member may see a batch at a time, and lets other requests in between.
+async function* readableAlerts(ctx, memberId, { last, limit }) {
+  const since = keptSince(ctx);
+  for (; ; limit = MAX_ALERTS_PER_PAGE) {
+    const rows = await listInbox(ctx.db, memberId, { since, last, limit });
+    yield* rows.filter(({ hidden }) => !hidden);
+    if (rows.length < limit) return;
+    last = rows.at(-1);
+    await nextTurn();
+  }
 }
 
+/**
+ * A page of the inbox, newest first. `next` is the `{ at, serial, id }` to give as `before` for the
+ * page after it, or null when there is none.
+ */
+export async function readInboxPage(ctx, memberId, { before, limit }) {
+  const rows = [];
+  for await (const row of readableAlerts(ctx, memberId, { last: before, limit: limit + 1 })) {
+    if (rows.length === limit) return { alerts: rows.map(alertView), next: rows.at(-1) };
+    rows.push(row);
+  }
+  return { alerts: rows.map(alertView), next: null };
+}
+
+/** The member's whole inbox, newest first. */
+export async function readInbox(ctx, memberId) {
+  const alerts = [];
+  for await (const row of readableAlerts(ctx, memberId, { limit: MAX_ALERTS_PER_PAGE })) {
+    alerts.push(alertView(row));
+  }
+  return alerts;
+}
+
+/** The alerts that a child's phone has raised, for the child's export. */
+export async function readAlertsAbout(ctx, memberId) {
+  return (await listPhoneAlertsAbout(ctx.db, memberId, keptSince(ctx))).map(alertView);
+}
+
+/** The newest alerts that a device is owed, so that a backlog never delays a fresh one. */
 export async function undeliveredAlerts(ctx, deviceId) {
-  const since = ctx.clock.now() - RETENTION_MS;
-  return (await listUndelivered(ctx.db, deviceId, { since, limit: ALERTS_PER_CHECK_IN })).map(
-    alertView,
-  );
+  const rows = await selectUndelivered(ctx.db, {
+    deviceId,
+    since: keptSince(ctx),
+    limit: ALERTS_PER_CHECK_IN,
+  });
+  // An alert that may not be delivered now is not sent later, and must not block those behind it.
+  const alertIds = rows.filter(({ hidden }) => hidden).map(({ id }) => id);
+  if (alertIds.length > 0) await deleteDeliveries(ctx.db, { deviceId, alertIds });
+  return rows.filter(({ hidden }) => !hidden).map(alertView);
+}
+
+/** Stops sending these alerts to one of a member's devices. */
+export async function acknowledgeAlerts(ctx, { memberId, deviceId }, alertIds) {
+  await deleteDeliveries(ctx.db, { deviceId, alertIds });
+  await noteUpdatesReceived(ctx, { memberId, deviceId }, alertIds);
 }

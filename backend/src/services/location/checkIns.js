@@ -1,30 +1,30 @@
-import { randomUUID } from 'node:crypto';
-import { applyFix, insidePlaceIds, nextReleaseAt } from '@family/common/arrivals';
+import pLimit from 'p-limit';
+import { insidePlaceIds } from '@family/common/arrivals';
 import { toIso } from '@family/common/time';
 import { conflict } from '../../errors.js';
-import { deleteDeliveries } from '../../models/alerts.js';
 import { updateMember } from '../../models/members.js';
 import { insertPoints } from '../../models/points.js';
 import { lockStatesOfDevices, saveStates } from '../../models/trackingStates.js';
-import { undeliveredAlerts } from '../alerts/alerts.js';
+import { mayTakeSharing } from '../accounts/devices.js';
+import { acknowledgeAlerts, undeliveredAlerts } from '../alerts/alerts.js';
 import { requestCheckIn, tellFamilyChanged } from '../base/announcements.js';
 import { createBatcher } from '../base/batcher.js';
 import { assertMember, identify } from '../base/callers.js';
-import { mayTakeSharing } from '../accounts/devices.js';
 import { indexBy } from '../base/groupBy.js';
-import { createPlaceCache } from '../places/placeCache.js';
-import { recordPlaceEvents } from '../places/placeEvents.js';
-import { admissiblePoints, clockOffset, pinTime } from './pointIntake.js';
-import { deliverPositions, followJourneys } from './positionDelivery.js';
-import { announceStatuses, AT_REST, decideMode, reasonsByMember } from './trackingModes.js';
 import { placeView } from '../base/views.js';
 import { transact } from '../base/work.js';
+import { createPlaceCache } from '../places/placeCache.js';
+import { isLocationOff, notePhoneProblems, raisePhoneAlert } from './phoneAlerts.js';
+import { deliverPositions, followJourneys } from './positionDelivery.js';
+import { announceStatuses, AT_REST, decideMode, reasonsByMember } from './trackingModes.js';
+import { createAllowance, takeSlice } from './uploadSlices.js';
 
 const POINTS_PER_BATCH = 2000;
 
 /** Gives `checkIn(upload)`. Uploads that arrive together share a few queries and one commit. */
 export function createCheckIns(ctx) {
   const placesOf = createPlaceCache();
+  const turnsByDevice = new Map();
   let announcing;
 
   async function takeUploads(uploads) {
@@ -35,14 +35,33 @@ export function createCheckIns(ctx) {
       await new Promise((resolve) => process.nextTick(resolve));
       await announce(ctx, batch);
     });
-    return batch.replies;
+    return batch.outcomes;
   }
 
   const submit = createBatcher(takeUploads, {
     maxWeight: POINTS_PER_BATCH,
-    weightOf: (upload) => upload.points.length + 1,
+    weightOf: (upload) => (upload.left ?? upload.points).length + 1,
   });
-  return async (upload) => (await submit(upload)) ?? refuse(ctx, upload.deviceId);
+
+  async function takeInSlices(upload) {
+    for (;;) {
+      const outcome = await submit(upload);
+      if (!outcome) return refuse(ctx, upload.deviceId);
+      if (outcome.reply) return outcome.reply;
+      Object.assign(upload, outcome.progress);
+    }
+  }
+
+  // A device's uploads take turns, so that a later one cannot overtake the slices of an earlier.
+  return (upload) => {
+    const turns = turnsByDevice.get(upload.deviceId) ?? { take: pLimit(1), waiting: 0 };
+    turnsByDevice.set(upload.deviceId, turns);
+    turns.waiting += 1;
+    return turns.take(takeInSlices, upload).finally(() => {
+      turns.waiting -= 1;
+      if (turns.waiting === 0) turnsByDevice.delete(upload.deviceId);
+    });
+  };
 }
 
 // The batch found no member for whom this device may share, and this works out why.
@@ -67,9 +86,9 @@ async function runBatch(ctx, uploads, placesOf) {
     serverTime: toIso(now),
     places: await placesOf(ctx.db, rows),
     reasons: await reasonsByMember(ctx, [...states.keys()], now),
-    replies: [],
+    allowances: new Map(rows.map(({ familyId }) => [familyId, createAllowance()])),
+    outcomes: [],
     points: [],
-    events: [],
     heard: new Set(),
     moved: new Map(),
     statusChanged: new Set(),
@@ -77,21 +96,40 @@ async function runBatch(ctx, uploads, placesOf) {
 
   for (const upload of uploads) {
     const device = byDevice.get(upload.deviceId);
-    if (!device) {
-      batch.replies.push(null);
-      continue;
-    }
-    const state = states.get(device.memberId);
-    const shares = state.deviceId === upload.deviceId || (await takeSharing(ctx, state, upload));
-    const reply = answer(batch, state, upload, shares);
-    if (device.hasAlerts) reply.alerts = await exchangeAlerts(ctx, upload);
-    batch.replies.push(reply);
+    const outcome = device && (await takeUpload(ctx, batch, states.get(device.memberId), upload));
+    if (outcome?.reply && device.hasAlerts)
+      outcome.reply.alerts = await exchangeAlerts(ctx, device, upload);
+    batch.outcomes.push(outcome);
   }
 
   await insertPoints(ctx.db, batch.points);
   await saveStates(ctx.db, [...batch.heard]);
-  await recordPlaceEvents(ctx, batch.events);
   return batch;
+}
+
+/** Gives the upload's `reply`, or else its `progress` when it needs another slice. */
+async function takeUpload(ctx, batch, state, upload) {
+  const { now } = batch;
+  const visits = JSON.parse(state.visits);
+  const shares = state.deviceId === upload.deviceId || (await takeSharing(ctx, state, upload));
+  if (!shares)
+    return { reply: replyTo(upload, { batch, state, visits, shares, decision: AT_REST }) };
+
+  const places = batch.places.get(state.familyId);
+  const allowance = batch.allowances.get(state.familyId);
+  const slice = await takeSlice(ctx, upload, { state, visits, places, allowance, now });
+  const moved = slice.moved || upload.moved;
+  state.lastHeardAt = now;
+  batch.points.push(...slice.rows);
+  batch.heard.add(state);
+  if (slice.left) return { progress: { left: slice.left, moved } };
+
+  const decision = decideMode(state, batch.reasons.get(state.memberId), now);
+  if (moved) batch.moved.set(state.memberId, state);
+  takeStatus(batch, state, upload, decision.mode, moved);
+  for (const problem of notePhoneProblems(state, upload))
+    await raisePhoneAlert(ctx, state, problem);
+  return { reply: replyTo(upload, { batch, state, visits, shares, decision }) };
 }
 
 // A device that may take the role is told to capture, and takes it with its first point.
@@ -106,16 +144,20 @@ async function takeSharing(ctx, state, { deviceId, points }) {
   return true;
 }
 
-function answer(batch, state, upload, shares) {
-  const places = batch.places.get(state.familyId);
-  const visits = JSON.parse(state.visits);
-  const decision = shares
-    ? decideMode(state, batch.reasons.get(state.memberId), batch.now)
-    : AT_REST;
-  if (shares) {
-    const moved = takePoints(batch, state, upload, visits, places);
-    takeStatus(batch, state, upload, decision.mode, moved);
-  }
+function takeStatus(batch, state, upload, mode, moved) {
+  // To a viewer, a phone that has not yet been asked is one that has no permission.
+  const reported = upload.permission === 'undetermined' ? 'denied' : upload.permission;
+  // A point shows that location works, whatever the phone last said.
+  const permission =
+    reported ?? (moved && isLocationOff(state.permission) ? null : state.permission);
+  if (!moved || mode !== state.mode || permission !== state.permission)
+    batch.statusChanged.add(state);
+  state.mode = mode;
+  state.permission = permission;
+  if (!state.sharingPaused) state.batteryPct = upload.batteryPct ?? state.batteryPct;
+}
+
+function replyTo(upload, { batch, state, visits, shares, decision }) {
   const ownSharing = state.sharingPaused ? 'paused' : 'on';
   const placesAreStale =
     upload.placesVersion !== undefined && upload.placesVersion !== state.placesVersion;
@@ -130,57 +172,12 @@ function answer(batch, state, upload, shares) {
     insidePlaceIds: insidePlaceIds(visits),
     alerts: [],
     placesVersion: state.placesVersion,
-    places: placesAreStale ? places.map(placeView) : undefined,
+    places: placesAreStale ? batch.places.get(state.familyId).map(placeView) : undefined,
   };
 }
 
-// Stores every admissible point, but only one newer than the pin moves it or counts for places.
-function takePoints(batch, state, upload, visits, places) {
-  const { now } = batch;
-  const { memberId } = state;
-  state.clockOffsetMs = clockOffset(state.clockOffsetMs, upload.sentAt, upload.receivedAt);
-  const rules = { offsetMs: state.clockOffsetMs, pauses: JSON.parse(state.pauses), now };
-  let moved = false;
-  const points = admissiblePoints(upload.points, rules);
-  let after = pinTime(state, points.at(-1), now);
-  for (const point of points) {
-    const { lat, lng, accuracyM, batteryPct, recordedAt } = point;
-    batch.points.push({ id: randomUUID(), memberId, lat, lng, accuracyM, batteryPct, recordedAt });
-    if (recordedAt <= after) continue;
-    after = recordedAt;
-    for (const event of applyFix(visits, places, point)) {
-      batch.events.push({
-        ...event,
-        memberId,
-        place: places.find(({ id }) => id === event.placeId),
-      });
-    }
-    Object.assign(state, point);
-    moved = true;
-  }
-  if (moved) {
-    state.visits = JSON.stringify(visits);
-    state.releaseAt = nextReleaseAt(visits);
-    batch.moved.set(memberId, state);
-  }
-  return moved;
-}
-
-function takeStatus(batch, state, upload, mode, moved) {
-  // A point shows that location works, whatever the phone last said.
-  const wasOff = state.permission === 'denied' || state.permission === 'servicesOff';
-  const permission = upload.permission ?? (moved && wasOff ? null : state.permission);
-  if (!moved || mode !== state.mode || permission !== state.permission)
-    batch.statusChanged.add(state);
-  state.mode = mode;
-  state.permission = permission;
-  state.lastHeardAt = batch.now;
-  if (!state.sharingPaused) state.batteryPct = upload.batteryPct ?? state.batteryPct;
-  batch.heard.add(state);
-}
-
-async function exchangeAlerts(ctx, { deviceId, ackAlertIds }) {
-  if (ackAlertIds?.length) await deleteDeliveries(ctx.db, deviceId, ackAlertIds);
+async function exchangeAlerts(ctx, { memberId }, { deviceId, ackAlertIds }) {
+  if (ackAlertIds?.length) await acknowledgeAlerts(ctx, { memberId, deviceId }, ackAlertIds);
   return undeliveredAlerts(ctx, deviceId);
 }
 

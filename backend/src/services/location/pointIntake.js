@@ -1,10 +1,14 @@
+import { isRealPosition } from '@family/common/geo';
 import { RETENTION_MS } from '@family/common/limits';
-import { MINUTE, SECOND } from '@family/common/time';
+import { DAY, MINUTE, SECOND } from '@family/common/time';
 import { Refusal } from '../../errors.js';
+import { isDuringPause } from '../visibility/pauses.js';
 
-// Wider than any delay of a request, so that a resent point gets the same time and is stored once.
+// This is longer than a request's delay, so a resent point gets the same time and is stored once.
 const CLOCK_SLACK_MS = 45 * SECOND;
 const FUTURE_SLACK_MS = MINUTE;
+// GPS counts weeks in ten bits, and some receivers date every fix one whole count too early.
+const GPS_ROLLOVER_MS = 1024 * 7 * DAY;
 
 /** How far the phone's clock is behind ours. The `known` figure stands until it is clearly wrong. */
 export function clockOffset(known, sentAt, now) {
@@ -23,19 +27,23 @@ export function assertClockUnchanged({ expectedServerTime, receivedAt }) {
 }
 
 /**
- * An upload's points on our clock, oldest first, without those from the future, which would hide
- * later ones, from beyond what is kept, or from inside one of the member's pauses.
+ * An upload's points on our clock, oldest first. It leaves out those from the future, which would
+ * hide later ones, those older than what is kept, those from a pause, and those at 0, 0.
  */
 export function admissiblePoints(points, { offsetMs, pauses, now }) {
+  const keptSince = now - RETENTION_MS;
   return points
-    .map((point) =>
-      offsetMs === 0 ? point : { ...point, recordedAt: point.recordedAt + offsetMs },
-    )
+    .map((point) => {
+      const mayHaveRolledOver = point.recordedAt + offsetMs <= keptSince;
+      const shiftMs = offsetMs + (mayHaveRolledOver ? GPS_ROLLOVER_MS : 0);
+      return shiftMs === 0 ? point : { ...point, recordedAt: point.recordedAt + shiftMs };
+    })
     .filter(
-      ({ recordedAt }) =>
-        recordedAt <= now + FUTURE_SLACK_MS &&
-        recordedAt > now - RETENTION_MS &&
-        !pauses.some(([start, end]) => recordedAt >= start && (end === null || recordedAt < end)),
+      (point) =>
+        point.recordedAt <= now + FUTURE_SLACK_MS &&
+        point.recordedAt > keptSince &&
+        isRealPosition(point) &&
+        !isDuringPause(pauses, point.recordedAt),
     )
     .sort((a, b) => a.recordedAt - b.recordedAt);
 }

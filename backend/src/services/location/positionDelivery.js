@@ -1,4 +1,4 @@
-import { followLeg } from '../carpools/legProgress.js';
+import { followLeg } from '../driving/legProgress.js';
 import { followPickup } from '../pickups/pickupProgress.js';
 import { reasonsByMember } from './trackingModes.js';
 import { locationView } from '../base/views.js';

@@ -1,12 +1,12 @@
-import { RETENTION_MS } from '@family/common/limits';
-import { invalid } from '../../errors.js';
+import { invalid, notFound } from '../../errors.js';
 import { updateMember } from '../../models/members.js';
 import { lockStates, saveStates } from '../../models/trackingStates.js';
 import { requestCheckIn, tellFamilyChanged } from '../base/announcements.js';
 import { relative, selfOrOwnChild } from '../base/callers.js';
 import { followSharingChange } from '../location/positionDelivery.js';
 import { announceModes } from '../location/trackingModes.js';
-import { setGrant } from './visibility.js';
+import { setGrant } from './grants.js';
+import { changePauses } from './pauses.js';
 import { afterCommit, transact } from '../base/work.js';
 
 export function changeViewer(ctx, caller, viewerId, { memberId = caller.memberId, live, places }) {
@@ -20,19 +20,14 @@ export function changeViewer(ctx, caller, viewerId, { memberId = caller.memberId
   });
 }
 
-export function setPaused(ctx, caller, memberId, paused) {
+/** `at` is when the member asked, which is earlier than now if their phone was offline. */
+export function setPaused(ctx, caller, memberId, { paused, at }) {
   return transact(ctx, async (ctx) => {
     const member = await selfOrOwnChild(ctx, caller, memberId);
     const [state] = await lockStates(ctx.db, [member.id]);
-    const now = ctx.clock.now();
-    // Past pauses are kept, since a phone that was offline uploads points from them later.
-    const pauses = JSON.parse(state.pauses).filter(
-      ([, end]) => end === null || end > now - RETENTION_MS,
-    );
-    const open = pauses.find(([, end]) => end === null);
-    if (paused === Boolean(open)) return;
-    if (open) open[1] = now;
-    else pauses.push([now, null]);
+    if (!state) throw notFound();
+    const pauses = changePauses(JSON.parse(state.pauses), { paused, at }, ctx.clock.now());
+    if (!pauses) return;
     await saveStates(ctx.db, [{ ...state, pauses: JSON.stringify(pauses) }]);
     await updateMember(ctx.db, member.id, { sharingPaused: Number(paused) });
     await requestCheckIn(ctx, [member.id]);

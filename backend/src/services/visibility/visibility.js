@@ -1,49 +1,39 @@
-import { LEG_LEAD_MS, RETENTION_MS } from '@family/common/limits';
+import { seenFrom } from '@family/common/legs';
+import { RETENTION_MS } from '@family/common/limits';
 import { DAY, toIso } from '@family/common/time';
 import { selectReasonsOf } from '../../models/liveReasons.js';
 import { listStates } from '../../models/trackingStates.js';
 import {
-  saveGrants,
   selectDevicesThatSeePins,
-  selectLegSight,
-  selectSightOfSubjects,
-  selectSightOfViewer,
+  selectLegViewers,
+  selectPlaceEventViewers,
+  selectAllowedOfSubjects,
+  selectAllowedOfViewer,
 } from '../../models/visibility.js';
 import { indexBy } from '../base/groupBy.js';
 
-// The one answer to "may this viewer see this member, now?". Every read, socket event and alert
-// asks here at the moment of delivery. An answer is `{ live, position, places }`; see `sight`.
+// This is the one answer to "may this viewer see this member, now?". Every read, socket event and
+// alert asks it at the moment of delivery. `allowed` in models/visibility.js explains the fields.
 
-const NOTHING = { live: 0, position: 0, places: 0 };
+export { grantDefaults } from './grants.js';
+
+const NOTHING = { live: 0, placesGranted: 0, position: 0, places: 0 };
 const SHARES_LISTED_AHEAD_MS = 400 * DAY;
-
-function defaultGrant(subject, viewer) {
-  const seen = Number(subject.role !== 'teen' || viewer.role === 'guardian' || viewer === subject);
-  return { subjectMemberId: subject.id, viewerMemberId: viewer.id, live: seen, places: seen };
-}
-
-export function grantDefaults(ctx, newcomer, others) {
-  return saveGrants(ctx.db, [
-    defaultGrant(newcomer, newcomer),
-    ...others.flatMap((other) => [defaultGrant(newcomer, other), defaultGrant(other, newcomer)]),
-  ]);
-}
-
-export function setGrant(ctx, subjectMemberId, viewerMemberId, { live, places }) {
-  return saveGrants(ctx.db, [
-    { subjectMemberId, viewerMemberId, live: Number(live), places: Number(places) },
-  ]);
-}
 
 /** Gives `sees(subjectId)`: what this viewer may see of each member. */
 export async function whatViewerSees(ctx, viewerId) {
-  const bySubject = indexBy(await selectSightOfViewer(ctx.db, viewerId), 'subjectMemberId');
+  const bySubject = indexBy(await selectAllowedOfViewer(ctx.db, viewerId), 'subjectMemberId');
   return (subjectId) => bySubject.get(subjectId) ?? NOTHING;
 }
 
 /** The answers for everyone in these subjects' families, with both members' ids. */
 export function viewersOf(ctx, subjectIds) {
-  return selectSightOfSubjects(ctx.db, { subjectIds });
+  return selectAllowedOfSubjects(ctx.db, { subjectIds });
+}
+
+/** The `{ id, role }` of each member who may see this member's place event that is dated `at`. */
+export function placeEventViewers(ctx, { familyId, memberId }, at) {
+  return selectPlaceEventViewers(ctx.db, { familyId, subjectId: memberId, at });
 }
 
 /** For each subject whose pin is shown, the devices that may be sent it. */
@@ -79,12 +69,12 @@ export async function pickupDriverFix(ctx, driverId) {
  * has no battery level, and is null until one has been recorded inside the visible window.
  */
 export async function legViewers(ctx, legIds) {
-  const rows = await selectLegSight(ctx.db, { legIds, now: ctx.clock.now() });
+  const rows = await selectLegViewers(ctx.db, { legIds, now: ctx.clock.now() });
   return rows.map(({ legId, driverMemberId, viewerMemberId, windowStart, ...fix }) => ({
     legId,
     driverMemberId,
     viewerMemberId,
-    fix: fix.recordedAt >= windowStart - LEG_LEAD_MS ? { ...fix, batteryPct: null } : null,
+    fix: fix.recordedAt >= seenFrom({ windowStart }) ? { ...fix, batteryPct: null } : null,
   }));
 }
 
@@ -101,10 +91,10 @@ export async function describeVisibility(ctx, subject) {
     sharingPaused: Boolean(subject.sharingPaused),
     viewers: viewers
       .filter((viewer) => viewer.viewerMemberId !== subject.id)
-      .map(({ viewerMemberId, live, places }) => ({
+      .map(({ viewerMemberId, live, placesGranted }) => ({
         memberId: viewerMemberId,
         live: Boolean(live),
-        places: Boolean(places),
+        places: Boolean(placesGranted),
       })),
     shares: reasons
       .filter(({ kind }) => kind === 'driving' || kind === 'leg')

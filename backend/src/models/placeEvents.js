@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import { preparedInsert } from './prepared.js';
+import { maySeePlaceEvent } from './visibility.js';
+
+export const insertPlaceEvents = preparedInsert('placeEvents', [
+  'id',
+  'memberId',
+  'placeId',
+  'type',
+  'at',
+]);
+
+/**
+ * A page of a member's events, in order of time, that follows the row `last`. With a `viewerId`,
+ * each row says whether it is `hidden` from that viewer.
+ */
+export function listPlaceEventPage(
+  db,
+  { memberId, viewerId, after, upTo, newestFirst, last, limit },
+) {
+  const [direction, beyond] = newestFirst ? ['desc', '<'] : ['asc', '>'];
+  // SQLite narrows an index by only one bound on each side, so the page's start replaces that one.
+  const from = last && !newestFirst ? last.at : after + 1;
+  const to = last && newestFirst ? last.at : (upTo ?? Number.MAX_SAFE_INTEGER);
+  const page = db
+    .selectFrom('placeEvents')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where((eb) => eb.between('at', from, to))
+    .$if(Boolean(last), (query) =>
+      query.where((eb) => eb(eb.refTuple('at', 'id'), beyond, eb.tuple(last.at, last.id))),
+    )
+    .orderBy('at', direction)
+    .orderBy('id', direction)
+    .limit(limit);
+  return db
+    .selectFrom(page.as('event'))
+    .innerJoin('places', 'places.id', 'event.placeId')
+    .selectAll('event')
+    .select('places.name as placeName')
+    .$if(Boolean(viewerId), (query) =>
+      query.select(
+        sql`not ${maySeePlaceEvent(db, memberId, viewerId, sql.ref('event.at'))}`.as('hidden'),
+      ),
+    )
+    .orderBy('event.at', direction)
+    .orderBy('event.id', direction)
+    .execute();
+}
+
+export async function countPlaceEvents(db, memberId, since) {
+  const { count } = await db
+    .selectFrom('placeEvents')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('memberId', '=', memberId)
+    .where('at', '>', since)
+    .executeTakeFirst();
+  return count;
+}
