@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@family/common/time';
 import { readTrace } from '../../demo/trace.js';
+import { STATE_COLUMNS } from '../src/models/trackingStates.js';
 import {
   createGuardian,
   fieldFile,
@@ -69,6 +70,7 @@ test('a bad point is dropped and the rest are kept', async () => {
     { ...good(2, 40), lng: 181 },
     { ...good(2, 40), accuracyM: -1 },
     { ...good(2, 40), recordedAt: 'yesterday' },
+    { ...good(0, 40), lng: 0 },
     good(2, -3600),
     good(2, 91 * 86400),
     { ...good(3, 10), batteryPct: -100 },
@@ -89,6 +91,32 @@ test('an upload holds 500 points at most, and many full ones can arrive at once'
     Array.from({ length: 12 }, (_, index) => teen.checkIn(upload(index * 500, 500))),
   );
   assert.equal((await storedLats(teen)).length, 6000);
+});
+
+test('a point that its receiver dated 1,024 weeks back moves the pin', async () => {
+  const { guardian, teen } = await family();
+  const now = ago(0);
+  await teen.checkIn([at(1, ago(HOUR)), at(2, now - 1024 * 7 * DAY)]);
+  const { lat, recordedAt } = (await guardian.sees(teen)).location;
+  assert.deepEqual([lat, recordedAt], [2, toIso(now)]);
+});
+
+test('a phone can have its connection closed with the reply', async () => {
+  const { teen } = await family();
+  const connection = async (closeConnection) =>
+    (await teen.request('POST', '/check-ins', { points: [], closeConnection })).headers.get(
+      'connection',
+    );
+  assert.deepEqual([await connection(true), await connection()], ['close', 'keep-alive']);
+});
+
+test('a check-in writes back every column of a tracking state but the one that a job keeps', async () => {
+  await family();
+  const row = await backend.db.selectFrom('trackingStates').selectAll().executeTakeFirst();
+  assert.deepEqual(
+    Object.keys(row).sort(),
+    ['memberId', 'judgedSilenceFrom', ...STATE_COLUMNS].sort(),
+  );
 });
 
 test('a late point is stored once and leaves the pin alone', async () => {
