@@ -1,6 +1,7 @@
 import { isOver } from '@family/common/legs';
 import { MAX_RIDERS_PER_LEG } from '@family/common/limits';
 import { conflict, invalid, notFound } from '../../errors.js';
+import { findFamily } from '../../models/families.js';
 import { listLegs } from '../../models/legs.js';
 import {
   deleteStandingRiders,
@@ -35,7 +36,7 @@ async function addRider(ctx, caller, carpool, { memberId, shareName, only }) {
   const seats = await seatRider(ctx.db, scope, memberId);
   if (seats.length > 0 && (await hasLegWithMoreRiders(ctx.db, scope, MAX_RIDERS_PER_LEG)))
     throw tooManyRiders();
-  await alertDrivers(ctx, carpool, seats, riderChange(caller, rider, 'added to'));
+  await alertDrivers(ctx, carpool, seats, await riderChange(ctx, caller, rider, 'added to'));
 }
 
 async function removeRider(ctx, caller, carpool, { memberId, ...scope }) {
@@ -46,15 +47,18 @@ async function removeRider(ctx, caller, carpool, { memberId, ...scope }) {
     const name = firstName(rider.displayName);
     throw conflict('RIDER_ABOARD', `${name} is in the car. Try again after the drop-off.`);
   }
-  await alertDrivers(ctx, carpool, seats, riderChange(caller, rider, 'taken off'));
+  await alertDrivers(ctx, carpool, seats, await riderChange(ctx, caller, rider, 'taken off'));
 }
 
-function riderChange(caller, rider, verb) {
+// The alert gives the family too, since the driver may have two riders with that first name.
+async function riderChange(ctx, caller, rider, verb) {
+  const family = await findFamily(ctx.db, rider.familyId);
+  const name = `${firstName(rider.displayName)} (${family.name})`;
   return {
     type: 'leg:riders',
     except: caller.memberId,
     aboutMemberId: rider.id,
-    title: (rides) => `${firstName(rider.displayName)} was ${verb} ${rides} that you drive`,
+    title: (rides) => `${name} was ${verb} ${rides} that you drive`,
   };
 }
 

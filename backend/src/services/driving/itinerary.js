@@ -108,9 +108,8 @@ function rememberedTimes(ctx, sources, targets) {
   if (!timesByRegion.has(ctx.region))
     timesByRegion.set(ctx.region, new LRUCache({ max: 2000, ttl: 2 * MINUTE }));
   const cache = timesByRegion.get(ctx.region);
-  const points = [sources, targets].map((list) => list.map(({ lat, lng }) => ({ lat, lng })));
-  const key = JSON.stringify(points);
-  const times = cache.get(key) ?? estimateTimes(ctx, ...points);
+  const key = JSON.stringify([sources, targets], ['lat', 'lng']);
+  const times = cache.get(key) ?? estimateTimes(ctx, sources, targets);
   cache.set(key, times, { noUpdateTTL: true });
   return times;
 }
