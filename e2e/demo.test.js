@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { HOUR, toIso } from '@family/common/time';
+import { hourIn, practiceTimeZone } from '../demo/afternoon.js';
 import { createClient, createStorage, eventually, PASSWORD, spawnServer } from './support/index.js';
 
 const DEMO = join(import.meta.dirname, '../demo/run.js');
@@ -30,4 +32,14 @@ test('the demo replays a trace through the API, and cleans up after itself', asy
   assert.match(demo.output, /made up/);
   assert.equal(await demo.stop(), 0);
   assert.deepEqual(readdirSync(folder), ['trace.csv']);
+});
+
+test('the practice is in the afternoon, whenever and wherever the demo is run', () => {
+  // A step of 49 hours meets every hour of the day in every season.
+  for (let time = Date.UTC(2027, 0, 1); time < Date.UTC(2029, 0, 1); time += 49 * HOUR) {
+    for (const ownZone of ['UTC', 'Asia/Kolkata']) {
+      const zone = practiceTimeZone(time, ownZone);
+      assert.ok(zone && [14, 15, 16, 17].includes(hourIn(zone, time)), `${toIso(time)} ${zone}`);
+    }
+  }
 });
