@@ -4,6 +4,7 @@ import { deleteAccountRow, lockAccount, updateAccount } from '../../models/accou
 import { listActiveDevices } from '../../models/devices.js';
 import { deleteFamilyRow, lockFamily } from '../../models/families.js';
 import { deleteMemberRows, findMemberOfAccount, listMembers } from '../../models/members.js';
+import { lockFamilyStates } from '../../models/trackingStates.js';
 import { confirmPassword } from '../accounts/passwords.js';
 import { tellFamilyChanged } from '../base/announcements.js';
 import { assertAccount, assertGuardian, relative } from '../base/callers.js';
@@ -26,7 +27,7 @@ const NAMES = new Intl.ListFormat('en-GB');
 
 export function removeMember(ctx, caller, memberId, { confirmName = '' }) {
   return eraseInSteps(ctx, async (ctx) => {
-    await lockFamily(ctx.db, caller.familyId);
+    await lockEveryone(ctx, caller.familyId);
     const member = await relative(ctx, caller, memberId);
     const members = await listMembers(ctx.db, caller.familyId);
     if (member.id === caller.memberId) {
@@ -69,7 +70,7 @@ export function eraseAccount(ctx, accountId, checkFamilyMayGo) {
     await lockAccount(ctx.db, accountId);
     const member = await findMemberOfAccount(ctx.db, accountId);
     if (member) {
-      await lockFamily(ctx.db, member.familyId);
+      await lockEveryone(ctx, member.familyId);
       const members = await listMembers(ctx.db, member.familyId);
       const others = members.filter(({ id }) => id !== member.id);
       const familyGoes = isLastGuardian(member, members);
@@ -109,6 +110,13 @@ async function explainRemoval(ctx, members, removalReason) {
   for (const { accountId } of members) {
     if (accountId) await updateAccount(ctx.db, accountId, { removalReason });
   }
+}
+
+// An upload locks its tracking state and then writes alerts for the others. Waiting for the uploads
+// here, before any row is deleted, keeps the two from deadlocking.
+async function lockEveryone(ctx, familyId) {
+  await lockFamily(ctx.db, familyId);
+  await lockFamilyStates(ctx.db, familyId);
 }
 
 function isLastGuardian(member, members) {

@@ -1,19 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { insidePlaceIds } from '@family/common/arrivals';
-import { distanceM } from '@family/common/geo';
 import { MAX_MEMBERS } from '@family/common/limits';
-import { toIso } from '@family/common/time';
 import { conflict } from '../../errors.js';
 import { listActiveDevices } from '../../models/devices.js';
 import { lockFamily } from '../../models/families.js';
 import { insertMember, listMembers } from '../../models/members.js';
-import { selectPlacesOfFamilies } from '../../models/places.js';
-import { listStates } from '../../models/trackingStates.js';
 import { tellFamilyChanged } from '../base/announcements.js';
 import { noFamily } from '../base/callers.js';
 import { indexBy } from '../base/groupBy.js';
-import { locationView, memberView, trackingView } from '../base/views.js';
-import { grantDefaults, keptFix, whatViewerSees } from '../visibility/visibility.js';
+import { memberView } from '../base/views.js';
+import { grantDefaults } from '../visibility/grants.js';
+import { whereaboutsSeenBy } from '../visibility/whereabouts.js';
 
 /** Adds a Member with the default visibility. Call it inside a transaction. */
 export async function addMember(
@@ -48,45 +44,26 @@ export async function addMember(
 export async function describeMembers(ctx, caller) {
   const members = await listMembers(ctx.db, caller.familyId);
   const ids = members.map(({ id }) => id);
-  const states = indexBy(await listStates(ctx.db, ids), 'memberId');
   const devices = indexBy(await listActiveDevices(ctx.db, ids), 'memberId');
-  const places = await selectPlacesOfFamilies(ctx.db, { familyIds: [caller.familyId] });
-  const sees = await whatViewerSees(ctx, caller.memberId);
-  const now = ctx.clock.now();
+  const whereabouts = await whereaboutsSeenBy(ctx, caller, ids);
 
   return members
-    .filter((member) => states.has(member.id))
+    .filter((member) => whereabouts.has(member.id))
     .map((member) => {
-      const state = states.get(member.id);
-      const seen = sees(member.id);
-      const fix = keptFix(state, now);
+      const seen = whereabouts.get(member.id);
       const looksAfter = caller.role === 'guardian' && member.role === 'child';
       return {
         ...memberView(member),
-        missingDevice: missingDevice(member, devices.has(member.id), fix),
-        ...(!seen.live &&
+        missingDevice: missingDevice(member, devices.has(member.id), seen.location),
+        ...(!seen.canSee.live &&
           !looksAfter && { sharingPaused: null, deviceId: null, missingDevice: null }),
-        canSee: { live: Boolean(seen.live), places: Boolean(seen.places) },
-        location: seen.position && fix ? locationView(fix) : null,
-        tracking: seen.position ? trackingView(state) : null,
-        currentPlace:
-          seen.places && fix && !member.sharingPaused ? currentPlace(state, places) : null,
+        ...seen,
       };
     });
 }
 
 /** Why no device reports this member's position, or null when one does or is about to. */
-function missingDevice(member, hasDevice, fix) {
+function missingDevice(member, hasDevice, location) {
   if (!hasDevice) return member.role === 'child' ? 'notLinked' : 'signedOut';
-  return fix && member.deviceId === null ? 'noneSharing' : null;
-}
-
-// Where places overlap, the member is at the one whose centre is nearest.
-function currentPlace(state, places) {
-  const visits = JSON.parse(state.visits);
-  const inside = insidePlaceIds(visits);
-  const [place] = places
-    .filter(({ id }) => inside.includes(id))
-    .sort((a, b) => distanceM(state, a) - distanceM(state, b));
-  return place ? { id: place.id, name: place.name, since: toIso(visits[place.id].since) } : null;
+  return location && member.deviceId === null ? 'noneSharing' : null;
 }
