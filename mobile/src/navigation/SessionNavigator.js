@@ -9,10 +9,10 @@ import FeedbackProvider from '../components/ui/FeedbackProvider';
 import { useAppearance } from '../context/AppearanceContext';
 import { t } from '../i18n';
 import { navigationTheme } from '../theme/libraryThemes';
-import { heldInvite } from './heldInvite';
 import { linkingFor } from './linking';
 import { HOME_ROUTES, screensFor } from './registry';
 import Tabs from './Tabs';
+import { useFirstRoutes } from './useFirstRoutes';
 
 const Stack = createNativeStackNavigator();
 const DOCUMENT_TITLE = { formatter: () => t('app.name') };
@@ -21,14 +21,14 @@ const DOCUMENT_TITLE = { formatter: () => t('app.name') };
 export default function SessionNavigator({ status, followsLaunchLink }) {
   const appearance = useAppearance();
   const [linking] = useState(() => linkingFor(status));
-  const [initialState] = useState(() => (followsLaunchLink ? undefined : firstRoutes(status)));
+  const firstRoutes = useFirstRoutes();
   const inFamily = HOME_ROUTES[status] === 'Tabs';
 
   return (
     <NavigationContainer
       theme={navigationTheme(appearance)}
       linking={linking}
-      initialState={initialState}
+      initialState={followsLaunchLink ? undefined : firstRoutes}
       documentTitle={DOCUMENT_TITLE}
     >
       <FeedbackProvider>
@@ -48,10 +48,4 @@ export default function SessionNavigator({ status, followsLaunchLink }) {
       </FeedbackProvider>
     </NavigationContainer>
   );
-}
-
-function firstRoutes(status) {
-  const code = heldInvite();
-  const invite = code ? [{ name: 'Invite', params: { code } }] : [];
-  return { index: invite.length, routes: [{ name: HOME_ROUTES[status] }, ...invite] };
 }
