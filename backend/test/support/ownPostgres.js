@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { join } from 'node:path';
+import { freePort } from './freePort.js';
 
 const programs = process.env.POSTGRES_BIN;
 
@@ -13,14 +12,6 @@ function asOwner(...command) {
   const [program, ...args] =
     process.getuid() === 0 ? ['runuser', '-u', 'postgres', '--', ...command] : command;
   return execFileSync(program, args, { cwd: '/', encoding: 'utf8' }).trim();
-}
-
-async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
 }
 
 /** A PostgreSQL that a test may stop and start, since no other test uses it. */
