@@ -31,11 +31,21 @@ export function prepared(build) {
   };
 }
 
-/** Gives `(db, rows) => void`, which inserts any number of rows. `finish` may add a conflict rule. */
+/**
+ * Gives `(db, rows) => void`, which inserts any number of rows, and throws unless each has exactly
+ * these columns. `finish` may add a conflict rule. Off a point's way, use `insertAll`.
+ */
 export function preparedInsert(table, columns, finish = (query) => query) {
   const byShape = new Map();
   const slotRow = Object.fromEntries(columns.map((column) => [column, new Slot(column)]));
+  const fits = (row) =>
+    Object.keys(row).length === columns.length && columns.every((name) => row[name] !== undefined);
   return async (db, rows) => {
+    const misfit = rows.find((row) => !fits(row));
+    if (misfit) {
+      const given = Object.keys(misfit).filter((name) => misfit[name] !== undefined);
+      throw new Error(`A row for ${table} needs exactly ${columns}, and one has ${given}.`);
+    }
     for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
       const count = Math.min(ROWS_PER_STATEMENT, rows.length - start);
       const shape = isPostgres(db) ? -count : count;
