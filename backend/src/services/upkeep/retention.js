@@ -12,6 +12,9 @@ const DATED_TABLES = {
   pickups: 'startedAt',
   alerts: 'at',
   invites: 'expiresAt',
+  firstFamilyInvites: 'expiresAt',
+  hiddenSpans: 'endAt',
+  cardChecks: 'startedAt',
   deviceLinkCodes: 'expiresAt',
 };
 
