@@ -4,8 +4,9 @@ export function fetchVisibility(memberId) {
   return api.get('/visibility', { params: { memberId } });
 }
 
-export function saveViewer(memberId, { memberId: viewerId, live, places }) {
-  return api.put(`/visibility/${viewerId}`, { memberId, live, places });
+/** `switches` holds only what changed, so that it cannot undo another change. */
+export function saveViewer(memberId, viewerId, switches) {
+  return api.put(`/visibility/${viewerId}`, { memberId, ...switches });
 }
 
 export function setPaused(memberId, paused) {

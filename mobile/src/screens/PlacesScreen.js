@@ -1,17 +1,20 @@
 import EmptyState from '../components/ui/EmptyState';
 import FamilyLoaded from '../components/family/FamilyLoaded';
+import PlaceRow from '../components/places/PlaceRow';
 import IconButton from '../components/ui/IconButton';
-import Row from '../components/ui/Row';
+import OfflineBanner from '../components/ui/OfflineBanner';
 import RowGroup from '../components/ui/RowGroup';
 import Screen from '../components/ui/Screen';
 import Text from '../components/ui/Text';
 import { useFamily } from '../context/FamilyContext';
 import { useSession } from '../context/SessionContext';
+import { useNow } from '../hooks/useNow';
 import { t } from '../i18n';
 
 export default function PlacesScreen({ navigation }) {
   const { isGuardian } = useSession();
-  const { places, members, refreshFamily } = useFamily();
+  const { places, refreshFamily } = useFamily();
+  const now = useNow();
   const add = {
     icon: 'add',
     label: t('places.add'),
@@ -26,6 +29,7 @@ export default function PlacesScreen({ navigation }) {
       action={isGuardian && hasPlaces && <IconButton {...add} />}
       onRefresh={refreshFamily}
     >
+      <OfflineBanner />
       <FamilyLoaded>
         {!hasPlaces && (
           <EmptyState
@@ -39,12 +43,11 @@ export default function PlacesScreen({ navigation }) {
       {hasPlaces && (
         <RowGroup>
           {[...places].sort(byName).map((place) => (
-            <Row
+            <PlaceRow
               key={place.id}
-              icon="location"
-              title={place.name}
-              subtitle={summaryOf(place, members)}
-              onPress={isGuardian ? () => edit(place) : undefined}
+              place={place}
+              now={now}
+              onEdit={isGuardian ? () => edit(place) : undefined}
             />
           ))}
         </RowGroup>
@@ -56,11 +59,4 @@ export default function PlacesScreen({ navigation }) {
 
 function byName(one, other) {
   return one.name.localeCompare(other.name);
-}
-
-function summaryOf(place, members) {
-  const radius = t('places.radius', { metres: place.radiusM });
-  const here = members.filter((member) => member.currentPlace?.id === place.id);
-  const names = here.map((member) => member.displayName).join(', ');
-  return names ? `${radius} · ${t('places.hereNow', { names })}` : radius;
 }

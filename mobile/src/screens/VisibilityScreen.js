@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { fetchVisibility, saveViewer, setPaused } from '../api/sharing';
-import Banner from '../components/ui/Banner';
+import { fetchVisibility } from '../api/sharing';
+import SharedStops from '../components/driving/SharedStops';
 import FamilyLoaded from '../components/family/FamilyLoaded';
 import Loaded from '../components/ui/Loaded';
 import Row from '../components/ui/Row';
@@ -8,12 +8,13 @@ import RowGroup from '../components/ui/RowGroup';
 import Screen from '../components/ui/Screen';
 import SectionLabel from '../components/ui/SectionLabel';
 import Text from '../components/ui/Text';
+import PauseSwitch from '../components/visibility/PauseSwitch';
 import ViewerCard from '../components/visibility/ViewerCard';
 import { useFamily } from '../context/FamilyContext';
 import { useSession } from '../context/SessionContext';
-import { useAction } from '../hooks/useAction';
 import { useNow } from '../hooks/useNow';
 import { useResource } from '../hooks/useResource';
+import { useViewerSwitches } from '../hooks/useViewerSwitches';
 import { t } from '../i18n';
 import { spacing } from '../theme';
 import { formatMoment, formatTime } from '../utils/format';
@@ -31,17 +32,9 @@ export default function VisibilityScreen({ route }) {
   });
   const mayChange = session.status === 'member';
   const memberWith = (id) => members.find((member) => member.id === id);
-  const whom =
-    memberId === session.member.id ? t('visibility.me') : (memberWith(memberId)?.displayName ?? '');
-
-  const pause = useAction(async (paused) => {
-    await setPaused(memberId, paused);
-    await visibility.reload();
-  });
-  async function changeViewer(viewer) {
-    await saveViewer(memberId, viewer);
-    await visibility.reload();
-  }
+  const subject = memberWith(memberId);
+  const whom = memberId === session.member.id ? t('visibility.me') : (subject?.displayName ?? '');
+  const { change, switchesOf } = useViewerSwitches(memberId, visibility);
 
   function group(name, viewers) {
     const known = members.flatMap(({ id }) => viewers.filter((viewer) => viewer.memberId === id));
@@ -55,7 +48,8 @@ export default function VisibilityScreen({ route }) {
             key={viewer.memberId}
             member={memberWith(viewer.memberId)}
             viewer={viewer}
-            onChange={mayChange ? changeViewer : undefined}
+            switches={switchesOf(viewer)}
+            onChange={mayChange ? change : undefined}
           />
         ))}
       </View>
@@ -64,21 +58,10 @@ export default function VisibilityScreen({ route }) {
 
   return (
     <Screen title={t('visibility.title', { whom })} onRefresh={visibility.reload}>
+      {subject && <PauseSwitch member={subject} mayChange={mayChange} />}
       <Loaded resource={visibility}>
-        {({ viewers, shares, sharingPaused }) => (
+        {({ viewers, shares }) => (
           <>
-            {sharingPaused && <Banner icon="pause-circle" message={t('visibility.paused')} />}
-            {mayChange && (
-              <RowGroup>
-                <Row
-                  icon="pause"
-                  tone="warning"
-                  title={t('visibility.pause')}
-                  subtitle={t('visibility.pauseHint')}
-                  toggle={{ value: sharingPaused, disabled: pause.busy, onChange: pause.run }}
-                />
-              </RowGroup>
-            )}
             <FamilyLoaded compact>
               {group(
                 'canSee',
@@ -107,6 +90,7 @@ export default function VisibilityScreen({ route }) {
                 </RowGroup>
               </>
             )}
+            <SharedStops />
           </>
         )}
       </Loaded>

@@ -1,6 +1,7 @@
 import { useFamily } from '../../context/FamilyContext';
 import { t } from '../../i18n';
 import { alertLook } from '../../utils/alertLooks';
+import { lacksConsent } from '../../utils/lacksConsent';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import SectionLabel from '../ui/SectionLabel';
@@ -11,21 +12,23 @@ const TOGGLES = [
   { key: 'onLeave', label: 'placeForm.leaves', ...alertLook('place:leave') },
 ];
 
-/** The user's own alerts for `place`. `changes` holds only the members whose toggles were touched. */
+/** The user's own alerts for `place`. `changes` holds only the toggles that were touched. */
 export default function PlaceAlertToggles({ place, changes, onChange }) {
   const { me, members } = useFamily();
   const others = members.filter((member) => member.id !== me?.id);
 
-  function togglesOf({ id }) {
-    const known = [...changes, ...(place?.alerts ?? [])];
+  const entryFor = (list, { id }) => list?.find(({ subjectMemberId }) => subjectMemberId === id);
+
+  function togglesOf(member) {
     // A new place alerts its creator about everyone.
-    const unset = { subjectMemberId: id, onArrive: !place, onLeave: !place };
-    return known.find((toggles) => toggles.subjectMemberId === id) ?? unset;
+    const saved = entryFor(place?.alerts, member) ?? { onArrive: !place, onLeave: !place };
+    return { ...saved, ...entryFor(changes, member) };
   }
 
   function change(member, key, value) {
-    const untouched = changes.filter((toggles) => toggles.subjectMemberId !== member.id);
-    onChange([...untouched, { ...togglesOf(member), [key]: value }]);
+    const before = entryFor(changes, member);
+    const untouched = changes.filter((entry) => entry !== before);
+    onChange([...untouched, { ...before, subjectMemberId: member.id, [key]: value }]);
   }
 
   return (
@@ -34,7 +37,7 @@ export default function PlaceAlertToggles({ place, changes, onChange }) {
       {others.length === 0 && <Text variant="supporting">{t('placeForm.nobodyYet')}</Text>}
       {others.map((member) => (
         <RowGroup key={member.id}>
-          {member.canSee.places ? (
+          {member.canSee.places || lacksConsent(member) ? (
             TOGGLES.map(({ key, label, icon, tone }) => (
               <Row
                 key={key}

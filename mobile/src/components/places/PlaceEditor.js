@@ -1,12 +1,14 @@
 import { placeInput } from '@family/common/placeInputs';
 import { PLACE_RADIUS_M } from '@family/common/limits';
 import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { createPlace, deletePlace, updatePlace } from '../../api/places';
 import { useFamily } from '../../context/FamilyContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+import { newId } from '../../utils/newId';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 import Field from '../ui/Field';
@@ -14,11 +16,24 @@ import PlaceAlertToggles from './PlaceAlertToggles';
 import PlacePicker from './PlacePicker';
 import Screen from '../ui/Screen';
 
+const EDITABLE_PARTS = [['name'], ['lat', 'lng'], ['radiusM']];
+
 /** The form for `place`, or for a new place without one. */
 export default function PlaceEditor({ title, place }) {
   const navigation = useNavigation();
   const { refreshFamily } = useFamily();
   const { toast, confirm } = useFeedback();
+  const [newPlaceId] = useState(newId);
+  const [opened] = useState(place);
+  const sentKeys = useRef([]);
+
+  // Only what was changed here is sent, so that another guardian's edit is not undone. Whatever an
+  // earlier try sent goes again, because that try may have been saved although its reply was lost.
+  function changesIn(input) {
+    const isChanged = (key) => input[key] !== opened[key] || sentKeys.current.includes(key);
+    sentKeys.current = EDITABLE_PARTS.filter((keys) => keys.some(isChanged)).flat();
+    return Object.fromEntries([...sentKeys.current, 'alerts'].map((key) => [key, input[key]]));
+  }
 
   async function finish(message) {
     await refreshFamily();
@@ -50,7 +65,9 @@ export default function PlaceEditor({ title, place }) {
     prepare: (typed) => ({ ...typed, radiusM: Number(typed.radiusM) }),
     guard: !removal.busy,
     async onSubmit(input) {
-      await (place ? updatePlace(place.id, input) : createPlace(input));
+      await (place
+        ? updatePlace(place.id, changesIn(input))
+        : createPlace({ ...input, id: newPlaceId }));
       await finish(t('placeForm.saved', { name: input.name }));
     },
   });

@@ -39,7 +39,7 @@ export default function PlaceEventList({ memberId, now, below }) {
         {events.length > limit && (
           <Button
             variant="link"
-            label={t('arrivals.showAll', { total: events.length })}
+            label={t('arrivals.showMore', { number: events.length - limit })}
             onPress={() => setLimit(Infinity)}
           />
         )}

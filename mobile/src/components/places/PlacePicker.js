@@ -11,23 +11,42 @@ import FieldError from '../ui/FieldError';
 import MapCanvas from '../map/MapCanvas';
 import Text from '../ui/Text';
 
-/** Sets the place form's `lat` and `lng`, from an address, a tap on the map or the user's pin. */
-export default function PlacePicker({ form }) {
+// On a map that is further out than this, a fingertip covers a whole neighbourhood.
+const COARSEST_PICK_M_PER_PIXEL = 20;
+const FINGERTIP_PIXELS = 12;
+
+/**
+ * Sets a form's `lat` and `lng` from an address, a tap on the map or the user's pin, and tells
+ * `onPicked`. With `exact`, the point is drawn as a marker and not as a circle.
+ */
+export default function PlacePicker({ form, exact, onPicked }) {
   const { colors } = useAppearance();
   const { me, members, places } = useFamily();
-  const [jumps, setJumps] = useState(0);
+  const [view, setView] = useState({ fitKey: 0 });
   const { name, lat, lng, radiusM } = form.values;
   const hasPoint = lat !== null;
   const somewhereKnown = me?.location ?? places[0] ?? members.find((one) => one.location)?.location;
+  const isZoomingIn = Boolean(view.focus) || (!hasPoint && !somewhereKnown);
+  const usualHint = hasPoint ? 'placeForm.moveHint' : 'placeForm.pickHint';
+  const chosen = { id: 'chosen', lat, lng };
+  const drawn = exact
+    ? { markers: [{ ...chosen, label: t('placeForm.chosenPoint'), icon: 'flag' }] }
+    : { circles: [{ ...chosen, name, radiusM: drawable(radiusM) }] };
 
-  function pick(point) {
+  function pick(point, fitKey) {
     form.set('lat', point.lat);
     form.set('lng', point.lng);
+    setView({ fitKey });
+    onPicked?.(point);
   }
 
-  function jumpTo(point) {
-    pick(point);
-    setJumps(jumps + 1);
+  const jumpTo = (point) => pick(point, view.fitKey + 1);
+
+  function tap(point, camera) {
+    const metresPerPixel = camera?.metresPerPixel ?? 0;
+    if (metresPerPixel <= COARSEST_PICK_M_PER_PIXEL) return pick(point, view.fitKey);
+    const around = { ...point, radiusM: metresPerPixel * FINGERTIP_PIXELS };
+    setView({ fitKey: view.fitKey + 1, focus: [around] });
   }
 
   return (
@@ -41,10 +60,11 @@ export default function PlacePicker({ form }) {
       >
         <MapCanvas
           label={t('placeForm.map')}
-          circles={hasPoint ? [{ id: 'chosen', name, lat, lng, radiusM: drawable(radiusM) }] : []}
+          {...(hasPoint && drawn)}
+          focus={view.focus}
           center={somewhereKnown}
-          fitKey={jumps}
-          onPick={pick}
+          fitKey={view.fitKey}
+          onPick={tap}
           style={styles.map}
         />
       </View>
@@ -53,9 +73,7 @@ export default function PlacePicker({ form }) {
           {form.errors.lat ? (
             <FieldError message={t('placeForm.pointMissing')} />
           ) : (
-            <Text variant="supporting">
-              {t(hasPoint ? 'placeForm.moveHint' : 'placeForm.pickHint')}
-            </Text>
+            <Text variant="supporting">{t(isZoomingIn ? 'placeForm.zoomHint' : usualHint)}</Text>
           )}
         </View>
         {me?.location && (

@@ -1,5 +1,6 @@
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
+import { lacksConsent } from '../../utils/lacksConsent';
 import PlaceEventList from './PlaceEventList';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
@@ -13,7 +14,7 @@ export default function RecentArrivals({ member, below }) {
         <Row
           icon="eye-off-outline"
           tone="supporting"
-          title={t('places.notShared')}
+          title={t(lacksConsent(member) ? 'places.needsConsent' : 'places.notShared')}
           subtitle={t('arrivals.notSharedDetail', { name: member.displayName })}
         />
       </RowGroup>

@@ -1,26 +1,25 @@
-import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 
 const SWITCHES = { live: 'navigate', places: 'home' };
 
-/** One person and what they see. With no `onChange` it can only be read. */
-export default function ViewerCard({ member, viewer, onChange }) {
-  const change = useAction(onChange);
-  const sees = viewer.live
-    ? viewer.places
-      ? 'both'
-      : 'live'
-    : viewer.places
-      ? 'places'
-      : 'nothing';
+function summaryOf({ live, places }) {
+  if (live) return places ? 'both' : 'live';
+  return places ? 'places' : 'nothing';
+}
+
+/**
+ * One person and what they see. The words say what is saved, and the `switches` may be a tap
+ * ahead of that. With no `onChange` it can only be read.
+ */
+export default function ViewerCard({ member, viewer, switches, onChange }) {
   return (
     <RowGroup>
       <Row
         avatar={member}
         title={member.displayName}
-        subtitle={`${t(`roles.${member.role}`)} · ${t(`visibility.sees.${sees}`)}`}
+        subtitle={`${t(`roles.${member.role}`)} · ${t(`visibility.sees.${summaryOf(viewer)}`)}`}
       />
       {onChange &&
         Object.entries(SWITCHES).map(([key, icon]) => (
@@ -30,9 +29,8 @@ export default function ViewerCard({ member, viewer, onChange }) {
             title={t(`visibility.switches.${key}`)}
             accessibilityLabel={`${member.displayName}: ${t(`visibility.switches.${key}`)}`}
             toggle={{
-              value: viewer[key],
-              disabled: change.busy,
-              onChange: (value) => change.run({ ...viewer, [key]: value }),
+              value: switches[key],
+              onChange: (value) => onChange(member.id, { [key]: value }),
             }}
           />
         ))}

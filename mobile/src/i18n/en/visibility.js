@@ -15,6 +15,10 @@ export default {
     pause: 'Pause sharing',
     pauseHint: 'Hides the pin from everyone, carpools included',
     paused: 'Sharing is paused. No positions are recorded, and nobody sees the pin.',
+    pauseQueued:
+      'This device has stopped recording. Your family still sees your last position until you are back online.',
+    resumeQueued: 'Your family sees you again once you are back online.',
+    notSaved: 'That switch was not changed. %{reason}',
     neverCovert: 'Someone who is turned off sees “Not sharing with you”.',
     askGuardian: 'A guardian can change this for you.',
     shares: 'While driving',
