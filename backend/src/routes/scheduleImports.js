@@ -1,10 +1,20 @@
 import { MAX_SCHEDULE_BYTES } from '@family/common/limits';
-import { importInput, previewOptionsInput, scheduleUrlInput } from '@family/common/scheduleInputs';
 import {
-  importSchedule,
-  preparePreview,
-  previewSchedule,
-} from '../services/schedules/scheduleImports.js';
+  followLinkInput,
+  importInput,
+  importOptionsInput,
+  previewOptionsInput,
+  scheduleUrlInput,
+} from '@family/common/scheduleInputs';
+import { sendInParts } from '../http/sendInParts.js';
+import {
+  describeLink,
+  dropLink,
+  followLink,
+  previewLink,
+} from '../services/schedules/followedLinks.js';
+import { preparePreview, previewSchedule } from '../services/schedules/previews.js';
+import { importSchedule } from '../services/schedules/scheduleImports.js';
 
 // Repeats make a schedule's events larger than its file.
 const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
@@ -36,7 +46,7 @@ export default async function scheduleImportRoutes(api, { ctx }) {
       bodyLimit: MAX_SCHEDULE_BYTES,
       query: previewOptionsInput,
       about:
-        '`source`, `events: [{ title, location, start, end }]`, `failed` and `skipped: [{ row, title, reason }]`, `timeZone`, `needsLength`, and `dayOrder: { order, assumed }` or null',
+        '`source`, `events: [{ title, location, start, end }]`, `failed` and `skipped: [{ row, title, reason }]`, `changes: [{ eventId, kind, before, after }]`, `timeZone`, `needsLength`, `needsYear`, `year`, and `dayOrder: { order, assumed }` or null',
     },
     ({ caller, params, query, body }) => {
       const origin = Buffer.isBuffer(body) ? { bytes: body } : body;
@@ -51,10 +61,50 @@ export default async function scheduleImportRoutes(api, { ctx }) {
       limit: 'import',
       body: importInput,
       bodyLimit: MAX_IMPORT_BYTES,
-      about: 'The new `legs`. Events already in the carpool are left out, so a repeat gives none',
+      query: importOptionsInput,
+      about:
+        'Applies the ticked `events` and `changes`, and gives the new `legs` unless `legs=false`. A repeat changes nothing',
     },
-    async ({ caller, params, body }) => ({
-      legs: await importSchedule(ctx, caller, params.id, body),
-    }),
+    async ({ caller, params, query, body }, reply) => {
+      const legs = await importSchedule(ctx, caller, params.id, body);
+      return query.legs === false ? {} : sendInParts(reply, { legs });
+    },
+  );
+
+  api.get(
+    '/carpools/:id/schedule-link',
+    { access: 'member', about: '`link: { host, lastReadAt, failingSince }`, or null' },
+    async ({ caller, params }) => ({ link: await describeLink(ctx, caller, params.id) }),
+  );
+
+  api.put(
+    '/carpools/:id/schedule-link',
+    {
+      access: 'member',
+      limit: 'import',
+      body: followLinkInput,
+      about: 'Follows a calendar link, and gives `link`',
+    },
+    async ({ caller, params, body }) => ({ link: await followLink(ctx, caller, params.id, body) }),
+  );
+
+  api.delete(
+    '/carpools/:id/schedule-link',
+    { access: 'member', about: 'Stops following the link, and erases it' },
+    async ({ caller, params }) => {
+      await dropLink(ctx, caller, params.id);
+      return {};
+    },
+  );
+
+  api.post(
+    '/carpools/:id/schedule-link/preview',
+    {
+      access: 'member',
+      limit: 'import',
+      query: previewOptionsInput,
+      about: 'The preview of the followed link',
+    },
+    ({ caller, params, query }) => previewLink(ctx, caller, params.id, query),
   );
 }

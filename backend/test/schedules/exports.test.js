@@ -8,7 +8,7 @@ const CANCELLED = 'It is cancelled or postponed.';
 const EXPORTS = {
   'teamsnap.csv': {
     events: [
-      '2027-03-06T15:00 +90 | vs Herons | Bramblewick Field',
+      '2027-03-06T15:00 +90 | vs Herons | Bramblewick Field, Field 2, 4 Bramble Way, Larkmoor',
       '2027-03-09T23:30 +75 | Practice | 9 Tansy Way, Larkmoor',
     ],
     failed: ['4: “TBD” is not a time. Write it like 5:30 PM or 17:30.'],
@@ -34,10 +34,10 @@ const EXPORTS = {
     events: [
       '2027-03-02T23:30 +90 | Practice | Quillfeather Park, north gate',
       '2027-03-06T17:00 +120 | "Mud Cup" final | Bramblewick Field',
+      '2027-04-06T22:30 +90 | Practice | Quillfeather Park',
     ],
     failed: [
       '8: In “Sat 3/14/2027”, the day of the week does not match the date.',
-      '10: The date “Tues 4/6” has no year.',
       '11: “5:30” could be morning or afternoon. Add AM or PM.',
     ],
     skipped: [`12: ${CANCELLED}`],

@@ -3,7 +3,12 @@ import { describe, test } from 'node:test';
 import { toIso } from '@family/common/time';
 import { fixture, read } from './reading.js';
 
-const expectations = Object.entries(JSON.parse(fixture('expected.json')));
+const expectations = ['', 'more/'].flatMap((folder) =>
+  Object.entries(JSON.parse(fixture(`${folder}expected.json`))).map(([name, expected]) => [
+    folder + name,
+    expected,
+  ]),
+);
 const SERVER_ZONES = ['UTC', 'America/Los_Angeles', 'Pacific/Kiritimati', 'Australia/Lord_Howe'];
 
 for (const serverZone of SERVER_ZONES) {

@@ -42,6 +42,9 @@ test('a preview reports the rows, and writes nothing', async (t) => {
     timeZone: 'America/Chicago',
     dayOrder: null,
     needsLength: false,
+    year: null,
+    needsYear: false,
+    changes: [],
   });
   assert.deepEqual(await counts(), [0, 0, 0]);
 });
@@ -166,7 +169,10 @@ test('reads a link, says when it is not a calendar, and logs neither', async (t)
   });
 
   const { source, events } = await preview({ url: ` ${site.url}/secret.ics ` });
-  assert.deepEqual([source, events], ['ics', EXPECTED['floating.ics'].events]);
+  assert.deepEqual(
+    [source, events.map(({ key, ...event }) => event)],
+    ['ics', EXPECTED['floating.ics'].events],
+  );
   const page = await tryPreview({ url: `${site.url}/secret` });
   assert.deepEqual([page.status, page.body.code], [422, 'URL_NOT_CALENDAR']);
   assert.match(page.body.error, /not a calendar/);

@@ -12,9 +12,10 @@ test('ends a reading at the deadline, and reads other files meanwhile and after'
     'DTSTART:20270302T173000',
     'RRULE:FREQ=WEEKLY;BYMONTH=2;BYMONTHDAY=30;COUNT=2',
   ];
-  const readSeason = async () => (await pool.read(fixture('floating.ics'), OPTIONS)).events.length;
+  const readSeason = async () =>
+    (await pool.compare(fixture('floating.ics'), [], OPTIONS)).preview.events.length;
 
-  const slow = pool.read(Buffer.from(calendar(...Array(2000).fill(neverMatches))), OPTIONS);
+  const slow = pool.compare(Buffer.from(calendar(...Array(2000).fill(neverMatches))), [], OPTIONS);
   const refused = assert.rejects(slow, { code: 'SCHEDULE_TOO_LARGE', message: /too long/ });
   assert.equal(await Promise.race([readSeason(), refused]), 4);
   await refused;

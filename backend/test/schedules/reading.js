@@ -27,3 +27,8 @@ export function span({ start, end }) {
 export function reasons(rows) {
   return rows.map(({ row, reason }) => `${row}: ${reason}`);
 }
+
+/** A calendar entry of one hour in March 2027. `when` is its day and hour, such as "06T10". */
+export function game(uid, title, when, ...lines) {
+  return [`UID:${uid}`, `SUMMARY:${title}`, `DTSTART:202703${when}0000`, 'DURATION:PT1H', ...lines];
+}

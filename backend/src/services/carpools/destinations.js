@@ -8,6 +8,7 @@ import {
   overwriteEvents,
 } from '../../models/events.js';
 import { findClearMatch } from '../region/addresses.js';
+import { wordsOf } from '../schedules/text.js';
 import { organizedCarpool, tellCarpoolChanged } from './carpoolAccess.js';
 import { alertOrganizers } from './organizerAlerts.js';
 
@@ -15,16 +16,10 @@ const LOCATIONS_ASKED_AT_ONCE = 50;
 const NOT_YET_KNOWN = /^(?:tb[acd]|to be (?:announced|confirmed|decided|determined))$/;
 const PART_OF_A_GROUND = /^ (?:field|pitch|court|diamond|rink|sheet|gym|lane|room) \w{1,3}$/;
 
-/** Two locations with the same key are the same, whatever their letter case and punctuation. */
-export function locationKey(location) {
-  const words = location.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu);
-  return words?.join(' ') ?? location;
-}
-
 /** "Oak Park" and "Oak Park, Field 7" name Oak Park. "Oak Park, Elkmoor" may be another one. */
 function namesDestination({ destinationName }, location) {
   if (destinationName === null) return false;
-  const [name, key] = [destinationName, location].map(locationKey);
+  const [name, key] = [destinationName, location].map(wordsOf);
   return key === name || (key.startsWith(name) && PART_OF_A_GROUND.test(key.slice(name.length)));
 }
 
@@ -32,7 +27,7 @@ function needsOwnPoint(carpool, location) {
   return (
     location !== '' &&
     !namesDestination(carpool, location) &&
-    !NOT_YET_KNOWN.test(locationKey(location))
+    !NOT_YET_KNOWN.test(wordsOf(location))
   );
 }
 
@@ -68,7 +63,7 @@ export async function lookUpLocations(ctx, carpool, locations) {
   const answers = wanted.length > 0 ? await earlierAnswers(ctx, carpool) : null;
   const found = new Map();
   for (const location of wanted) {
-    const answer = answers.get(locationKey(location));
+    const answer = answers.get(wordsOf(location));
     const match = !answer && (await findClearMatch(ctx, location, carpoolDestination(carpool)));
     found.set(location, match ? pointColumns(carpool, match, 'search') : answer);
   }
@@ -79,7 +74,7 @@ async function earlierAnswers(ctx, carpool) {
   const events = await listEvents(ctx.db, { carpoolId: carpool.id, pointSource: 'organizer' });
   return new Map(
     events.map(({ location, lat, lng, pointSource, pointFamilyId }) => [
-      locationKey(location),
+      wordsOf(location),
       { lat, lng, pointSource, pointFamilyId },
     ]),
   );
@@ -90,7 +85,7 @@ export async function listUnknownLocations(ctx, caller, carpoolId) {
   const carpool = await organizedCarpool(ctx, caller, carpoolId);
   const unknown = new Map();
   for (const location of await listLocationsWithNoPoint(ctx.db, carpoolId, ctx.clock.now())) {
-    const key = locationKey(location);
+    const key = wordsOf(location);
     if (unknown.has(key)) unknown.get(key).events += 1;
     else if (needsOwnPoint(carpool, location)) unknown.set(key, { location, events: 1 });
   }

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { conflict, notFound } from '../../errors.js';
 import { findEvent, listEvents } from '../../models/events.js';
 import { listLegIds } from '../../models/legs.js';
+import { wordsOf } from '../schedules/text.js';
 import { organizedCarpool, withOrganizedCarpool } from './carpoolAccess.js';
 import { legsWithEvents } from './carpoolPages.js';
 import { eventView } from './carpoolViews.js';
-import { locationKey, lookUpLocations, pointColumns } from './destinations.js';
+import { lookUpLocations, pointColumns } from './destinations.js';
 import { addEvents, changeEvents } from './events.js';
 import { lastImportedVersion, rememberingSource } from './eventVersions.js';
 import { assertEndIsToCome } from './legs.js';
@@ -70,7 +71,7 @@ export async function editEvent(ctx, caller, eventId, { point, reason, ...typed 
     if (typed.end !== event.end) assertEndIsToCome(ctx, 'end', typed.end);
     const keepsPoint =
       point === undefined
-        ? locationKey(typed.location) === locationKey(event.location)
+        ? wordsOf(typed.location) === wordsOf(event.location)
         : point?.lat === event.lat && point.lng === event.lng;
     return keepsPoint ? typed : { ...typed, ...where };
   });
@@ -90,11 +91,11 @@ export async function setEventCancelled(ctx, caller, eventId, isCancelled, { rea
 
 /** Gives the organizer's point to every event at this location, unless its calendar gave it one. */
 export function answerLocation(ctx, caller, carpoolId, { location, point }) {
-  const key = locationKey(location);
+  const key = wordsOf(location);
   return withOrganizedCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
     const where = pointColumns(carpool, point, 'organizer');
     const pairs = (await listEvents(ctx.db, { carpoolId }))
-      .filter((event) => event.pointSource !== 'calendar' && locationKey(event.location) === key)
+      .filter((event) => event.pointSource !== 'calendar' && wordsOf(event.location) === key)
       .map((before) => ({ before, after: { ...before, ...where } }));
     await changeEvents(ctx, caller, carpool, pairs);
   });

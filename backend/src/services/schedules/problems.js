@@ -31,3 +31,13 @@ export function readEntries(label, read) {
     return [{ ...label, failure: error.message }];
   }
 }
+
+/** What `read` gives, or undefined where the file does not allow it. */
+export function ifReadable(read) {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof RowProblem || error instanceof FileProblem) return undefined;
+    throw error;
+  }
+}

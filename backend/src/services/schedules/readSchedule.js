@@ -1,10 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { isPlausibleTime } from '@family/common/schedules';
-import { DAY, HOUR, MINUTE } from '@family/common/time';
-import { ALL_DAY, FileProblem } from './problems.js';
-import { duplicateKey } from './text.js';
-import { ianaZone, toWall } from './zones.js';
+import { FileProblem } from './problems.js';
+import { sortEntries } from './sortEntries.js';
 
 const SAVE_AS_CSV = 'Save it as CSV, and import that file.';
 const EXPORT_IT = 'Export the schedule from the team’s app as an ICS or CSV file.';
@@ -20,7 +17,7 @@ const OTHER_KINDS = [
 
 /**
  * Reads an ICS or CSV file. `options` has the carpool's `timeZone`, `now`, and optionally
- * `lengthMin` and `dayOrder` for a file that gives no ends or does not show its day order.
+ * `lengthMin`, `dayOrder` and `year`, for a file that leaves those open.
  * Rejects with a FileProblem when nothing can be read.
  */
 export async function readSchedule(bytes, options) {
@@ -30,11 +27,15 @@ export async function readSchedule(bytes, options) {
 
   // Loading a format's libraries takes longer than reading a season, so only one set is loaded.
   const source = /^[ \t\ufeff]*BEGIN:V(?:CALENDAR|EVENT)[ \t]*$/im.test(text) ? 'ics' : 'csv';
-  const { entries, dayOrder = null } =
-    source === 'ics'
-      ? (await import('./ics/readCalendar.js')).readCalendar(text, options)
-      : (await import('./csv/readTable.js')).readTable(text, options);
-  return { source, dayOrder, ...sortEntries(entries, options) };
+  const {
+    entries,
+    dayOrder = null,
+    year = null,
+    needsYear = false,
+  } = source === 'ics'
+    ? (await import('./ics/readCalendar.js')).readCalendar(text, options)
+    : (await import('./csv/readTable.js')).readTable(text, options);
+  return { source, dayOrder, year, needsYear, ...sortEntries(entries, options) };
 }
 
 function decode(bytes) {
@@ -45,42 +46,4 @@ function decode(bytes) {
 function rejoinFoldedCharacters(bytes) {
   const folded = Buffer.from(bytes).toString('latin1');
   return Buffer.from(folded.replace(/(?<=[\x80-\xff])\r?\n[ \t](?=[\x80-\xbf])/g, ''), 'latin1');
-}
-
-function sortEntries(entries, { timeZone, lengthMin }) {
-  const timed = entries.filter((entry) => 'start' in entry);
-  const hasNoEnds = timed.length > 0 && timed.every((entry) => entry.end === null);
-  if (hasNoEnds && lengthMin) {
-    for (const entry of timed) entry.end = entry.start + lengthMin * MINUTE;
-  }
-
-  const zone = ianaZone(timeZone);
-  const seen = new Set();
-  const [events, failed, skipped] = [[], [], []];
-  for (const entry of entries) {
-    const { row, title, location, start, end, skip } = entry;
-    const failure = skip ? null : (entry.failure ?? faultInTimes(entry, zone));
-    const key = duplicateKey(entry);
-    if (failure) {
-      failed.push({ row, title, reason: failure });
-    } else if (skip || seen.has(key)) {
-      skipped.push({ row, title, reason: skip ?? 'It repeats an earlier date, start and title.' });
-    } else {
-      seen.add(key);
-      events.push({ row, title, location, start, end });
-    }
-  }
-  events.sort((a, b) => a.start - b.start || a.title.localeCompare(b.title, 'en'));
-  return { events, failed, skipped, needsLength: hasNoEnds && !lengthMin };
-}
-
-function faultInTimes({ start, end }, zone) {
-  if (!isPlausibleTime(start) || !isPlausibleTime(end ?? start)) {
-    return 'Its year is not between 2000 and 2099.';
-  }
-  if (end === null) return 'It has no end time.';
-  if (end <= start) return 'Its end is not after its start.';
-  // Apps with no all-day flag write midnight to midnight, or to 23:59.
-  if (end - start >= DAY - HOUR - MINUTE && toWall(start, zone) % DAY === 0) return ALL_DAY;
-  return null;
 }

@@ -1,3 +1,4 @@
+import { compareSchedule } from './compareSchedule.js';
 import { FileProblem } from './problems.js';
 import { readSchedule } from './readSchedule.js';
 
@@ -21,9 +22,11 @@ export async function warmUp() {
   for (const text of SAMPLES) await readSchedule(Buffer.from(text), options);
 }
 
-export default async function read({ bytes, options }) {
+export default async function compare({ bytes, storedEvents, options }) {
   try {
-    return { schedule: await readSchedule(bytes, options) };
+    return {
+      comparison: compareSchedule(await readSchedule(bytes, options), storedEvents, options),
+    };
   } catch (error) {
     if (!(error instanceof FileProblem)) throw error;
     // A thrown error would lose its class and code on the way out of the thread.

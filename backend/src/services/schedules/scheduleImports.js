@@ -1,82 +1,106 @@
 import { randomUUID } from 'node:crypto';
-import { legsOfEvent } from '@family/common/legs';
-import { toIso } from '@family/common/time';
-import {
-  insertEvents,
-  insertScheduleImport,
-  listEventStarts,
-} from '../../models/scheduleImports.js';
-import { assertOrganizer, changeCarpool, joinedCarpool } from '../carpools/carpoolAccess.js';
-import { legViews } from '../carpools/carpoolViews.js';
-import { addLegs } from '../carpools/legs.js';
-import { FileProblem } from './problems.js';
-import { duplicateKey } from './text.js';
+import { conflict, notFound } from '../../errors.js';
+import { listEvents } from '../../models/events.js';
+import { insertScheduleImport } from '../../models/scheduleImports.js';
+import { groupBy, indexBy } from '../base/groupBy.js';
+import { organizedCarpool, withOrganizedCarpool } from '../carpools/carpoolAccess.js';
+import { legsWithEvents } from '../carpools/carpoolPages.js';
+import { lookUpLocations, pointColumns } from '../carpools/destinations.js';
+import { addEvents, changeEvents } from '../carpools/events.js';
+import { lastImportedVersion, rememberingSource, versionOf } from '../carpools/eventVersions.js';
+import { duplicateKey, wordsOf } from './text.js';
 
-async function knownEvents(ctx, carpoolId) {
-  return new Set((await listEventStarts(ctx.db, carpoolId)).map(duplicateKey));
-}
+const STALE = 'The carpool has changed since this preview. Read the schedule again.';
 
-async function read(ctx, { bytes, url }, options) {
-  if (bytes) return ctx.scheduleReader.read(bytes, options);
-  return ctx.scheduleReader.read(await ctx.calendarFetcher.fetch(url), options).catch((error) => {
-    if (error.code !== 'SCHEDULE_UNREADABLE') throw error;
-    throw new FileProblem(
-      `That link is not a calendar that can be read. ${error.message}`,
-      'URL_NOT_CALENDAR',
-    );
-  });
-}
+/** Applies the ticked part of a preview, all or nothing, and gives the new legs in parts. */
+export async function importSchedule(ctx, caller, carpoolId, ticked) {
+  const { source, events, changes, rowsFailed } = ticked;
+  const carpool = await organizedCarpool(ctx, caller, carpoolId);
+  const rows = [...events, ...changes.flatMap(({ after }) => after ?? [])];
+  const locations = rows.filter(({ point }) => !point).map(({ location }) => location);
+  const lookUp = await lookUpLocations(ctx, carpool, locations);
+  const pointOf = ({ point, location }) =>
+    point ? pointColumns(carpool, point, 'calendar') : lookUp(location);
 
-export async function preparePreview(ctx, caller, carpoolId) {
-  assertOrganizer(caller, await joinedCarpool(ctx, caller, carpoolId));
-  await ctx.scheduleReader.warmUp();
-}
+  const legs = await withOrganizedCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
+    const stored = indexBy(await listEvents(ctx.db, { carpoolId }), 'id');
+    const pairs = [...indexBy(changes, 'eventId').values()].flatMap((change) => {
+      const before = stored.get(change.eventId);
+      if (!before) throw notFound();
+      const after = applyChange(ctx, before, change, pointOf);
+      stored.set(before.id, after);
+      return Object.keys(after).some((name) => after[name] !== before[name])
+        ? { before, after }
+        : [];
+    });
+    const added = withoutDuplicates(events, [...stored.values()]).map((row) => ({
+      ...eventColumns(row),
+      ...pointOf(row),
+      id: randomUUID(),
+      sourceKey: row.key ?? null,
+    }));
+    if (pairs.length + added.length === 0) return [];
 
-/** Reads a file's `bytes` or a `url`, and writes nothing. */
-export async function previewSchedule(ctx, caller, carpoolId, origin, answers) {
-  const carpool = await joinedCarpool(ctx, caller, carpoolId);
-  assertOrganizer(caller, carpool);
-  const { timeZone } = carpool;
-  const schedule = await read(ctx, origin, { ...answers, timeZone, now: ctx.clock.now() });
-
-  const known = await knownEvents(ctx, carpoolId);
-  const events = [];
-  for (const { row, ...event } of schedule.events) {
-    if (known.has(duplicateKey(event)))
-      schedule.skipped.push({ row, title: event.title, reason: 'It is already in this carpool.' });
-    else events.push({ ...event, start: toIso(event.start), end: toIso(event.end) });
-  }
-  return { ...schedule, events, timeZone };
-}
-
-/** Makes an Event and two Legs for each event that the carpool does not have, and gives the legs. */
-export function importSchedule(ctx, caller, carpoolId, { source, events, rowsFailed }) {
-  return changeCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
-    assertOrganizer(caller, carpool);
-    const known = await knownEvents(ctx, carpoolId);
-    const added = [];
-    for (const event of events) {
-      const key = duplicateKey(event);
-      if (!known.has(key)) added.push({ ...event, id: randomUUID(), carpoolId });
-      known.add(key);
-    }
-    if (added.length === 0) return [];
-
-    await insertEvents(ctx.db, added);
-    const windows = added.flatMap((event) =>
-      legsOfEvent(event).map((leg) => ({ ...leg, eventId: event.id })),
-    );
-    const legIds = new Set(await addLegs(ctx, carpool, windows));
+    await changeEvents(ctx, caller, carpool, pairs);
     await insertScheduleImport(ctx.db, {
       id: randomUUID(),
       carpoolId,
       source,
-      rowsOk: added.length,
+      rowsOk: pairs.length + added.length,
       rowsFailed,
       at: ctx.clock.now(),
     });
-    return (await legViews(ctx, caller, { 'legs.carpoolId': carpoolId })).filter(({ id }) =>
-      legIds.has(id),
+    return added.length > 0 ? addEvents(ctx, carpool, added) : [];
+  });
+  legs.sort((a, b) => a.windowStart - b.windowStart);
+  return legsWithEvents(ctx, caller, carpool, legs).legs;
+}
+
+function eventColumns({ title, location, start, end, arriveBy }) {
+  return { title, location, start, end, arriveBy };
+}
+
+function applyChange(ctx, event, { kind, before, after, inFile, restores }, pointOf) {
+  const isAs = (version) =>
+    Object.entries(eventColumns(version)).every(([column, value]) => event[column] === value);
+  const isCancelling = kind === 'cancelled' || kind === 'missing';
+  const isDone = isCancelling ? event.cancelledAt !== null : isAs(after);
+  if (before && !isAs(before) && !isDone) throw conflict('PREVIEW_STALE', STALE);
+
+  if (isCancelling) {
+    const cancelled = { ...event, cancelledAt: event.cancelledAt ?? ctx.clock.now() };
+    return rememberingSource(cancelled, { ...lastImportedVersion(event), cancelled: true });
+  }
+  const keepsPoint =
+    wordsOf(after.location) === wordsOf(event.location) &&
+    (!after.point || event.pointSource === 'organizer');
+  const changed = {
+    ...event,
+    ...eventColumns(after),
+    ...(!keepsPoint && pointOf(after)),
+    ...(restores && { cancelledAt: null, cancelReason: null }),
+    sourceKey: after.key ?? event.sourceKey,
+  };
+  return rememberingSource(changed, versionOf(inFile ?? after, false));
+}
+
+/** Leaves out the rows that the carpool has, even if their events have been moved since. */
+function withoutDuplicates(rows, storedEvents) {
+  const known = new Set();
+  const remember = (event) =>
+    [false, true].forEach((madeUpTitle) =>
+      known.add(duplicateKey({ ...eventColumns(event), madeUpTitle })),
     );
+  const starts = new Set(rows.map(({ start }) => start));
+  storedEvents
+    .flatMap((event) => (event.sourceVersion ? [event, lastImportedVersion(event)] : event))
+    .filter(({ start }) => starts.has(start))
+    .forEach(remember);
+  const byKey = groupBy(storedEvents, 'sourceKey');
+  return rows.filter((row) => {
+    const hasMoved = !row.isAnother && byKey.get(row.key)?.some(({ title }) => title === row.title);
+    const isKnown = hasMoved || known.has(duplicateKey(row));
+    known.add(duplicateKey(row));
+    return !isKnown;
   });
 }

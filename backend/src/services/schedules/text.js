@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { MAX_EVENT_LOCATION_LENGTH, MAX_EVENT_TITLE_LENGTH } from '@family/common/schedules';
 
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
@@ -32,7 +33,24 @@ export function toLocation(text) {
   return shorten(lines.filter(Boolean).join(', '), MAX_EVENT_LOCATION_LENGTH);
 }
 
-/** Events with the same key are duplicates: the same date, start and title. */
-export function duplicateKey({ start, title }) {
-  return `${start} ${tidy(title).toLowerCase()}`;
+/** Text without its letter case and punctuation, for telling whether two names are the same. */
+export function wordsOf(text) {
+  return (
+    text
+      .toLowerCase()
+      .match(/[\p{L}\p{M}\p{N}]+/gu)
+      ?.join(' ') ?? text
+  );
+}
+
+/**
+ * Events with the same key are duplicates: the same date, start and title. A title that we made
+ * up does not tell two games apart, so then the location has to be the same too.
+ */
+export function duplicateKey({ start, title, location, madeUpTitle }) {
+  return `${start} ${tidy(title).toLowerCase()}${madeUpTitle ? `\n${wordsOf(location)}` : ''}`;
+}
+
+export function digest(value) {
+  return createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, 16);
 }

@@ -14,8 +14,17 @@ const NORTH_AMERICAN = [
   [/^(?:p[sd]?t|pacific)$/i, 'America/Los_Angeles'],
 ];
 
+/** Asking the system for an offset is slow, so it is asked once a day except where the clocks change. */
 export function ianaZone(name) {
-  return (instant) => tzOffset(name, new Date(instant));
+  const atMidnight = new Map();
+  function offsetOn(day) {
+    if (!atMidnight.has(day)) atMidnight.set(day, tzOffset(name, new Date(day * DAY)));
+    return atMidnight.get(day);
+  }
+  return (instant) => {
+    const day = Math.floor(instant / DAY);
+    return offsetOn(day) === offsetOn(day + 1) ? offsetOn(day) : tzOffset(name, new Date(instant));
+  };
 }
 
 /** The zone that a name such as America/Chicago, UTC-05:00 or CST stands for, or null. */
@@ -31,12 +40,19 @@ export function findZone(name, homeZoneName) {
 
   const region = name.replace(/(?: standard| daylight)? time(?: \(US & Canada\))?$/i, '');
   const ianaName = NORTH_AMERICAN.find(([pattern]) => pattern.test(region))?.[1] ?? name;
-  const zone = /^[a-z_]+(?:\/[a-z_-]+)+$/i.test(ianaName) ? ianaZone(ianaName) : null;
+  const zone = /^[a-z_]+(?:\/[a-z_-]+)+$|^Etc\/GMT[+-]\d\d?$/i.test(ianaName)
+    ? ianaZone(ianaName)
+    : null;
   return zone && !Number.isNaN(zone(0)) ? zone : null;
 }
 
 export function toWall(instant, zone) {
   return instant + zone(instant) * MINUTE;
+}
+
+/** The number of the day that a zone's calendar shows at this instant. */
+export function dayNumber(instant, zone) {
+  return Math.floor(toWall(instant, zone) / DAY);
 }
 
 /** As RFC 5545 has it: a repeated time is the first, and a skipped one moves forward. */

@@ -5,7 +5,7 @@ import { quote } from '../text.js';
 
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const WEEKDAY = /\b(sun|mon|tue|wed|thu|fri|sat)(?:s|r|rs|nes|ur)?(?:day)?\b/i;
-const ALL_NUMBERS = /^\d\d? \d\d? (?:\d\d|\d{4})$/;
+const ALL_NUMBERS = /^\d\d? \d\d?(?: \d\d| \d{4})?$/;
 const NO_YEAR = /^(?:\d\d? \d\d?|[a-z]{3,9} \d\d?|\d\d? [a-z]{3,9})$/;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
@@ -23,7 +23,7 @@ const FORMATS = [
 ];
 
 /** "Tues., Sept. 7th, 2027" becomes the words "sep 7 2027" and weekday 2. */
-function toParts(text) {
+export function toParts(text) {
   const words = text
     .toLowerCase()
     .replace(WEEKDAY, '')
@@ -35,8 +35,12 @@ function toParts(text) {
   };
 }
 
+export const hasNoYear = ({ words }) => NO_YEAR.test(words);
+
+export const nearbyYears = (now) => [-1, 0, 1].map((step) => new Date(now).getUTCFullYear() + step);
+
 /** Midnight as a wall time, or NaN. */
-function toDay(words, order, now) {
+export function toDay(words, order, now) {
   // A spreadsheet writes its own day count when a cell has lost its date format.
   if (/^[4-6]\d{4}$/.test(words)) return SPREADSHEET_EPOCH + words * DAY;
   const format = FORMATS.find(([shape]) => shape.test(words))?.[1];
@@ -45,7 +49,7 @@ function toDay(words, order, now) {
   return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
 }
 
-function fits(day, weekday) {
+export function fits(day, weekday) {
   return !Number.isNaN(day) && (weekday < 0 || new Date(day).getUTCDay() === weekday);
 }
 
@@ -56,18 +60,26 @@ function fits(day, weekday) {
 export function decideDayOrder(texts, fallback, now) {
   const dates = [...new Set(texts)].map(toParts).filter(({ words }) => ALL_NUMBERS.test(words));
   if (dates.length === 0) return null;
-  const [monthFirst, dayFirst] = ['monthFirst', 'dayFirst'].map(
-    (order) => dates.filter(({ words, weekday }) => fits(toDay(words, order, now), weekday)).length,
+  const years = dates.some(hasNoYear) ? nearbyYears(now) : [null];
+  const countFits = (order, year) =>
+    dates.filter((date) => {
+      const words = hasNoYear(date) ? `${date.words} ${year}` : date.words;
+      return fits(toDay(words, order, now), date.weekday);
+    }).length;
+  const [monthFirst, dayFirst] = ['monthFirst', 'dayFirst'].map((order) =>
+    Math.max(...years.map((year) => countFits(order, year))),
   );
   if (monthFirst === dayFirst) return { order: fallback, assumed: true };
   return { order: monthFirst > dayFirst ? 'monthFirst' : 'dayFirst', assumed: false };
 }
 
 /** The wall time of that date's midnight. */
-export function readDate(text, order, now) {
-  const { words, weekday } = toParts(text);
-  if (NO_YEAR.test(words)) throw new RowProblem(`The date ${quote(text)} has no year.`);
+export function readDate(text, { order, now, yearOf }) {
+  const parts = toParts(text);
+  const year = hasNoYear(parts) ? yearOf(parts) : '';
+  if (year === null) throw new RowProblem(`The date ${quote(text)} has no year.`);
 
+  const [words, weekday] = [`${parts.words} ${year}`.trim(), parts.weekday];
   const day = toDay(words, order, now);
   if (Number.isNaN(day)) {
     const reading = order === 'dayFirst' ? 'day first' : 'month first';

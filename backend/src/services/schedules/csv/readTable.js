@@ -1,13 +1,12 @@
-import {
-  CANCELLED,
-  noteSaysCancelled,
-  statusSaysCancelled,
-  titleSaysCancelled,
-} from '../cancellations.js';
-import { ALL_DAY, RowProblem, readEntries } from '../problems.js';
-import { quote, toLocation, toTitle } from '../text.js';
+import { DAY } from '@family/common/time';
+import { readArrival } from '../arrivals.js';
+import { CANCELLED, judgeNote, judgeStatus, judgeTitle, strongest } from '../cancellations.js';
+import { ALL_DAY, RowProblem, ifReadable, readEntries } from '../problems.js';
+import { quote } from '../text.js';
 import { findZone, ianaZone, toInstant } from '../zones.js';
+import { cell } from './columns.js';
 import { decideDayOrder, readDate } from './dates.js';
+import { locationOf, titleOf } from './labels.js';
 import { findRows } from './rows.js';
 import {
   assertSameHalfIsMeant,
@@ -16,27 +15,36 @@ import {
   splitDateAndTime,
   splitTimes,
 } from './times.js';
+import { decideYears } from './years.js';
 
 const YES = /^(?:true|yes|y|1(?:[.,]0+)?|x|✓|✔|cancell?ed)$/i;
+const NOT_GIVEN = /^(?:tb[acd]|n\/a|\?+|-+|0+(?::00)*)$/i;
+const MIDNIGHT = /^(?:12:00(?::00)? ?am|0?0:00(?::00)?)$/i;
 
-/** One entry for each row of a CSV file, and the day order that its dates were read in. */
-export function readTable(text, { timeZone, now, dayOrder: chosenOrder }) {
+/** One entry for each row of a CSV file, and the day order and year that its dates were read in. */
+export function readTable(text, { timeZone, now, dayOrder: chosenOrder, year: chosenYear }) {
   const rows = findRows(text).map((row) => ({ ...row, when: findWhen(row) }));
   const dayOrder = decideDayOrder(
     rows.flatMap(({ when }) => [when.startDate, when.endDate]),
     chosenOrder ?? orderInHeading(rows[0].columns),
     now,
   );
-  const context = { timeZone, toDay: (date) => readDate(date, dayOrder?.order, now) };
-  const entries = rows.flatMap((row) => {
-    const label = { row: row.row, title: titleOf(row), location: locationOf(row) };
-    return readEntries(label, () => [readRow(row, label.title, context)]);
-  });
-  return { entries, dayOrder };
+  const order = dayOrder?.order;
+  const startDates = rows.map(({ when }) => when.startDate);
+  const { yearOf, ...years } = decideYears(startDates, order, now, chosenYear);
+  const toDay = (date) => readDate(date, { order, now, yearOf });
+  const context = { timeZone, homeZone: ianaZone(timeZone), toDay };
+  return { entries: rows.map((row) => toEntry(row, context)), dayOrder, ...years };
 }
 
-function cell({ cells, columns }, role) {
-  return cells[columns[role]?.index] ?? '';
+function toEntry(row, context) {
+  const label = { row: row.row, ...titleOf(row), location: locationOf(row), key: cell(row, 'id') };
+  const [entry] = readEntries(label, () => [readRow(row, context)]);
+  // A row whose time cannot be read is still known to be on its day.
+  entry.start ??= ifReadable(() =>
+    toInstant(context.toDay(row.when.startDate) + DAY / 2, context.homeZone),
+  );
+  return row.fault ? entry : { ...entry, ...judge(row, label.title) };
 }
 
 /** Some sheets keep AM or PM in the next column. */
@@ -51,20 +59,6 @@ function orderInHeading({ date }) {
     : 'monthFirst';
 }
 
-/** Team apps leave a game's name empty and give the two sides in its place. */
-function titleOf(row) {
-  const [title, home, away, opponent, kind] = ['title', 'home', 'away', 'opponent', 'kind'].map(
-    (role) => cell(row, role),
-  );
-  const sides = home && away ? `${home} vs ${away}` : opponent && `vs ${opponent}`;
-  return toTitle(title || sides || kind);
-}
-
-function locationOf(row) {
-  const role = cell(row, 'location') ? 'location' : 'address';
-  return toLocation(row.rawCells[row.columns[role]?.index] ?? '');
-}
-
 /** Dates and times come in columns of their own, together in one, or as a range. */
 function findWhen(row) {
   const date = splitDateAndTime(cell(row, 'date'), 'date');
@@ -72,7 +66,9 @@ function findWhen(row) {
   const endDate = splitDateAndTime(cell(row, 'endDate'), 'date');
   const end = splitDateAndTime(timeCell(row, 'end'), 'time');
   const startTimes = splitTimes(row.columns.start ? start.time : date.time);
-  const endTimes = splitTimes(row.columns.end ? end.time : endDate.time);
+  const datesCarryMidnight =
+    row.columns.start && [date, endDate].every(({ time }) => MIDNIGHT.test(time));
+  const endTimes = splitTimes(row.columns.end || datesCarryMidnight ? end.time : endDate.time);
   const startDate = start.date || date.date;
   return {
     startDate: startDate && `${weekdayOf(row, startDate)} ${startDate}`.trim(),
@@ -87,41 +83,56 @@ function findWhen(row) {
 /** A column of weekdays helps to settle the day order, and catches a mistyped date. */
 function weekdayOf(row, date) {
   const isWeekday = /^(?:sun|mon|tue|wed|thu|fri|sat)(?:s|r|rs|nes|ur)?(?:day)?\.?$/i;
-  return isWeekday.test(cell(row, 'weekday')) && !/^[a-z]/i.test(date) ? cell(row, 'weekday') : '';
+  return isWeekday.test(cell(row, 'weekday')) && !/^(?:sun|mon|tue|wed|thu|fri|sat)/i.test(date)
+    ? cell(row, 'weekday')
+    : '';
 }
 
-function isCancelled(row, title) {
-  return (
-    titleSaysCancelled(title) ||
-    statusSaysCancelled(cell(row, 'status')) ||
-    YES.test(cell(row, 'cancelled')) ||
-    row.cells.some(noteSaysCancelled)
-  );
+function judge(row, title) {
+  return strongest([
+    judgeTitle(title),
+    judgeStatus(cell(row, 'status')),
+    YES.test(cell(row, 'cancelled')) && CANCELLED,
+    ...row.cells.map(judgeNote),
+  ]);
 }
 
-function readRow(row, title, { timeZone, toDay }) {
+function readRow(row, context) {
   if (row.fault) throw new RowProblem(row.fault);
-  if (isCancelled(row, title)) return CANCELLED;
-
   const { columns, when } = row;
   if (YES.test(cell(row, 'allDay')) || /^all[ -]?day$/i.test(when.startTime)) {
     throw new RowProblem(ALL_DAY);
   }
   if (!when.startDate) throw missing('date', columns.date);
-  const startDay = toDay(when.startDate);
+  const startDay = context.toDay(when.startDate);
   if (!when.startTime) throw missing('start time', columns.start);
 
-  const zone = zoneOf(row, when.startZone || when.endZone, timeZone);
+  const zone = zoneOf(row, when.startZone || when.endZone, context);
   const start = toInstant(startDay + readClock(when.startTime), zone);
-  if (!when.endTime) {
-    const length = cell(row, 'duration');
-    return { start, end: length ? start + readLength(length, columns.duration.heading) : null };
-  }
+  return {
+    start,
+    end: endOf(row, { start, startDay, zone }, context),
+    ...arrivalOf(row, start, zone),
+  };
+}
 
-  const endWall = (when.endDate ? toDay(when.endDate) : startDay) + readClock(when.endTime);
+function endOf(row, { start, startDay, zone }, context) {
+  const { columns, when } = row;
+  if (!when.endTime || (NOT_GIVEN.test(when.endTime) && !MIDNIGHT.test(when.endTime))) {
+    const length = cell(row, 'duration').replace(NOT_GIVEN, '');
+    return length ? start + readLength(length, columns.duration.heading) : null;
+  }
+  const endWall = (when.endDate ? context.toDay(when.endDate) : startDay) + readClock(when.endTime);
   assertSameHalfIsMeant(when.startTime, when.endTime);
-  const endZone = when.endZone ? zoneOf(row, when.endZone, timeZone) : zone;
-  return { start, end: toInstant(endWall, endZone) };
+  return toInstant(endWall, when.endZone ? zoneOf(row, when.endZone, context) : zone);
+}
+
+function arrivalOf(row, start, zone) {
+  const text = timeCell(row, 'arrival');
+  if (!/\d|noon/i.test(text)) return {};
+  const arriveBy = readArrival(text, start, zone);
+  if (arriveBy) return { arriveBy };
+  return { doubt: `The arrival time ${quote(text)} does not fit its start, and is left out.` };
 }
 
 function missing(what, column) {
@@ -129,9 +140,9 @@ function missing(what, column) {
 }
 
 /** The zone named beside the time, in a column or in a heading; or else the carpool's. */
-function zoneOf(row, nameBesideTime, timeZone) {
+function zoneOf(row, nameBesideTime, { timeZone, homeZone }) {
   const name = nameBesideTime || cell(row, 'zone');
-  if (!name) return findZone(row.columns.start?.remark ?? '', timeZone) ?? ianaZone(timeZone);
+  if (!name) return findZone(row.columns.start?.remark ?? '', timeZone) ?? homeZone;
   const zone = findZone(name, timeZone);
   if (!zone) {
     throw new RowProblem(`The time zone ${quote(name)} is unknown. Write it like America/Chicago.`);

@@ -51,7 +51,7 @@ function shareHalfOfDay(from, to) {
   return `${from} ${end.half === 'p' && sameHalf.ms < end.ms ? 'PM' : 'AM'}`;
 }
 
-function parseClock(text) {
+export function parseClock(text) {
   if (DAY_FRACTION.test(text)) {
     return { ms: Math.round((text.replace(',', '.') * DAY) / MINUTE) * MINUTE };
   }
@@ -98,7 +98,7 @@ export function readLength(text, heading) {
   return Math.round(ms / MINUTE) * MINUTE;
 }
 
-function parseLength(text, heading) {
+export function parseLength(text, heading) {
   if (/^\d*\.?\d+$/.test(text)) {
     if (/\bmin/i.test(heading.replaceAll('_', ' ')) || /minutes/i.test(heading))
       return text * MINUTE;

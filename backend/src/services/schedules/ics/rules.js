@@ -1,7 +1,7 @@
-import ical from 'node-ical';
+import { RRuleTemporal } from 'rrule-temporal';
 import { MAX_SCHEDULE_EVENTS } from '@family/common/limits';
 import { TOO_MANY_EVENTS } from '@family/common/schedules';
-import { DAY, SECOND } from '@family/common/time';
+import { DAY, HOUR, SECOND } from '@family/common/time';
 import { RowProblem, assertWithinLimit, tooManyEvents } from '../problems.js';
 import { quote } from '../text.js';
 import { toWall } from '../zones.js';
@@ -9,13 +9,14 @@ import { readWallTime } from './times.js';
 
 // How many periods to search. Left alone, the library spends seconds on a 30 February.
 const MAX_PERIODS = { HOURLY: 4000, DAILY: 4000, WEEKLY: 2100, MONTHLY: 600, YEARLY: 100 };
+const PERIOD_MS = { HOURLY: HOUR, DAILY: DAY, WEEKLY: 7 * DAY };
 const MAX_TIMES_A_DAY = 24;
 
 /**
  * The wall times at which an RRULE repeats `start`, the first included. A rule with no end
- * of its own stops at the wall time `horizon`.
+ * of its own stops at the wall time `horizon`. Times before `since` are left out.
  */
-export function expandRule(rule, start, horizon) {
+export function expandRule(rule, start, horizon, since = -Infinity) {
   const parts = toParts(rule);
   if (repeatsWithinTheHour(parts)) {
     throw tooManyEvents(`An event here repeats every second or minute. ${TOO_MANY_EVENTS}`);
@@ -28,12 +29,28 @@ export function expandRule(rule, start, horizon) {
   }
 
   const last = UNTIL ? lastWallTime(UNTIL, start.zone) : COUNT ? Infinity : horizon;
-  const wanted = Math.min(COUNT || Infinity, MAX_SCHEDULE_EVENTS + 1);
-  const walls = search(rule, pattern, start.wall, (wall, found) => wall <= last && found < wanted);
-  assertWithinLimit(walls.length);
-  if (walls.length === 0) throw neverMatches();
+  // A rule that is counted has to be followed from its start. Any other can skip whole intervals.
+  const interval = PERIOD_MS[pattern.FREQ] * (pattern.INTERVAL ?? 1);
+  const skipped = Math.max(0, Math.floor((since - start.wall) / interval) - 1) * interval || 0;
+  const from = start.wall + (COUNT ? 0 : skipped);
+  if (last < since) return [];
+
   // The start counts as the first time even when the rule does not describe it (RFC 5545).
-  return walls[0] === start.wall ? walls : [start.wall, ...walls].slice(0, wanted);
+  const walls = start.wall >= since ? [start.wall] : [];
+  let [count, hasMatched] = [1, false];
+  const periods = MAX_PERIODS[pattern.FREQ] + (COUNT && skipped ? skipped / interval : 0);
+  const ranOut = search(rule, { pattern, from, periods }, (wall) => {
+    if (wall > last) return false;
+    hasMatched = true;
+    if (wall === start.wall) return true;
+    if (++count > (COUNT ?? Infinity)) return false;
+    if (wall >= since) walls.push(wall);
+    return walls.length <= MAX_SCHEDULE_EVENTS;
+  });
+  assertWithinLimit(walls.length);
+  if (!hasMatched) throw neverMatches();
+  if (ranOut) throw unreadable(rule);
+  return walls;
 }
 
 function toParts(rule) {
@@ -52,26 +69,23 @@ function lastWallTime(until, zone) {
   return suffix ? toWall(wall, zone) : wall;
 }
 
-/** Wall times go in as UTC, so 5:30 PM stays 5:30 PM when the clocks change. */
-function search(rule, pattern, startWall, isWanted) {
-  const stamp = new Date(startWall).toISOString().replace(/[-:]|\.\d+/g, '');
+/**
+ * Calls `visit` with each wall time until it returns false, and says whether the periods ran out
+ * first. Wall times go in as UTC, so 5:30 PM stays 5:30 PM when the clocks change.
+ */
+function search(rule, { pattern, from, periods }, visit) {
+  const stamp = new Date(from).toISOString().replace(/[-:]|\.\d+/g, '');
   const text = Object.entries({ FREQ: pattern.FREQ, ...pattern, UNTIL: '29991231T000000Z' })
     .map((part) => part.join('='))
     .join(';');
-  const walls = [];
   try {
-    const { rrule } = ical.sync.parseICS(
-      ['BEGIN:VEVENT', 'UID:rule', `DTSTART:${stamp}`, `RRULE:${text}`, 'END:VEVENT'].join('\n'),
-    ).rule;
-    // node-ical does not pass this option on to its rule library.
-    rrule._rrule.maxIterations = MAX_PERIODS[pattern.FREQ];
-    rrule.all((date) => isWanted(date.getTime(), walls.length) && walls.push(date.getTime()) > 0);
+    const options = { rruleString: `DTSTART:${stamp}\nRRULE:${text}`, maxIterations: periods };
+    new RRuleTemporal(options).all((time) => visit(time.epochMilliseconds));
+    return false;
   } catch (error) {
-    throw /^Maximum iterations/.test(error.message) && walls.length === 0
-      ? neverMatches()
-      : unreadable(rule);
+    if (/^Maximum iterations/.test(error.message)) return true;
+    throw unreadable(rule);
   }
-  return walls;
 }
 
 function neverMatches() {

@@ -1,8 +1,8 @@
-import tzUtils from 'node-ical/lib/tz-utils.js';
+import ical from 'node-ical';
 import { MINUTE } from '@family/common/time';
 import { RowProblem } from '../problems.js';
 import { quote } from '../text.js';
-import { UTC, findZone, ianaZone } from '../zones.js';
+import { UTC, findZone } from '../zones.js';
 import { childrenOf, propertiesOf, textOf } from './components.js';
 import { expandRule } from './rules.js';
 import { readWallTime } from './times.js';
@@ -34,8 +34,15 @@ function lookUp(name, definition, homeZoneName) {
 function windowsZone(name) {
   // For these two, node-ical answers with the server's own zone.
   if (/^(?:Customized Time Zone|tzone:)/.test(name)) return null;
-  const { iana } = tzUtils.resolveTZID(name.replace(/^\(GMT/, '(UTC'));
-  return iana ? ianaZone(iana) : null;
+  const tzid = name.replace(/^\(GMT/, '(UTC').replace(/["\n]/g, '');
+  const lines = [
+    'BEGIN:VEVENT',
+    'UID:sample',
+    `DTSTART;TZID="${tzid}":20270101T120000`,
+    'END:VEVENT',
+  ];
+  const ianaName = ical.sync.parseICS(lines.join('\n')).sample.start?.tz;
+  return ianaName?.includes('/') ? findZone(ianaName) : null;
 }
 
 /** A zone of the calendar's own making, such as Outlook's "Customized Time Zone". */
