@@ -31,7 +31,7 @@ export function createShapeFile(file) {
 /** Gives a function that lists the shapes which touch a box and are drawn at a zoom. */
 export function openShapeFile(file) {
   const select = new Database(file, { readonly: true }).prepare(`
-    select layer, type, name, rank, parts from boxes cross join shapes using (id)
+    select layer, type, name, rank, minZoom, parts from boxes cross join shapes using (id)
     where minZoom <= @zoom and east >= @west and west <= @east and north >= @south
       and south <= @north and layer = coalesce(@layer, layer)`);
   return (box, zoom, layer = null) =>

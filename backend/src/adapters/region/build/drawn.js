@@ -7,11 +7,11 @@ const table = (rows) => new Map(Object.entries(rows));
 const ROADS = table({
   motorway: [0, 6],
   trunk: [1, 6],
-  primary: [2, 8],
-  secondary: [3, 9],
-  tertiary: [4, 10],
-  unclassified: [5, 11],
-  residential: [6, 11],
+  primary: [2, 7],
+  secondary: [3, 8],
+  tertiary: [4, 8],
+  unclassified: [5, 10],
+  residential: [6, 10],
   motorway_link: [4, 11],
   trunk_link: [4, 11],
   primary_link: [5, 12],
@@ -24,8 +24,8 @@ const ROADS = table({
 const WATERWAYS = table({ coastline: [0, 6], river: [0, 7], canal: [1, 11], stream: [2, 13] });
 const TOWNS = table({
   city: [0, 6],
-  town: [1, 7],
-  village: [2, 9],
+  town: [1, 6],
+  village: [2, 8],
   suburb: [3, 11],
   hamlet: [4, 12],
 });
