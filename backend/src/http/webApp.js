@@ -38,7 +38,8 @@ export async function webApp(http) {
   http.get('/app/*', (request, reply) => {
     const path = request.params['*'];
     if (path.includes('\0')) throw notFound();
-    if (extname(path)) {
+    // A link may be pasted with the full stop of its sentence, which does not make it a file.
+    if (extname(path).length > 1) {
       return reply.sendFile(
         path,
         HAS_CONTENT_HASH.test(path) ? { maxAge: '1y', immutable: true } : {},
