@@ -6,27 +6,36 @@ import { searchAddresses } from '../api/region';
 const TYPING_PAUSE_MS = 300;
 const SHORTEST_SEARCH = 2;
 
-/** Searches as `text` is typed. `status` is idle, searching, found, nothing or unavailable. */
+/**
+ * Searches as `text` is typed. `status` is idle, searching, found, nothing, unavailable (the server
+ * cannot search) or failed (it did not answer). `searchAgain` repeats the search.
+ */
 export function useAddressSearch(text) {
   const typed = addressSearchInput.safeParse({ q: text }).data?.q ?? '';
   const query = typed.length >= SHORTEST_SEARCH ? typed : '';
   const [answer, setAnswer] = useState(null);
+  if (answer && answer.query !== query) setAnswer(null);
+  const isWaiting = query !== '' && answer?.query !== query;
 
   useEffect(() => {
-    if (!query) return undefined;
+    if (!isWaiting) return undefined;
     let wanted = true;
     const timer = setTimeout(async () => {
       const reply = await searchAddresses(query).catch(logFailure('search for an address'));
-      if (wanted) setAnswer({ query, available: false, results: [], ...reply });
+      if (wanted) setAnswer({ query, status: statusOf(reply), results: reply?.results ?? [] });
     }, TYPING_PAUSE_MS);
     return () => {
       wanted = false;
       clearTimeout(timer);
     };
-  }, [query]);
+  }, [query, isWaiting]);
 
-  if (!query) return { status: 'idle', results: [] };
-  if (answer?.available === false) return { status: 'unavailable', results: [] };
-  if (answer?.query !== query) return { status: 'searching', results: [] };
-  return { status: answer.results.length > 0 ? 'found' : 'nothing', results: answer.results };
+  const { status, results = [] } = answer ?? { status: query ? 'searching' : 'idle' };
+  return { status, results, searchAgain: () => setAnswer(null) };
+}
+
+function statusOf(reply) {
+  if (!reply) return 'failed';
+  if (!reply.available) return 'unavailable';
+  return reply.results.length > 0 ? 'found' : 'nothing';
 }

@@ -9,9 +9,9 @@ import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import Text from '../ui/Text';
 
-export default function AddressSearch({ onChoose }) {
+export default function AddressSearch({ onChoose, label = t('addressSearch.label') }) {
   const [{ text, isChosen }, setEntry] = useState({ text: '', isChosen: false });
-  const { status, results } = useAddressSearch(isChosen ? '' : text);
+  const { status, results, searchAgain } = useAddressSearch(isChosen ? '' : text);
 
   function choose(result) {
     Keyboard.dismiss();
@@ -22,16 +22,22 @@ export default function AddressSearch({ onChoose }) {
   return (
     <>
       <Field
-        label={t('addressSearch.label')}
+        label={label}
         placeholder={t('addressSearch.placeholder')}
         icon="search"
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_SEARCH_LENGTH}
         value={text}
+        onSubmitEditing={searchAgain}
         onChangeText={(typed) => setEntry({ text: typed, isChosen: false })}
       />
-      {status === 'unavailable' && <Banner message={t('addressSearch.unavailable')} />}
+      {['unavailable', 'failed'].includes(status) && (
+        <Banner
+          message={t(`addressSearch.${status}`)}
+          action={{ label: t('addressSearch.again'), onPress: searchAgain }}
+        />
+      )}
       {['searching', 'nothing'].includes(status) && (
         <Text variant="supporting" aria-live="polite">
           {t(`addressSearch.${status}`)}
@@ -45,6 +51,10 @@ export default function AddressSearch({ onChoose }) {
                 key={index}
                 icon="location-outline"
                 title={result.label}
+                subtitle={
+                  result.ignored?.length > 0 &&
+                  t('addressSearch.ignored', { words: result.ignored.join(', ') })
+                }
                 onPress={() => choose(result)}
               />
             ))}
