@@ -1,4 +1,3 @@
-import { BlurView } from 'expo-blur';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useTabBarOffset } from '../../hooks/useScreenPadding';
@@ -19,20 +18,18 @@ const TABS = [
 ];
 
 export default function TabBar({ available, current, onChoose }) {
-  const { colors, isDark } = useAppearance();
+  const { colors } = useAppearance();
   const bottom = useTabBarOffset();
+  // The bar is solid, so that a list's text does not show through its labels.
+  const surface = {
+    backgroundColor: colors.card,
+    borderColor: colors.hairline,
+    boxShadow: colors.shadow,
+  };
 
   return (
     <View style={[styles.slot, { bottom }]}>
-      <View role="tablist" style={[styles.bar, { boxShadow: colors.shadow }]}>
-        <BlurView intensity={40} tint={isDark ? 'dark' : 'light'} style={styles.glass} />
-        <View
-          style={[
-            styles.glass,
-            { backgroundColor: colors.glass, borderColor: colors.hairline },
-            styles.edge,
-          ]}
-        />
+      <View role="tablist" style={[styles.bar, surface]}>
         {TABS.filter(({ name }) => available.includes(name)).map(({ name, icon, disc }) => {
           const chosen = name === current;
           const tone = chosen ? 'accent' : 'supporting';
@@ -88,11 +85,10 @@ const styles = StyleSheet.create({
     maxWidth: 528,
     height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xs - 1,
     borderRadius: radius.sheet,
+    borderWidth: 1,
   },
-  glass: { position: 'absolute', inset: 0, borderRadius: radius.sheet, overflow: 'hidden' },
-  edge: { borderWidth: 1 },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
