@@ -1,25 +1,54 @@
 import { destination, distanceM } from '@family/common/geo';
-import { boundsAround, outlineOf, scaleStep } from '../src/components/map/geometry';
-import { arrangePins, LABEL } from '../src/components/map/pinLayout';
+import fc from 'fast-check';
+import { boundsAround, offsetM, outlineOf, scaleStep } from '../src/components/map/geometry';
+import { arrangeLabels, NAME } from '../src/components/map/pinLayout';
 
 const HOME = { lat: 47.14, lng: 9.52 };
 
 const CAMERA = { ...HOME, metresPerPixel: 2, width: 390, height: 400 };
 
-const slotsOf = (pins, camera) =>
-  arrangePins(pins, { ...CAMERA, ...camera }).map(({ slot }) => slot);
+const slotsOf = (pins) => arrangeLabels({ pins }, CAMERA).pins.map(({ slot }) => slot);
 
-test('the labels of six people in one place do not overlap, and their dots stay put', () => {
-  const pins = Array(6).fill(HOME);
-  const slots = slotsOf(pins);
-  slots.forEach((slot, index) =>
-    slots.slice(index + 1).forEach((other) => {
-      const apart =
-        Math.abs(slot.x - other.x) >= LABEL.width || Math.abs(slot.y - other.y) >= LABEL.height;
-      expect(apart).toBe(true);
-    }),
+function boxOf(point, { x, y, width, height }) {
+  const { east, north } = offsetM(CAMERA, point);
+  return {
+    x: x + east / CAMERA.metresPerPixel,
+    y: y - north / CAMERA.metresPerPixel,
+    width,
+    height,
+  };
+}
+
+const overlap = (a, b) =>
+  Math.abs(a.x - b.x) < (a.width + b.width) / 2 - 1 &&
+  Math.abs(a.y - b.y) < (a.height + b.height) / 2 - 1;
+
+test('the labels of up to six people hide neither each other nor a place’s name', () => {
+  const nearHome = fc
+    .tuple(fc.integer({ min: 0, max: 150 }), fc.integer({ min: 0, max: 359 }))
+    .map(([metres, bearing]) => destination(HOME, metres, bearing));
+  const places = fc.array(
+    nearHome.map((point) => ({ ...point, name: 'School' })),
+    { maxLength: 2 },
   );
-  arrangePins(pins, CAMERA).forEach((pin) => expect(pin).toMatchObject(HOME));
+  const hidesNothing = (pins, named) => {
+    const arranged = arrangeLabels({ pins, places: named }, CAMERA);
+    const boxes = [
+      ...arranged.pins.map((pin) => boxOf(pin, pin.slot)),
+      ...arranged.names.map((name) => boxOf(name, { x: 0, y: name.shift, width: 60, ...NAME })),
+    ];
+    expect(arranged.pins).toMatchObject(pins);
+    expect(arranged.names).toHaveLength(named.length);
+    expect(
+      boxes.filter((box, at) => boxes.slice(0, at).some((other) => overlap(box, other))),
+    ).toEqual([]);
+  };
+  fc.assert(fc.property(fc.array(nearHome, { maxLength: 6 }), places, hidesNothing), { seed: 18 });
+});
+
+test('tags that would collide shrink to avatars, and those with room do not', () => {
+  expect(slotsOf([HOME, HOME]).some(({ isShrunk }) => isShrunk)).toBe(false);
+  expect(slotsOf(Array(6).fill(HOME)).at(-1).isShrunk).toBe(true);
 });
 
 test('a label stands above its dot, unless that would hide someone', () => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AddSomeoneCard from '../components/family/AddSomeoneCard';
 import AlertsButton from '../components/alerts/AlertsButton';
@@ -9,9 +9,11 @@ import IconButton from '../components/ui/IconButton';
 import MapCanvas from '../components/map/MapCanvas';
 import MapPanel from '../components/map/MapPanel';
 import MemberRow from '../components/family/MemberRow';
+import NoStreetsBanner from '../components/map/NoStreetsBanner';
 import OfflineBanner from '../components/ui/OfflineBanner';
 import OwnTrackingCard from '../components/location/OwnTrackingCard';
 import PickupBanner from '../components/pickups/PickupBanner';
+import RideBanner from '../components/driving/RideBanner';
 import SharingBanners from '../components/location/SharingBanners';
 import Text from '../components/ui/Text';
 import { useFamily } from '../context/FamilyContext';
@@ -43,10 +45,7 @@ export default function MapScreen({ navigation }) {
     .map(({ member, status, onPress }) => ({ ...memberPin(member, status), onPress }));
 
   const addSomeone = () => navigation.navigate('AddMember');
-  const measure = (edge) => (event) => {
-    const { height } = event.nativeEvent.layout;
-    setInsets((last) => ({ ...last, [edge]: height }));
-  };
+  const cover = (edge, height) => setInsets((last) => ({ ...last, [edge]: height }));
 
   return (
     <View style={styles.screen}>
@@ -59,7 +58,10 @@ export default function MapScreen({ navigation }) {
         insets={insets}
         style={StyleSheet.absoluteFill}
       />
-      <View onLayout={measure('top')} style={[styles.top, { paddingTop: safeTop + spacing.md }]}>
+      <View
+        onLayout={({ nativeEvent }) => cover('top', nativeEvent.layout.height)}
+        style={[styles.top, { paddingTop: safeTop + spacing.md }]}
+      >
         <View style={styles.header}>
           <Card style={styles.name}>
             <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -75,7 +77,9 @@ export default function MapScreen({ navigation }) {
         <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
           <OfflineBanner />
           <PickupBanner />
+          <RideBanner />
           <SharingBanners />
+          {Platform.OS === 'web' && <NoStreetsBanner />}
         </ScrollView>
       </View>
       <View style={styles.space}>
@@ -91,7 +95,7 @@ export default function MapScreen({ navigation }) {
       </View>
       <MapPanel
         title={loaded ? t('map.members', { count: members.length }) : t('map.family')}
-        onLayout={measure('bottom')}
+        onCover={(height) => cover('bottom', height)}
       >
         <FamilyLoaded compact>
           {others.length === 0 && <AddSomeoneCard onAdd={addSomeone} />}
@@ -130,7 +134,7 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     borderRadius: radius.full,
   },
-  space: { flex: 1, pointerEvents: 'box-none' },
+  space: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
   notices: { flexGrow: 0 },
   noticeList: { gap: spacing.sm },
   fit: { position: 'absolute', right: spacing.lg, bottom: spacing.xxl },

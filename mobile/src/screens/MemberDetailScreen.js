@@ -15,6 +15,7 @@ import RowGroup from '../components/ui/RowGroup';
 import Screen from '../components/ui/Screen';
 import Text from '../components/ui/Text';
 import { useFamily } from '../context/FamilyContext';
+import { useNearAddress } from '../hooks/useNearAddress';
 import { useNow } from '../hooks/useNow';
 import { usePresence } from '../hooks/usePresence';
 import { t } from '../i18n';
@@ -27,6 +28,8 @@ export default function MemberDetailScreen({ route }) {
   const now = useNow();
   const member = members.find(({ id }) => id === route.params.memberId);
   usePresence(member?.canSee.live && member !== me ? [member.id] : []);
+  const status = member && memberStatus(member, { now, stale });
+  const address = useNearAddress(status?.location);
 
   if (!member) {
     return (
@@ -42,10 +45,9 @@ export default function MemberDetailScreen({ route }) {
     );
   }
 
-  const status = memberStatus(member, { now, stale });
   const { location, muted } = status;
   const pins = location ? [memberPin(member, status)] : [];
-  const facts = factsAbout(member, status, now);
+  const facts = factsAbout(member, status, address, now);
 
   return (
     <Screen
@@ -93,23 +95,20 @@ export default function MemberDetailScreen({ route }) {
   );
 }
 
-function factsAbout({ currentPlace, tracking }, { location, muted, hidden }, now) {
+function factsAbout({ tracking }, { location, place, muted, hidden }, address, now) {
   const accuracy = location?.accuracyM
     ? t('member.within', { distance: formatDistance(location.accuracyM) })
     : t('member.accuracyUnknown');
   return [
-    currentPlace && {
+    place && {
       icon: 'home',
-      title: t(muted || hidden ? 'member.lastPlace' : 'member.currentPlace', {
-        place: currentPlace.name,
-      }),
-      subtitle:
-        currentPlace.since && t('member.since', { since: formatSince(currentPlace.since, now) }),
+      title: place.label,
+      subtitle: place.since && t('member.since', { since: formatSince(place.since, now) }),
     },
     location && {
       icon: 'locate',
       tone: 'info',
-      title: t('member.lastPosition'),
+      title: address ? t('member.lastPositionNear', { address }) : t('member.lastPosition'),
       subtitle: `${formatMoment(location.recordedAt, now)} · ${accuracy}`,
     },
     !hidden &&

@@ -5,8 +5,22 @@ const shared = {
   scrim: '#020617B3',
   qrInk: '#0F172A',
   qrPaper: '#FFFFFF',
-  // Each carries white initials at 4.5:1 or better.
-  avatars: ['#7C3AED', '#2563EB', '#0F766E', '#BE185D', '#B45309', '#0E7490', '#4F46E5', '#15803D'],
+  // Each carries white initials at 4.5:1 or better. Members take them in order, so the first few
+  // are the furthest apart.
+  avatars: [
+    '#7C3AED',
+    '#0F766E',
+    '#BE185D',
+    '#B45309',
+    '#2563EB',
+    '#4D7C0F',
+    '#B91C1C',
+    '#A21CAF',
+    '#0E7490',
+    '#713F12',
+    '#3730A3',
+    '#166534',
+  ],
   mutedAvatar: '#64748B',
 };
 
@@ -28,7 +42,19 @@ export const darkPalette = {
   wash: ['#0F172A', '#1E1040', '#0F172A'],
   shadow: '0 8px 24px #02061773',
   glow: '0 8px 24px #7C3AED59',
-  map: { land: '#141E36', street: '#27354D', mainStreet: '#3D4E6C' },
+  map: {
+    land: '#141E36',
+    water: '#16406B',
+    parks: '#173A35',
+    schools: '#2A2A45',
+    street: '#34445F',
+    mainStreet: '#4C5E7E',
+    highway: '#6567A8',
+    streetName: '#A9B6CA',
+    areaName: '#9CCFBE',
+    waterName: '#8DB8E8',
+    townName: '#F1F5F9',
+  },
 };
 
 export const lightPalette = {
@@ -49,5 +75,17 @@ export const lightPalette = {
   wash: ['#F8FAFC', '#EDE9FE', '#F8FAFC'],
   shadow: '0 8px 24px #0F172A1F',
   glow: '0 8px 24px #7C3AED40',
-  map: { land: '#E9EEF6', street: '#FFFFFF', mainStreet: '#C3CCDD' },
+  map: {
+    land: '#EEF2F8',
+    water: '#B3D4F5',
+    parks: '#C9E7CF',
+    schools: '#EDE4D3',
+    street: '#C6D0DE',
+    mainStreet: '#A9B7CB',
+    highway: '#B09DEB',
+    streetName: '#475569',
+    areaName: '#25604A',
+    waterName: '#1E4F8F',
+    townName: '#0F172A',
+  },
 };

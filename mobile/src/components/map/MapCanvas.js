@@ -1,9 +1,12 @@
+import Constants from 'expo-constants';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 import { useAppearance } from '../../context/AppearanceContext';
+import { t } from '../../i18n';
 import { tint } from '../../theme';
 import { metresAcross } from './geometry';
+import MapNotice from './MapNotice';
 import MapPin from './MapPin';
 import { pinFrame } from './pinLayout';
 import PlaceName from './PlaceName';
@@ -26,6 +29,7 @@ const LOGO_HEIGHT = 28;
  * - `path`: a line through `{ lat, lng }` points. `paths` takes several `{ points, dashed? }`.
  * - The view fits `focus`, or else all that is drawn, or else `center`. It follows them until
  *   the user moves it, and fits again when `fitKey` changes. With `onPick` it does not follow.
+ * - `onPick(point, camera)` reports a tap. The camera's `metresPerPixel` says how exact it can be.
  * - `insets`: `{ top, bottom }`, the parts that the screen covers.
  */
 export default function MapCanvas({ label, onPick, fitKey, insets: covered, style, ...content }) {
@@ -56,7 +60,15 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
   });
 
   function pick({ nativeEvent: { coordinate } }) {
-    onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+    onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude }, camera);
+  }
+
+  if (Platform.OS === 'android' && Constants.expoConfig?.extra?.lacksAndroidMapsKey) {
+    return (
+      <View testID="map" style={[styles.frame, { backgroundColor: colors.map.land }, style]}>
+        <MapNotice message={t('map.noKey')} insets={insets} />
+      </View>
+    );
   }
 
   return (
@@ -123,7 +135,7 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
             anchor={CENTRED}
             tappable={false}
           >
-            <PlaceName name={circle.name} />
+            <PlaceName name={circle.name} shift={circle.shift} />
           </Marker>
         ))}
         {pins.map(({ onPress, ...pin }) => (

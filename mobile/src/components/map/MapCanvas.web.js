@@ -1,21 +1,22 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useHasStreets } from '../../hooks/useHasStreets';
 import { useLatest } from '../../hooks/useLatest';
 import { t } from '../../i18n';
-import { spacing } from '../../theme';
 import { metresAcross } from './geometry';
+import MapNotice from './MapNotice';
 import MapPin from './MapPin';
 import { pinFrame } from './pinLayout';
 import PlaceName from './PlaceName';
 import PlainMarker from './PlainMarker';
 import ScaleBar from './ScaleBar';
 import { sceneOf } from './scene';
+import { streetStyle } from './streetStyle';
 import { useAutoFit } from './useAutoFit';
 import { useWebMap } from './useWebMap';
 import WebMarker from './WebMarker';
 import { webStyle } from './webStyle';
-import Text from '../ui/Text';
 
 const WORLD_PIXELS_AT_ZOOM_0 = 512;
 const LEAST_FIT_PIXELS = 48;
@@ -26,7 +27,8 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
   const { colors } = useAppearance();
   const container = useRef(null);
   const hasFitted = useRef(false);
-  const { view, failed, streets } = useWebMap(container, label);
+  const { view, failed } = useWebMap(container, label);
+  const streets = useHasStreets() ? streetStyle(colors.map) : null;
   const [camera, setCamera] = useState(null);
   const [size, setSize] = useState(null);
   const { pins, discs, lines, markers, names, targets, margins } = sceneOf(content, colors, camera);
@@ -50,7 +52,12 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
     },
   });
 
-  const pick = useLatest(({ lngLat }) => onPick?.({ lat: lngLat.lat, lng: lngLat.wrap().lng }));
+  const pick = useLatest(({ lngLat }) =>
+    onPick?.(
+      { lat: lngLat.lat, lng: lngLat.wrap().lng },
+      cameraOf(view.map, insets.top, insets.bottom),
+    ),
+  );
   useEffect(() => {
     if (!view) return undefined;
     const { map } = view;
@@ -91,9 +98,9 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
           </WebMarker>
         ))}
       {view &&
-        names.map(({ id, lat, lng, name }) => (
-          <WebMarker key={id} view={view} lat={lat} lng={lng}>
-            <PlaceName name={name} />
+        names.map(({ id, lat, lng, name, shift, zIndex }) => (
+          <WebMarker key={id} view={view} lat={lat} lng={lng} zIndex={zIndex}>
+            <PlaceName name={name} shift={shift} />
           </WebMarker>
         ))}
       {view &&
@@ -103,7 +110,6 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
             view={view}
             lat={pin.lat}
             lng={pin.lng}
-
             shift={pinFrame(pin.slot).shift}
             zIndex={pin.zIndex}
           >
@@ -111,13 +117,7 @@ export default function MapCanvas({ label, onPick, fitKey, insets: covered, styl
           </WebMarker>
         ))}
       {camera && <ScaleBar metresPerPixel={camera.metresPerPixel} bottom={insets.bottom} />}
-      {failed && (
-        <View style={[styles.failure, insets]}>
-          <Text tone="supporting" center>
-            {t('map.cannotDraw')}
-          </Text>
-        </View>
-      )}
+      {failed && <MapNotice message={t('map.cannotDraw')} insets={insets} />}
     </View>
   );
 }
@@ -142,5 +142,4 @@ function paddingWithin(height, insets, margins) {
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   map: { flex: 1 },
-  failure: { position: 'absolute', left: spacing.xl, right: spacing.xl, justifyContent: 'center' },
 });

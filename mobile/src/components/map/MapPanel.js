@@ -1,55 +1,63 @@
-import { useState } from 'react';
-import { PanResponder, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { column, radius, spacing, TOUCH_TARGET } from '../../theme';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import { usePanelDrag } from './usePanelDrag';
 
-const SWIPE_PIXELS = 16;
+const OPEN_SHARE = 0.44;
+const TALL_SHARE = 0.85;
 
-/** The panel at the foot of the map. A tap or a swipe on its title folds it away. */
-export default function MapPanel({ title, onLayout, children }) {
+/**
+ * The panel at the foot of the map. Its title drags it taller or folds it away, and a tap there
+ * folds or opens it. `onCover(height)` says how much of the map to treat as covered.
+ */
+export default function MapPanel({ title, onCover, children }) {
   const { colors } = useAppearance();
   const padding = useScreenPadding();
-  const [open, setOpen] = useState(true);
-  const [swipe] = useState(() =>
-    PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dy }) => Math.abs(dy) > SWIPE_PIXELS,
-      onPanResponderRelease: (_, { dy, vy }) => setOpen((dy || vy) < 0),
-    }),
+  const { height } = useWindowDimensions();
+  const folded = TOUCH_TARGET + padding.paddingBottom - spacing.sm;
+  const open = Math.max(folded + TOUCH_TARGET, height * OPEN_SHARE);
+  const { gesture, maxHeight, isOpen, isStill, toggle, onLayout } = usePanelDrag(
+    [folded, open, height * TALL_SHARE],
+    (shown) => onCover(Math.min(shown, open)),
   );
 
   return (
-    <View
+    <Animated.View
+      testID="map-panel"
       onLayout={onLayout}
       style={[
         styles.panel,
         { backgroundColor: colors.page, borderColor: colors.hairline, boxShadow: colors.shadow },
-        !open && { paddingBottom: padding.paddingBottom - spacing.sm },
+        { minHeight: folded, maxHeight },
       ]}
     >
-      <View {...swipe.panHandlers}>
-        <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.handle}>
-          <View style={[styles.grip, { backgroundColor: colors.fieldBorder }]} />
-          <Text variant="label" style={styles.title}>
-            {title}
-          </Text>
-          <Icon name={open ? 'chevron-down' : 'chevron-up'} size={18} tone="supporting" />
-        </Touchable>
-      </View>
-      {open && (
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false}>
+          <Touchable aria-expanded={isOpen} onPress={toggle} style={styles.handle}>
+            <View style={[styles.grip, { backgroundColor: colors.fieldBorder }]} />
+            <Text variant="label" style={styles.title}>
+              {title}
+            </Text>
+            <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} size={18} tone="supporting" />
+          </Touchable>
+        </View>
+      </GestureDetector>
+      {(isOpen || !isStill) && (
         <ScrollView contentContainerStyle={[styles.content, padding]}>{children}</ScrollView>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
     ...column,
-    maxHeight: '44%',
+    flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     borderWidth: 1,

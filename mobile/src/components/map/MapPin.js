@@ -5,7 +5,7 @@ import Avatar from '../ui/Avatar';
 import Battery from '../location/Battery';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-import { DOT_SIZE, LABEL, pinFrame } from './pinLayout';
+import { DOT_SIZE, pinFrame } from './pinLayout';
 
 const DOT = { width: DOT_SIZE, height: DOT_SIZE };
 
@@ -29,10 +29,12 @@ export default function MapPin({ pin }) {
     left: dotX + x - size.width / 2,
     top: dotY + y - size.height / 2,
   });
-  const stem =
-    slot.y === 0
-      ? boxAt(slot.x / 2, 0, { width: Math.abs(slot.x), height: 2 })
-      : boxAt(0, slot.y / 2, { width: 2, height: Math.abs(slot.y) });
+  // A tag that has slid sideways is still reached straight up or down.
+  const end = { x: slot.isShrunk || slot.y === 0 ? slot.x : 0, y: slot.y };
+  const stem = {
+    ...boxAt(end.x / 2, end.y / 2, { width: Math.hypot(end.x, end.y), height: 2 }),
+    transform: [{ rotate: `${Math.atan2(end.y, end.x)}rad` }],
+  };
 
   // A label keeps its size on a map. The list beside the map says the same at any text size.
   return (
@@ -45,16 +47,20 @@ export default function MapPin({ pin }) {
         testID={`pin-${id}`}
         dataSet={{ lat: pin.lat, lng: pin.lng, muted: Boolean(muted) }}
         onPress={onPress && (() => onPress())}
-        style={[boxAt(slot.x, slot.y, LABEL), paper, styles.label]}
+        style={[
+          boxAt(slot.x, slot.y, { width: slot.width, height: slot.height }),
+          paper,
+          styles.label,
+        ]}
       >
         <Avatar
           member={{ id, displayName: title }}
-          size={28}
+          size={30}
           icon={icon}
           ring={tone}
           muted={muted}
         />
-        <View style={styles.words}>
+        <View style={slot.isShrunk ? styles.spokenOnly : styles.words}>
           <Text
             variant="supporting"
             tone={muted ? 'supporting' : 'text'}
@@ -95,12 +101,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingLeft: 2,
-    paddingRight: spacing.sm,
     borderRadius: radius.full,
     borderWidth: 1,
   },
-  words: { flex: 1 },
-  // The ring's colour says this to those who can see it.
+  words: { flex: 1, paddingRight: spacing.sm - 2 },
+  // A screen reader still hears what is shown only by the ring's colour, or has no room.
   spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   title: { fontFamily: fonts.bold, lineHeight: 16 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -1,19 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { radius, spacing } from '../../theme';
+import { radius } from '../../theme';
 import Text from '../ui/Text';
+import { NAME } from './pinLayout';
 
-/** Hangs just below a circle's centre, clear of any pin that stands there. */
-export default function PlaceName({ name }) {
+/** A place's name, drawn `shift` pixels below its centre, or above it if that is negative. */
+export default function PlaceName({ name, shift }) {
   const { colors } = useAppearance();
+  // The frame is even about the centre, since the two phone maps anchor a marker differently.
+  const frame = {
+    height: 2 * Math.abs(shift) + NAME.height,
+    justifyContent: shift > 0 ? 'flex-end' : 'flex-start',
+  };
   return (
-    <View style={styles.slot}>
+    <View collapsable={false} style={[styles.frame, frame]}>
       <Text
+        testID="place-name"
         variant="caption"
         tone="accent"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={[styles.name, { backgroundColor: colors.glass }]}
+        allowFontScaling={false}
+        style={[styles.name, { backgroundColor: colors.card }]}
       >
         {name}
       </Text>
@@ -22,11 +29,10 @@ export default function PlaceName({ name }) {
 }
 
 const styles = StyleSheet.create({
-  // Padded evenly about the centre, since the two phone maps anchor a marker differently.
-  slot: { height: 68, justifyContent: 'flex-end', pointerEvents: 'none' },
+  frame: { pointerEvents: 'none' },
   name: {
-    maxWidth: 140,
-    paddingHorizontal: spacing.sm,
+    maxWidth: NAME.maxWidth,
+    paddingHorizontal: NAME.padding,
     paddingVertical: 2,
     borderRadius: radius.tile,
     overflow: 'hidden',

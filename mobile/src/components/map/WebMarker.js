@@ -6,7 +6,6 @@ export default function WebMarker({
   view,
   lat,
   lng,
-
   shift = { x: 0, y: 0 },
   zIndex = 0,
   children,

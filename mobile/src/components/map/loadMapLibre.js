@@ -1,8 +1,7 @@
 import { fetchStreetTile } from '../../api/region';
-import { serverAddress } from '../../api/serverAddress';
 import { WEB_FOLDER } from '../../utils/links';
 
-const FOLDER = `${serverAddress}/${WEB_FOLDER}`;
+const FOLDER = `${window.location.origin}/${WEB_FOLDER}`;
 
 let stylesheet;
 
@@ -16,9 +15,17 @@ export async function loadMapLibre() {
   );
   const maplibre = await import(/* @metro-ignore */ `${FOLDER}/maplibre-gl.mjs`);
   maplibre.setWorkerUrl(`${FOLDER}/maplibre-gl-worker.mjs`);
-  // Tiles go through the app's own client, which adds the token and keeps it fresh.
-  maplibre.addProtocol('streets', async ({ url }, { signal }) => ({
-    data: await fetchStreetTile(url.replace('streets://', ''), signal),
-  }));
+  maplibre.addProtocol('streets', loadTile);
   return maplibre;
+}
+
+/** Tiles go through the app's own client, which adds the token and keeps it fresh. */
+async function loadTile({ url }, { signal }) {
+  try {
+    return { data: await fetchStreetTile(url.replace('streets://', ''), signal) };
+  } catch ({ message }) {
+    // MapLibre copies a failure to its worker, field by field. The error for a cancelled request
+    // holds the request's settings, an object with no constructor, on which that copying throws.
+    throw Object.assign(new Error(message), signal.aborted && { name: 'AbortError' });
+  }
 }

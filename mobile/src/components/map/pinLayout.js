@@ -1,66 +1,116 @@
 import { offsetM } from './geometry';
 
-export const LABEL = { width: 156, height: 42 };
+export const TAG = { width: 156, height: 44 };
+export const AVATAR = { width: 44, height: 44 };
 export const DOT_SIZE = 14;
 export const MARKER_SIZE = 28;
+export const NAME = { maxWidth: 140, height: 20, padding: 8, letterWidth: 7.5 };
 
-const UP = -(LABEL.height / 2 + DOT_SIZE - 2);
-const ASIDE = LABEL.width / 2 + DOT_SIZE - 2;
-const SLID = LABEL.width / 2 - LABEL.height / 2;
-const ROW = LABEL.height + 4;
+const GAP = DOT_SIZE - 2;
+const UP = -(TAG.height / 2 + GAP);
+const ASIDE = TAG.width / 2 + GAP;
+const SLID = (TAG.width - TAG.height) / 2;
+const BELOW_NAME = -UP + NAME.height + 6;
 
-// Where a label's centre may go, in pixels from its dot, best first.
-const SLOTS = [
-  [0, UP],
-  [-SLID, UP],
-  [SLID, UP],
-  [0, -UP],
-  [-ASIDE, 0],
-  [ASIDE, 0],
-  [-SLID, -UP],
-  [SLID, -UP],
-  ...[1, 2].flatMap((row) => [
-    [0, UP - row * ROW],
-    [0, row * ROW - UP],
-  ]),
-].map(([x, y]) => ({ x, y }));
+// Each list says where something's centre may go, in pixels from its point, best first.
+const NAME_SHIFTS = [24, -24, 46, -46];
+const TAG_SLOTS = [
+  ...[UP, -UP].flatMap((y) => [0, -SLID, SLID].map((x) => ({ x, y }))),
+  ...[-ASIDE, ASIDE].map((x) => ({ x, y: 0 })),
+  ...[0, -SLID, SLID].map((x) => ({ x, y: BELOW_NAME })),
+].map((slot) => ({ ...slot, ...TAG }));
+const AVATAR_SLOTS = [1, 2, 3].flatMap((ring) => {
+  const step = AVATAR.width + 2;
+  const line = Array.from({ length: 2 * ring + 1 }, (_, index) => index - ring);
+  return line
+    .flatMap((row) => line.map((column) => [column, row]))
+    .filter(([column, row]) => Math.max(Math.abs(column), Math.abs(row)) === ring)
+    .map(([column, row]) => ({ x: column * step, y: row * step - GAP, ...AVATAR, isShrunk: true }))
+    .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
+});
 
-// Hiding a position is worse than covering as much of a label.
-const DOT_WEIGHT = 8;
+// Hiding a position or a place's name is worse than covering as much of another pin.
+const KEEP_CLEAR = 8;
 
 /**
- * A family is often in one place, so each label takes the `slot` that hides the least and stays
- * in view. Dots never move. `camera` is `{ lat, lng, metresPerPixel, width, height }`.
+ * Decides where names and pins are drawn, since a family is often all in one place. Dots never
+ * move. Each place's name gets a `shift`, and is left out where another name is in the way. Each
+ * pin gets a `slot` for its whole tag, or for its avatar alone where the tag would cover something.
+ * `camera` is `{ lat, lng, metresPerPixel, width, height }`, or null until the map has one.
  */
-export function arrangePins(pins, camera) {
-  if (!camera) return pins.map((pin) => ({ ...pin, slot: SLOTS[0], zIndex: 1 }));
+export function arrangeLabels({ pins, places = [], markers = [] }, camera) {
+  if (!camera) {
+    return {
+      pins: pins.map((pin) => ({ ...pin, slot: TAG_SLOTS[0], zIndex: 1 })),
+      names: places.map((place) => ({ ...place, shift: NAME_SHIFTS[0] })),
+    };
+  }
   const view = { x: 0, y: 0, width: camera.width, height: camera.height };
-  const dots = pins.map((pin) => {
-    const { east, north } = offsetM(camera, pin);
-    const [x, y] = [east / camera.metresPerPixel, -north / camera.metresPerPixel];
-    return { x, y, width: DOT_SIZE, height: DOT_SIZE, weight: DOT_WEIGHT };
-  });
-  const taken = [...dots];
+  const dots = pins.map((pin) => squareAt(pin, DOT_SIZE, camera));
+  const points = [...dots, ...markers.map((marker) => squareAt(marker, MARKER_SIZE, camera))];
+  const names = arrangeNames(places, points, camera);
+  const taken = [...points, ...names.map(({ box }) => box)];
 
-  return pins.map((pin, index) => {
-    const dot = dots[index];
-    const boxes = SLOTS.map(({ x, y }) => ({ ...LABEL, x: dot.x + x, y: dot.y + y, weight: 1 }));
-    const costs = boxes.map((box) => {
-      const hidden = taken.reduce((sum, other) => sum + other.weight * sharedArea(box, other), 0);
-      const inView = sharedArea(dot, view) > 0 ? sharedArea(box, view) : 0;
-      return Math.round(hidden - inView);
-    });
-    const best = costs.indexOf(Math.min(...costs));
-    taken.push(boxes[best]);
-    // Near labels are drawn over the stems of far ones.
-    return { ...pin, slot: SLOTS[best], zIndex: SLOTS.length - best };
-  });
+  const take = (dot, slot) => taken.push(boxAt(dot, slot)) && slot;
+  const costAt = (dot) => (slot) => {
+    const box = boxAt(dot, slot);
+    const outOfView =
+      sharedArea(dot, view) > 0 ? box.width * box.height - sharedArea(box, view) : 0;
+    return Math.round(covered(box, taken) + outOfView);
+  };
+  const slots = dots
+    .map((dot) => {
+      const slot = TAG_SLOTS.find((tag) => costAt(dot)(tag) === 0);
+      return slot && take(dot, slot);
+    })
+    .map((slot, at) => slot ?? take(dots[at], cheapest(AVATAR_SLOTS, costAt(dots[at]))));
+
+  // Near labels are drawn over the stems of far ones.
+  const zIndexOf = (slot) => AVATAR_SLOTS.length - AVATAR_SLOTS.indexOf(slot);
+  return {
+    pins: pins.map((pin, at) => ({ ...pin, slot: slots[at], zIndex: zIndexOf(slots[at]) })),
+    names: names.map(({ box, ...name }) => ({ ...name, zIndex: AVATAR_SLOTS.length + 2 })),
+  };
+}
+
+function arrangeNames(places, points, camera) {
+  const names = [];
+  for (const place of places) {
+    const width = Math.min(NAME.maxWidth, place.name.length * NAME.letterWidth + 2 * NAME.padding);
+    const centre = { ...squareAt(place, NAME.height, camera), width };
+    const boxFor = (shift) => ({ ...centre, y: centre.y + shift });
+    const free = NAME_SHIFTS.filter((shift) =>
+      names.every(({ box }) => sharedArea(boxFor(shift), box) === 0),
+    );
+    const shift = cheapest(free, (option) => covered(boxFor(option), points));
+    if (shift) names.push({ ...place, shift, box: boxFor(shift) });
+  }
+  return names;
+}
+
+function cheapest(options, costOf) {
+  const costs = options.map(costOf);
+  return options[costs.indexOf(Math.min(...costs))];
+}
+
+function squareAt(point, size, camera) {
+  const { east, north } = offsetM(camera, point);
+  const [x, y] = [east / camera.metresPerPixel, -north / camera.metresPerPixel];
+  return { x, y, width: size, height: size, weight: KEEP_CLEAR };
+}
+
+function boxAt(dot, slot) {
+  return { ...slot, x: dot.x + slot.x, y: dot.y + slot.y, weight: 1 };
+}
+
+function covered(box, others) {
+  return others.reduce((sum, other) => sum + other.weight * sharedArea(box, other), 0);
 }
 
 /** The smallest box around a dot and its label, with where the dot is inside it. */
-export function pinFrame({ x, y }) {
-  const [width, dotX] = span(x, LABEL.width);
-  const [height, dotY] = span(y, LABEL.height);
+export function pinFrame(slot) {
+  const [width, dotX] = span(slot.x, slot.width);
+  const [height, dotY] = span(slot.y, slot.height);
   return { width, height, dotX, dotY, shift: { x: width / 2 - dotX, y: height / 2 - dotY } };
 }
 

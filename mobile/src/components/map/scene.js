@@ -1,5 +1,5 @@
 import { spacing } from '../../theme';
-import { arrangePins, LABEL } from './pinLayout';
+import { arrangeLabels, TAG } from './pinLayout';
 
 export const PATH_WIDTH = 4;
 
@@ -28,15 +28,14 @@ export function sceneOf(content, colors, camera) {
     color: colors.accent,
     outline: 1.5,
   }));
-  const labelRoom = LABEL.height + spacing.xl;
-  const side = pins.length > 0 ? LABEL.width / 2 + spacing.sm : spacing.xl;
+  const labelRoom = TAG.height + spacing.xl;
+  const side = pins.length > 0 ? TAG.width / 2 + spacing.sm : spacing.xl;
 
   return {
-    pins: arrangePins(pins, camera),
+    ...arrangeLabels({ pins, markers, places: circles.filter(({ name }) => name) }, camera),
     discs: [...placeDiscs, ...accuracyDiscs],
     markers,
     lines: lines.filter(({ points }) => points.length > 1),
-    names: circles.filter(({ name }) => name),
     targets: [focus, everything, center && [center]].find((list) => list?.length > 0) ?? [],
     margins: {
       top: pins.length > 0 ? labelRoom : spacing.xl,

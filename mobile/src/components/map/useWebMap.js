@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { logFailure } from '../../api/logFailure';
 import { useAppearance } from '../../context/AppearanceContext';
 import { loadMapLibre } from './loadMapLibre';
-import { loadStreetStyle } from './streetStyle';
 
 const FLAT_MAP = {
   zoom: 1,
@@ -15,10 +14,9 @@ const FLAT_MAP = {
 
 /** Starts MapLibre in `container`. `view` is `{ maplibre, map }` once it can be drawn on. */
 export function useWebMap(container, label) {
-  const { colors, isDark } = useAppearance();
+  const { colors } = useAppearance();
   const [view, setView] = useState(null);
   const [failed, setFailed] = useState(false);
-  const [streets, setStreets] = useState(null);
 
   useEffect(() => {
     let wanted = true;
@@ -53,15 +51,5 @@ export function useWebMap(container, label) {
     container.current.style.setProperty('--credit-ink', colors.supporting);
   }, [container, colors]);
 
-  useEffect(() => {
-    let wanted = true;
-    loadStreetStyle(isDark)
-      .then((loaded) => wanted && setStreets(loaded))
-      .catch(logFailure('load the streets'));
-    return () => {
-      wanted = false;
-    };
-  }, [isDark]);
-
-  return { view, failed, streets };
+  return { view, failed };
 }

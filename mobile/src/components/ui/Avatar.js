@@ -1,13 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
-import { avatarColor, fonts, radius } from '../../theme';
+import { useFamily } from '../../context/FamilyContext';
+import { fonts, radius } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 
 /** A member's initial, or `icon`, on their own colour. `ring` is a tone. */
 export default function Avatar({ member, size = 48, icon, ring, muted }) {
   const { colors } = useAppearance();
-  const backgroundColor = muted ? colors.mutedAvatar : avatarColor(colors, member.id);
+  const ownColor =
+    colors.avatars[colorNumberOf(member.id, useFamily().members) % colors.avatars.length];
+  const backgroundColor = muted ? colors.mutedAvatar : ownColor;
   const [initial = ''] = member.displayName;
   const face = (
     <View aria-hidden style={[styles.face, { width: size, height: size, backgroundColor }]}>
@@ -35,6 +38,13 @@ export default function Avatar({ member, size = 48, icon, ring, muted }) {
       {face}
     </View>
   );
+}
+
+/** Members take colours in the order they joined. Anyone else's colour comes from their id. */
+function colorNumberOf(id, members) {
+  const own = members.find((member) => member.id === id);
+  if (!own) return [...id].reduce((sum, character) => sum + character.codePointAt(0), 0);
+  return members.filter((other) => other.createdAt + other.id < own.createdAt + own.id).length;
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,10 @@ export default {
     showEveryone: 'Show everyone',
     lastKnown: 'Showing the last known positions.',
     notUpdating: 'Positions are not updating',
+    noStreets:
+      'This map has no streets yet. Whoever runs the server can add them with “npm run region”.',
+    noStreetsSeen: 'Hide this note',
+    noKey: 'This build has no Google Maps key, so the map cannot be drawn. Everything else works.',
     cannotDraw: 'The map could not be drawn. Check your connection and reload the page.',
   },
   member: {
@@ -20,10 +24,9 @@ export default {
     batteryLevel: '%{percent}% battery',
     percent: '%{percent}%',
     map: 'Map showing %{name}',
-    currentPlace: 'At %{place}',
-    lastPlace: 'Last at %{place}',
     since: 'Since %{since}',
     lastPosition: 'Last position',
+    lastPositionNear: 'Last position: %{address}',
     within: 'within %{distance}',
     accuracyUnknown: 'accuracy unknown',
     lastHeard: 'Last heard from',
