@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/withTwoBackends.mjs */
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { moveToServer } from '../src/api/credentials';
 import { currentServer } from '../src/api/serverAddress';
 import { readStored } from '../src/api/storage';
@@ -8,9 +8,9 @@ import { openApp } from './support/app';
 const { url: builtIn, dana, other } = global.stage;
 const INVITE_PATH = `join/${other.invite.code}?server=${encodeURIComponent(other.url)}`;
 
-const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
-const type = async (label, text) =>
-  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+// A handler may wait for an answer to its own question, so its result is not awaited.
+const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function enterServer(text) {
   await openApp({ path: '' });
