@@ -6,6 +6,7 @@ import {
   idField,
   nameField,
   platformField,
+  textField,
 } from './inputs.js';
 
 export const childProfileInput = z.object({ displayName: nameField, birthYear: birthYearField });
@@ -15,7 +16,11 @@ export const newChildInput = childProfileInput.extend({
   hasTurned13: flagField.optional(),
 });
 
-export const deviceLinkInput = z.object({ code: codeField, platform: platformField });
+export const deviceLinkInput = z.object({
+  code: codeField,
+  platform: platformField,
+  requestId: textField(1, 200).optional(),
+});
 
 /** Whether what a guardian typed to confirm a deletion is the child's name. */
 export function confirmsName(typed, displayName) {

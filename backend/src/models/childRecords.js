@@ -1,4 +1,4 @@
-// What an export or a review lists about one member, beside their points and place events.
+// These are what an export or a review lists about one member, beside their points and place events.
 
 export function listConsentsOf(db, memberId) {
   return db
@@ -20,7 +20,16 @@ export function listPickupsTo(db, memberId, since) {
     .execute();
 }
 
-export function listRidesOf(db, memberId) {
+export async function countRidesOf(db, memberId) {
+  const { count } = await db
+    .selectFrom('legRiders')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('riderMemberId', '=', memberId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export function listRidesOf(db, memberId, { last, limit }) {
   return db
     .selectFrom('legRiders')
     .innerJoin('legs', 'legs.id', 'legRiders.legId')
@@ -32,8 +41,45 @@ export function listRidesOf(db, memberId) {
       'windowStart',
       'windowEnd',
       'state',
+      'mark',
+      'markedAt',
     ])
     .where('riderMemberId', '=', memberId)
+    .$if(Boolean(last), (query) =>
+      query.where((eb) =>
+        eb(eb.refTuple('windowStart', 'legId'), '>', eb.tuple(last.windowStart, last.legId)),
+      ),
+    )
     .orderBy('windowStart')
+    .orderBy('legId')
+    .limit(limit)
+    .execute();
+}
+
+export function listHiddenSpansOf(db, memberId, since) {
+  return db
+    .selectFrom('hiddenSpans')
+    .select(['viewerMemberId', 'startAt', 'endAt'])
+    .where('subjectMemberId', '=', memberId)
+    .where('endAt', '>', since)
+    .orderBy('startAt')
+    .execute();
+}
+
+/** Other people's alerts that name a member. Arrivals are left out, as they repeat place events. */
+export function listAlertsNaming(db, memberId, since, { last, limit }) {
+  return db
+    .selectFrom('alerts')
+    .select(['id', 'title', 'body', 'data', 'at'])
+    .where('aboutMemberId', '=', memberId)
+    .where((eb) => eb('needsPlaces', '=', eb.lit(0)))
+    .where('memberId', '!=', memberId)
+    .where('at', '>=', last?.at ?? since + 1)
+    .$if(Boolean(last), (query) =>
+      query.where((eb) => eb(eb.refTuple('at', 'id'), '>', eb.tuple(last.at, last.id))),
+    )
+    .orderBy('at')
+    .orderBy('id')
+    .limit(limit)
     .execute();
 }

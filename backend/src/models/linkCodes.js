@@ -12,8 +12,31 @@ export function findLinkCode(db, codeHash) {
     .executeTakeFirst();
 }
 
-export async function markLinkCodeUsed(db, id, usedAt) {
-  await db.updateTable('deviceLinkCodes').set({ usedAt }).where('id', '=', id).execute();
+/** The child's newest code, used or not. Making it revoked all the others. */
+export function findCurrentLinkCode(db, memberId) {
+  return db
+    .selectFrom('deviceLinkCodes')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where('revoked', '=', 0)
+    .executeTakeFirst();
+}
+
+export async function markLinkCodeUsed(db, id, { usedAt, deviceId, requestHash }) {
+  await db
+    .updateTable('deviceLinkCodes')
+    .set({ usedAt, deviceId, requestHash })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function forgetLinkRequest(db, memberId, deviceId) {
+  await db
+    .updateTable('deviceLinkCodes')
+    .set({ requestHash: null })
+    .where((eb) => eb.and({ memberId, deviceId }))
+    .where('requestHash', 'is not', null)
+    .execute();
 }
 
 export async function revokeLinkCodes(db, memberId) {

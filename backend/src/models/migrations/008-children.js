@@ -30,4 +30,7 @@ export async function up(db) {
   // The device that used the code, and the hash of the secret with which it may ask again.
   await addColumn(db, 'deviceLinkCodes', 'deviceId', optional(TEXT));
   await addColumn(db, 'deviceLinkCodes', 'requestHash', optional(TEXT));
+
+  // An export reads the alerts that name a child a page at a time.
+  await createIndex(db, 'alerts', ['aboutMemberId', 'at'], { where: '"needsPlaces" = 0' });
 }

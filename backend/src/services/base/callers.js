@@ -1,5 +1,6 @@
 import { forbidden, notFound, Refusal } from '../../errors.js';
 import { selectCaller } from '../../models/devices.js';
+import { forgetLinkRequest } from '../../models/linkCodes.js';
 import { findMember } from '../../models/members.js';
 
 /**
@@ -9,6 +10,8 @@ import { findMember } from '../../models/members.js';
 export async function identify(ctx, deviceId) {
   const [caller] = await selectCaller(ctx.db, { deviceId });
   if (!caller) throw deviceRemoved();
+  // A call shows that a child's device got its token, so the link may not be asked for again.
+  if (caller.role === 'child') await forgetLinkRequest(ctx.db, caller.memberId, deviceId);
   return caller;
 }
 

@@ -1,38 +1,29 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { RETENTION_MS } from '@family/common/limits';
 import { toIso } from '@family/common/time';
-import { listConsentsOf, listPickupsTo, listRidesOf } from '../../models/childRecords.js';
-import { listDevices } from '../../models/devices.js';
-import { listPlaceEventRows, selectPlacesOfFamilies } from '../../models/places.js';
+import { countRidesOf } from '../../models/childRecords.js';
 import { countPointsBetween, selectPoints, SPANS_PER_COUNT } from '../../models/points.js';
-import { readInbox } from '../alerts/alerts.js';
 import { ownChild } from '../base/callers.js';
-import { consentView } from '../consent/consents.js';
 import { daysBack } from '../base/days.js';
-import { locationView, memberView, placeEventView, placeView } from '../base/views.js';
-import { describeVisibility } from '../visibility/visibility.js';
+import { jsonPieces, mapPages } from '../base/jsonPieces.js';
+import { placeEventView } from '../base/views.js';
+import { placeEventPages } from '../places/placeHistory.js';
+import { keptSince, pointView, readRecords } from './childRecords.js';
 
-// A guardian's right to review a child's data does not depend on any visibility switch.
-
-const POINTS_PER_CHUNK = 2000;
 const POINTS_PER_REVIEW = 500;
 
-const pointView = (point) => ({ id: point.id, memberId: point.memberId, ...locationView(point) });
-const keptSince = (ctx) => ctx.clock.now() - RETENTION_MS;
+const sumOf = (counts) => counts.reduce((sum, count) => sum + count, 0);
 
-function withIsoTimes(row, ...columns) {
-  return { ...row, ...Object.fromEntries(columns.map((column) => [column, toIso(row[column])])) };
-}
-
-async function readRecords(ctx, child) {
-  const since = keptSince(ctx);
-  return {
-    events: await listPlaceEventRows(ctx.db, child.id, since),
-    consents: await listConsentsOf(ctx.db, child.id),
-    devices: await listDevices(ctx.db, child.id),
-    pickups: await listPickupsTo(ctx.db, child.id, since),
-    rides: await listRidesOf(ctx.db, child.id),
-  };
+/** The events come oldest first, and the days newest first. */
+async function countEventsByDay(ctx, memberId, days, after) {
+  const counts = days.map(() => 0);
+  let index = days.length - 1;
+  for await (const events of placeEventPages(ctx, { memberId, after, upTo: days[0].end - 1 })) {
+    for (const { at } of events) {
+      while (at >= days[index].end) index -= 1;
+      counts[index] += 1;
+    }
+  }
+  return counts;
 }
 
 /** How much is kept about a child, in all and for each day of `timeZone` that has any. */
@@ -49,22 +40,33 @@ export async function summarizeChildData(ctx, caller, memberId, timeZone) {
     pointCounts.push(...(await countPointsBetween(ctx.db, memberId, times)));
     await letOthersRun();
   }
+  const eventCounts = await countEventsByDay(ctx, memberId, allDays, since);
   const days = allDays
     .map(({ start, end }, index) => ({
       from: toIso(start),
       until: toIso(end),
       points: pointCounts[index],
-      events: records.events.filter(({ at }) => at >= start && at < end).length,
+      events: eventCounts[index],
     }))
     .filter(({ points, events }) => points + events > 0);
-  const points = pointCounts.reduce((sum, count) => sum + count, 0);
   const counts = Object.fromEntries(
     Object.entries(records).map(([name, rows]) => [name, rows.length]),
   );
-  return { counts: { points, ...counts }, days };
+  return {
+    counts: {
+      points: sumOf(pointCounts),
+      events: sumOf(eventCounts),
+      rides: await countRidesOf(ctx.db, memberId),
+      ...counts,
+    },
+    days,
+  };
 }
 
-/** A child's place events and first points from one time until another. `more` marks a cut. */
+/**
+ * A child's first points and all their place events from one time until another, as pieces of JSON
+ * text. `more` says that there are later points.
+ */
 export async function reviewChildData(ctx, caller, memberId, { from, until }) {
   await ownChild(ctx, caller, memberId);
   const after = Math.max(from - 1, keptSince(ctx));
@@ -74,52 +76,12 @@ export async function reviewChildData(ctx, caller, memberId, { from, until }) {
     upTo: until - 1,
     limit: POINTS_PER_REVIEW + 1,
   });
-  const events = await listPlaceEventRows(ctx.db, memberId, after);
-  return {
-    points: points.slice(0, POINTS_PER_REVIEW).map(pointView),
-    more: points.length > POINTS_PER_REVIEW,
-    events: events.filter(({ at }) => at < until).map(placeEventView),
-  };
-}
-
-/** Everything about a child, as pieces of one JSON text, so that memory does not grow with it. */
-export async function exportChildData(ctx, caller, memberId) {
-  const child = await ownChild(ctx, caller, memberId);
-  const { events, consents, devices, pickups, rides } = await readRecords(ctx, child);
-  const places = await selectPlacesOfFamilies(ctx.db, { familyIds: [child.familyId] });
-  return withPoints(ctx, child, {
-    exportedAt: toIso(ctx.clock.now()),
-    profile: memberView(child),
-    events: events.map(placeEventView),
-    places: places.map(placeView),
-    consent: consents.map((consent) => ({ ...consentView(consent), paymentUrl: undefined })),
-    devices: devices.map(({ id, platform, status, linkedAt }) => ({
-      id,
-      platform,
-      status,
-      linkedAt: toIso(linkedAt),
-    })),
-    pickups: pickups.map((pickup) => withIsoTimes(pickup, 'startedAt', 'endedAt')),
-    rides: rides.map((ride) => withIsoTimes(ride, 'windowStart', 'windowEnd')),
-    viewers: (await describeVisibility(ctx, child)).viewers,
-    alerts: await readInbox(ctx, child.id),
-  });
-}
-
-async function* withPoints(ctx, child, rest) {
-  yield `${JSON.stringify(rest).slice(0, -1)},"points":[`;
-  const range = {
-    memberId: child.id,
-    after: keptSince(ctx),
-    upTo: Number.MAX_SAFE_INTEGER,
-    limit: POINTS_PER_CHUNK,
-  };
-  for (let separator = ''; ; separator = ',') {
-    const points = await selectPoints(ctx.db, range);
-    if (points.length === 0) break;
-    yield separator + JSON.stringify(points.map(pointView)).slice(1, -1);
-    range.after = points.at(-1).recordedAt;
-    await letOthersRun();
-  }
-  yield ']}';
+  const events = placeEventPages(ctx, { memberId, after, upTo: until - 1 });
+  return jsonPieces(
+    {
+      points: points.slice(0, POINTS_PER_REVIEW).map(pointView),
+      more: points.length > POINTS_PER_REVIEW,
+    },
+    { events: mapPages(events, placeEventView) },
+  );
 }

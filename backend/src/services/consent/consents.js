@@ -13,6 +13,7 @@ import {
 import { lockFamily } from '../../models/families.js';
 import { revokeLinkCodes } from '../../models/linkCodes.js';
 import { findMember, updateMember } from '../../models/members.js';
+import { lockFamilyStates } from '../../models/trackingStates.js';
 import { tellFamilyChanged } from '../base/announcements.js';
 import { relative, ownChild } from '../base/callers.js';
 import { spendCardCheck } from './cardCheckLimit.js';
@@ -21,6 +22,8 @@ import { isBeingDeleted, payerOf } from './consentRules.js';
 import { followPoll } from './consentWatch.js';
 import { revokeDevices } from '../accounts/devices.js';
 import { transact } from '../base/work.js';
+import { announceModes } from '../location/trackingModes.js';
+import { endPickupsOf } from '../pickups/pickupProgress.js';
 
 export function consentView(consent) {
   const { state } = consent;
@@ -158,15 +161,19 @@ export async function takeBackTestConsents(ctx) {
   }
 }
 
-/** Ends a verified consent: the child stops sharing, and their device and codes stop working. */
+/** Ends a verified consent: the child's sharing and pickups end, and their device and codes stop working. */
 function takeBack(ctx, consent, failureReason) {
   return transact(ctx, async (ctx) => {
     const child = await findMember(ctx.db, consent.childMemberId);
     if (!child) return;
     await lockFamily(ctx.db, child.familyId);
+    // An upload locks the child's state before anything else, so this must do the same.
+    await lockFamilyStates(ctx.db, child.familyId);
     const ending = { state: 'failed', failureReason, withdrawnAt: ctx.clock.now() };
     if (!(await moveConsent(ctx.db, consent.id, { state: 'verified' }, ending))) return;
     await updateMember(ctx.db, child.id, { consentStatus: 'pending' });
+    await endPickupsOf(ctx, [child]);
+    await announceModes(ctx, [child.id]);
     await revokeLinkCodes(ctx.db, child.id);
     await revokeDevices(ctx, { memberId: child.id });
     await tellFamilyChanged(ctx, child.familyId);

@@ -15,6 +15,11 @@ export default {
     OWN_GUARDIAN,
     (f) => ({ ...child(f), query: { from: tomorrow(-48), until: tomorrow(0) } }),
   ],
+  'GET /members/:id/day': [
+    OWN_GUARDIAN,
+    (f) => ({ ...child(f), query: { from: tomorrow(-36), until: tomorrow(-12) } }),
+  ],
+  'GET /members/:id/link': [OWN_GUARDIAN, child],
   'GET /members/:id/export': [OWN_GUARDIAN, child],
   'POST /members/:id/link-codes': [OWN_GUARDIAN, child],
   'POST /devices/link': [
