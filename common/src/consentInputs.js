@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idField } from './inputs.js';
 
 /** Stored with each consent. Raise it whenever the notice or the privacy policy changes meaning. */
-export const NOTICE_VERSION = 1;
+export const NOTICE_VERSION = 2;
 
 export const consentInput = z.object({
   childMemberId: idField,

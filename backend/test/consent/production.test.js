@@ -115,7 +115,13 @@ test("the privacy policy is public, and shows the operator's details as text", a
   assert.match(await createClient(scene.backend).get('/privacy'), /no contact details/);
   const page = await createClient((await goLive(t, scene)).live).get('/privacy');
   assert.match(page, /Reed &amp; &lt;b&gt;Sons/);
-  for (const text of ['privacy@family.example', '+1 555 0100', '1 Elm Street', '90 days']) {
+  for (const text of [
+    'privacy@family.example',
+    '+1 555 0100',
+    '1 Elm Street',
+    '90 days',
+    'one stop',
+  ]) {
     assert.ok(page.includes(text), text);
   }
 });
