@@ -73,7 +73,7 @@ test('acceptance check 5: a new device takes over, and the old one says it was r
 
   await button(page.getByRole('dialog'), 'Cancel').click();
   assert.equal((await child.request('GET', '/me')).status, 200);
-  await button(page, 'Make a code').click();
+  await button(page, /Set up a new device/).click();
   await button(page, 'Remove it and make a code').click();
   const link = await page.getByTestId('device-link').innerText();
   await pasteOn((await phone({ at: SCHOOL, path: 'link' })).page, link);
@@ -196,6 +196,8 @@ test("acceptance check 12: a child's data is reviewed, exported and deleted", as
   assert.equal(await page.getByTestId('count-points').innerText(), '502');
 
   await button(page, /502 positions/).click();
+  await page.getByRole('heading', { name: 'Mia’s day' }).waitFor();
+  await button(page, 'Show all 502 positions').click();
   await page.getByText('47.14100, 9.52150').first().waitFor();
   await page.getByText('Arrived at School').last().waitFor();
   const scrollTo = (target) =>
@@ -209,10 +211,12 @@ test("acceptance check 12: a child's data is reviewed, exported and deleted", as
   await button(page, 'Show later positions').click();
   await scrollTo(page.getByText('47.16500, 9.50900').first());
   await button(page, /^Back$/).click();
+  await page.getByRole('heading', { name: 'Mia’s day' }).waitFor();
+  await button(page, /^Back$/).click();
 
   const download = page.waitForEvent('download');
   await button(page, /Export/).click();
-  assert.match((await download).suggestedFilename(), /\.json$/);
+  assert.match((await download).suggestedFilename(), /^Mia-data-[\d-]{10}\.json$/);
   const { profile, points, events, places } = JSON.parse(
     await readFile(await (await download).path()),
   );

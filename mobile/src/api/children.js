@@ -1,4 +1,3 @@
-import { MINUTE } from '@family/common/time';
 import { api } from './client';
 
 export async function addChild(input) {
@@ -13,9 +12,9 @@ export function deleteChild(memberId, confirmName) {
   return api.delete(`/members/${memberId}`, { data: { confirmName } });
 }
 
-export async function fetchLinkedDeviceId(memberId) {
-  const { members } = await api.get('/members');
-  return members.find(({ id }) => id === memberId)?.deviceId ?? null;
+/** Gives `{ consentStatus, deviceId, code }`, where `code` is the child's newest, or null. */
+export function fetchLink(memberId) {
+  return api.get(`/members/${memberId}/link`);
 }
 
 export function createLinkCode(memberId) {
@@ -34,6 +33,6 @@ export function fetchChildHistory(memberId, from, until) {
   return api.get(`/members/${memberId}/history`, { params: { from, until } });
 }
 
-export function fetchChildExport(memberId) {
-  return api.get(`/members/${memberId}/export`, { timeout: 3 * MINUTE });
+export function fetchChildDay(memberId, from, until) {
+  return api.get(`/members/${memberId}/day`, { params: { from, until } });
 }

@@ -1,6 +1,7 @@
 import { SECOND } from '@family/common/time';
 import { useEffect, useState } from 'react';
 import { fetchChildConsent, pollConsent, returnToConsent, startConsent } from '../api/consents';
+import { useSession } from '../context/SessionContext';
 import { openPaymentPage } from '../utils/paymentPage';
 import { useAction } from './useAction';
 import { useLatest } from './useLatest';
@@ -15,6 +16,7 @@ const OPEN_STATES = ['created', 'authorized', 'voided'];
  * nothing that closing it could lose. `wasOpen` says that this screen saw the check under way.
  */
 export function useConsentCheck(memberId) {
+  const { member: me } = useSession();
   const onScreen = useOnScreen();
   const resource = useResource(() => fetchChildConsent(memberId), { events: ['family:changed'] });
   const [pagesClosed, setPagesClosed] = useState(0);
@@ -52,10 +54,12 @@ export function useConsentCheck(memberId) {
   }, [openId, onScreen, pagesClosed, show, reload]);
 
   const start = useAction(async () => show(await startConsent(memberId)));
+  const isPayer = consent?.payerMemberId === me.id;
   const pay = useAction(async () => {
-    await openPaymentPage(consent.paymentUrl);
+    // A start makes this guardian the payer. A browser would block a popup that waited for it.
+    await Promise.all([openPaymentPage(consent.paymentUrl), isPayer || start.run()]);
     setPagesClosed((count) => count + 1);
   });
 
-  return { resource, consent, wasOpen, start, pay, pollError: openId && pollError };
+  return { resource, consent, wasOpen, isPayer, start, pay, pollError: openId && pollError };
 }

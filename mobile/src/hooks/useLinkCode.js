@@ -1,25 +1,51 @@
 import { LINK_CODE_LIFETIME_MS } from '@family/common/limits';
 import { useEffect, useState } from 'react';
-import { createLinkCode, fetchLinkedDeviceId } from '../api/children';
+import { createLinkCode, fetchLink } from '../api/children';
+import { useFamily } from '../context/FamilyContext';
 import { useFeedback } from '../context/FeedbackContext';
+import { useSession } from '../context/SessionContext';
 import { t } from '../i18n';
 import { useAction } from './useAction';
+import { useResource } from './useResource';
 
-/** Makes a child's link code at once, and again on `make.run`. It asks before removing a device. */
-export function useLinkCode(child) {
+/**
+ * Makes a child's link code at once, and again on `make.run`. It first asks about a device or
+ * another guardian's code that this would end. `onCancel` is called for a no with nothing on show.
+ * `outcome` is null while the code stands, and then 'linked', 'replaced', 'cancelled' or 'noConsent'.
+ */
+export function useLinkCode(child, onCancel) {
   const { confirm } = useFeedback();
+  const { member: me } = useSession();
+  const { members } = useFamily();
   const [code, setCode] = useState(null);
+  // With a new key, an answer from before the code was made cannot be taken for its end.
+  const link = useResource(() => fetchLink(child.id), {
+    key: code?.id,
+    events: ['family:changed'],
+  });
+
+  function wordsFor(newest) {
+    const maker = members.find(({ id }) => id === newest?.createdByMemberId);
+    return {
+      name: child.displayName,
+      guardian: maker?.displayName ?? t('deviceSetup.someGuardian'),
+    };
+  }
 
   const make = useAction(
     async () => {
-      // Asked of the server, since what this phone has saved may be from before a device was linked.
-      const replacedId = await fetchLinkedDeviceId(child.id);
-      if (replacedId && !(await confirm(replaceQuestion(child.displayName)))) return;
+      const current = await fetchLink(child.id);
+      if (current.consentStatus !== 'verified') return link.setData(current);
+      const isOthersCode = current.code?.usable && current.code.createdByMemberId !== me.id;
+      const ended = current.deviceId ? 'device' : isOthersCode && 'code';
+      if (ended && !(await confirm(question(ended, wordsFor(current.code))))) {
+        return code ? undefined : onCancel();
+      }
       setCode(null);
-      // Counted on this phone's clock, so that a wrong clock does no harm.
+      // The time is counted on this phone's clock, so that a wrong clock does no harm.
       const expiresAt = Date.now() + LINK_CODE_LIFETIME_MS;
-      const { url } = await createLinkCode(child.id);
-      setCode({ url, expiresAt, replacedId });
+      const { id, url } = await createLinkCode(child.id);
+      return setCode({ id, url, expiresAt });
     },
     { inline: true },
   );
@@ -29,15 +55,23 @@ export function useLinkCode(child) {
     run();
   }, [run]);
 
-  const isLinked = Boolean(code && child.deviceId && child.deviceId !== code.replacedId);
-  return { code, isLinked, make };
+  return { code, make, outcome: outcomeOf(code, link.data), words: wordsFor(link.data?.code) };
 }
 
-function replaceQuestion(name) {
+function outcomeOf(code, link) {
+  if (!link) return null;
+  if (link.consentStatus !== 'verified') return 'noConsent';
+  if (!code) return null;
+  if (link.deviceId) return 'linked';
+  if (!link.code) return 'cancelled';
+  return link.code.id === code.id ? null : 'replaced';
+}
+
+function question(ended, words) {
   return {
-    title: t('deviceSetup.replaceTitle', { name }),
-    message: t('deviceSetup.replaceMessage', { name }),
-    confirmLabel: t('deviceSetup.replace'),
+    title: t(`deviceSetup.ending.${ended}.title`, words),
+    message: t(`deviceSetup.ending.${ended}.message`, words),
+    confirmLabel: t(`deviceSetup.ending.${ended}.confirm`),
     danger: true,
   };
 }

@@ -1,6 +1,7 @@
 import AddChildScreen from '../screens/AddChildScreen';
 import ChildDataScreen from '../screens/ChildDataScreen';
 import ChildDayScreen from '../screens/ChildDayScreen';
+import ChildPointsScreen from '../screens/ChildPointsScreen';
 import ConsentScreen from '../screens/ConsentScreen';
 import DeviceRemovedScreen from '../screens/DeviceRemovedScreen';
 import DeviceSetupScreen from '../screens/DeviceSetupScreen';
@@ -16,6 +17,7 @@ export const childScreens = [
   forGuardians('DeviceSetup', DeviceSetupScreen, 'members/:memberId/device'),
   forGuardians('ChildData', ChildDataScreen, 'members/:memberId/data'),
   forGuardians('ChildDay', ChildDayScreen, 'members/:memberId/day'),
+  forGuardians('ChildPoints', ChildPointsScreen, 'members/:memberId/points'),
   {
     name: 'LinkDevice',
     component: LinkDeviceScreen,

@@ -15,7 +15,7 @@ import { newId } from '../utils/newId';
 
 export default function AddChildScreen({ navigation }) {
   const { refreshFamily } = useFamily();
-  // Made here, so that sending again after a lost reply adds no twin.
+  // The id is made here, so that sending again after a lost reply adds no twin.
   const [id] = useState(newId);
   const form = useForm({
     schema: newChildInput,

@@ -1,9 +1,4 @@
-import { deviceLinkInput } from '@family/common/childInputs';
 import { useState } from 'react';
-import { Platform } from 'react-native';
-import { linkDevice } from '../api/children';
-import { logFailure } from '../api/logFailure';
-import { signOut } from '../api/session';
 import Banner from '../components/ui/Banner';
 import Button from '../components/ui/Button';
 import QrScanner from '../components/children/QrScanner';
@@ -12,36 +7,34 @@ import LoadingState from '../components/ui/LoadingState';
 import OnboardingFrame from '../components/accounts/OnboardingFrame';
 import OpenInAppButton from '../components/accounts/OpenInAppButton';
 import Text from '../components/ui/Text';
-import { useFeedback } from '../context/FeedbackContext';
-import { useSession } from '../context/SessionContext';
 import { useAction } from '../hooks/useAction';
+import { useDeviceLinking } from '../hooks/useDeviceLinking';
 import { t } from '../i18n';
-import { flushQueue } from '../tracking';
-import { deviceCodeIn } from '../utils/links';
+import { readLink } from '../utils/links';
 
 /** Makes this a child's device. A link that opened the app does nothing until it is tapped. */
 export default function LinkDeviceScreen({ navigation, route }) {
-  const { account, member, startSession } = useSession();
-  const { confirm } = useFeedback();
+  const linking = useDeviceLinking();
   const [pasted, setPasted] = useState('');
   const [isScanning, setIsScanning] = useState(true);
-  const givenCode = route.params?.code;
-  const holder = (member ?? account)?.displayName;
+  const [tried, setTried] = useState(null);
+  const { code, server } = route.params ?? {};
+  // A link that was tapped in a message may have taken the sentence's full stop along.
+  const givenCode = code && (readLink(`/link/${code}`)?.code ?? code);
+  const { holder } = linking;
 
   const link = useAction(
-    async (code) => {
+    async (found) => {
       setIsScanning(false);
-      const { data: input } = deviceLinkInput.safeParse({ code, platform: Platform.OS });
-      if (!input) throw new Error(t('linkDevice.notOurs'));
-      if (holder && !(await confirm(takeOverQuestion(holder)))) return;
-      if (member) await flushQueue().catch(logFailure('upload before linking'));
-      const { deviceToken } = await linkDevice(input);
-      if (account) await signOut().catch(logFailure('sign out before linking'));
-      await startSession({ deviceToken });
+      setTried(found);
+      if (found?.kind !== 'link') throw new Error(t('linkDevice.notOurs'));
+      await linking.link(found);
     },
     { inline: true },
   );
-  const linkFrom = (text) => link.run(deviceCodeIn(text));
+  const linkFrom = (text) => link.run(readLink(text));
+  // With no answer the link may have been made, and sending the request again finishes it.
+  const isUnanswered = link.error?.offline || link.error?.status >= 500;
 
   function scanAgain() {
     navigation.setParams({ code: undefined });
@@ -57,7 +50,12 @@ export default function LinkDeviceScreen({ navigation, route }) {
     >
       {holder && <Banner message={t('linkDevice.inUse', { name: holder })} />}
       {link.error && !isScanning && (
-        <Banner tone="danger" title={t('linkDevice.refused')} message={link.error.message} />
+        <Banner
+          tone="danger"
+          title={t(isUnanswered ? 'linkDevice.unfinished' : 'linkDevice.refused')}
+          message={link.error.message}
+          action={isUnanswered && { label: t('common.retry'), onPress: () => link.run(tried) }}
+        />
       )}
       {givenCode ? (
         <>
@@ -65,7 +63,7 @@ export default function LinkDeviceScreen({ navigation, route }) {
           <Button
             label={t('linkDevice.link')}
             busy={link.busy}
-            onPress={() => link.run(givenCode)}
+            onPress={() => link.run({ kind: 'link', code: givenCode, server })}
           />
           {link.error && <Button variant="link" label={t('linkDevice.scan')} onPress={scanAgain} />}
         </>
@@ -96,13 +94,4 @@ export default function LinkDeviceScreen({ navigation, route }) {
       )}
     </OnboardingFrame>
   );
-}
-
-function takeOverQuestion(name) {
-  return {
-    title: t('linkDevice.takeOverTitle'),
-    message: t('linkDevice.inUse', { name }),
-    confirmLabel: t('linkDevice.takeOver'),
-    danger: true,
-  };
 }

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { startOfToday } from 'date-fns/startOfToday';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useSession } from '../../context/SessionContext';
 import { t } from '../../i18n';
 import WithdrawConsentRow from '../consent/WithdrawConsentRow';
@@ -18,10 +20,23 @@ export default function ChildActions({ member }) {
   const hasConsent = consentStatus === 'verified';
   const opens = (screen) => () => navigation.navigate(screen, { memberId: member.id });
 
+  function openToday() {
+    const [from, until] = [startOfToday(), startOfTomorrow()].map((day) => day.toISOString());
+    navigation.navigate('ChildDay', { memberId: member.id, from, until });
+  }
+
   return (
     <>
       <SectionLabel>{t('child.section')}</SectionLabel>
       <RowGroup>
+        {hasConsent && (
+          <Row
+            icon="map"
+            title={t('child.today')}
+            subtitle={t('child.todayHint')}
+            onPress={openToday}
+          />
+        )}
         <Row
           icon="shield-checkmark"
           title={t('child.consentStatus')}

@@ -1,14 +1,11 @@
 import { RETENTION_MS } from '@family/common/limits';
 import { DAY } from '@family/common/time';
-import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
-import { useEffect, useState } from 'react';
-import { fetchChildData, fetchChildExport } from '../../api/children';
-import { logFailure } from '../../api/logFailure';
-import { useAction } from '../../hooks/useAction';
+import { useState } from 'react';
+import { fetchChildData } from '../../api/children';
+import { useChildExport } from '../../hooks/useChildExport';
 import { useResource } from '../../hooks/useResource';
 import { t } from '../../i18n';
-import { discardSharedFiles, shareJsonFile } from '../../utils/shareFile';
 import Loaded from '../ui/Loaded';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
@@ -31,11 +28,7 @@ export default function ChildData({ child }) {
   const summary = useResource(() => fetchChildData(child.id, getCalendars()[0].timeZone));
   const [isDeleting, setIsDeleting] = useState(false);
 
-  const share = useAction(async () => {
-    const text = JSON.stringify(await fetchChildExport(child.id), null, 2);
-    await shareJsonFile(`child-data-${format(Date.now(), 'yyyy-MM-dd')}.json`, text);
-  });
-  useEffect(() => () => void discardSharedFiles().catch(logFailure('discard an export')), []);
+  const share = useChildExport(child);
 
   const actions = (
     <RowGroup>

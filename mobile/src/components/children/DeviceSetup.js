@@ -9,28 +9,28 @@ import Screen from '../ui/Screen';
 import Text from '../ui/Text';
 import LinkCodeCard from './LinkCodeCard';
 
+const LOOKS = {
+  linked: { icon: 'checkmark-circle', tone: 'success' },
+  noConsent: { icon: 'hand-left', tone: 'warning' },
+  replaced: { icon: 'swap-horizontal', tone: 'warning' },
+  cancelled: { icon: 'close-circle', tone: 'warning' },
+};
+
 export default function DeviceSetup({ child, isAfterConsent }) {
   const navigation = useNavigation();
-  const { code, isLinked, make } = useLinkCode(child);
-  const name = child.displayName;
-  const heading = { title: t('deviceSetup.title'), subtitle: t('consent.subtitle', { name }) };
+  const { code, make, outcome, words } = useLinkCode(child, navigation.goBack);
 
-  if (isLinked) {
-    const toMap = () => navigation.popTo('Tabs', { screen: 'Map' });
-    return (
-      <Screen {...heading}>
-        <EmptyState
-          icon="checkmark-circle"
-          tone="success"
-          title={t('deviceSetup.linkedTitle')}
-          message={t('deviceSetup.linkedMessage', { name })}
-          action={{ label: t('deviceSetup.toMap'), onPress: toMap }}
-        />
-      </Screen>
-    );
-  }
-
-  const footer = (
+  const wayOn = {
+    linked: {
+      label: t('deviceSetup.toMap'),
+      onPress: () => navigation.popTo('Tabs', { screen: 'Map' }),
+    },
+    noConsent: {
+      label: t('deviceSetup.toConsent'),
+      onPress: () => navigation.replace('Consent', { memberId: child.id }),
+    },
+  }[outcome];
+  const footer = !wayOn && (
     <Button
       label={t(code ? 'deviceSetup.regenerate' : 'deviceSetup.generate')}
       icon="refresh"
@@ -39,14 +39,26 @@ export default function DeviceSetup({ child, isAfterConsent }) {
       onPress={make.run}
     />
   );
+
   return (
-    <Screen {...heading} footer={footer}>
-      {isAfterConsent && <Banner tone="success" message={t('deviceSetup.consentGiven')} />}
-      <ErrorBanner error={make.error} />
-      {code && <LinkCodeCard name={name} code={code} />}
-      <Text variant="supporting" center>
-        {t('deviceSetup.terms', { name })}
-      </Text>
+    <Screen title={t('deviceSetup.title')} subtitle={t('consent.subtitle', words)} footer={footer}>
+      {!wayOn && <ErrorBanner error={make.error} />}
+      {outcome ? (
+        <EmptyState
+          {...LOOKS[outcome]}
+          title={t(`deviceSetup.${outcome}.title`)}
+          message={t(`deviceSetup.${outcome}.message`, words)}
+          action={wayOn}
+        />
+      ) : (
+        <>
+          {isAfterConsent && <Banner tone="success" message={t('deviceSetup.consentGiven')} />}
+          {code && <LinkCodeCard name={child.displayName} code={code} />}
+          <Text variant="supporting" center>
+            {t('deviceSetup.terms', words)}
+          </Text>
+        </>
+      )}
     </Screen>
   );
 }

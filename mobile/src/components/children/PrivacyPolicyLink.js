@@ -1,11 +1,11 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { serverAddress } from '../../api/serverAddress';
+import { currentServer } from '../../api/serverAddress';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import Button from '../ui/Button';
 
 export default function PrivacyPolicyLink() {
-  const open = useAction(() => openBrowserAsync(`${serverAddress}/privacy`));
+  const open = useAction(() => openBrowserAsync(`${currentServer()}/privacy`));
   return (
     <Button variant="link" icon="open-outline" label={t('notice.policy')} onPress={open.run} />
   );

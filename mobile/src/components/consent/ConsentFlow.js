@@ -5,6 +5,7 @@ import { useSession } from '../../context/SessionContext';
 import { useConsentCheck } from '../../hooks/useConsentCheck';
 import { useOnScreen } from '../../hooks/useOnScreen';
 import { t } from '../../i18n';
+import PrivacyPolicyLink from '../children/PrivacyPolicyLink';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
@@ -21,12 +22,13 @@ export default function ConsentFlow({ child, resumedId }) {
   const navigation = useNavigation();
   const onScreen = useOnScreen();
   const { member: me } = useSession();
-  const { resource, consent, wasOpen, start, pay, pollError } = useConsentCheck(child.id);
+  const { resource, consent, wasOpen, isPayer, start, pay, pollError } = useConsentCheck(child.id);
   const [agreedHere, setAgreedHere] = useState(false);
 
   const { id: memberId, displayName: name } = child;
   const isVerified = consent?.state === 'verified';
-  const goesOn = onScreen && isVerified && (wasOpen || consent.id === resumedId);
+  // Only the payer goes on, because a second guardian's code would end the first one's.
+  const goesOn = onScreen && isVerified && isPayer && (wasOpen || consent.id === resumedId);
 
   useEffect(() => {
     if (!goesOn) return undefined;
@@ -42,10 +44,29 @@ export default function ConsentFlow({ child, resumedId }) {
     return ['created', 'failed'].includes(consent.state) && !isMine && !agreedHere;
   }
 
-  function stage() {
+  function stage({ canCheckCards }) {
     const reason = consent?.failureReason && t(`consent.failures.${consent.failureReason}`);
+    if (!canCheckCards && !isVerified) {
+      return (
+        <>
+          {consent?.failureReason === 'testCard' && <Banner tone="info" message={reason} />}
+          <EmptyState
+            icon="card"
+            tone="warning"
+            title={t('consent.noProcessor.title')}
+            message={t('consent.noProcessor.message', { name })}
+            action={{
+              label: t('common.done'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Map' }),
+            }}
+          />
+          <PrivacyPolicyLink />
+        </>
+      );
+    }
     if (needsNotice()) {
-      const agree = async () => setAgreedHere(await start.run());
+      // Agreeing must not take an open page away from the guardian who is paying on it.
+      const agree = async () => setAgreedHere(Boolean(consent?.paymentUrl) || (await start.run()));
       return (
         <>
           {reason && <Banner tone="info" message={reason} />}
@@ -66,7 +87,7 @@ export default function ConsentFlow({ child, resumedId }) {
       );
     }
     if (isVerified) return <ConsentRecord consent={consent} />;
-    return <ConsentProgress consent={consent} pay={pay} pollError={pollError} />;
+    return <ConsentProgress consent={consent} isPayer={isPayer} pay={pay} pollError={pollError} />;
   }
 
   const footer = isVerified && !goesOn && !child.deviceId && (
@@ -80,12 +101,12 @@ export default function ConsentFlow({ child, resumedId }) {
   return (
     <Screen title={t('consent.title')} subtitle={t('consent.subtitle', { name })} footer={footer}>
       <Loaded resource={resource}>
-        {({ testMode }) => (
+        {({ testMode, canCheckCards }) => (
           <>
             {(isVerified ? consent.testMode : testMode) && (
               <Banner icon="flask" message={t('consent.testMode')} />
             )}
-            {stage()}
+            {stage({ canCheckCards })}
           </>
         )}
       </Loaded>

@@ -7,8 +7,8 @@ import Text from '../ui/Text';
 import ConsentSteps from './ConsentSteps';
 
 /** A check that is under way. It offers no Retry, which could only lead to a second hold. */
-export default function ConsentProgress({ consent, pay, pollError }) {
-  const { state, paymentUrl, processorUnreachable } = consent;
+export default function ConsentProgress({ consent, isPayer, pay, pollError }) {
+  const { state, paymentUrl, processorUnreachable, processorMisconfigured } = consent;
   const stage = state === 'created' ? 'toPay' : 'paid';
   return (
     <>
@@ -16,6 +16,14 @@ export default function ConsentProgress({ consent, pay, pollError }) {
       {processorUnreachable && (
         <Banner title={t('consent.unreachable')} message={t(`consent.${stage}.unreachable`)} />
       )}
+      {processorMisconfigured && (
+        <Banner
+          tone="danger"
+          title={t('consent.misconfigured')}
+          message={t(`consent.${stage}.misconfigured`)}
+        />
+      )}
+      {paymentUrl && !isPayer && <Banner tone="info" message={t('consent.otherPayer')} />}
       <Card>
         <Text variant="heading">{t(`consent.${stage}.title`)}</Text>
         <Text tone="supporting">{t(`consent.${stage}.message`)}</Text>
@@ -26,7 +34,10 @@ export default function ConsentProgress({ consent, pay, pollError }) {
             <Button label={t('consent.openPage')} icon="card-outline" onPress={pay.run} />
           ))}
       </Card>
-      <ConsentSteps state={state} isWorking={!paymentUrl || pay.busy} />
+      <ConsentSteps
+        state={state}
+        isWorking={!processorMisconfigured && (!paymentUrl || pay.busy)}
+      />
     </>
   );
 }

@@ -5,6 +5,8 @@ export default {
     editTitle: 'Edit profile',
     firstName: 'First name',
     section: 'Child profile',
+    today: 'Today',
+    todayHint: 'Stays and trips, on a map',
     consentStatus: 'Consent status',
     consent: { verified: 'Verified', pending: 'Needed', failed: 'Failed' },
     hasDevice: 'Replaces the one that is linked now',
@@ -34,12 +36,39 @@ export default {
     regenerate: 'Regenerate',
     expiredTitle: 'This code has expired',
     expiredMessage: 'Regenerate it when the device is at hand.',
-    replaceTitle: 'Remove %{name}’s current device?',
-    replaceMessage:
-      'Making a new code removes it at once. You will not see where %{name} is until the new device is linked.',
-    replace: 'Remove it and make a code',
-    linkedTitle: 'Device linked',
-    linkedMessage: 'Allow location on that device, and %{name} appears on the map.',
+    ending: {
+      device: {
+        title: 'Remove %{name}’s current device?',
+        message:
+          'Making a new code removes it at once. You will not see where %{name} is until the new device is linked.',
+        confirm: 'Remove it and make a code',
+      },
+      code: {
+        title: 'Replace the code that is in use?',
+        message:
+          '%{guardian} has just made a code for %{name}’s device. Making a new one stops that code from working.',
+        confirm: 'Replace it',
+      },
+    },
+    someGuardian: 'Another guardian',
+    linked: {
+      title: 'Device linked',
+      message: 'Allow location on that device, and %{name} appears on the map.',
+    },
+    replaced: {
+      title: 'This code was replaced',
+      message: '%{guardian} made a newer one, so use that one or regenerate.',
+    },
+    cancelled: {
+      title: 'This code was cancelled',
+      message: 'Regenerate it when the device is at hand.',
+    },
+    noConsent: {
+      title: 'Consent is needed',
+      message:
+        'Consent for %{name} was withdrawn or has not been given, so no code works and no device can be linked.',
+    },
+    toConsent: 'Go to consent',
     toMap: 'Go to the map',
   },
   linkDevice: {
@@ -54,6 +83,7 @@ export default {
     paste: 'Or paste the link',
     link: 'Link this device',
     refused: 'This device was not linked',
+    unfinished: 'The link is not finished',
     notOurs: 'That is not a setup link. Use the one on the guardian’s Device setup screen.',
     inUse:
       '%{name} is signed in here. Linking signs them out, and clears what this device has saved.',
@@ -66,6 +96,29 @@ export default {
     message: 'What it had saved is cleared. To use it again, ask a guardian for a new QR code.',
     again: 'Set up this device again',
     leave: 'Back to the start',
+  },
+  childDay: {
+    title: '%{name}’s day',
+    pointsTitle: '%{name}’s positions',
+    map: 'Map of %{name}’s day',
+    empty:
+      '%{name}’s device sent no position on this day. Other days are under Data on their profile.',
+    at: 'At %{place}',
+    near: 'Near %{near}',
+    unnamed: 'Not at a saved place',
+    trip: 'Trip',
+    tripFrom: 'Trip from %{start}',
+    tripTo: 'Trip to %{end}',
+    tripBetween: 'From %{start} to %{end}',
+    about: 'about %{distance}',
+    noPositions: 'No positions',
+    onlyRough: 'Only rough positions',
+    hours: '%{hours} h',
+    minutes: '%{minutes} min',
+    showOne: '%{title}, %{subtitle}. Show on the map',
+    showAll: '%{title}, %{subtitle}. Show the whole day',
+    note: 'A still phone rests and sends little, so gaps are usual. Nothing is known about a gap, and a dashed line only joins two positions.',
+    allPoints: { one: 'Show the 1 position', other: 'Show all %{count} positions' },
   },
   childData: {
     title: '%{name}’s data',
@@ -89,6 +142,8 @@ export default {
     later: 'Show later positions',
     export: 'Export',
     exportHint: 'Everything, as one JSON file',
+    exportFailed: 'The export did not finish, so no file was saved. Try again.',
+    exportedTooOften: 'That is too many exports for now. Try again in 10 minutes.',
     delete: 'Delete %{name}’s data',
     deleteTitle: 'Delete %{name}’s data?',
     deleteMessage:

@@ -13,7 +13,7 @@ export default {
     carpools: {
       title: 'Carpools',
       detail:
-        'Other families see a first name only if you agree to that separately, and never a position.',
+        'Other families see a first name only if you agree to that separately, and never a position. A ride’s driver sees your stop, if you give one, and marks when %{name} gets in and out.',
     },
     kept: {
       title: 'How long it is kept',
@@ -43,13 +43,24 @@ export default {
       message:
         '$1 is held and released at once, so you are never charged. If you are interrupted, you carry on from here with no second hold.',
       unreachable: 'We keep trying, and this screen updates by itself.',
+      misconfigured:
+        'The card processor refuses its requests. It is not your card. Tell whoever runs the server, whose log has the cause.',
     },
     paid: {
       title: 'Releasing the hold',
       message: 'Your card passed. This finishes by itself, even if you close the app.',
       unreachable: 'The $1 hold will be released as soon as it answers. Do not pay again.',
+      misconfigured:
+        'The $1 hold is released once whoever runs the server has mended it, so tell them. Do not pay again.',
     },
     unreachable: 'The card processor is not answering',
+    misconfigured: 'This server is not set up right',
+    noProcessor: {
+      title: 'This server cannot check cards',
+      message:
+        'Consent needs a card check, so no device can be linked for %{name} yet. %{name} can still ride in carpools. Ask whoever runs the server to add a card processor. The privacy policy names them.',
+    },
+    otherPayer: 'Another guardian has begun this check. Only one of you needs to give a card.',
     openPage: 'Continue to the payment page',
     pageIsOpen: 'Finish on the payment page, or close it to come back.',
     popupBlocked:
@@ -80,7 +91,7 @@ export default {
     withdraw: 'Withdraw consent',
     withdrawTitle: 'Withdraw consent?',
     withdrawMessage:
-      '%{name} stops sharing and their device is unlinked. Nothing is deleted. Giving consent again takes a new card check.',
+      '%{name} stops sharing and their device is unlinked. Nobody sees their position or place any more, and a pickup for them ends. Their first name stays on carpools until you take them off their rides. Nothing is deleted. Giving consent again takes a new card check.',
     withdrawn: 'Consent withdrawn',
   },
 };
