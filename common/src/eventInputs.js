@@ -10,7 +10,7 @@ import {
 export const MAX_REASON_LENGTH = 200;
 
 export const scheduleTimeField = timeField.refine(isPlausibleTime, 'Use a year from 2000 to 2099.');
-const pointField = z.object({ lat: latField, lng: lngField }, 'Choose a point on the map.');
+export const pointField = z.object({ lat: latField, lng: lngField }, 'Choose a point on the map.');
 const locationField = textField(0, MAX_EVENT_LOCATION_LENGTH);
 const reasonField = textField(0, MAX_REASON_LENGTH).nullish();
 
@@ -57,4 +57,5 @@ export const reasonInput = z.object({ reason: reasonField });
 export const locationAnswerInput = z.object({
   location: textField(1, MAX_EVENT_LOCATION_LENGTH),
   point: pointField,
+  eventId: idField.optional(),
 });

@@ -44,8 +44,8 @@ test('an event that cannot be meant is refused beside its field, and nothing is 
     [{ start: toIso(NOW - HOUR), end: toIso(NOW) }, 'end', /in the past/],
     [{ end: at(0) }, 'end', /end after it starts/],
     [{ arriveBy: at(1) }, 'arriveBy', /up to the start/],
-    [{ repeat: { weekdays: [1], until: '2027-03-07' } }, 'repeat.until', /None of those days/],
-    [{ repeat: { weekdays: [1, 2], until: '9999-01-01' } }, 'repeat.until', /2,000 events/],
+    [{ repeat: { weekdays: [1], until: '2027-03-07' } }, 'repeat', /None of those days/],
+    [{ repeat: { weekdays: [1, 2], until: '9999-01-01' } }, 'repeat', /2,000 events/],
   ];
   for (const [fault, field, message] of faults) {
     const event = { id: randomUUID(), title: 'Game', start: at(0), end: at(60), ...fault };

@@ -138,6 +138,7 @@ test('a damaged file gives events that can be imported, or a reason', () => {
       ...event,
       start: toIso(event.start),
       end: toIso(event.end),
+      arriveBy: toIso(event.arriveBy ?? null),
     }));
     assert.equal(importInput.safeParse({ source, events: sent }).error, undefined);
   });

@@ -1,26 +1,44 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
-/** Which of a preview's events are chosen. Feeds carry past weeks too; those start unticked. */
-export function useTickedEvents(events) {
+const applying = (items) => new Map(items.map((item) => [item, 'apply']));
+
+/**
+ * What is chosen among a preview's changes and new events. Anything doubtful starts unticked, and
+ * so do the past weeks that a feed carries.
+ */
+export function useTickedEvents({ events, changes, skipped }) {
   const [openedAt] = useState(Date.now);
-  const isOver = (event) => Date.parse(event.end) < openedAt;
-  const [ticked, setChosen] = useState(() => {
-    const coming = events.filter((event) => !isOver(event));
-    return new Set(coming.length > 0 ? coming : events);
+  const items = useMemo(() => [...changes, ...events], [changes, events]);
+  const isOver = (item) => Date.parse(item.end) < openedAt;
+  const [choices, setChoices] = useState(() => {
+    const isPastSeason = skipped.length === 0 && items.every(isOver);
+    return applying(items.filter((item) => !item.doubt && (isPastSeason || !isOver(item))));
   });
 
-  const setTicked = useCallback((event, isTicked) => {
-    setChosen((last) => {
-      const next = new Set(last);
-      if (isTicked) next.add(event);
-      else next.delete(event);
+  const choose = useCallback((item, choice) => {
+    setChoices((last) => {
+      const next = new Map(last);
+      if (choice) next.set(item, choice);
+      else next.delete(item);
       return next;
     });
   }, []);
 
-  function setAllTicked(isTicked) {
-    setChosen(new Set(isTicked ? events : []));
-  }
-
-  return { ticked, isOver, setTicked, setAllTicked };
+  const chosen = (list, choice) => list.filter((item) => choices.get(item) === choice);
+  const asNewEvent = ({ after, inFile }) => ({
+    key: after.key,
+    ...(inFile ?? after),
+    isAnother: true,
+  });
+  return {
+    items,
+    choices,
+    isOver,
+    choose,
+    chooseAll: (isTicked) => setChoices(applying(isTicked ? items : [])),
+    ticked: {
+      events: [...chosen(events, 'apply'), ...chosen(changes, 'addInstead').map(asNewEvent)],
+      changes: chosen(changes, 'apply'),
+    },
+  };
 }

@@ -7,14 +7,14 @@ import Screen from '../components/ui/Screen';
 import SectionLabel from '../components/ui/SectionLabel';
 import { useFeedback } from '../context/FeedbackContext';
 import { useSession } from '../context/SessionContext';
-import { useCarpool } from '../hooks/useCarpool';
+import { useCarpoolEntry } from '../hooks/useCarpoolEntry';
 import { t } from '../i18n';
 
 export default function CarpoolFormScreen({ navigation, route }) {
   const { family } = useSession();
   const { toast } = useFeedback();
   const carpoolId = route.params?.carpoolId;
-  const resource = useCarpool(carpoolId);
+  const resource = useCarpoolEntry(carpoolId);
 
   if (!carpoolId) {
     return (

@@ -1,14 +1,17 @@
 import LegTimesForm from '../components/carpools/LegTimesForm';
 import Loaded from '../components/ui/Loaded';
 import Screen from '../components/ui/Screen';
-import { useCarpool } from '../hooks/useCarpool';
+import { useCarpoolEntry } from '../hooks/useCarpoolEntry';
 import { t } from '../i18n';
 
 export default function LegFormScreen({ navigation, route }) {
-  const { carpoolId, legId } = route.params;
-  const resource = useCarpool(carpoolId);
+  const { carpoolId, legId, eventId } = route.params;
+  const resource = useCarpoolEntry(carpoolId, eventId ?? legId);
   return (
-    <Screen title={t(legId ? 'legs.edit' : 'legs.add')} subtitle={resource.data?.carpool.name}>
+    <Screen
+      title={t(legId ? 'rideForm.edit' : 'rideForm.add')}
+      subtitle={resource.data?.carpool.name}
+    >
       <Loaded resource={resource}>
         {({ carpool, legs }) => (
           <LegTimesForm

@@ -6,6 +6,7 @@ import { countDrivesByFamily, hasLegsEndedBy, listLegIds } from '../../models/le
 import { listMembers } from '../../models/members.js';
 import { joinedCarpool } from './carpoolAccess.js';
 import { carpoolView, eventView, legViews } from './carpoolViews.js';
+import { firstUnknownLocation } from './destinations.js';
 
 const ROWS_PER_PART = 100;
 const oneAtATime = pLimit(1);
@@ -20,7 +21,7 @@ export async function describeCarpool(ctx, caller, carpoolId, query) {
   const endingAfter = query.endingAfter ?? (isPaged ? ctx.clock.now() : undefined);
   const read = query.ids ? readNamed : isPaged ? readPage : readWhole;
   return {
-    carpool: await carpoolWithDrives(ctx, caller, carpool),
+    carpool: await detailedView(ctx, caller, carpool),
     hasEarlierLegs:
       endingAfter !== undefined && (await hasLegsEndedBy(ctx.db, carpoolId, endingAfter)),
     next: null,
@@ -28,11 +29,16 @@ export async function describeCarpool(ctx, caller, carpoolId, query) {
   };
 }
 
-async function carpoolWithDrives(ctx, caller, carpool) {
+async function detailedView(ctx, caller, carpool) {
   const view = await carpoolView(ctx, caller, carpool);
   const drives = await countDrivesByFamily(ctx.db, carpool.id);
   const withDrives = (family) => ({ ...family, drives: drives.get(family.id) ?? 0 });
-  return { ...view, families: view.families.map(withDrives) };
+  const organizes = caller.familyId === carpool.organizerFamilyId;
+  return {
+    ...view,
+    families: view.families.map(withDrives),
+    unknownLocation: organizes ? await firstUnknownLocation(ctx, carpool) : null,
+  };
 }
 
 async function filterFor(ctx, caller, show) {

@@ -80,6 +80,12 @@ async function earlierAnswers(ctx, carpool) {
   );
 }
 
+/** The soonest location that the organizer has to be asked about, or null. */
+export async function firstUnknownLocation(ctx, carpool) {
+  const locations = await listLocationsWithNoPoint(ctx.db, carpool.id, ctx.clock.now());
+  return [...new Set(locations)].find((location) => needsOwnPoint(carpool, location)) ?? null;
+}
+
 /** The distinct locations of coming events that have no destination, the soonest first. */
 export async function listUnknownLocations(ctx, caller, carpoolId) {
   const carpool = await organizedCarpool(ctx, caller, carpoolId);

@@ -89,13 +89,17 @@ export async function setEventCancelled(ctx, caller, eventId, isCancelled, { rea
   });
 }
 
-/** Gives the organizer's point to every event at this location, unless its calendar gave it one. */
-export function answerLocation(ctx, caller, carpoolId, { location, point }) {
+/**
+ * Gives the organizer's point to every event at this location. An event whose calendar gave it a
+ * point keeps that one, unless it is the event named by `eventId`.
+ */
+export function answerLocation(ctx, caller, carpoolId, { location, point, eventId }) {
   const key = wordsOf(location);
   return withOrganizedCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
     const where = pointColumns(carpool, point, 'organizer');
     const pairs = (await listEvents(ctx.db, { carpoolId }))
-      .filter((event) => event.pointSource !== 'calendar' && wordsOf(event.location) === key)
+      .filter((event) => event.pointSource !== 'calendar' || event.id === eventId)
+      .filter((event) => wordsOf(event.location) === key)
       .map((before) => ({ before, after: { ...before, ...where } }));
     await changeEvents(ctx, caller, carpool, pairs);
   });

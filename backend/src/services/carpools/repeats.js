@@ -15,11 +15,11 @@ export function repeatWeekly({ start, end, arriveBy }, { weekdays, until }, time
   const times = [];
   for (let wall = firstWall; wall < Date.parse(until) + DAY; wall += DAY) {
     if (!weekdays.includes(new Date(wall).getUTCDay() || 7)) continue;
-    if (times.length === MAX_SCHEDULE_EVENTS) throw invalid('repeat.until', TOO_MANY);
+    if (times.length === MAX_SCHEDULE_EVENTS) throw invalid('repeat', TOO_MANY);
     const shift = wall === firstWall ? 0 : toInstant(wall, zone) - start;
     times.push({ start: start + shift, end: end + shift, arriveBy: arriveBy && arriveBy + shift });
   }
   if (times.length === 0)
-    throw invalid('repeat.until', 'None of those days falls between the first date and the last.');
+    throw invalid('repeat', 'None of those days falls between the first date and the last.');
   return times;
 }

@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 
-/** A guardian's next steps: the organizer's ways to add legs, and a nudge to pick riders. */
+/** A guardian's next steps: the organizer's ways to add events, and a nudge to pick riders. */
 export default function CarpoolTools({ carpool, hasOwnRiders }) {
   const navigation = useNavigation();
   const { family } = useSession();
@@ -21,21 +21,28 @@ export default function CarpoolTools({ carpool, hasOwnRiders }) {
           action={{ label: t(`carpools.nudges.${nudge}Action`), onPress: open('CarpoolForm') }}
         />
       )}
+      {Boolean(carpool.unknownLocation) && (
+        <Banner
+          icon="location-outline"
+          message={t('locations.unknown', { location: carpool.unknownLocation })}
+          action={{ label: t('locations.answer'), onPress: open('EventLocations') }}
+        />
+      )}
       {carpool.organizerFamilyId === family.id && (
         <View style={styles.buttons}>
           <Button
             variant="plain"
             compact
             icon="add"
-            label={t('legs.add')}
-            onPress={open('LegForm')}
+            label={t('eventForm.add')}
+            onPress={open('EventForm')}
             style={styles.button}
           />
           <Button
             variant="plain"
             compact
             icon="calendar-outline"
-            label={t('carpools.import')}
+            label={t('schedule.title')}
             onPress={open('ImportSchedule')}
             style={styles.button}
           />

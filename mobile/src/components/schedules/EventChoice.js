@@ -6,23 +6,50 @@ import { formatInZone } from '../../utils/carpoolTimes';
 import Card from '../ui/Card';
 import CheckRow from '../ui/CheckRow';
 
-/** With the weekday and year, so that a misread date stands out. */
-function describeTimes({ start, end }, timeZone) {
+/** The times have the weekday and year, so that a misread date stands out. */
+function describe({ title, location, start, end, arriveBy }, timeZone) {
   const write = (time, pattern) => formatInZone(time, pattern, timeZone);
   const endPattern = write(start, 'P') === write(end, 'P') ? 'p' : 'EEE, MMM d, p';
-  return `${write(start, 'EEE, MMM d, yyyy · p')} – ${write(end, endPattern)}`;
+  const span = `${write(start, 'EEE, MMM d, yyyy · p')} – ${write(end, endPattern)}`;
+  const times = arriveBy ? t('schedule.thereBy', { span, time: write(arriveBy, 'p') }) : span;
+  return { title, times, location };
 }
 
-function EventChoice({ event, timeZone, isOver, checked, onChange }) {
-  const details = [describeTimes(event, timeZone), event.location, isOver && t('schedule.over')];
+function linesOfChange({ before, after, restores }, timeZone) {
+  const was = describe(before, timeZone);
+  if (!after) return [was.times, t('schedule.cancels')];
+  const now = describe(after, timeZone);
+  const changed = ['title', 'times', 'location'].filter((part) => was[part] !== now[part]);
+  const write = (version) =>
+    changed.map((part) => version[part] || t('schedule.noLocation')).join(' · ');
+  return [
+    !changed.includes('times') && was.times,
+    changed.length > 0 && t('schedule.beforeAndAfter', { before: write(was), after: write(now) }),
+    restores ? t('schedule.restores') : changed.length === 0 && t('schedule.newPoint'),
+  ];
+}
+
+/** A new event or a change to a stored one. `choice` is "apply", "addInstead" or nothing. */
+function EventChoice({ item, timeZone, isOver, saysNew, choice, onChange }) {
+  const { kind = saysNew && 'new', before, after, doubt } = item;
+  const { title, times, location } = describe(before ?? item, timeZone);
+  const lines = before ? linesOfChange(item, timeZone) : [times, location];
+  const mayBeAnother = after && after.start !== before.start && choice !== 'apply';
   return (
     <Card style={styles.card}>
       <CheckRow
-        label={event.title}
-        hint={details.filter(Boolean).join('\n')}
-        checked={checked}
-        onChange={(isTicked) => onChange(event, isTicked)}
+        label={kind ? t(`schedule.kinds.${kind}`, { title }) : title}
+        hint={[...lines, doubt, isOver && t('schedule.over')].filter(Boolean).join('\n')}
+        checked={choice === 'apply'}
+        onChange={(isTicked) => onChange(item, isTicked && 'apply')}
       />
+      {mayBeAnother && (
+        <CheckRow
+          label={t('schedule.addInstead')}
+          checked={choice === 'addInstead'}
+          onChange={(isTicked) => onChange(item, isTicked && 'addInstead')}
+        />
+      )}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import Field from '../ui/Field';
 import Screen from '../ui/Screen';
 import Text from '../ui/Text';
 
-export default function EventLengthStep({ name, onAnswer, onStartOver }) {
+export default function EventLengthStep({ name, onAnswer, onSkip, onStartOver }) {
   const form = useForm({
     schema: eventLengthInput,
     initial: { lengthMin: '' },
@@ -31,6 +31,7 @@ export default function EventLengthStep({ name, onAnswer, onStartOver }) {
         <ErrorBanner error={form.error} />
         <Button label={t('common.continue')} busy={form.busy} onPress={form.submit} />
       </Card>
+      <Button label={t('schedule.skipLength')} variant="link" onPress={onSkip} />
       <Button label={t('schedule.startOver')} variant="link" onPress={onStartOver} />
     </Screen>
   );

@@ -1,18 +1,13 @@
-import { LEGS_PER_EVENT } from '@family/common/schedules';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { importSchedule } from '../../api/scheduleImports';
-import { useFeedback } from '../../context/FeedbackContext';
-import { useAction } from '../../hooks/useAction';
 import { useTickedEvents } from '../../hooks/useTickedEvents';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
-import Button from '../ui/Button';
-import ErrorBanner from '../ui/ErrorBanner';
+import CheckRow from '../ui/CheckRow';
 import Screen from '../ui/Screen';
 import Segmented from '../ui/Segmented';
 import Text from '../ui/Text';
+import ConfirmImport from './ConfirmImport';
 import EventChoice from './EventChoice';
 import LeftOutRow from './LeftOutRow';
 import ReadingNotes from './ReadingNotes';
@@ -20,36 +15,32 @@ import TickAllBar from './TickAllBar';
 
 const LISTS = ['events', 'failed', 'skipped'];
 
-export default function PreviewStep({ carpoolId, preview, name, onAnswer, onStartOver }) {
-  const navigation = useNavigation();
-  const { toast } = useFeedback();
-  const { source, events, failed, timeZone } = preview;
-  const [list, setList] = useState(() => LISTS.find((key) => preview[key].length > 0));
-  const { ticked, isOver, setTicked, setAllTicked } = useTickedEvents(events);
-
-  const create = useAction(
-    async () => {
-      const { legs } = await importSchedule(carpoolId, {
-        source,
-        events: events.filter((event) => ticked.has(event)),
-        rowsFailed: failed.length,
-      });
-      toast({ title: t('schedule.created', { count: legs.length }) });
-      navigation.popTo('CarpoolDetail', { carpoolId });
-    },
-    { inline: true },
-  );
+export default function PreviewStep({
+  carpoolId,
+  preview,
+  name,
+  link,
+  onAnswer,
+  onGiveLength,
+  onStartOver,
+}) {
+  const { source, changes, failed, skipped, timeZone } = preview;
+  const { items, choices, ticked, isOver, choose, chooseAll } = useTickedEvents(preview);
+  const lists = { events: items, failed, skipped };
+  const [list, setList] = useState(items.length === 0 && failed.length > 0 ? 'failed' : 'events');
+  const [follows, setFollows] = useState(false);
 
   function renderItem({ item }) {
     if (list !== 'events')
       return <LeftOutRow {...item} source={source} isFailure={list === 'failed'} />;
     return (
       <EventChoice
-        event={item}
+        item={item}
         timeZone={timeZone}
         isOver={isOver(item)}
-        checked={ticked.has(item)}
-        onChange={setTicked}
+        saysNew={changes.length > 0}
+        choice={choices.get(item)}
+        onChange={choose}
       />
     );
   }
@@ -61,46 +52,48 @@ export default function PreviewStep({ carpoolId, preview, name, onAnswer, onStar
         showsFailures={list === 'failed'}
         onShowFailures={() => setList('failed')}
         onAnswer={onAnswer}
+        onGiveLength={onGiveLength}
       />
+      {link && (
+        <CheckRow
+          label={t('followedLink.follow')}
+          hint={t('followedLink.followHint')}
+          checked={follows}
+          onChange={setFollows}
+        />
+      )}
       <Segmented
         label={t('schedule.show')}
         options={LISTS.map((value) => ({
           value,
-          label: t(`schedule.lists.${value}`, { total: preview[value].length }),
+          label: t(`schedule.lists.${value}`, { total: lists[value].length }),
         }))}
         value={list}
         onChange={setList}
       />
-      {list === 'events' && events.length > 0 && (
-        <TickAllBar ticked={ticked.size} total={events.length} onChange={setAllTicked} />
+      {list === 'events' && items.length > 0 && (
+        <TickAllBar ticked={choices.size} total={items.length} onChange={chooseAll} />
       )}
     </View>
   );
 
   const footer = (
-    <>
-      <ErrorBanner error={create.error} />
-      <Button
-        label={t('schedule.create', { count: ticked.size * LEGS_PER_EVENT })}
-        busy={create.busy}
-        disabled={ticked.size === 0}
-        onPress={create.run}
-      />
-      <Button
-        label={t('schedule.startOver')}
-        variant="link"
-        disabled={create.busy}
-        onPress={onStartOver}
-      />
-    </>
+    <ConfirmImport
+      carpoolId={carpoolId}
+      preview={preview}
+      ticked={ticked}
+      link={follows ? link : null}
+      onReadAgain={() => onAnswer({})}
+      onStartOver={onStartOver}
+    />
   );
 
   return (
     <Screen title={t('schedule.title')} subtitle={name} scroll={false} footer={footer}>
       <FlatList
         testID="schedule-preview"
-        data={preview[list]}
-        extraData={ticked}
+        data={lists[list]}
+        extraData={choices}
         keyExtractor={(_, index) => `${list}-${index}`}
         renderItem={renderItem}
         ListHeaderComponent={header}

@@ -6,9 +6,15 @@ import Text from '../ui/Text';
 
 const OTHER_ORDER = { monthFirst: 'dayFirst', dayFirst: 'monthFirst' };
 
-/** What to check before trusting a preview: its zone, its day order and what failed. */
-export default function ReadingNotes({ preview, showsFailures, onShowFailures, onAnswer }) {
-  const { source, failed, dayOrder, timeZone } = preview;
+/** What to check before trusting a preview: its zone, its day order, its year and what failed. */
+export default function ReadingNotes({
+  preview,
+  showsFailures,
+  onShowFailures,
+  onAnswer,
+  onGiveLength,
+}) {
+  const { source, failed, dayOrder, year, needsLength, timeZone } = preview;
   const swapOrder = useAction(() => onAnswer({ dayOrder: OTHER_ORDER[dayOrder.order] }));
   const [first] = failed;
 
@@ -27,6 +33,14 @@ export default function ReadingNotes({ preview, showsFailures, onShowFailures, o
               onPress: swapOrder.run,
             }
           }
+        />
+      )}
+      {Boolean(year) && <Text variant="supporting">{t('schedule.year', { year })}</Text>}
+      {needsLength && (
+        <Banner
+          icon="time-outline"
+          message={t('schedule.someHaveNoEnd')}
+          action={{ label: t('schedule.giveLength'), onPress: onGiveLength }}
         />
       )}
       {first && (

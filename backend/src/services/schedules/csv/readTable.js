@@ -128,7 +128,7 @@ function endOf(row, { start, startDay, zone }, context) {
 }
 
 function arrivalOf(row, start, zone) {
-  const text = timeCell(row, 'arrival');
+  const text = timeCell(row, 'arrival').normalize('NFKC');
   if (!/\d|noon/i.test(text)) return {};
   const arriveBy = readArrival(text, start, zone);
   if (arriveBy) return { arriveBy };
