@@ -1,1 +1,0 @@
-export { followLeg } from '../driving/legProgress.js';
