@@ -1,6 +1,7 @@
 import { idsIn } from './dialect.js';
 import { comingLegs, legMatches } from './legs.js';
 import { legOpensBy } from './legWindows.js';
+import { seatsOfLeg } from './seats.js';
 
 // Who drives which leg, and which legs still need someone.
 
@@ -70,17 +71,13 @@ export async function listFamilyLegIds(db, familyId, { carpoolIds, now, until, l
     .where((eb) =>
       eb.or([
         eb('driverMemberId', 'in', members),
-        eb.exists(ridersOfLeg(eb).where('riderMemberId', 'in', members)),
+        eb.exists(seatsOfLeg(eb).where('riderMemberId', 'in', members)),
       ]),
     )
     .$call(soonestFirst)
     .limit(limit)
     .execute();
   return legs.map(({ id }) => id);
-}
-
-function ridersOfLeg(eb) {
-  return eb.selectFrom('legRiders').select('legId').whereRef('legId', '=', 'legs.id');
 }
 
 // A leg that has riders and no driver, starts by `startsBy`, and has not had this warning.
@@ -90,7 +87,7 @@ function awaitsWarning({ now, hours, startsBy }) {
       legMatches({ state: 'open', endingAfter: now })(eb),
       eb('windowStart', '<=', startsBy),
       eb.or([eb('warnedHours', 'is', null), eb('warnedHours', '>', hours)]),
-      eb.exists(ridersOfLeg(eb)),
+      eb.exists(seatsOfLeg(eb)),
     ]);
 }
 

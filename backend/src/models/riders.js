@@ -69,47 +69,6 @@ export async function listRidersGuardianIds(db, legId) {
   return (await listRidersGuardians(db, [legId])).map(({ guardianId }) => guardianId);
 }
 
-// A `scope` below is `{ carpoolId, now, only }`: a carpool's legs that have not ended at `now`, or
-// all of them with no `now`, and of those only the ones whose columns equal `only`. A cancelled leg
-// is among them, since it may be restored.
-function legsIn(db, { carpoolId, now, only }) {
-  return db
-    .selectFrom('legs')
-    .select('legs.id')
-    .where(legMatches({ ...only, carpoolId, endingAfter: now }))
-    .$if(now !== undefined, (legs) => legs.where('state', '!=', 'done'));
-}
-
-/** Puts a rider on the legs in `scope`, and gives `{ legId, riderMemberId }` for each new seat. */
-export function seatRider(db, scope, riderMemberId) {
-  return db
-    .insertInto('legRiders')
-    .columns(['legId', 'riderMemberId'])
-    .expression(legsIn(db, scope).select(sql`cast(${riderMemberId} as text)`.as('riderMemberId')))
-    .$call(keepingExisting)
-    .returning(['legId', 'riderMemberId'])
-    .execute();
-}
-
-/** Takes riders off the legs in `scope`, and gives `{ legId, riderMemberId, mark }` for each seat. */
-export function unseatRiders(db, scope, memberIds) {
-  return db
-    .deleteFrom('legRiders')
-    .where('riderMemberId', 'in', memberIds)
-    .where('legId', 'in', legsIn(db, scope))
-    .returning(['legId', 'riderMemberId', 'mark'])
-    .execute();
-}
-
-export async function hasLegWithMoreRiders(db, scope, limit) {
-  const riderCount = (eb) =>
-    eb
-      .selectFrom('legRiders')
-      .select(({ fn }) => fn.countAll().as('count'))
-      .whereRef('legId', '=', 'legs.id');
-  return Boolean(await legsIn(db, scope).where(riderCount, '>', limit).limit(1).executeTakeFirst());
-}
-
 /** The members of a family who ride in a carpool, on every leg or on any one. */
 export async function listFamilyRiderIds(db, carpoolId, familyId) {
   const hasRow = (eb, rows) =>

@@ -111,6 +111,26 @@ test('a change of standing riders reaches an event that is cancelled and then re
   ]);
 });
 
+test('a season with more seats than one transaction takes still changes whole, with one alert', async () => {
+  const { dana, priya, omar, path, practice, there, timeAt } = await practiceDay(backend);
+  const repeat = {
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    until: toIso(timeAt(0) + 299 * DAY).slice(0, 10),
+  };
+  for (const title of ['Juniors', 'Seniors'])
+    await dana.post(`${path}/events`, { ...practice, id: randomUUID(), title, repeat });
+  await omar.post(`${there}/claim`);
+  const riderCounts = async () => (await omar.get(path)).legs.map(({ riders }) => riders.length);
+  await addRider(priya, path, await addPendingChild(priya, 'Leo'));
+  assert.deepEqual(await riderCounts(), Array(1202).fill(3));
+  await priya.delete(`${path}/families/${priya.familyId}`);
+  assert.deepEqual(await riderCounts(), Array(1202).fill(1));
+  assert.deepEqual(await titlesOf(omar, /leg:riders/), [
+    'Leo (Priyas) was added to a ride that you drive',
+  ]);
+  assert.deepEqual(await titlesOf(omar, DEPARTURES), ['Priyas left Otters']);
+});
+
 test('a full leg refuses one more rider, who is then on no leg', async () => {
   const { dana, priya, omar, path, there } = await practiceDay(backend);
   for (let seat = 2; seat < MAX_RIDERS_PER_LEG; seat++) {

@@ -9,18 +9,21 @@ import {
   updateCarpoolRow,
 } from '../../models/carpools.js';
 import { listCarpoolGuardians, listClaimedLegs } from '../../models/drives.js';
+import { findFamily } from '../../models/families.js';
 import { revokeCarpoolInvites } from '../../models/invites.js';
 import { listMembers } from '../../models/members.js';
-import { deleteStandingRiders, unseatRiders } from '../../models/riders.js';
+import { deleteStandingRiders } from '../../models/riders.js';
 import { deleteScheduleLink } from '../../models/scheduleLinks.js';
+import { unseatRiders, unseatRidersQuietly } from '../../models/seats.js';
 import { deleteStopRow } from '../../models/stops.js';
 import { tellMembers } from '../base/announcements.js';
 import { assertGuardian } from '../base/callers.js';
 import { releaseLegs } from '../driving/claims.js';
 import { alertOfDeparture } from '../driving/departureAlerts.js';
 import { alertDrivers } from '../driving/driverAlerts.js';
+import { changeSeatsInChunks } from '../driving/seatChunks.js';
 import { forgetRiderAtStop } from '../driving/stops.js';
-import { assertOrganizer, changeCarpool, tellCarpoolChanged } from './carpoolAccess.js';
+import { assertOrganizer, tellCarpoolChanged } from './carpoolAccess.js';
 import { carpoolView } from './carpoolViews.js';
 import { eraseFamilyDestinations } from './destinations.js';
 import { alertOrganizers } from './organizerAlerts.js';
@@ -64,17 +67,38 @@ export async function joinCarpool(ctx, caller, carpoolId) {
 
 /** A family leaves by its own choice, or is removed by the organizer. */
 export function removeFamily(ctx, caller, carpoolId, familyId) {
-  return changeCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
-    const family = (await listJoinedFamilies(ctx.db, carpoolId)).find(({ id }) => id === familyId);
-    if (!family) throw notFound();
-    const wasRemoved = familyId !== caller.familyId;
-    if (wasRemoved) assertOrganizer(caller, carpool);
-    await withdrawFamily(ctx, carpool, await listMembers(ctx.db, familyId), {
-      familyName: family.name,
-      wasRemoved,
-      byMemberId: caller.memberId,
-    });
+  const wasRemoved = familyId !== caller.familyId;
+  return changeSeatsInChunks(ctx, caller, carpoolId, {
+    async changeSome(ctx, carpool, limit) {
+      if (!idsOf(await listJoinedFamilies(ctx.db, carpoolId)).includes(familyId)) throw notFound();
+      if (wasRemoved) assertOrganizer(caller, carpool);
+      const memberIds = idsOf(await listMembers(ctx.db, familyId));
+      return unseatRidersQuietly(ctx.db, { carpoolId }, memberIds, limit);
+    },
+    async finish(ctx, carpool) {
+      await withdrawFamily(ctx, carpool, await listMembers(ctx.db, familyId), {
+        familyName: (await findFamily(ctx.db, familyId)).name,
+        wasRemoved,
+        byMemberId: caller.memberId,
+      });
+    },
   });
+}
+
+/**
+ * Erases up to `limit` seats of these members of one family, and says how many. An erasure repeats
+ * it until that is fewer, so that `withdrawFromCarpools` has little left to do.
+ */
+export async function eraseSomeSeats(ctx, members, limit) {
+  let count = 0;
+  for (const { id: carpoolId } of await listJoinedCarpools(ctx.db, members[0].familyId)) {
+    await lockCarpool(ctx.db, carpoolId);
+    // This reads their seats, so it comes before any has gone. A whole family's stop goes anyway.
+    if (members.length === 1) await forgetRiderAtStop(ctx, carpoolId, members[0]);
+    count += await unseatRidersQuietly(ctx.db, { carpoolId }, idsOf(members), limit - count);
+    if (count === limit) break;
+  }
+  return count;
 }
 
 /** Call it inside the transaction that erases these members of one family. No alert names them. */

@@ -1,112 +1,146 @@
-import { isOver } from '@family/common/legs';
 import { MAX_RIDERS_PER_LEG } from '@family/common/limits';
 import { conflict, invalid, notFound } from '../../errors.js';
 import { findFamily } from '../../models/families.js';
 import { listLegs } from '../../models/legs.js';
+import { findMember } from '../../models/members.js';
 import {
   deleteStandingRiders,
-  hasLegWithMoreRiders,
   insertStandingRiders,
   listStandingRiders,
-  seatRider,
-  unseatRiders,
 } from '../../models/riders.js';
+import {
+  hasFullLeg,
+  isAboardAny,
+  seatRider,
+  seatRiderQuietly,
+  unseatRiders,
+  unseatRidersQuietly,
+} from '../../models/seats.js';
 import { relative } from '../base/callers.js';
 import { alertDrivers } from '../driving/driverAlerts.js';
 import { firstName } from '../driving/riderViews.js';
+import { changeSeatsInChunks } from '../driving/seatChunks.js';
 import { changeCarpool } from './carpoolAccess.js';
 import { assertNotOver, changeLeg } from './legs.js';
 
-// Each family picks its own riders: for one leg, for both rides of an event, or for all coming legs.
+// Each family picks its own riders: for one leg, for both rides of an event, or for all coming
+// legs. A `scope` says which, as models/seats.js describes.
 
 const tooManyRiders = () =>
   conflict('TOO_MANY_RIDERS', `A leg can have at most ${MAX_RIDERS_PER_LEG} riders.`);
 
-/** Puts a member on the carpool's coming legs whose columns equal `only`, and tells their drivers. */
-async function addRider(ctx, caller, carpool, { memberId, shareName, only }) {
-  const rider = await relative(ctx, caller, memberId);
-  if (rider.role === 'child' && !shareName) {
+async function assertMayAdd(ctx, caller, scope, memberId, { shareName }) {
+  const { role } = await relative(ctx, caller, memberId);
+  if (role === 'child' && !shareName) {
     throw invalid(
       'shareName',
       "Agree that the other families will see this child's first name.",
       'NAME_AGREEMENT_NEEDED',
     );
   }
-  const scope = { carpoolId: carpool.id, now: ctx.clock.now(), only };
-  const seats = await seatRider(ctx.db, scope, memberId);
-  if (seats.length > 0 && (await hasLegWithMoreRiders(ctx.db, scope, MAX_RIDERS_PER_LEG)))
-    throw tooManyRiders();
-  await alertDrivers(ctx, carpool, seats, await riderChange(ctx, caller, rider, 'added to'));
+  if (await hasFullLeg(ctx.db, scope, memberId)) throw tooManyRiders();
 }
 
-async function removeRider(ctx, caller, carpool, { memberId, ...scope }) {
-  const rider = await relative(ctx, caller, memberId);
-  const seats = await unseatRiders(ctx.db, { carpoolId: carpool.id, ...scope }, [memberId]);
+async function assertMayRemove(ctx, caller, scope, memberId) {
+  const name = firstName((await relative(ctx, caller, memberId)).displayName);
   // Their driver would lose their stop, and their guardians the driver, while they are in the car.
-  if (scope.now !== undefined && seats.some(({ mark }) => mark === 'aboard')) {
-    const name = firstName(rider.displayName);
+  if (await isAboardAny(ctx.db, { ...scope, now: ctx.clock.now() }, memberId))
     throw conflict('RIDER_ABOARD', `${name} is in the car. Try again after the drop-off.`);
-  }
-  await alertDrivers(ctx, carpool, seats, await riderChange(ctx, caller, rider, 'taken off'));
+}
+
+async function addRider(ctx, caller, carpool, scope, memberId) {
+  const seats = await seatRider(ctx.db, scope, memberId);
+  await alertDrivers(ctx, carpool, seats, await riderChange(ctx, caller, memberId, 'added to'));
+}
+
+async function removeRider(ctx, caller, carpool, scope, memberId) {
+  const seats = await unseatRiders(ctx.db, scope, [memberId]);
+  await alertDrivers(ctx, carpool, seats, await riderChange(ctx, caller, memberId, 'taken off'));
 }
 
 // The alert gives the family too, since the driver may have two riders with that first name.
-async function riderChange(ctx, caller, rider, verb) {
-  const family = await findFamily(ctx.db, rider.familyId);
-  const name = `${firstName(rider.displayName)} (${family.name})`;
+async function riderChange(ctx, caller, memberId, verb) {
+  const { displayName, familyId } = await findMember(ctx.db, memberId);
+  const name = `${firstName(displayName)} (${(await findFamily(ctx.db, familyId)).name})`;
   return {
     type: 'leg:riders',
     except: caller.memberId,
-    aboutMemberId: rider.id,
+    aboutMemberId: memberId,
     title: (rides) => `${name} was ${verb} ${rides} that you drive`,
   };
 }
 
-export function addLegRider(ctx, caller, legId, memberId, { shareName }) {
+export function addLegRider(ctx, caller, legId, memberId, agreement) {
   return changeLeg(ctx, caller, legId, async (ctx, leg, carpool) => {
-    await addRider(ctx, caller, carpool, { memberId, shareName, only: { id: legId } });
+    const scope = { carpoolId: carpool.id, id: legId };
+    await assertMayAdd(ctx, caller, scope, memberId, agreement);
     assertNotOver(ctx, leg);
+    await addRider(ctx, caller, carpool, scope, memberId);
   });
 }
 
 export function removeLegRider(ctx, caller, legId, memberId) {
-  return changeLeg(ctx, caller, legId, (ctx, leg, carpool) => {
-    // A family may also take its rider's name off a leg that is over.
-    const now = isOver(leg, ctx.clock.now()) ? undefined : ctx.clock.now();
-    return removeRider(ctx, caller, carpool, { memberId, now, only: { id: legId } });
+  return changeLeg(ctx, caller, legId, async (ctx, leg, carpool) => {
+    const scope = { carpoolId: carpool.id, id: legId };
+    await assertMayRemove(ctx, caller, scope, memberId);
+    await removeRider(ctx, caller, carpool, scope, memberId);
   });
 }
 
 async function changeEventLegs(ctx, caller, eventId, change) {
   const legs = await listLegs(ctx.db, { 'legs.eventId': eventId });
   if (legs.length === 0) throw notFound();
-  return changeCarpool(ctx, caller, legs[0].carpoolId, change, legs);
+  const scope = { carpoolId: legs[0].carpoolId, eventId, now: ctx.clock.now() };
+  return changeCarpool(
+    ctx,
+    caller,
+    scope.carpoolId,
+    (ctx, carpool) => change(ctx, carpool, scope),
+    legs,
+  );
 }
 
-export function addEventRider(ctx, caller, eventId, memberId, { shareName }) {
-  return changeEventLegs(ctx, caller, eventId, (ctx, carpool) =>
-    addRider(ctx, caller, carpool, { memberId, shareName, only: { eventId } }),
-  );
+export function addEventRider(ctx, caller, eventId, memberId, agreement) {
+  return changeEventLegs(ctx, caller, eventId, async (ctx, carpool, scope) => {
+    await assertMayAdd(ctx, caller, scope, memberId, agreement);
+    await addRider(ctx, caller, carpool, scope, memberId);
+  });
 }
 
 export function removeEventRider(ctx, caller, eventId, memberId) {
-  return changeEventLegs(ctx, caller, eventId, (ctx, carpool) =>
-    removeRider(ctx, caller, carpool, { memberId, now: ctx.clock.now(), only: { eventId } }),
-  );
+  return changeEventLegs(ctx, caller, eventId, async (ctx, carpool, scope) => {
+    await assertMayRemove(ctx, caller, scope, memberId);
+    await removeRider(ctx, caller, carpool, scope, memberId);
+  });
 }
 
-export function addStandingRider(ctx, caller, carpoolId, memberId, { shareName }) {
-  return changeCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
-    await addRider(ctx, caller, carpool, { memberId, shareName });
-    await insertStandingRiders(ctx.db, [{ carpoolId, riderMemberId: memberId }]);
-    if ((await listStandingRiders(ctx.db, carpoolId)).length > MAX_RIDERS_PER_LEG)
-      throw tooManyRiders();
+export function addStandingRider(ctx, caller, carpoolId, memberId, agreement) {
+  const scope = { carpoolId, now: ctx.clock.now() };
+  return changeSeatsInChunks(ctx, caller, carpoolId, {
+    async changeSome(ctx, carpool, limit) {
+      await assertMayAdd(ctx, caller, scope, memberId, agreement);
+      const standing = await listStandingRiders(ctx.db, carpoolId);
+      const others = standing.filter(({ riderMemberId }) => riderMemberId !== memberId);
+      if (others.length >= MAX_RIDERS_PER_LEG) throw tooManyRiders();
+      return seatRiderQuietly(ctx.db, scope, memberId, limit);
+    },
+    async finish(ctx, carpool) {
+      await addRider(ctx, caller, carpool, scope, memberId);
+      await insertStandingRiders(ctx.db, [{ carpoolId, riderMemberId: memberId }]);
+    },
   });
 }
 
 export function removeStandingRider(ctx, caller, carpoolId, memberId) {
-  return changeCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
-    await removeRider(ctx, caller, carpool, { memberId, now: ctx.clock.now() });
-    await deleteStandingRiders(ctx.db, carpoolId, [memberId]);
+  const scope = { carpoolId, now: ctx.clock.now() };
+  return changeSeatsInChunks(ctx, caller, carpoolId, {
+    async changeSome(ctx, carpool, limit) {
+      await assertMayRemove(ctx, caller, scope, memberId);
+      return unseatRidersQuietly(ctx.db, scope, [memberId], limit);
+    },
+    async finish(ctx, carpool) {
+      await removeRider(ctx, caller, carpool, scope, memberId);
+      await deleteStandingRiders(ctx.db, carpoolId, [memberId]);
+    },
   });
 }

@@ -10,7 +10,7 @@ export function riderViews(ctx, caller, leg, riders = []) {
   const folded = names.map((name) => name.toLowerCase());
   const isShared = (name) => folded.indexOf(name) !== folded.lastIndexOf(name);
   const isKept = leg.windowStart > ctx.clock.now() - RETENTION_MS;
-  return riders.map((rider, index) => ({
+  const views = riders.map((rider, index) => ({
     memberId: rider.riderMemberId,
     name: names[index],
     familyId: rider.familyId,
@@ -18,4 +18,5 @@ export function riderViews(ctx, caller, leg, riders = []) {
     ...(isKept &&
       maySeeMark(caller, leg, rider) && { state: rider.mark, stateAt: toIso(rider.markedAt) }),
   }));
+  return views.sort((a, b) => a.name.localeCompare(b.name));
 }
