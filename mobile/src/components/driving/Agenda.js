@@ -28,8 +28,11 @@ export default function Agenda({ legs, hasMore, now }) {
 
   function rowOf(leg) {
     const pill = driverPill(leg, member.id);
-    const riders = leg.driverMemberId === member.id ? leg.riders : ownRiders(leg, member);
-    const about = [leg.title && leg.carpoolName, riderNames(riders)].filter(Boolean).join(' · ');
+    const riders =
+      leg.driverMemberId === member.id
+        ? t('agenda.riderCount', { count: leg.riders.length })
+        : riderNames(ownRiders(leg, member));
+    const about = [leg.title && leg.carpoolName, riders].filter(Boolean).join(' · ');
     return (
       <Row
         key={leg.id}

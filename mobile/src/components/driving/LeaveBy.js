@@ -3,10 +3,9 @@ import { rideTime } from '../../utils/rideWords';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 
-/** The time to leave by, until the first rider is in the car. */
+/** The time to leave by, until everyone at the first stop is marked. */
 export default function LeaveBy({ leg, plan, firstVisit }) {
-  const hasSetOff = leg.riders.some(({ state }) => ['aboard', 'dropped'].includes(state));
-  if (!plan.leaveBy || hasSetOff) return null;
+  if (!plan.leaveBy || firstVisit.isSettled) return null;
   const words = { time: rideTime(leg, plan.leaveBy), place: firstVisit.label };
   const notes = [t(`drive.timed.${plan.leaveFrom}`), plan.approximate && t('drive.approximate')];
   return (
