@@ -1,10 +1,11 @@
 import { distanceM } from '@family/common/geo';
 import { nameKey } from '../words.js';
-import { runsFrom } from './query.js';
 
 const LONGEST_RUN = 5;
 const MAX_AREAS = 5;
 const NEAREST_KEPT = 20;
+// A search stops looking once it has weighed this many matches, which no real address needs.
+const MAX_WEIGHED = 400_000;
 
 /** Metres to the closest of `points`, or 0 if there are none. */
 export function metresToClosest(points, target) {
@@ -16,8 +17,7 @@ export function metresToClosest(points, target) {
  * after a comma is surely meant as such, while the "Lincoln" of "Lincoln Elementary" may not be.
  */
 export function typedAreas(store, words, near) {
-  const runs = words.flatMap((first) => [...runsFrom(first, words, LONGEST_RUN)]);
-  const areas = runs.flatMap((run) => {
+  const areas = runsOf(words).flatMap((run) => {
     const others = words.filter((word) => !run.includes(word) && !word.isAside && !word.isNumber);
     const { part } = run[0];
     const standsAlone =
@@ -35,18 +35,38 @@ export function typedAreas(store, words, near) {
 export function candidateNames(store, { words, areas, near, checkDeadline }) {
   const centres = [near, ...areas.map((area) => [area])];
   const ids = new Set();
-  for (const first of words) {
-    for (const run of runsFrom(first, words, LONGEST_RUN)) {
-      if (run.length === 1 && first.isCommon && words.length > 1) continue;
-      checkDeadline();
-      const matches = store.idsOfNamesWith(run);
-      if (matches.length === 0) break;
-      for (const points of centres) {
-        for (const id of nearestIds(matches, store.positions, points)) ids.add(id);
-      }
+  let weighed = 0;
+  for (const run of runsToLookUp(words)) {
+    if (weighed > MAX_WEIGHED) break;
+    checkDeadline();
+    const matches = store.idsOfNamesWith(run);
+    weighed += matches.length * centres.length;
+    for (const points of centres) {
+      for (const id of nearestIds(matches, store.positions, points)) ids.add(id);
     }
   }
   return [...ids].map(store.name);
+}
+
+/** Lists each different run once. Runs such as "N St" match the most and say the least, so come last. */
+function runsToLookUp(words) {
+  const runs = runsOf(words).filter(
+    (run) => run.length > 1 || !run[0].isCommon || words.length === 1,
+  );
+  const termsOf = (run) =>
+    new Set(run.map(({ text, mayBeCutShort }) => `${text} ${mayBeCutShort}`));
+  const different = new Map(runs.map((run) => [[...termsOf(run)].sort().join(), run]));
+  const isVague = (run) => run.every(({ isCommon }) => isCommon);
+  return [...different.values()].sort((a, b) => isVague(a) - isVague(b));
+}
+
+/** Every short run of neighbouring words that crosses no comma and holds no aside. */
+function runsOf(words) {
+  return words
+    .flatMap(({ at }) =>
+      words.slice(at, at + LONGEST_RUN).map((last) => words.slice(at, last.at + 1)),
+    )
+    .filter((run) => run.every(({ part, isAside }) => part === run[0].part && !isAside));
 }
 
 function nearestIds(ids, positions, points) {

@@ -71,13 +71,3 @@ export function phrasesOf(words) {
   });
   return phrases.map((chunks) => [...chunks].map(({ typed }) => typed).join(' '));
 }
-
-/** Every run of up to `longest` neighbouring words that starts at `first`, shortest first. */
-export function* runsFrom(first, words, longest) {
-  const run = [];
-  for (const word of words.slice(first.at, first.at + longest)) {
-    if (word.part !== first.part || word.isAside) return;
-    run.push(word);
-    yield [...run];
-  }
-}
