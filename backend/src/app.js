@@ -5,6 +5,7 @@ import { createCalendarFetcher } from './adapters/calendarFetcher.js';
 import { createLocalPushSender } from './adapters/push.js';
 import { enforceContracts } from './http/contracts.js';
 import { failureSender } from './http/failures.js';
+import { takeTurns } from './http/turns.js';
 import { webApp } from './http/webApp.js';
 import { acceptConnections } from './realtime/connections.js';
 import { createSockets, createSocketServer } from './realtime/sockets.js';
@@ -43,6 +44,7 @@ export async function buildApp(parts) {
   await http.register(webApp);
   await http.register(async (api) => {
     enforceContracts(api, ctx);
+    takeTurns(api);
     api.addHook('onRoute', (route) => routes.push(route));
     await api.register(fastifyAutoload, {
       dir: join(import.meta.dirname, 'routes'),
