@@ -14,12 +14,12 @@ const UNFINISHED = Symbol('unfinished');
 // A check-in takes several turns of the event loop, and should wait for one chunk only.
 const letCheckInsThrough = () => sleep(1);
 
-/** Calls `deleteChunk(limit)` until it deletes fewer, letting check-ins in between. Gives the total. */
-export async function inChunks(deleteChunk) {
+/** Calls `deleteSome(limit)` until it deletes fewer, letting check-ins in between. Gives the total. */
+export async function inChunks(deleteSome) {
   let total = 0;
   let deleted;
   do {
-    deleted = await deleteChunk(ROWS_PER_CHUNK);
+    deleted = await deleteSome(ROWS_PER_CHUNK);
     total += deleted;
     await letCheckInsThrough();
   } while (deleted === ROWS_PER_CHUNK);
@@ -42,6 +42,11 @@ export async function deleteHistory(ctx, history, ids) {
     limit -= await deleteRowsOf(ctx.db, table, column, { ids, limit });
     if (limit === 0) return UNFINISHED;
   }
+}
+
+/** Deletes one chunk of other history through `deleteSome(limit)`, which says how many went. */
+export async function deleteChunk(deleteSome) {
+  if ((await deleteSome(ROWS_PER_CHUNK)) === ROWS_PER_CHUNK) return UNFINISHED;
 }
 
 /** Records, with the deletion itself, that its copies on disk still have to go. */
