@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { installSampleRegion, SAMPLE_EXTRACT } from '../backend/test/support/region.js';
+import { installTown } from '../backend/made-up-town/index.js';
 import { prepare, ROOT } from '../scripts/install.js';
 import { launchBrowser, openPhone, startBackend } from './support/index.js';
 import { createTour, walkTour } from './support/tour.js';
@@ -24,7 +24,7 @@ const browser = await launchBrowser();
 for (const appearance of ['dark', 'light']) {
   const backend = await startBackend({
     sqlite: true,
-    prepare: SAMPLE_EXTRACT ? installSampleRegion : undefined,
+    prepare: installTown,
   });
   const stops = Object.entries(await createTour(backend)).filter(
     ([name]) => wanted.length === 0 || wanted.includes(name),
