@@ -37,9 +37,3 @@ const TINT_ALPHAS = { faint: '12', strong: '26' };
 export function tint(color, strength = 'faint') {
   return color + TINT_ALPHAS[strength];
 }
-
-/** The same id always gets the same avatar colour. */
-export function avatarColor(colors, id) {
-  const sum = [...id].reduce((total, character) => total + character.codePointAt(0), 0);
-  return colors.avatars[sum % colors.avatars.length];
-}

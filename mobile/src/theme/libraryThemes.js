@@ -11,7 +11,6 @@ export function paperTheme(base, { colors, isDark }) {
       background: colors.page,
       surface: colors.card,
       onSurface: colors.text,
-      onSurfaceDisabled: colors.fieldBorder,
       error: colors.danger,
       backdrop: colors.scrim,
     },

@@ -1,14 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Checkbox } from 'react-native-paper';
-import { useAppearance } from '../../context/AppearanceContext';
 import { spacing, TOUCH_TARGET } from '../../theme';
 import FieldError from './FieldError';
+import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-// Paper draws its box with this much room around it.
-const BOX = { size: 36, padding: 6 };
-
+/** Paper's checkbox is not used, since it can only be drawn with a second icon font of 1.3 MB. */
 export default function CheckRow({
   label,
   hint,
@@ -18,30 +15,27 @@ export default function CheckRow({
   disabled,
   accessibilityLabel,
 }) {
-  const { colors } = useAppearance();
+  const emptyTone = error ? 'danger' : 'supporting';
   return (
     <View>
-      <View>
-        <Touchable
-          role="checkbox"
-          aria-label={accessibilityLabel}
-          aria-checked={checked}
-          disabled={disabled}
-          onPress={() => onChange(!checked)}
-          style={styles.row}
-        >
+      <Touchable
+        role="checkbox"
+        aria-label={accessibilityLabel}
+        aria-checked={checked}
+        disabled={disabled}
+        onPress={() => onChange(!checked)}
+        style={styles.row}
+      >
+        <Icon
+          name={checked ? 'checkbox' : 'square-outline'}
+          size={26}
+          tone={checked ? 'accent' : emptyTone}
+        />
+        <View style={styles.words}>
           <Text>{label}</Text>
           {Boolean(hint) && <Text variant="supporting">{hint}</Text>}
-        </Touchable>
-        {/* The whole row is the control, since the box alone is too small a target. */}
-        <View aria-hidden style={styles.box}>
-          <Checkbox.Android
-            status={checked ? 'checked' : 'unchecked'}
-            disabled={disabled}
-            uncheckedColor={error ? colors.danger : colors.supporting}
-          />
         </View>
-      </View>
+      </Touchable>
       <FieldError message={error} />
     </View>
   );
@@ -50,16 +44,10 @@ export default function CheckRow({
 const styles = StyleSheet.create({
   row: {
     minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
-    paddingLeft: BOX.size,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     paddingVertical: spacing.xs,
   },
-  box: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -BOX.padding,
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
+  words: { flexShrink: 1 },
 });
