@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+import Database from 'better-sqlite3';
 import { HOUR, MINUTE } from '@family/common/time';
-import { addLinkedChild, eventually } from './support/index.js';
+import {
+  addLinkedChild,
+  backendFor,
+  createClient,
+  createClock,
+  eventually,
+} from './support/index.js';
 import { pickupFor, SCHOOL, secondsOut } from './support/pickups.js';
 
 const progress = ({ state, lastEtaSec }) => [state, lastEtaSec];
@@ -106,7 +116,7 @@ test('a slow route to the earlier target sends no update for the new one', async
   assert.deepEqual([progress(await read()), await types()], [['active', 940], ['pickup:place']]);
 });
 
-test("withdrawing consent takes a child's position out of a running pickup", async (t) => {
+test("withdrawing consent ends a child's pickup, with its target and its ETA", async (t) => {
   const { backend, dana, start, drive, read } = await pickupFor(t);
   const mia = await addLinkedChild(backend, dana);
   await mia.checkIn([SCHOOL]);
@@ -116,7 +126,31 @@ test("withdrawing consent takes a child's position out of a running pickup", asy
 
   const { consent } = await dana.get(`/members/${mia.id}/consent`);
   await dana.post(`/consents/${consent.id}/withdraw`);
-  assert.deepEqual([progress(await read()), (await read()).target], [['active', null], null]);
   await drive(SCHOOL);
-  assert.deepEqual(progress(await read()), ['active', null]);
+  assert.deepEqual([progress(await read()), (await read()).target], [['cancelled', null], null]);
+  assert.deepEqual(await dana.refusal('POST', '/pickups', { riderMemberId: mia.id }), [
+    403,
+    'PLACE_NEEDED',
+  ]);
+});
+
+test('a pickup to a place that was running in format 1 keeps that target', async (t) => {
+  const fixture = (name) => readFileSync(join(import.meta.dirname, 'fixtures/releases', name));
+  const { now, accessToken, answers } = JSON.parse(fixture('1.json'));
+  const [{ id, name, lat, lng }] = answers['/places'].places;
+  function prepare(dataDir) {
+    const file = join(dataDir, 'family.db');
+    writeFileSync(file, gunzipSync(fixture('1.db.gz')));
+    const stored = new Database(file);
+    stored.prepare('update pickups set "placeId" = ?').run(id);
+    stored.close();
+  }
+  const backend = await backendFor(t, {
+    sqlite: true,
+    jobs: false,
+    clock: createClock({ frozenAt: now }),
+    prepare,
+  });
+  const [pickup] = (await createClient(backend, { accessToken }).get('/pickups')).pickups;
+  assert.deepEqual([pickup.state, pickup.placeName, pickup.target], ['active', name, { lat, lng }]);
 });
