@@ -3,6 +3,8 @@ import { flagField, idField } from '@family/common/inputs';
 import { toRefusal } from '../http/failures.js';
 import { identify } from '../services/base/callers.js';
 import { startWatching, stopWatching } from '../services/location/presence.js';
+import { isPaced } from './engines.js';
+import { startHeartbeat } from './heartbeat.js';
 import { deviceRoom, screenRoom } from './sockets.js';
 
 const memberIdPayload = z.union([
@@ -44,8 +46,10 @@ function endLeases(ctx, socket) {
 export function acceptConnections(io, ctx) {
   io.use(async (socket, next) => {
     try {
-      socket.data.deviceId = ctx.tokens.deviceIdOf(socket.handshake.auth.token);
-      await ctx.limits.spend('socketEvent', socket.data.deviceId);
+      const { token } = socket.handshake.auth;
+      socket.data.deviceId = ctx.tokens.deviceIdOf(token);
+      socket.data.limitKey = ctx.tokens.limitKeyOf(token);
+      await ctx.limits.spend('socketEvent', socket.data.limitKey);
       await identify(ctx, socket.data.deviceId);
       next();
     } catch (error) {
@@ -55,11 +59,12 @@ export function acceptConnections(io, ctx) {
   });
 
   io.on('connection', (socket) => {
-    const { deviceId } = socket.data;
+    const { deviceId, limitKey } = socket.data;
     socket.join(deviceRoom(deviceId));
     if (socket.handshake.auth.background !== true) socket.join(screenRoom(deviceId));
+    if (isPaced(socket.request)) startHeartbeat(ctx, socket);
 
-    // One at a time, so that "idle" never overtakes the "watching" before it.
+    // Events are handled one at a time, so that "idle" never overtakes the "watching" before it.
     let last = Promise.resolve();
     const inTurn = (work) => {
       const turn = last.then(work).catch((error) => toRefusal(error, ctx.log));
@@ -68,7 +73,7 @@ export function acceptConnections(io, ctx) {
 
     socket.onAny((event, payload) => {
       inTurn(async () => {
-        await ctx.limits.spend('socketEvent', deviceId);
+        await ctx.limits.spend('socketEvent', limitKey);
         const rule = Object.hasOwn(SOCKET_EVENTS, event) ? SOCKET_EVENTS[event] : null;
         const parsed = rule?.payload.safeParse(payload);
         if (parsed?.success) await rule.handle(ctx, socket, parsed.data);

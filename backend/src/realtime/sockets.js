@@ -1,19 +1,12 @@
 import { Server } from 'socket.io';
-import { MINUTE, SECOND } from '@family/common/time';
+import { attachEngines } from './engines.js';
 
 // A device's sockets are in its room, and those in the foreground in a second one as well.
 export const deviceRoom = (deviceId) => `${deviceId}:always`;
 export const screenRoom = (deviceId) => deviceId;
 
 export function createSocketServer(httpServer) {
-  return new Server(httpServer, {
-    transports: ['websocket'],
-    serveClient: false,
-    // Each ping keeps a resting phone's radio on for 10 s.
-    pingInterval: 4 * MINUTE,
-    pingTimeout: 30 * SECOND,
-    maxHttpBufferSize: 8192,
-  });
+  return new Server({ serveClient: false }).bind(attachEngines(httpServer));
 }
 
 /** How services reach devices, on whichever server they are connected to. */
