@@ -11,6 +11,7 @@ export { hasItems as hasQueued } from './queuePages';
 const OUTCOMES_KEY = 'queue:claimOutcomes';
 const REFUSALS_KEY = 'queue:refusedRequests';
 const REMEMBERED_REFUSALS = 50;
+const MAX_CLAIMS_AT_ONCE = 200;
 const RETRYABLE_STATUSES = [401, 408, 429];
 
 const storing = new Mutex();
@@ -43,17 +44,28 @@ export function reviseQueuedPoints(revise) {
   });
 }
 
-/** `claim` is `{ legId, body? }` plus anything that its outcome should carry. One for each leg. */
-export function queueClaim(claim) {
+/**
+ * A claim is `{ legId, carpoolId?, body? }` plus anything that its outcome should carry, and a leg
+ * has at most one. Claims in a row for one carpool go in one request, so they raise one alert.
+ */
+export function queueClaims(claims) {
   return change(async () => {
-    if ((await claimItems(claim.legId)).length === 0) await appendItem({ claim });
+    const legIds = new Set((await readItems()).map((item) => item.claim?.legId));
+    for (const claim of claims) {
+      if (!legIds.has(claim.legId)) await appendItem({ claim });
+      legIds.add(claim.legId);
+    }
   });
+}
+
+export function queueClaim(claim) {
+  return queueClaims([claim]);
 }
 
 /** Takes back a pending claim. It may have reached the server unanswered, so a release follows. */
 export function withdrawClaim(legId) {
   return change(async () => {
-    const items = await claimItems(legId);
+    const items = (await readItems()).filter((item) => item.claim?.legId === legId);
     await appendItem({ request: { method: 'post', url: `/legs/${legId}/release` } });
     await removeItems(items);
   });
@@ -69,7 +81,7 @@ export function listClaimOutcomes() {
 }
 
 export function dismissClaimOutcome(id) {
-  return change(async () => writeStored(OUTCOMES_KEY, await allBut(OUTCOMES_KEY, id)));
+  return change(async () => writeStored(OUTCOMES_KEY, await allBut(OUTCOMES_KEY, [{ id }])));
 }
 
 /**
@@ -91,7 +103,7 @@ export function listRefusedRequests() {
 }
 
 export function dismissRefusedRequest(id) {
-  return change(async () => writeStored(REFUSALS_KEY, await allBut(REFUSALS_KEY, id)));
+  return change(async () => writeStored(REFUSALS_KEY, await allBut(REFUSALS_KEY, [{ id }])));
 }
 
 /**
@@ -105,13 +117,16 @@ export async function drainQueue({ sendPoints, sendRequest }) {
   while (isCurrent()) {
     const batch = nextBatch(await storing.runExclusive(() => readItems(MAX_POINTS_PER_UPLOAD)));
     if (batch.length === 0) return;
-    const [item] = batch;
-    if (item.point) {
+    const [first] = batch;
+    if (first.point) {
       await sendPoints(batch.map(({ point }) => point));
       await storing.runExclusive(() => isCurrent() && removeItems(batch));
+    } else if (first.claim) {
+      const answer = await answerTo(sendRequest(claimRequest(batch.map(({ claim }) => claim))));
+      await change(() => isCurrent() && noteClaimsAnswered(batch, answer));
     } else {
-      const error = await refusalOf(sendRequest(item.request ?? claimRequest(item.claim)));
-      await change(() => isCurrent() && noteAnswer(item, error));
+      const { error } = await answerTo(sendRequest(first.request));
+      await change(() => isCurrent() && noteRequestAnswered(first, error));
     }
   }
 }
@@ -126,42 +141,56 @@ async function listPending(field) {
   return items.flatMap((item) => item[field] ?? []);
 }
 
-async function claimItems(legId) {
-  return (await readItems()).filter((item) => item.claim?.legId === legId);
-}
-
-function claimRequest({ legId, body }) {
-  return { method: 'post', url: `/legs/${legId}/claim`, body };
-}
-
 function nextBatch(items) {
-  const otherAt = items.findIndex((item) => !item.point);
-  return otherAt === -1 ? items : items.slice(0, Math.max(otherAt, 1));
+  const [first] = items;
+  const carpoolId = first?.claim?.carpoolId;
+  const goesWithFirst = (item) =>
+    first.point ? item.point : carpoolId && item.claim?.carpoolId === carpoolId;
+  const end = items.findIndex((item) => item !== first && !goesWithFirst(item));
+  const run = end === -1 ? items : items.slice(0, end);
+  return carpoolId ? run.slice(0, MAX_CLAIMS_AT_ONCE) : run;
 }
 
-async function refusalOf(sending) {
+function claimRequest(claims) {
+  const [{ legId, carpoolId, body }] = claims;
+  if (!carpoolId) return { method: 'post', url: `/legs/${legId}/claim`, body };
+  const legs = claims.map((claim) => ({ id: claim.legId, ...claim.body }));
+  return { method: 'post', url: `/carpools/${carpoolId}/claims`, body: { legs } };
+}
+
+/** Resolves to the server's `reply` or its final `error`, and rejects for anything else. */
+async function answerTo(sending) {
   try {
-    await sending;
-    return null;
+    return { reply: await sending, error: null };
   } catch (error) {
     const { status, code, message } = error;
     const byOurServer = status >= 400 && status < 500 && code !== 'UNEXPECTED_REPLY';
     if (!byOurServer || RETRYABLE_STATUSES.includes(status)) throw error;
-    return { code, message };
+    return { error: { code, message } };
   }
 }
 
-async function noteAnswer(item, error) {
-  const including = async (key) => [...(await allBut(key, item.id)), { ...item, error }];
-  if (item.claim) {
-    const isWithdrawn = !(await claimItems(item.claim.legId)).some(({ id }) => id === item.id);
-    if (!isWithdrawn) await writeStored(OUTCOMES_KEY, await including(OUTCOMES_KEY));
-  } else if (error && item.request.kind) {
-    await writeStored(REFUSALS_KEY, (await including(REFUSALS_KEY)).slice(-REMEMBERED_REFUSALS));
+async function noteClaimsAnswered(items, { reply, error }) {
+  // A claim that was withdrawn while it was being sent has no outcome to show.
+  const queuedIds = new Set((await readItems(items.length)).map(({ id }) => id));
+  const outcomes = items
+    .filter(({ id }) => queuedIds.has(id))
+    .map((item) => {
+      const refusal = reply?.refused?.find(({ legId }) => legId === item.claim.legId);
+      return { ...item, error: refusal ? { code: refusal.code, message: refusal.error } : error };
+    });
+  await writeStored(OUTCOMES_KEY, [...(await allBut(OUTCOMES_KEY, outcomes)), ...outcomes]);
+  await removeItems(items);
+}
+
+async function noteRequestAnswered(item, error) {
+  if (error && item.request.kind) {
+    const refusals = [...(await allBut(REFUSALS_KEY, [item])), { ...item, error }];
+    await writeStored(REFUSALS_KEY, refusals.slice(-REMEMBERED_REFUSALS));
   }
   await removeItems([item]);
 }
 
-async function allBut(key, id) {
-  return (await readStored(key, [])).filter((answer) => answer.id !== id);
+async function allBut(key, items) {
+  return (await readStored(key, [])).filter((answer) => !items.some(({ id }) => id === answer.id));
 }

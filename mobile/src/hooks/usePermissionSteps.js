@@ -1,8 +1,6 @@
 import { useFeedback } from '../context/FeedbackContext';
 import { t } from '../i18n';
-import { askForLocation } from '../tracking';
-import { readNotificationSetting, setNotificationsEnabled } from '../tracking/notifications';
-import { sharesWhenClosed } from '../tracking/os/adapter';
+import { runPermissionSteps } from '../tracking/permissionSteps';
 import { useAction } from './useAction';
 
 /** Asks for location, then background location, then notifications, explaining each first. */
@@ -16,13 +14,5 @@ export function usePermissionSteps() {
       cancelLabel: t('tracking.steps.notNow'),
     });
 
-  return useAction(async () => {
-    if (!(await explain('location'))) return;
-    const granted = await askForLocation('location');
-    if (granted && sharesWhenClosed && (await explain('always'))) await askForLocation('always');
-    const { enabled, permission } = await readNotificationSetting();
-    if (enabled && permission === 'undetermined' && (await explain('notifications'))) {
-      await setNotificationsEnabled(true);
-    }
-  });
+  return useAction(() => runPermissionSteps(explain));
 }

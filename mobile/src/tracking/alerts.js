@@ -65,8 +65,8 @@ async function show(alerts) {
     releaseToasts();
     return;
   }
-  for (const { id, title, body } of alerts) {
-    await notifyIfAllowed({ id, title, body }).catch(logFailure('show a notification'));
+  for (const { id, title, body, data } of alerts) {
+    await notifyIfAllowed({ id, title, body, data }).catch(logFailure('show a notification'));
   }
 }
 

@@ -5,13 +5,20 @@ import { onConnectivityChange } from '../api/connectivity';
 import { loadCredentials, onBeforeWipe } from '../api/credentials';
 import { logFailure } from '../api/logFailure';
 import { countQueued, onQueueChanged, queueRequest } from '../api/queue';
-import { onSocketEvent, onSocketPing, reconnectSocket } from '../api/socket';
+import { forgetEndedDrives, renewSavedDrives } from '../api/rides';
+import {
+  onBackgroundBeat,
+  onBackgroundBeatLost,
+  onSocketEvent,
+  reconnectSocket,
+} from '../api/socket';
 import { clearAlerts, receiveAlerts } from './alerts';
 import { noteLook, noteRegion } from './engine/fixes';
+import { noteBeat, noteLostBeat } from './engine/pace';
 import { announce, hurry, noteMode, noteOwnPause } from './engine/state';
 import { listen, readFix, requestAccess } from './os/adapter';
 import { canIgnore, recordFixes, updateTracker } from './tracker';
-import { abandonUploads, checkInIfDue, remindOfDrives } from './uploader';
+import { abandonUploads, checkInIfDue, isUploading, remindOfDrives } from './uploader';
 
 // Everything that can wake the engine is wired here, as the bundle loads: when the OS starts the
 // app for a location event there is no React tree.
@@ -74,10 +81,12 @@ export async function setOwnPause(memberId, paused) {
 /** Applies a change, then does whatever is due. An OS task waits for it, to keep the app awake. */
 async function wake(change, link) {
   try {
+    forgetEndedDrives().catch(logFailure('forget the ended drives'));
     const outlook = await updateTracker(change, link);
     setAlarm(outlook);
     const work = [];
-    if (outlook.checkInAt <= Date.now()) work.push(checkInIfDue(link));
+    // An upload that is under way wakes the engine again when it ends.
+    if (outlook.checkInAt <= Date.now() && !isUploading()) work.push(checkInIfDue(link));
     if (nextFixAt(outlook) <= Date.now()) work.push(takeFix(outlook));
     // Either can make more work: a reply may ask for a fix, and a fix may need uploading.
     await Promise.all(work.map((done) => done.then((next) => wake(next))));
@@ -122,20 +131,28 @@ listen({
   onChange: () => wake(),
 });
 AppState.addEventListener('change', () => wake());
-onConnectivityChange((online) => {
+onConnectivityChange((online, network) => {
   if (!online) return;
   reconnectSocket();
-  wake((state) => state.failures > 0 && hurry(state));
+  wake((state) => {
+    state.network = network;
+    if (state.failures > 0) hurry(state);
+  });
 });
 onQueueChanged(() => {
   wake(hurry);
 });
 onBeforeWipe(stopTracking);
 
-onSocketPing(() => wake(undefined, { radioOn: true }));
+onBackgroundBeat((idleMs) => wake((state, now) => noteBeat(state, idleMs, now), { radioOn: true }));
+onBackgroundBeatLost(() => wake(noteLostBeat));
+onSocketEvent('disconnect', () => wake());
 // Whatever was said while the socket was down has to be asked for.
 onSocketEvent('connect', () => wake(hurry));
-onSocketEvent('tracking:sync', () => wake(hurry));
+onSocketEvent('tracking:sync', () => {
+  wake(hurry);
+  renewSavedDrives().catch(logFailure('renew the saved drives'));
+});
 onSocketEvent('tracking:mode', (message) =>
   wake((state, now) => {
     noteMode(state, message, now);

@@ -5,20 +5,30 @@ import { getBatteryLevelAsync } from 'expo-battery';
 import { createListeners } from '../api/listeners';
 import { logFailure } from '../api/logFailure';
 import { hasQueued, queuePoint } from '../api/queue';
-import { isSocketConnected, steerSocket } from '../api/socket';
+import { isSocketConnected, isSocketRecovering, steerSocket } from '../api/socket';
 import { readStored, writeStored } from '../api/storage';
 import { isForeground } from './appState';
 import { nextCheckInAt } from './engine/checkIns';
 import { expireBurst, noteFix } from './engine/fixes';
+import { paceOf } from './engine/pace';
 import { FIX_INTERVAL_MS, planFor } from './engine/plan';
-import { announce, initialState, notePermission, notePrecision, noteTime } from './engine/state';
+import {
+  announce,
+  initialState,
+  noteBattery,
+  notePermission,
+  notePrecision,
+  noteTime,
+} from './engine/state';
 import { statusOf } from './engine/status';
-import { applyPlan, readAccess } from './os/adapter';
+import { askToBeOpened } from './notifications';
+import { applyPlan, readAccess, sharesWhenClosed } from './os/adapter';
 
 // Holds the engine's state, keeps it on disk, and keeps the OS doing what the plan says. Nothing
 // here waits for the network or for a fix, so a lease can always end on time.
 
 const STATE_KEY = 'tracking:state';
+const STANDBY_KEY = 'pref:standby';
 
 const changing = new Mutex();
 const statusListeners = createListeners();
@@ -35,6 +45,8 @@ export function updateTracker(change = () => {}, { radioOn = false } = {}) {
   return changing.runExclusive(async () => {
     state ??= { ...initialState(), ...(await readStored(STATE_KEY)) };
     const access = await readAccess();
+    const batteryPct = await readBattery();
+    const standby = await readStored(STANDBY_KEY, true);
     const now = Date.now();
     const foreground = isForeground();
     const justOpened = foreground && !wasForeground;
@@ -42,24 +54,35 @@ export function updateTracker(change = () => {}, { radioOn = false } = {}) {
 
     noteTime(state, now);
     notePermission(state, access.permission, now);
+    noteBattery(state, batteryPct);
     if (justOpened) announce(state, now);
     expireBurst(state, now);
     await change(state, now);
     if (!state.enabled) state = initialState();
 
-    const plan = planFor(state, now);
+    const plan = planFor(state, now, { isReconnecting: isSocketRecovering() });
     const intervalMs = FIX_INTERVAL_MS[plan.level];
     notePrecision(state, Boolean(intervalMs), now);
     // The OS is told even if the disk is full, or high accuracy could never be turned off.
     await saveState().catch(logFailure('save the tracking state'));
-    const applied = await applyPlan(plan, { always: access.always, foreground, justOpened }).catch(
-      logFailure('apply the location plan'),
-    );
+    const applied = await applyPlan(plan, {
+      always: access.always,
+      foreground,
+      justOpened,
+      standby,
+    }).catch(logFailure('apply the location plan'));
     steerSocket({
       background: !foreground,
       keepOpen: state.enabled && Boolean(applied?.reachable),
+      paceMs: paceOf(state),
     });
-    publishStatus(statusOf(state, now));
+    if (applied)
+      await askToBeOpened(Boolean(applied.needsOpening)).catch(logFailure('ask to be opened'));
+    publishStatus({
+      ...statusOf(state, now),
+      standby,
+      staysReachable: Boolean(applied?.staysReachable),
+    });
 
     const link = { hasQueued: await hasQueued(), connected: isSocketConnected(), radioOn };
     outlook = {
@@ -71,26 +94,34 @@ export function updateTracker(change = () => {}, { radioOn = false } = {}) {
   });
 }
 
+export async function setStandby(isOn) {
+  await writeStored(STANDBY_KEY, isOn);
+  await updateTracker();
+}
+
 /** A change for `updateTracker` that queues the fixes worth keeping, before anything is sent. */
-export function recordFixes(readings, options) {
+export function recordFixes(readings, { polled } = {}) {
+  // A browser is often moved while it sleeps, or by its developer tools, so its jumps are believed.
+  const options = { polled, trusted: !sharesWhenClosed };
   return async (current, now) => {
-    for (const reading of readings) {
-      const fix = noteFix(current, reading, now, options);
-      if (!fix) continue;
-      const point = { ...fix, recordedAt: toIso(fix.recordedAt), batteryPct: await readBattery() };
-      await queuePoint(point);
+    for (const fix of readings.flatMap((reading) => noteFix(current, reading, now, options))) {
+      await queuePoint({
+        ...fix,
+        recordedAt: toIso(fix.recordedAt),
+        batteryPct: await readBattery(),
+      });
     }
   };
 }
 
 /** iOS streams a fix each second in high accuracy. Most can be dropped without touching the disk. */
 export function canIgnore(readings) {
-  if (!FIX_INTERVAL_MS[outlook?.plan.level]) return false;
+  if (!FIX_INTERVAL_MS[outlook?.plan.level] || state.heldFix) return false;
   const now = Date.now();
   const dueAt = Math.min(outlook.plan.changesAt, outlook.checkInAt);
   if (now < state.seenAt || now >= dueAt) return false;
   const trial = JSON.parse(JSON.stringify(state));
-  return readings.every((reading) => !noteFix(trial, reading, now));
+  return readings.every((reading) => noteFix(trial, reading, now).length === 0 && !trial.heldFix);
 }
 
 export async function readBattery() {

@@ -4,33 +4,41 @@ import { api } from '../api/client';
 import { wipeDevice } from '../api/credentials';
 import { logFailure } from '../api/logFailure';
 import { drainQueue, listPendingRequests, reviseQueuedPoints } from '../api/queue';
+import { noteServerReached } from '../api/socket';
 import { listAlertsToAck, noteAlertsAcked, receiveAlerts } from './alerts';
 import { isForeground } from './appState';
 import { noteCheckIn, noteFailedCheckIn } from './engine/checkIns';
 import { corrected, keepOldOffset, measuredOffset } from './engine/clock';
+import { isLive } from './engine/plan';
 import { noteReply } from './engine/state';
 import { scheduleDriveReminders } from './notifications';
 import { readBattery, updateTracker } from './tracker';
 
 const uploading = new Mutex();
-// Rises when tracking stops, so that a reply to one family's phone never lands in the next's state.
-let era = 0;
+// This counts the times that tracking has stopped, so that a late reply for one sign-in never lands
+// in the state of the next.
+let stops = 0;
 
 export function abandonUploads() {
-  era += 1;
+  stops += 1;
+}
+
+export function isUploading() {
+  return uploading.isLocked();
 }
 
 /** Uploads the queue, or checks in with nothing, if that is due. One runs at a time. */
 export function checkInIfDue(link) {
   return uploading.runExclusive(async () => {
-    const startedIn = era;
-    const isCurrent = () => era === startedIn;
-    let news;
-    const { checkInAt } = await updateTracker((state) => (news = state.news), link);
+    const stopsAtStart = stops;
+    const isCurrent = () => stops === stopsAtStart;
+    let reported;
+    const { checkInAt } = await updateTracker((state) => (reported = state.news), link);
     if (checkInAt > Date.now()) return;
     try {
       await uploadQueue(isCurrent);
-      await updateTracker((state, now) => isCurrent() && noteCheckIn(state, news, now));
+      await updateTracker((state, now) => isCurrent() && noteCheckIn(state, reported, now));
+      noteServerReached();
     } catch (error) {
       if (!error.offline) logFailure('check in')(error);
       await updateTracker(
@@ -63,7 +71,7 @@ async function uploadQueue(isCurrent) {
 
 async function send({ method, url, body, dated, queuedAt }) {
   const at = dated ? toIso(queuedAt - (await readState()).pointOffsetMs) : undefined;
-  await api.request({ method, url, data: { at, ...body } });
+  return api.request({ method, url, data: { at, ...body } });
 }
 
 async function readState() {
@@ -85,10 +93,12 @@ async function checkIn(points, isCurrent) {
     .post('/check-ins', {
       points: points.map((point) => corrected(point, known.pointOffsetMs)),
       expectedServerTime: points.length > 0 ? toIso(sentAt - known.pointOffsetMs) : null,
-      permission: known.permission === 'undetermined' ? 'denied' : known.permission,
+      permission: known.permission,
       batteryPct,
       placesVersion: known.placesVersion,
       ackAlertIds,
+      // A connection that the server closed later would turn the radio on a second time.
+      closeConnection: !isForeground() && !isLive(known, sentAt),
     })
     .catch(async (error) => {
       if (error.code === 'NO_FAMILY' && isCurrent()) await wipeDevice({ keepCredentials: true });

@@ -41,7 +41,11 @@ jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').random
 jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }],
 }));
-jest.mock('expo-battery', () => ({ getBatteryLevelAsync: async () => 0.8 }));
+jest.mock('expo-battery', () => ({
+  getBatteryLevelAsync: async () => 0.8,
+  addBatteryLevelListener: jest.fn(),
+}));
+jest.mock('expo-background-fetch', () => ({ registerTaskAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
@@ -57,10 +61,12 @@ jest.mock('expo-task-manager', () => ({
   isTaskRegisteredAsync: async () => false,
 }));
 jest.mock('expo-location', () => ({
-  Accuracy: { Low: 2, Balanced: 3, High: 4 },
+  Accuracy: { Lowest: 1, Low: 2, Balanced: 3, High: 4 },
   hasServicesEnabledAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  requestBackgroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: async () => false,
   startLocationUpdatesAsync: jest.fn(),
@@ -69,7 +75,13 @@ jest.mock('expo-location', () => ({
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
-  getPermissionsAsync: async () => ({ status: 'granted' }),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
+  requestPermissionsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: async () => [],
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  dismissNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
@@ -98,8 +110,26 @@ jest.mock('expo-file-system', () => {
       this.folder = folder;
       this.uri = `${folder.uri}/${name}`;
     }
-    write(text) {
-      folders.get(this.folder.uri).set(this.uri, text);
+    get exists() {
+      return Boolean(folders.get(this.folder.uri)?.has(this.uri));
+    }
+    delete() {
+      folders.get(this.folder.uri).delete(this.uri);
+    }
+    static async downloadFileAsync(url, file, { headers, signal, idempotent }) {
+      const options = {
+        headers,
+        signal,
+        adapter: 'http',
+        responseType: 'text',
+        validateStatus: null,
+      };
+      const { status, data } = await jest.requireActual('axios').get(url, options);
+      if (status >= 300)
+        throw new Error(`Unable to download a file: response has status ${status}`);
+      if (file.exists && !idempotent) throw new Error('Destination already exists');
+      folders.get(file.folder.uri).set(file.uri, data);
+      return file;
     }
   }
   const cachedFiles = () => new Map([...folders.values()].flatMap((files) => [...files]));

@@ -6,6 +6,42 @@ export default {
       title: 'Family Carpool is on',
       body: 'Open the app to see who can see you.',
     },
+    openApp: {
+      title: 'Tap to turn alerts back on',
+      body: 'The phone restarted the app. Until you open it, alerts come late and nobody can see you live.',
+    },
+    reach: {
+      reachable: 'Alerts reach this phone while the app is closed',
+      unreachable: 'Alerts come only while the app is open',
+      why: {
+        browser: 'A browser hears nothing once its page is closed.',
+        notifications: 'Notifications are off.',
+        paused: 'Sharing is paused, so the app does not run in the background.',
+        otherDevice: 'Only the phone that you share from runs in the background.',
+        undetermined: 'The app can stay running only with access to location.',
+        denied: 'The app can stay running only with access to location.',
+        servicesOff: 'The app can stay running only while location services are on.',
+        standby: 'Standby is off, so alerts wait until this phone moves.',
+        starting: 'The app has not heard from the server yet.',
+      },
+    },
+    notifications: {
+      title: 'Notifications',
+      hint: 'Arrivals, pickups and carpools',
+      deniedHint: 'Turned off in the phone’s settings',
+      bannerTitle: 'Notifications are off',
+      bannerMessage: 'You will not hear of arrivals or pickups while the app is closed.',
+      turnOn: 'Turn on notifications',
+    },
+    standby: {
+      title: 'Standby',
+      hint: 'Keeps the app running, with no GPS. The location indicator stays on.',
+      turnOn: 'Turn on standby',
+      offTitle: 'Turn off standby?',
+      offMessage:
+        'While this phone lies still with the app closed, it will get no arrival alerts or pickup updates, and your family will not see it live. Your own arrivals are still sent.',
+      offConfirm: 'Turn off',
+    },
     reminder: {
       title: 'Start your drive',
       body: 'Open the app so that riders’ families can follow you for %{name}.',
@@ -34,12 +70,12 @@ export default {
       denied: {
         title: 'Location access is denied',
         message: 'Sharing has stopped. Allow location in Settings to share again.',
-        browserMessage: 'Sharing has stopped. Allow location in this browser’s site settings.',
+        messageWithNoAction: 'Sharing has stopped. Allow location in this browser’s site settings.',
       },
       servicesOff: {
         title: 'Location services are off',
         message: 'Sharing has stopped. Turn on location for this phone in Settings.',
-        browserMessage: 'This browser gives a location only to a secure (https) address.',
+        messageWithNoAction: 'This browser gives a location only to a secure (https) address.',
       },
       approximate: {
         title: 'Your location is approximate',
@@ -52,7 +88,7 @@ export default {
       paused: {
         title: 'Sharing is paused',
         message: 'Nobody can see where you are. Alerts come only while the app is open.',
-        childMessage: 'Nobody can see where you are. A guardian can turn it back on.',
+        messageWithNoAction: 'Nobody can see where you are. A guardian can turn it back on.',
         action: 'Resume',
       },
       otherDevice: {
@@ -73,7 +109,12 @@ export default {
       always: {
         title: 'Share when the app is closed',
         message:
-          'Your family hears that you have arrived only if your location is shared in the background. On the next screen, choose “Always” or “Allow all the time”.',
+          'Your family hears that you have arrived only if your location is shared in the background. On the next screen, choose “Allow all the time”.',
+      },
+      standby: {
+        title: 'Share when the app is closed',
+        message:
+          'Your family hears that you have arrived only if your location is shared in the background. On the next screen, choose “Always”. The location indicator then stays on, because that lets alerts reach you. It uses no GPS, and you can turn it off in Settings.',
       },
       notifications: {
         title: 'Hear about arrivals and pickups',

@@ -1,19 +1,23 @@
 import { SECOND, toIso } from '@family/common/time';
 
-// A queued point is dated by this phone's clock, and is corrected by `pointOffsetMs` as it is sent.
-// When that clock is changed, the points from before the change keep the old offset as their own.
-// So a point's corrected time never changes once the server may have it, and it is stored once.
+// The phone dates each point by its own clock, which may be wrong. It learns its offset from the
+// server's clock at check-ins, and subtracts that from each point as it is sent.
+//
+// If someone changes the phone's clock, the points queued before the change need the old offset, so
+// each of them is given it as `ownOffsetMs`. A point that is sent twice then has the same time on
+// both occasions, and the server stores it once.
 
-// Under the server's slack, so that a change it refuses always counts here; over a request's delay.
+// This is less than the 45 s at which the server refuses an upload, so the phone notices every
+// change that the server does. It is more than a slow request takes, so a delay is not taken for one.
 const SMALLEST_CHANGE_MS = 30 * SECOND;
 const USUAL_DELAY_MS = 5 * SECOND;
 
-/** A queued point on the server's clock. */
+/** Returns a queued point with its time moved to the server's clock. */
 export function corrected({ ownOffsetMs, ...point }, offsetMs) {
   return { ...point, recordedAt: toIso(Date.parse(point.recordedAt) - (ownOffsetMs ?? offsetMs)) };
 }
 
-/** How far this phone's clock is ahead. The `known` figure stands until it is clearly wrong. */
+/** Returns how far this phone's clock is ahead. The `known` offset is kept unless clearly wrong. */
 export function measuredOffset(known, sentAt, serverTime) {
   const measured = sentAt - Date.parse(serverTime);
   if (Math.abs(measured - known) <= SMALLEST_CHANGE_MS) return known;
@@ -21,25 +25,30 @@ export function measuredOffset(known, sentAt, serverTime) {
 }
 
 /**
- * Gives the points that were taken before the offset went `from` one figure `to` another the old
- * one to keep. `newestStoredAt` is the time of the newest point that the server has, or null.
+ * The clock was changed, so its offset went `from` one value `to` another. This works out which of
+ * the queued points were taken before the change, and gives those the old offset as their own.
+ * `newestStoredAt` is the time of the newest point that the server has, or null.
  */
 export function keepOldOffset(points, { from, to, newestStoredAt, now }) {
   const times = points.map((point) => Date.parse(corrected(point, from).recordedAt));
-  const settled =
+  // A point that has its own offset, or that the server has, is certainly from before the change.
+  const certainCount =
     points.findLastIndex(
       (point, index) => point.ownOffsetMs !== undefined || times[index] === newestStoredAt,
     ) + 1;
-  const floor = settled > 0 ? times[settled - 1] : (newestStoredAt ?? 0);
-  const marks = [floor, ...times.slice(settled), now - from];
-  const gaps = marks.slice(1).map((time, index) => time - marks[index]);
-  const older = settled + gapThatHides(gaps, to - from);
-  return points.map((point, index) => (index < older ? { ownOffsetMs: from, ...point } : point));
+  const lastCertainAt = certainCount > 0 ? times[certainCount - 1] : (newestStoredAt ?? 0);
+  const moments = [lastCertainAt, ...times.slice(certainCount), now - from];
+  const gaps = moments.slice(1).map((time, index) => time - moments[index]);
+  const olderCount = certainCount + findGapWithChange(gaps, to - from);
+  return points.map((point, index) =>
+    index < olderCount ? { ownOffsetMs: from, ...point } : point,
+  );
 }
 
-// A clock set forward leaves a gap at least that long, and is most often put right on reconnecting,
-// so the last one. A clock set back makes time run backward, unless a long gap swallowed it.
-function gapThatHides(gaps, changeMs) {
+// Setting a clock forward leaves a gap at least as long as the change. The last such gap is chosen,
+// because a clock is most often put right on reconnecting. Setting it back makes a gap negative. If
+// no gap shows the change, the longest is the most likely to hide it.
+function findGapWithChange(gaps, changeMs) {
   const index =
     changeMs > 0
       ? gaps.findLastIndex((gap) => gap >= changeMs - SMALLEST_CHANGE_MS)

@@ -1,7 +1,14 @@
-import { applyFix, insidePlaceIds, isGoodFix, isUsableFix } from '@family/common/arrivals';
-import { distanceM } from '@family/common/geo';
+import {
+  applyFix,
+  insidePlaceIds,
+  isFastFix,
+  isGoodFix,
+  isUsableFix,
+} from '@family/common/arrivals';
+import { distanceM, isRealPosition } from '@family/common/geo';
 import { HOUR, MINUTE, SECOND } from '@family/common/time';
-import { FIX_INTERVAL_MS, isCapturing, isLive } from './plan';
+import { FIX_INTERVAL_MS, isCapturing, isLive, RESTING_SPOT_ID } from './plan';
+import { confirmsJump, isJump, speedAt, sureDistanceM, withTrueDate } from './readings';
 
 const BURST_MS = MINUTE;
 const BURST_GOOD_FIXES = 2;
@@ -9,32 +16,31 @@ const SECOND_LOOK_MS = MINUTE;
 const SETTLE_MS = 5 * MINUTE;
 const STILL_FIX_MS = HOUR;
 const JITTER_MS = SECOND / 2;
-const FUTURE_SLACK_MS = 2 * SECOND;
+const BRAKING_MS = 20 * SECOND;
 const NOISE_MARGIN_M = 40;
 const TRAVEL_M = 150;
 
 /**
- * Takes `{ lat, lng, accuracyM, recordedAt }` and returns the fix to upload, or null to drop it.
- * `polled` marks a fix that was read at the right pace already.
+ * Takes `{ lat, lng, accuracyM, speedMps?, recordedAt }` and returns the fixes to upload. `polled`
+ * marks a reading that was taken at the right pace already, and `trusted` one that is never doubted.
  */
-export function noteFix(state, reading, now, { polled = false } = {}) {
-  if (!isCapturing(state) || reading.accuracyM < 0) return null;
-  // A fix dated in the future would hide every later one.
-  const fix =
-    reading.recordedAt > now + FUTURE_SLACK_MS ? { ...reading, recordedAt: now } : reading;
-  if (fix.recordedAt <= (state.lastFix?.recordedAt ?? 0)) return null;
-  if (!polled && !isWorthKeeping(state, fix, now)) return null;
+export function noteFix(state, reading, now, { polled = false, trusted = false } = {}) {
+  if (!isCapturing(state) || reading.accuracyM < 0 || !isRealPosition(reading)) return [];
+  const fix = withTrueDate(reading, now);
+  if (fix.recordedAt <= ((state.heldFix ?? state.lastFix)?.recordedAt ?? 0)) return [];
 
-  if (state.owesFix) state.news += 1;
-  state.owesFix = false;
-  state.lastFix = fix;
-  noteTravel(state, fix, now);
-  noteCrossings(state, fix, now);
-  return fix;
+  const isSecondReading = Boolean(state.heldFix);
+  const fixes = releaseHeldFix(state, fix, now);
+  if (!polled && !isWorthKeeping(state, fix, now)) return fixes;
+  if (!trusted && isJump(state, fix)) holdBack(state, fix, now, isSecondReading);
+  else if (!trusted && wouldArriveInPassing(state, fix)) startBurst(state, now);
+  else fixes.push(keep(state, fix, now));
+  return fixes;
 }
 
-/** The OS's word is only a wake-up. It also repeats itself at each registration and start. */
+/** A geofence event is only a wake-up. The OS also repeats it at each registration and start. */
 export function noteRegion(state, { placeId, inside }, now) {
+  if (placeId === RESTING_SPOT_ID && !inside) state.settleAt ??= now + SETTLE_MS;
   const known = state.places.some((place) => place.id === placeId);
   if (!isCapturing(state) || !known || inside === Boolean(state.visits[placeId]?.inside)) return;
   // A phone lying near an edge flaps across it, so after one false alarm a cheap fix goes first.
@@ -50,7 +56,42 @@ export function expireBurst(state, now) {
 /** The single fix that was due has been tried for, whether or not it came. */
 export function noteLook(state, askedAt) {
   if (state.lookAt <= askedAt) state.lookAt = null;
-  if (state.settleAt <= askedAt) state.settleAt = null;
+  if (state.settleAt === null || state.settleAt > askedAt) return;
+  state.settleAt = null;
+  state.speedMps = 0;
+}
+
+function keep(state, fix, now) {
+  if (state.owesFix) state.news += 1;
+  state.owesFix = false;
+  state.speedMps = speedAt(fix, state.lastFix);
+  state.lastFix = fix;
+  noteTravel(state, fix, now);
+  noteCrossings(state, fix, now);
+  return fix;
+}
+
+// One wild reading would raise a departure and then an arrival, so a second is taken to settle it.
+// If that is wild too, the phone waits for the next, so that a faulty receiver is not read for ever.
+function holdBack(state, fix, now, isSecondReading) {
+  Object.assign(state, { heldFix: fix, settleAt: now + SETTLE_MS });
+  if (!isSecondReading) state.lookAt = now;
+}
+
+function releaseHeldFix(state, fix, now) {
+  const { heldFix } = state;
+  const isConfirmed = heldFix && confirmsJump(state, fix);
+  state.heldFix = null;
+  return isConfirmed ? [keep(state, heldFix, now)] : [];
+}
+
+// The server takes a fix with no speed as slow, but the phone knows that it was just moving fast.
+function wouldArriveInPassing(state, fix) {
+  if (fix.speedMps !== undefined || !state.lastFix) return false;
+  const isBraking = fix.recordedAt - state.lastFix.recordedAt < BRAKING_MS;
+  const speedMps = Math.max(speedAt(fix, state.lastFix), isBraking ? state.speedMps : 0);
+  if (!isFastFix({ speedMps })) return false;
+  return insidePlaceIds(visitsAfter(state, fix)).some((id) => !state.visits[id]?.inside);
 }
 
 function isWorthKeeping(state, fix, now) {
@@ -69,17 +110,22 @@ function isWorthKeeping(state, fix, now) {
 }
 
 function isBeyondNoise(from, to) {
-  return distanceM(from, to) > (from.accuracyM ?? 0) + (to.accuracyM ?? 0) + NOISE_MARGIN_M;
+  return sureDistanceM(from, to) > NOISE_MARGIN_M;
 }
 
 function isUnconfirmed(visits) {
   return Object.values(visits).some((visit) => visit.firstSeenAt !== undefined);
 }
 
-function wouldCross({ visits, places }, fix) {
+function visitsAfter({ visits, places }, fix) {
   const trial = JSON.parse(JSON.stringify(visits));
   applyFix(trial, places, fix);
-  return isUnconfirmed(trial) || insideKey(trial) !== insideKey(visits);
+  return trial;
+}
+
+function wouldCross(state, fix) {
+  const trial = visitsAfter(state, fix);
+  return isUnconfirmed(trial) || insideKey(trial) !== insideKey(state.visits);
 }
 
 function insideKey(visits) {
@@ -107,7 +153,9 @@ function noteCrossings(state, fix, now) {
     state.hadFalseAlarm = false;
   }
   if (!state.burst) {
-    if (unconfirmed && isUsableFix(fix)) startBurst(state, now);
+    // After a burst that ended on fast fixes, the phone waits for its second look.
+    if (unconfirmed && isUsableFix(fix) && !(isFastFix(fix) && state.lookAt > now))
+      startBurst(state, now);
     return;
   }
   if (isGoodFix(fix)) state.burst.goodFixes += 1;

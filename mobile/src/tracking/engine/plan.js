@@ -1,10 +1,19 @@
+import { insidePlaceIds, isUsableFix } from '@family/common/arrivals';
 import { distanceM } from '@family/common/geo';
-import { SECOND } from '@family/common/time';
+import { MINUTE, SECOND } from '@family/common/time';
 import { liveUntil, sharingOf } from './state';
 
 /** The levels that use high accuracy, and how often each takes a fix. */
 export const FIX_INTERVAL_MS = { live: 15 * SECOND, burst: 5 * SECOND };
 
+export const RESTING_SPOT_ID = 'resting-spot';
+
+const RESTING_SPOT_RADIUS_M = 300;
+const TRAVEL_WAKES_MS = [4 * MINUTE, 90 * SECOND, 30 * SECOND];
+const RETRY_WAKE_MS = MINUTE;
+const PROMPT_RETRIES = 4;
+const JUST_LEFT_MS = 5 * MINUTE;
+const WALKING_MPS = 1.5;
 const MAX_REGIONS = 20;
 // A departure counts from 50 m outside a place, so a wake-up any sooner would be wasted.
 const EXIT_MARGIN_M = 75;
@@ -27,14 +36,17 @@ export function isLive(state, now) {
  * What the OS should be doing now. `level` is one of:
  *   off      nothing
  *   blocked  no access to location: start nothing, and leave the OS a way to wake the app
+ *   listen   paused: record nothing, but wake now and then to talk to the server
  *   rest     significant changes and geofences
  *   travel   the same, but stay reachable, because the phone has just moved
  *   burst    high accuracy, to confirm an arrival or a departure
  *   live     high accuracy, for a viewer, a pickup or a leg
  * `lookAt` is when one cheap fix is due, and `changesAt` when time alone changes the plan.
+ * `wakeEveryMs` is how often a phone whose timers do not run should be woken by a cheap fix.
  */
-export function planFor(state, now) {
+export function planFor(state, now, { isReconnecting = false } = {}) {
   const capturing = isCapturing(state);
+  const monitoring = capturing && state.permission === 'always';
   const deadlines = [
     liveUntil(state, now),
     state.burst?.until,
@@ -42,7 +54,9 @@ export function planFor(state, now) {
   ];
   return {
     level: levelFor(state, now),
-    regions: capturing && state.permission === 'always' ? regionsFor(state) : [],
+    regions: monitoring ? regionsFor(state) : [],
+    restingSpot: monitoring ? restingSpotOf(state) : null,
+    wakeEveryMs: capturing ? wakeIntervalFor(state, now, isReconnecting) : null,
     lookAt: capturing ? Math.min(state.lookAt ?? Infinity, state.settleAt ?? Infinity) : Infinity,
     changesAt: Math.min(...deadlines.filter((time) => time > now)),
   };
@@ -53,16 +67,41 @@ function isBlocked(state) {
 }
 
 function levelFor(state, now) {
-  // Only a guardian can resume a paused child, and their phone has to wake to hear of it.
+  // A queued pause has yet to be sent, and a paused child has to hear when a guardian resumes them.
   const listening = state.pendingPause || (state.sharing === 'paused' && state.isChildDevice);
   if (!state.enabled || (sharingOf(state) !== 'on' && !listening)) return 'off';
   if (isBlocked(state)) return 'blocked';
-  if (listening) return 'rest';
+  if (listening) return 'listen';
   if (state.permission !== 'approximate') {
     if (isLive(state, now)) return 'live';
     if (state.burst) return 'burst';
   }
   return state.settleAt === null ? 'rest' : 'travel';
+}
+
+function wakeIntervalFor(state, now, isReconnecting) {
+  const isRetrying = isReconnecting || (state.failures > 0 && state.failures <= PROMPT_RETRIES);
+  const intervalMs = Math.min(
+    isRetrying || state.lookAt > now ? RETRY_WAKE_MS : Infinity,
+    state.settleAt !== null && state.lastFix ? travelIntervalFor(state, now) : Infinity,
+  );
+  return intervalMs === Infinity ? null : intervalMs;
+}
+
+// A geofence can be minutes late, so a travelling phone looks more often as it nears a place.
+function travelIntervalFor({ places, visits, lastFix, speedMps }, now) {
+  const wasJustLeft = (id) => now - visits[id]?.leave < JUST_LEFT_MS;
+  const edgesM = places
+    .filter(({ id }) => !visits[id]?.inside && !wasJustLeft(id))
+    .map((place) => distanceM(lastFix, place) - place.radiusM);
+  const soonestMs = (Math.min(...edgesM) / Math.max(speedMps, WALKING_MPS)) * SECOND;
+  return TRAVEL_WAKES_MS.find((ms) => ms <= soonestMs) ?? TRAVEL_WAKES_MS.at(-1);
+}
+
+function restingSpotOf({ anchor, settleAt, visits }) {
+  const isResting = anchor && isUsableFix(anchor) && settleAt === null;
+  if (!isResting || insidePlaceIds(visits).length > 0) return null;
+  return { id: RESTING_SPOT_ID, lat: anchor.lat, lng: anchor.lng, radiusM: RESTING_SPOT_RADIUS_M };
 }
 
 function regionsFor({ places, lastFix, visits }) {

@@ -1,3 +1,4 @@
+import { LOW_BATTERY_PCT } from '@family/common/phoneHealth';
 import { MINUTE, SECOND } from '@family/common/time';
 
 // The engine is pure: these files change a plain state object and read plans off it, given the
@@ -7,6 +8,7 @@ import { MINUTE, SECOND } from '@family/common/time';
 // room for that within 90 s of the last word from the server, and 30 s of the last viewer.
 const LONGEST_LEASE_MS = 70 * SECOND;
 const LINGER_MS = 10 * SECOND;
+const FLOWING_FIX_MS = 30 * SECOND;
 const CLOCK_SLACK_MS = 5 * SECOND;
 const LONGEST_UNSEEN_STRETCH_MS = 1.5 * MINUTE;
 
@@ -15,6 +17,7 @@ export function initialState() {
     enabled: false,
     isChildDevice: false,
     permission: null,
+    hasLowBattery: false,
     seenAt: 0,
     // True for a pause, or false for a resume, that was made here and is still in the queue.
     pendingPause: null,
@@ -32,6 +35,8 @@ export function initialState() {
 
     // What the fixes say. `visits` mirrors the server's, to know when a second fix is needed.
     lastFix: null,
+    heldFix: null,
+    speedMps: 0,
     anchor: null,
     visits: {},
     burst: null,
@@ -45,6 +50,10 @@ export function initialState() {
     checkedInAt: 0,
     failures: 0,
     retryAt: 0,
+
+    // The kind of network that the phone is on, and the heartbeat learned for each kind.
+    network: 'cellular',
+    paces: {},
 
     precise: { day: null, ms: 0, since: null },
   };
@@ -69,6 +78,13 @@ export function notePermission(state, permission, now) {
   announce(state, now);
 }
 
+/** A battery that has just run low is reported at once, while the phone still can. */
+export function noteBattery(state, batteryPct) {
+  const isLow = batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;
+  if (isLow && !state.hasLowBattery) hurry(state);
+  state.hasLowBattery = isLow;
+}
+
 export function noteOwnPause(state, paused, now) {
   state.pendingPause = paused;
   if (!paused) announce(state, now);
@@ -84,7 +100,7 @@ export function sharingOf({ sharing, pendingPause }) {
 export function noteTime(state, now) {
   if (now < state.seenAt - CLOCK_SLACK_MS) {
     Object.assign(state, { heardAt: 0, leaseUntil: 0, reasons: [], windows: [], checkedInAt: 0 });
-    Object.assign(state, { lastFix: null, burst: null, settleAt: null });
+    Object.assign(state, { lastFix: null, heldFix: null, burst: null, settleAt: null });
     announce(state, now);
   }
   state.seenAt = now;
@@ -113,7 +129,9 @@ export function noteMode(state, { mode, liveForSec, reasons = [], windows = [] }
     // GPS takes a while to start, and a quick rough fix serves the viewer until then.
     if (wasLiveUntil <= at) state.lookAt = at;
   } else {
-    state.leaseUntil = Math.min(wasLiveUntil, at + LINGER_MS);
+    // When no fixes are coming, nothing would wake an Android phone to end the lingering.
+    const lingerMs = at - state.lastFix?.recordedAt < FLOWING_FIX_MS ? LINGER_MS : 0;
+    state.leaseUntil = Math.min(wasLiveUntil, at + lingerMs);
   }
 }
 

@@ -1,40 +1,67 @@
-import { MINUTE } from '@family/common/time';
+import { MINUTE, SECOND } from '@family/common/time';
+import { registerTaskAsync } from 'expo-background-fetch';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 import { readStored, writeStored } from '../../api/storage';
 import { t } from '../../i18n';
 import { FIX_INTERVAL_MS } from '../engine/plan';
-import { defineTasks, distrustRegions, monitorRegions, stopUpdates } from './expoLocation';
+import {
+  defineTasks,
+  distrustRegions,
+  monitorRegions,
+  stopUpdates,
+  unregisterTask,
+} from './expoLocation';
 
 export { readAccess, readFix, requestAccess } from './expoLocation';
 
 // Options that hold the foreground service cannot be changed from the background. So one fixed
-// task holds it, and a second is switched on and off for high accuracy.
+// task holds it, and a second is switched on and off for quicker fixes.
 const REST_TASK = 'rest';
-const PRECISE_TASK = 'precise';
+const QUICK_TASK = 'precise';
+const ALARM_TASK = 'alarm';
 const RESTORED_KEY = 'tracking:restRestoredAt';
 
-// With no distance filter these fixes are also the app's alarm clock, as its timers do not run.
+// With no distance filter these fixes also wake the app, whose timers do not run.
 const REST_OPTIONS = {
   accuracy: Location.Accuracy.Balanced,
-  timeInterval: 5 * MINUTE,
+  timeInterval: 15 * MINUTE,
   distanceInterval: 0,
 };
 
+// With no signal and no network, only this alarm can wake the app to turn GPS off. The library
+// sets it as the app leaves the screen, so it cannot be registered later, when GPS starts.
+// Its successor, expo-background-task, runs only with a network.
+const ALARM_OPTIONS = {
+  minimumInterval: (10 * MINUTE) / SECOND,
+  stopOnTerminate: false,
+  startOnBoot: true,
+};
+
+// Each task is a job, and Android 16 rations their time. Under the service an upload runs on after
+// its task has ended. Without the service the process ends with the task.
+const LONGEST_TASK_MS = { withService: 3 * SECOND, bare: 14 * SECOND };
+
 // What this process has started: nothing yet (null), 'stopped', 'bare' or 'withService'.
 let resting = null;
-let preciseInterval;
+let appliedQuickOptions;
 
 export const sharesWhenClosed = true;
+export const hasStandby = false;
 
 export function listen(handlers) {
-  defineTasks([REST_TASK, PRECISE_TASK], handlers);
+  defineTasks(handlers, {
+    locationTasks: [REST_TASK, QUICK_TASK],
+    alarmTask: ALARM_TASK,
+    longestTaskMs: () => LONGEST_TASK_MS[resting] ?? LONGEST_TASK_MS.bare,
+  });
 }
 
-export async function applyPlan({ level, regions }, { always, foreground, justOpened }) {
+export async function applyPlan(plan, { always, foreground, justOpened }) {
+  const { level, regions, restingSpot } = plan;
   // A task without the service needs "Allow all the time", and is starved unless one is running.
   const streaming = always && (foreground || resting === 'withService');
-  await setPreciseInterval((streaming && FIX_INTERVAL_MS[level]) || null);
+  await setQuickOptions(streaming ? quickOptions(plan) : null);
 
   // When blocked the service is left running, since it could not be restarted from the background.
   if (level === 'off') await stopResting();
@@ -42,8 +69,11 @@ export async function applyPlan({ level, regions }, { always, foreground, justOp
 
   // Android drops all geofences when location is switched off.
   if (justOpened || level === 'blocked') await distrustRegions();
-  if (level !== 'blocked') await monitorRegions(regions);
-  return { streaming, reachable: resting === 'withService' };
+  // It has no significant-change service, so a geofence around the resting spot stands in for one.
+  if (level !== 'blocked') await monitorRegions(restingSpot ? [...regions, restingSpot] : regions);
+
+  const reachable = resting === 'withService';
+  return { streaming, reachable, staysReachable: reachable, needsOpening: resting === 'bare' };
 }
 
 export function openSettings(permission) {
@@ -52,19 +82,24 @@ export function openSettings(permission) {
     : Linking.openSettings();
 }
 
-async function setPreciseInterval(timeInterval) {
-  if (timeInterval === preciseInterval) return;
-  if (timeInterval) {
-    const options = { accuracy: Location.Accuracy.High, timeInterval, distanceInterval: 0 };
-    await Location.startLocationUpdatesAsync(PRECISE_TASK, options);
-  } else {
-    await stopUpdates(PRECISE_TASK);
-  }
-  preciseInterval = timeInterval;
+function quickOptions({ level, wakeEveryMs }) {
+  const preciseMs = FIX_INTERVAL_MS[level];
+  if (preciseMs) return { accuracy: Location.Accuracy.High, timeInterval: preciseMs };
+  return wakeEveryMs && { accuracy: Location.Accuracy.Balanced, timeInterval: wakeEveryMs };
+}
+
+async function setQuickOptions(options) {
+  if (JSON.stringify(options) === JSON.stringify(appliedQuickOptions)) return;
+  if (options)
+    await Location.startLocationUpdatesAsync(QUICK_TASK, { ...options, distanceInterval: 0 });
+  else await stopUpdates(QUICK_TASK);
+  appliedQuickOptions = options;
 }
 
 async function stopResting() {
-  if (resting !== 'stopped') await stopUpdates(REST_TASK);
+  if (resting === 'stopped') return;
+  await stopUpdates(REST_TASK);
+  await unregisterTask(ALARM_TASK);
   resting = 'stopped';
 }
 
@@ -75,18 +110,20 @@ async function startResting({ always, foreground }) {
       notificationTitle: t('tracking.service.title'),
       notificationBody: t('tracking.service.body'),
     };
+    await registerTaskAsync(ALARM_TASK, ALARM_OPTIONS);
     await Location.startLocationUpdatesAsync(REST_TASK, { ...REST_OPTIONS, foregroundService });
     resting = 'withService';
-  } else if (always && resting !== 'bare') {
-    await restoreInterval();
+  } else {
+    resting = 'bare';
+    if (always) await restoreInterval();
   }
 }
 
-// Options restored after the process died have lost `timeInterval`. Applying them again brings a
-// fix, which may start yet another process, so it is done at most once a minute.
+// Options restored after the process died have lost `timeInterval`, and a phone that booted with
+// location off has not started them at all. Applying them again brings a fix, which may start yet
+// another process, so it is done at most once a minute.
 async function restoreInterval() {
   if (Math.abs(Date.now() - (await readStored(RESTORED_KEY, 0))) < MINUTE) return;
   await writeStored(RESTORED_KEY, Date.now());
   await Location.startLocationUpdatesAsync(REST_TASK, REST_OPTIONS);
-  resting = 'bare';
 }

@@ -4,15 +4,19 @@ import { defineTasks, distrustRegions, monitorRegions, stopUpdates } from './exp
 
 export { readAccess, readFix, requestAccess } from './expoLocation';
 
-// One task for every level: significant-change monitoring belongs to the whole app, so stopping a
-// second task would stop it for the first.
+// One task serves every level. Significant-change monitoring belongs to the whole app, so stopping
+// a second task would stop it for the first.
 const TASK = 'updates';
 const { Accuracy } = Location;
 
 // iOS keeps the app awake only with the indicator on, or with fine accuracy and no distance filter.
 // It ignores `timeInterval`, so the engine thins the fixes.
+const ASLEEP = { accuracy: Accuracy.Low, distanceInterval: 500 };
 const OPTIONS = {
-  rest: { accuracy: Accuracy.Low, distanceInterval: 500 },
+  listen: ASLEEP,
+  rest: ASLEEP,
+  // Standby takes no GPS. It keeps the app running, so that alerts can reach it through its socket.
+  standby: { ...ASLEEP, accuracy: Accuracy.Lowest, showsBackgroundLocationIndicator: true },
   travel: {
     accuracy: Accuracy.Balanced,
     distanceInterval: 200,
@@ -25,12 +29,14 @@ const OPTIONS = {
 let appliedLevel = null;
 
 export const sharesWhenClosed = true;
+export const hasStandby = true;
 
 export function listen(handlers) {
-  defineTasks([TASK], handlers);
+  defineTasks(handlers, { locationTasks: [TASK] });
 }
 
-export async function applyPlan({ level, regions }, { justOpened }) {
+export async function applyPlan(plan, { justOpened, standby }) {
+  const level = plan.level === 'rest' && standby ? 'standby' : plan.level;
   // Without access nothing can be started, and what is registered resumes when access returns.
   if (level === 'blocked') {
     appliedLevel = null;
@@ -42,8 +48,9 @@ export async function applyPlan({ level, regions }, { justOpened }) {
     appliedLevel = level;
   }
   if (justOpened) await distrustRegions();
-  await monitorRegions(regions);
-  return { streaming: true, reachable: level !== 'off' && level !== 'rest' };
+  await monitorRegions(plan.regions);
+  const reachable = level !== 'off' && OPTIONS[level] !== ASLEEP;
+  return { streaming: true, reachable, staysReachable: reachable && standby };
 }
 
 export function openSettings() {

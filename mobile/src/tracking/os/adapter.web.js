@@ -14,6 +14,7 @@ let watchId = null;
 let allowedThisVisit = false;
 
 export const sharesWhenClosed = false;
+export const hasStandby = false;
 export const openSettings = null;
 
 export function listen(given) {

@@ -1,3 +1,4 @@
+import { addBatteryLevelListener } from 'expo-battery';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { logFailure } from '../../api/logFailure';
@@ -7,15 +8,20 @@ import { readStored, writeStored } from '../../api/storage';
 
 const REGION_TASK = 'places';
 const REGIONS_KEY = 'tracking:regions';
+const GPS_ACCURACY_M = 15;
 
 /** Must run as the bundle loads: an event for a task that is not defined unregisters the task. */
-export function defineTasks(locationTasks, { onFixes, onRegion, onChange }) {
+export function defineTasks(
+  { onFixes, onRegion, onChange },
+  { locationTasks, alarmTask, longestTaskMs },
+) {
   const define = (name, handle) =>
     TaskManager.defineTask(name, ({ data, error }) => {
-      if (!error) return handle(data);
-      logFailure(`run the ${name} task`)(error);
-      return onChange();
+      if (error) logFailure(`run the ${name} task`)(error);
+      const work = error ? onChange() : handle(data);
+      return longestTaskMs ? waitAtMost(longestTaskMs(), work) : work;
     });
+  if (alarmTask) define(alarmTask, onChange);
   for (const name of locationTasks) define(name, ({ locations }) => onFixes(locations.map(toFix)));
   define(REGION_TASK, ({ eventType, region }) =>
     onRegion({
@@ -23,6 +29,13 @@ export function defineTasks(locationTasks, { onFixes, onRegion, onChange }) {
       inside: eventType === Location.GeofencingEventType.Enter,
     }),
   );
+  addBatteryLevelListener(onChange);
+}
+
+function waitAtMost(ms, work) {
+  let timer;
+  const limit = new Promise((resolve) => (timer = setTimeout(resolve, ms)));
+  return Promise.race([work, limit]).finally(() => clearTimeout(timer));
 }
 
 export async function readAccess() {
@@ -62,6 +75,10 @@ export async function stopUpdates(task) {
   }
 }
 
+export async function unregisterTask(task) {
+  if (await TaskManager.isTaskRegisteredAsync(task)) await TaskManager.unregisterTaskAsync(task);
+}
+
 /** Registers only a changed list, because each registration wakes the app for every region. */
 export async function monitorRegions(regions) {
   if (JSON.stringify(await readStored(REGIONS_KEY)) === JSON.stringify(regions)) return;
@@ -75,9 +92,9 @@ export async function monitorRegions(regions) {
         radius: radiusM,
       })),
     );
-  } else if (await TaskManager.isTaskRegisteredAsync(REGION_TASK)) {
+  } else {
     // Unlike stopGeofencingAsync, this works after the permission has gone.
-    await TaskManager.unregisterTaskAsync(REGION_TASK);
+    await unregisterTask(REGION_TASK);
   }
   await writeStored(REGIONS_KEY, regions);
 }
@@ -92,6 +109,12 @@ function toFix({ coords, timestamp }) {
     lat: coords.latitude,
     lng: coords.longitude,
     accuracyM: coords.accuracy || null,
+    speedMps: speedOf(coords),
     recordedAt: Math.round(timestamp),
   };
+}
+
+// For an unknown speed iOS gives -1 and Android gives 0, so a 0 is believed only of a GPS fix.
+function speedOf({ speed, accuracy }) {
+  return speed > 0 || (speed === 0 && accuracy <= GPS_ACCURACY_M) ? speed : undefined;
 }

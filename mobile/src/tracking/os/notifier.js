@@ -7,7 +7,9 @@ import { t } from '../../i18n';
 const CHANNEL_ID = 'alerts';
 
 export async function readNotificationPermission() {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // A fresh install on Android 13 or later reads as denied, although it has never been asked.
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
 }
 
 export async function requestNotificationPermission() {
@@ -17,18 +19,40 @@ export async function requestNotificationPermission() {
 }
 
 /** Shows a notification at the time `at`, or now. A second with the same id replaces the first. */
-export async function notify({ id, title, body, at }) {
+export async function notify({ id, title, body, data, at }) {
   await ensureChannel();
   const when = at && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at };
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true },
+    content: { title, body, data, sound: true },
     trigger: { channelId: CHANNEL_ID, ...when },
   });
 }
 
 export function cancelScheduled() {
   return Notifications.cancelAllScheduledNotificationsAsync();
+}
+
+export async function listScheduledIds() {
+  const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+  return scheduled.map(({ identifier }) => identifier);
+}
+
+export function dismiss(id) {
+  return Notifications.dismissNotificationAsync(id);
+}
+
+/** Calls `listener(data)` for each tapped notification, starting with one that launched the app. */
+export function onNotificationTap(listener) {
+  function open(response) {
+    Notifications.clearLastNotificationResponse();
+    const { data } = response.notification.request.content;
+    if (data?.type) listener(data);
+  }
+  const waiting = Notifications.getLastNotificationResponse();
+  if (waiting) open(waiting);
+  const subscription = Notifications.addNotificationResponseReceivedListener(open);
+  return () => subscription.remove();
 }
 
 export function dismissShown() {

@@ -4,10 +4,19 @@ export async function readNotificationPermission() {
   return 'unsupported';
 }
 
+export async function listScheduledIds() {
+  return [];
+}
+
+export function onNotificationTap() {
+  return () => {};
+}
+
 async function doNothing() {}
 
 export {
   doNothing as cancelScheduled,
+  doNothing as dismiss,
   doNothing as dismissShown,
   doNothing as notify,
   doNothing as requestNotificationPermission,
