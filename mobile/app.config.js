@@ -1,4 +1,6 @@
 const APP_ID = process.env.APP_ID ?? 'app.familycarpool';
+const MAPS_KEY = process.env.ANDROID_MAPS_KEY;
+const NAVY = '#0F172A';
 
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.ACTIVITY_RECOGNITION',
@@ -16,16 +18,22 @@ module.exports = {
   slug: 'family-carpool',
   scheme: 'familycarpool',
   version: '1.0.0',
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  backgroundColor: '#0F172A',
+  backgroundColor: NAVY,
   experiments: { baseUrl: process.env.WEB_BASE_PATH ?? '' },
-  extra: { serverAddress: process.env.PUBLIC_URL ?? 'http://127.0.0.1:4000' },
+  extra: { serverAddress: process.env.PUBLIC_URL, lacksAndroidMapsKey: !MAPS_KEY },
   updates: { enabled: false },
   web: { bundler: 'metro', output: 'single' },
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      backgroundImage: './assets/adaptive-background.png',
+      monochromeImage: './assets/adaptive-foreground.png',
+    },
     // Tokens and queued positions must not be copied to a cloud backup.
     allowBackup: false,
     // Location tasks are restored after a reboot.
@@ -34,6 +42,9 @@ module.exports = {
   },
   plugins: [
     './plugins/withoutUnusedServices',
+    './plugins/withBackgroundStart',
+    // An app built with Xcode 27 stops at launch unless it has the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-location',
       {
@@ -55,7 +66,12 @@ module.exports = {
         recordAudioAndroid: false,
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_KEY }],
-    'expo-notifications',
+    // Google's map crashes the app when the manifest has no key at all.
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY || 'missing' }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 120, backgroundColor: NAVY },
+    ],
+    ['expo-notifications', { icon: './assets/notification.png', color: '#7C3AED' }],
   ],
 };

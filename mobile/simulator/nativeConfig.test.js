@@ -25,7 +25,16 @@ before(async () => {
   await promisify(execFile)(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'],
-    { cwd: project, env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+    {
+      cwd: project,
+      env: {
+        ...process.env,
+        ANDROID_MAPS_KEY: '',
+        CI: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+    },
   );
   const path = join(project, 'android/app/src/main/AndroidManifest.xml');
   manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(path);
@@ -79,6 +88,7 @@ test('Android may use location in the background, and asks only for what the app
     'INTERNET',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
+    'WAKE_LOCK',
   ]);
   const removed = androidPermissions({ removed: true });
   for (const name of ['AD_ID', 'READ_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']) {
@@ -94,4 +104,39 @@ test('Android backs nothing up, and its Google libraries are told not to report'
   assert.equal(read('firebase_data_collection_default_enabled'), 'false');
   const removed = application.service.filter(({ $ }) => $['tools:node'] === 'remove');
   assert.match(removed[0].$['android:name'], /datatransport/);
+});
+
+test('iOS has the scene life cycle, and starts JavaScript even when no scene connects', async () => {
+  assert.match((await readPlist('Info.plist')).text, /<string>EXExpoAppSceneDelegate<\/string>/);
+  const delegate = await readFile(join(project, 'ios/FamilyCarpool/AppDelegate.swift'), 'utf8');
+  assert.match(delegate, /ExpoReactNativeFactoryProvider/);
+  assert.match(
+    delegate,
+    /connectedScenes\.isEmpty \{\s*factory\.rootViewFactory\.initializeReactHost/,
+  );
+  assert.equal(delegate.match(/^#if/gm).length, delegate.match(/^#endif/gm).length);
+
+  // Nothing here compiles Swift, so this notices if React Native changes the call.
+  const header = join(
+    require.resolve('react-native/package.json'),
+    '../Libraries/AppDelegate/RCTRootViewFactory.h',
+  );
+  assert.match(
+    await readFile(header, 'utf8'),
+    /initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:[^:]*;/,
+  );
+});
+
+test('an Android build with no maps key still has the entry without which the map crashes', () => {
+  assert.ok(
+    AndroidConfig.Manifest.getMainApplicationMetaDataValue(
+      manifest,
+      'com.google.android.geo.API_KEY',
+    ),
+  );
+});
+
+test('the project asks for a Node that React Native runs on', () => {
+  const lowest = (path) => require(path).engines.node.match(/[\d.]+/)[0];
+  assert.equal(lowest('../../package.json'), lowest('react-native/package.json'));
 });
