@@ -10,8 +10,10 @@ export class AppProcess {
   #inbox = [];
   isAlive = true;
   tasks = new Map();
-  listeners = { appState: new Set(), network: new Set() };
+  listeners = { appState: new Set(), network: new Set(), battery: new Set() };
   connections = new Set();
+  keepAliveTimer = null;
+  newestFixAt = 0;
 
   constructor(phone) {
     this.#phone = phone;
@@ -19,14 +21,19 @@ export class AppProcess {
 
   setTimeout = (callback, delay = 0) => {
     const id = this.#nextTimerId++;
-    const fire = () => {
-      this.#timers.delete(id);
-      this.#overdue.set(id, callback);
-      this.catchUp();
-    };
-    if (this.isAlive) this.#timers.set(id, setTimeout(fire, delay));
+    this.#arm(id, { callback, dueAt: this.#phone.timerClockMs + Math.floor(delay) });
     return id;
   };
+
+  #arm(id, timer) {
+    const fire = () => {
+      this.#timers.delete(id);
+      this.#overdue.set(id, timer);
+      this.catchUp();
+    };
+    if (this.isAlive)
+      this.#timers.set(id, setTimeout(fire, timer.dueAt - this.#phone.timerClockMs));
+  }
 
   clearTimeout = (id) => {
     clearTimeout(this.#timers.get(id));
@@ -56,11 +63,15 @@ export class AppProcess {
       phone.meter.wake();
       this.#inbox.shift()();
     }
-    for (const [id, callback] of this.#overdue) {
+    for (const [id, timer] of this.#overdue) {
       if (!this.isAlive || !phone.timersRun) return;
       this.#overdue.delete(id);
-      phone.meter.wake();
-      callback();
+      if (timer.dueAt > phone.timerClockMs) {
+        this.#arm(id, timer);
+      } else {
+        phone.meter.wake();
+        timer.callback();
+      }
     }
   }
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { destination, distanceM } from '@family/common/geo';
-import { HOUR, MINUTE, SECOND } from '@family/common/time';
+import { HOUR, MINUTE } from '@family/common/time';
 import { givePhone } from './family.js';
 import { WALKING_M_PER_SEC } from './routes.js';
 import { HOME, isGpsOn, phoneTest, SCHOOL } from './scene.js';
 
-const SLOW_JOBS = { jobsEveryMs: 30 * SECOND };
+const SLOW_JOBS = { jobsEveryMs: 5 * MINUTE };
 
 async function inboxOf(person) {
   const { alerts } = await person.call('GET', '/alerts');
@@ -131,10 +131,8 @@ phoneTest(
     assert.deepEqual(typesOf(placeAlerts()), ['place:arrive']);
     assert.deepEqual(parent.notifications, []);
 
-    // An iPhone hears only once it moves.
     parent.close();
     await world.run(phone.journeys.goTo(HOME));
-    await world.run(parent.journeys.goTo(destination(HOME, 2000, 0)) + 5 * MINUTE);
     parent.kill();
     parent.open();
     await world.run(MINUTE);

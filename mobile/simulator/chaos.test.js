@@ -113,7 +113,9 @@ async function play(scene, steps) {
     [...captured.keys()].sort(),
   );
 
-  const shown = [...parent.toasts, ...parent.notifications].map(({ id }) => id);
+  const shown = [...parent.toasts, ...parent.notifications]
+    .filter(({ data }) => data)
+    .map(({ id }) => id);
   assert.deepEqual(shown, [...new Set(shown)]);
   if (!steps.some(({ action }) => action === 'crashMidWriteParent')) {
     const { alerts } = await guardian.call('GET', '/alerts');

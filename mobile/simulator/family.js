@@ -21,7 +21,7 @@ async function send(world, method, path, body, token) {
 }
 
 /** Someone at a desk, with a perfect network: they call the API directly. */
-async function signUp(world, displayName) {
+export async function signUp(world, displayName) {
   const account = { email: `${displayName}@example.com`, password: PASSWORD };
   let tokens = await send(world, 'POST', '/auth/signup', { ...account, displayName });
   let issuedAt = Date.now();
@@ -60,7 +60,10 @@ export async function addChild(world, guardian) {
   return { id, ...(await guardian.call('POST', `/members/${id}/link-codes`, {})) };
 }
 
-/** Signs `person` in on a new phone at `start`, and leaves the app open. `setup` sets its fields. */
+/**
+ * Signs `person` in on a new phone at `start`, says yes to the app's permission steps, and leaves
+ * the app open. `setup` sets the phone's fields, and a `permission` given there is left as it is.
+ */
 export async function givePhone(world, person, { platform, start, seed, ...setup }) {
   const route = new Route(start);
   const phone = new Phone({
@@ -69,7 +72,8 @@ export async function givePhone(world, person, { platform, start, seed, ...setup
     route: route.positionAt,
     program: shippedApp(world.wire),
   });
-  Object.assign(phone, setup, { journeys: route });
+  const unasked = { permission: 'undetermined', notificationPermission: 'undetermined' };
+  Object.assign(phone, unasked, setup, { journeys: route });
   phone.open();
   const { app, onScreen } = phone.process;
   const [path, body] = person.account
@@ -78,6 +82,7 @@ export async function givePhone(world, person, { platform, start, seed, ...setup
   const signIn = async () => {
     await app.saveCredentials(await app.api.post(path, { ...body, platform }));
     await onScreen();
+    await (setup.permission ? app.runNotificationStep : app.runPermissionSteps)(() => true);
   };
   await world.finish(signIn());
   await world.run(20 * SECOND);

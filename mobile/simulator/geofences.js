@@ -37,7 +37,8 @@ export class Geofences {
 
   #check() {
     const { phone } = this;
-    if (!phone.mayLocateInBackground || phone.permission === 'approximate') return;
+    if (!phone.hasSignal || !phone.mayLocateInBackground || phone.permission === 'approximate')
+      return;
     // Wi-Fi noise makes a phone near an edge flap across it, as a real one does.
     const seen = sense(phone, 'wifi');
     const changed = this.options.filter(({ identifier, latitude, longitude, radius }) => {

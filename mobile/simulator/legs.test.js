@@ -59,7 +59,7 @@ phoneTest(
     await world.run(seenFrom - Date.now() - SECOND);
     assert.equal(isGpsOn(phone), false);
     assert.deepEqual(phone.notifications, []);
-    await world.run(10 * SECOND);
+    await world.run(slowJobs.jobsEveryMs + 2 * SECOND);
     assert.deepEqual(
       phone.notifications.map(({ id, title }) => [id, title]),
       [[`drive:${leg.id}`, 'Start your drive']],
@@ -85,3 +85,42 @@ phoneTest('a leg that is cancelled takes its reminder along', slowJobs, async (s
   await world.run(MINUTE);
   assert.equal(phone.scheduledNotifications.size, 0);
 });
+
+for (const [when, mishap] of [
+  ['before it is sent', (phone) => phone.setNetwork('offline')],
+  ['after its reply was lost', (phone) => (phone.repliesToLose = 1)],
+]) {
+  phoneTest(`a claim withdrawn ${when} leaves the leg open`, { platform: 'ios' }, async (scene) => {
+    const { world, guardian } = scene;
+    const { phone, leg, claim } = await driverWithOpenLeg(scene);
+    const { app } = phone.process;
+    mishap(phone);
+    await claim();
+    await world.run(5 * SECOND);
+    await world.finish(app.withdrawClaim(leg.id));
+    phone.setNetwork('up');
+    await world.run(MINUTE);
+
+    const { legs } = await guardian.call('GET', `/carpools/${leg.carpoolId}`);
+    assert.equal(legs[0].driverMemberId, null);
+    assert.equal((await world.finish(app.listClaimOutcomes())).length, 0);
+    assert.equal(await world.finish(app.countQueued()), 0);
+  });
+}
+
+phoneTest(
+  'a drive on a network that loses every packet uses little of the day’s job quota',
+  { platform: 'android', ...slowJobs },
+  async (scene) => {
+    const { world } = scene;
+    const { phone, seenFrom, claim } = await driverWithOpenLeg(scene);
+    await claim();
+    await world.run(MINUTE);
+    phone.close();
+    await world.run(seenFrom + MINUTE - Date.now());
+    phone.setNetwork('silent');
+    await world.run(40 * MINUTE);
+    assert.equal(isGpsOn(phone), true);
+    assert.ok(phone.jobQuota.usedMs < 4 * MINUTE, `${phone.jobQuota.usedMs} ms`);
+  },
+);

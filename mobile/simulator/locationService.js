@@ -1,6 +1,9 @@
+import { SECOND } from '@family/common/time';
 import { Geofences } from './geofences.js';
 import { Accuracy, AndroidStream, IosStream, STARVED_GAP_MS } from './locationStreams.js';
 import { FIRST_GPS_FIX_MS, NETWORK_FIX_MS, sense, toLocationObject } from './sensors.js';
+
+const READ_TIMEOUT_MS = { ios: 10 * SECOND, android: 30 * SECOND };
 
 /** The OS's side of location. Its tasks outlive the app's process, and it throws where the OS does. */
 export class LocationService {
@@ -67,10 +70,27 @@ export class LocationService {
       this.#starvedReadAt = Date.now() + STARVED_GAP_MS;
     }
     const precise = accuracy >= Accuracy.High && phone.permission !== 'approximate';
-    if (precise) this.holdGps(FIRST_GPS_FIX_MS);
+    const { hasSignal } = phone;
+    const fixMs = precise ? FIRST_GPS_FIX_MS : NETWORK_FIX_MS;
+    const waitMs = hasSignal ? fixMs : READ_TIMEOUT_MS[phone.platform];
+    if (precise) this.holdGps(waitMs);
     else phone.meter.networkFixes += 1;
-    await new Promise((done) => setTimeout(done, precise ? FIRST_GPS_FIX_MS : NETWORK_FIX_MS));
+    await new Promise((done) => setTimeout(done, waitMs));
+    if (!hasSignal || !phone.hasSignal) throw new Error('Current location is unavailable.');
     return toLocationObject(phone, sense(phone, precise ? 'gps' : 'network'));
+  }
+
+  feed(fix) {
+    this.#stream?.deliver(fix);
+  }
+
+  /** iOS tells a running app's task when it loses access to location. */
+  reportDenial() {
+    if (this.#stream) this.#phone.runTask(this.#stream.name, null, { error: { code: 1 } });
+  }
+
+  get #stream() {
+    return [...this.#tasks.values()].find((task) => !(task instanceof Geofences));
   }
 
   holdGps(ms) {
@@ -116,7 +136,8 @@ export class LocationService {
   #register(task) {
     this.#tasks.get(task.name)?.stop();
     this.#tasks.set(task.name, task);
-    task.start();
+    // With location switched off, Android saves the task and never starts it.
+    if (this.#phone.servicesOn || this.#phone.platform === 'ios') task.start();
     this.#phone.review();
   }
 }

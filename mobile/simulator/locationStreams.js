@@ -49,14 +49,20 @@ class Stream {
 
   /** A distance filter lets the OS lean on its motion sensors, so a still phone costs nothing. */
   sample() {
-    const { position, meter } = this.phone;
+    const { position, meter, hasSignal } = this.phone;
+    if (!hasSignal) return;
     const filterM = this.distanceFilterM;
     const isStill = this.#lastSensedAt && distanceM(this.#lastSensedAt, position) < 1;
     if (filterM > 0 && isStill) return;
     this.#lastSensedAt = position;
     if (!this.isPrecise) meter.networkFixes += 1;
-    const fix = sense(this.phone, this.isPrecise ? 'gps' : 'network');
+    const fix = sense(this.phone, this.#source);
     if (!this.#lastDelivered || distanceM(this.#lastDelivered, fix) >= filterM) this.deliver(fix);
+  }
+
+  get #source() {
+    if (this.isPrecise) return 'gps';
+    return this.options.accuracy === Accuracy.Lowest ? 'cell' : 'network';
   }
 
   #schedule(delay) {
@@ -78,6 +84,15 @@ export class AndroidStream extends Stream {
 
   get isRunning() {
     return this.phone.mayLocate && !this.phone.isStarved;
+  }
+
+  /** expo-location drops a fix that its receiver dates earlier than one this process has seen. */
+  deliver(fix) {
+    const { phone } = this;
+    const receiverTime = Date.now() + phone.fixDateOffsetMs;
+    if (receiverTime < phone.process?.newestFixAt) return;
+    super.deliver(fix);
+    if (phone.process) phone.process.newestFixAt = receiverTime;
   }
 
   /** Without a foreground service an app in the background gets a few fixes an hour. */
@@ -139,6 +154,7 @@ export class IosStream extends Stream {
     const { location, position, meter, mayLocateInBackground } = this.phone;
     const last = location.lastSignificant;
     if (!mayLocateInBackground || Date.now() - last.at < SIGNIFICANT_CHANGE.gapMs) return;
+    if (!this.phone.hasSignal) return;
     if (distanceM(last.position, position) < SIGNIFICANT_CHANGE.metres) return;
     location.lastSignificant = { at: Date.now(), position };
     meter.networkFixes += 1;

@@ -6,7 +6,10 @@ const CPU_MA = 41;
 const RADIO_MA = 156;
 const NETWORK_FIX_MAH = 0.04;
 const WAKE_MS = 2 * SECOND;
+const COLD_START_MS = 5 * SECOND;
 const RADIO_TAIL_MS = 10 * SECOND;
+// What it costs for iOS to keep an app running is an assumption too.
+const STANDING_MA = 1;
 
 /** Adds up the time that a part is on, counting overlaps once. */
 class OnTime {
@@ -30,6 +33,11 @@ class OnTime {
     this.#until = Math.max(this.#until, Date.now() + ms);
   }
 
+  switchTo(on) {
+    if (on) this.keepOnFor(Infinity);
+    else this.switchOff();
+  }
+
   switchOff() {
     this.#until = Math.min(this.#until, Date.now());
   }
@@ -39,6 +47,7 @@ class OnTime {
 export class Meter {
   #cpu = new OnTime();
   #radio = new OnTime();
+  #standing = new OnTime();
   /** Each stretch of high accuracy as `{ from, until }`; `until` is null while it lasts. */
   gpsRuns = [];
   wakes = 0;
@@ -67,6 +76,19 @@ export class Meter {
     this.#cpu.keepOnFor(WAKE_MS);
   }
 
+  startProcess() {
+    this.wake();
+    this.#cpu.keepOnFor(COLD_START_MS);
+  }
+
+  setStanding(on) {
+    this.#standing.switchTo(on);
+  }
+
+  get cpuMs() {
+    return this.#cpu.ms;
+  }
+
   useRadio() {
     this.#radio.keepOnFor(RADIO_TAIL_MS);
   }
@@ -78,6 +100,7 @@ export class Meter {
       cpu: (this.#cpu.ms * CPU_MA) / HOUR,
       radio: (this.#radio.ms * RADIO_MA) / HOUR,
       networkFixes: this.networkFixes * NETWORK_FIX_MAH,
+      standing: (this.#standing.ms * STANDING_MA) / HOUR,
     };
     const mAh = Object.values(parts).reduce((sum, part) => sum + part);
     return { gpsSec: gpsMs / SECOND, wakes: this.wakes, uploads: this.uploads, mAh, parts };

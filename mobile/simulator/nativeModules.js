@@ -1,5 +1,6 @@
 import { GeofencingEventType } from './geofences.js';
 import { Accuracy } from './locationStreams.js';
+import { notificationFunctions } from './notificationCentre.js';
 
 export const SERVER_ADDRESS = 'http://family.test';
 
@@ -7,7 +8,8 @@ const BUILDERS = {
   'expo-location': locationModule,
   'expo-task-manager': taskManagerModule,
   'expo-notifications': notificationsModule,
-  'expo-battery': (phone, process) => ({ getBatteryLevelAsync: process.native(() => 0.8) }),
+  'expo-battery': batteryModule,
+  'expo-background-fetch': backgroundFetchModule,
   'expo-constants': () => ({
     default: { expoConfig: { extra: { serverAddress: SERVER_ADDRESS } } },
   }),
@@ -81,47 +83,39 @@ function locationModule(phone, process) {
   };
 }
 
-function taskManagerModule({ location }, process) {
+function taskManagerModule({ location, alarm }, process) {
   return {
     defineTask: (name, task) => process.tasks.set(name, task),
     ...nativeFunctions(process, {
-      isTaskRegisteredAsync: (name) => location.taskNames.includes(name),
-      unregisterTaskAsync: (name) => location.stopTask(name),
+      isTaskRegisteredAsync: (name) =>
+        name === alarm.task?.name || location.taskNames.includes(name),
+      unregisterTaskAsync: (name) =>
+        name === alarm.task?.name ? alarm.unregister() : location.stopTask(name),
     }),
   };
 }
 
 function notificationsModule(phone, process) {
-  const scheduled = phone.scheduledNotifications;
-  const permission = () => permissionReply(phone.notificationPermission);
   return {
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
-    ...nativeFunctions(process, {
-      getPermissionsAsync: permission,
-      requestPermissionsAsync() {
-        if (phone.notificationPermission === 'undetermined')
-          phone.notificationPermission = 'granted';
-        return permission();
-      },
-      setNotificationChannelAsync: () => null,
-      scheduleNotificationAsync({ identifier: id, content, trigger }) {
-        const show = () => {
-          scheduled.delete(id);
-          if (permission().granted) phone.notifications.push({ id, ...content, at: Date.now() });
-        };
-        clearTimeout(scheduled.get(id));
-        if (trigger?.date) scheduled.set(id, setTimeout(show, trigger.date - phone.now()));
-        else show();
-      },
-      cancelAllScheduledNotificationsAsync() {
-        for (const timer of scheduled.values()) clearTimeout(timer);
-        scheduled.clear();
-      },
-      dismissAllNotificationsAsync() {
-        for (const notification of phone.notifications) notification.dismissed = true;
-      },
-    }),
+    ...nativeFunctions(process, notificationFunctions(phone)),
+  };
+}
+
+function backgroundFetchModule(phone, process) {
+  return nativeFunctions(process, {
+    registerTaskAsync(name, options) {
+      if (!process.tasks.has(name)) throw new Error(`Task '${name}' is not defined.`);
+      phone.alarm.task = { name, options };
+    },
+  });
+}
+
+function batteryModule(phone, process) {
+  return {
+    getBatteryLevelAsync: process.native(() => phone.batteryPct / 100),
+    addBatteryLevelListener: (listener) => process.listeners.battery.add(listener),
   };
 }
 
@@ -162,7 +156,7 @@ function netInfoModule(phone, process) {
       configure() {},
       addEventListener(listener) {
         process.listeners.network.add(listener);
-        const read = process.native(() => ({ isConnected: phone.network !== 'offline' }));
+        const read = process.native(() => phone.networkInfo);
         read().then(listener);
       },
     },

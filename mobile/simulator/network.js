@@ -1,7 +1,17 @@
+import { SECOND } from '@family/common/time';
 import NodeWebSocket from 'ws';
 
 /** One way, between a phone and the server. */
 export const LATENCY_MS = 100;
+// This is how long Fastify keeps an idle HTTP connection.
+const KEEP_ALIVE_MS = 72 * SECOND;
+
+/** After a reply, a connection that was kept alive turns the radio on again when it is closed. */
+export function noteHttpReply(phone, process, { isKeptAlive }) {
+  clearTimeout(process.keepAliveTimer);
+  const close = () => process.isAlive && phone.network === 'up' && phone.meter.useRadio();
+  if (isKeptAlive) process.keepAliveTimer = setTimeout(close, KEEP_ALIVE_MS);
+}
 
 /** React Native's XMLHttpRequest and WebSocket for one process, over the phone's own network. */
 export function networkGlobals(phone, process, wire) {
@@ -49,6 +59,7 @@ export function networkGlobals(phone, process, wire) {
     #finish(reply) {
       clearTimeout(this.#timer);
       if (!process.connections.delete(this)) return;
+      if (reply) noteHttpReply(phone, process, reply);
       process.deliver(() => {
         Object.assign(this, { status: reply?.status ?? 0, responseText: reply?.text ?? '' });
         if (!reply) this.onerror({});
@@ -59,6 +70,8 @@ export function networkGlobals(phone, process, wire) {
 
   class WebSocket {
     #socket = null;
+    #usedAt = Date.now();
+    #isForgotten = false;
 
     constructor(url) {
       if (!process.isAlive) return;
@@ -68,11 +81,11 @@ export function networkGlobals(phone, process, wire) {
     }
 
     send(text) {
-      if (process.connections.has(this)) transmit(() => this.#socket.send(text));
+      if (process.connections.has(this)) this.#toServer(() => this.#socket.send(text));
     }
 
     close() {
-      if (process.connections.delete(this)) transmit(() => this.#socket?.terminate());
+      if (process.connections.delete(this)) this.#toServer(() => this.#socket?.terminate());
     }
 
     /** The OS closes it. An offline phone cannot say so, and the server learns only by timeout. */
@@ -82,9 +95,20 @@ export function networkGlobals(phone, process, wire) {
       process.deliver(() => this.onclose?.({}));
     }
 
+    // Once the network has forgotten an idle connection, its packets vanish in both directions.
+    #passesNetwork() {
+      this.#isForgotten ||= Date.now() - this.#usedAt >= phone.idleTimeoutMs;
+      this.#usedAt = Date.now();
+      return !this.#isForgotten;
+    }
+
+    #toServer(arrive) {
+      transmit(this.#passesNetwork() ? arrive : () => {});
+    }
+
     #connect(url) {
       const receive = (handle) => (data) => {
-        if (process.connections.has(this)) transmit(() => handle(data));
+        if (process.connections.has(this) && this.#passesNetwork()) transmit(() => handle(data));
       };
       const inApp = (handle) =>
         receive((data) => process.connections.has(this) && process.deliver(() => handle(data)));

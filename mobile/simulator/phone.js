@@ -1,11 +1,14 @@
 import { distanceM } from '@family/common/geo';
-import { SECOND } from '@family/common/time';
+import { MINUTE, SECOND } from '@family/common/time';
+import { RepeatingAlarm } from './alarms.js';
 import { AppProcess } from './appProcess.js';
+import { JobQuota } from './jobQuota.js';
 import { LocationService } from './locationService.js';
 import { Meter } from './meter.js';
 import { seededRandom } from './random.js';
 
 const WAKE_WINDOW_MS = { ios: 10 * SECOND, android: 15 * SECOND };
+const ANDROID_LOW_BATTERY_PCT = 15;
 const HEADLESS_LINGER_MS = 2 * SECOND;
 
 /**
@@ -19,8 +22,16 @@ export class Phone {
   servicesOn = true;
   /** 'up'; 'offline', which the app is told of; or 'silent', where packets just vanish. */
   network = 'up';
+  networkType = 'cellular';
+  /** Its network silently drops a connection that has been idle for this long. */
+  idleTimeoutMs = 30 * MINUTE;
   repliesToLose = 0;
+  /** When false, no fix of any kind comes. */
+  hasSignal = true;
   clockOffsetMs = 0;
+  /** How far its receiver's dates are from its clock. */
+  fixDateOffsetMs = 0;
+  batteryPct = 80;
   foreground = false;
   isSuspended = false;
   process = null;
@@ -29,6 +40,7 @@ export class Phone {
   /** Called with `(key, text)` after each write to storage. */
   onWrite = null;
   scheduledNotifications = new Map();
+  hasNotificationChannel = false;
   notifications = [];
   toasts = [];
   logs = [];
@@ -38,6 +50,9 @@ export class Phone {
 
   meter = new Meter();
   location = new LocationService(this);
+  alarm = new RepeatingAlarm(this);
+  jobQuota = new JobQuota();
+  #timerClock = { ms: 0, at: Date.now(), cpuMs: 0 };
   #runningTasks = new Set();
   #graceTimer = null;
 
@@ -51,6 +66,22 @@ export class Phone {
 
   get position() {
     return this.route(Date.now());
+  }
+
+  get speedMps() {
+    return distanceM(this.route(Date.now() - SECOND), this.position);
+  }
+
+  get networkInfo() {
+    const isConnected = this.network !== 'offline';
+    return { isConnected, type: isConnected ? this.networkType : 'none' };
+  }
+
+  /** The time that timers count. Off screen, Android's count only while the CPU is awake. */
+  get timerClockMs() {
+    const { ms, at, cpuMs } = this.#timerClock;
+    const sleeps = this.platform === 'android' && !this.foreground;
+    return ms + (sleeps ? this.meter.cpuMs - cpuMs : Date.now() - at);
   }
 
   get isMoving() {
@@ -83,7 +114,8 @@ export class Phone {
   }
 
   open() {
-    this.foreground = true;
+    this.#setForeground(true);
+    this.alarm.stop();
     this.location.forgetStarvation();
     this.#wake();
     this.process.emit('appState', 'active');
@@ -93,7 +125,8 @@ export class Phone {
   /** Leaves the app, by the home button or a swipe. Android's foreground service survives both. */
   close() {
     if (!this.foreground) return;
-    this.foreground = false;
+    this.#setForeground(false);
+    this.alarm.start();
     this.#grantTime(WAKE_WINDOW_MS[this.platform]);
     this.process?.emit('appState', 'background');
     this.review();
@@ -102,7 +135,7 @@ export class Phone {
   kill() {
     this.process?.kill();
     this.process = null;
-    this.foreground = false;
+    this.#setForeground(false);
     this.location.serviceTask = null;
     this.#runningTasks.clear();
     this.review();
@@ -112,6 +145,7 @@ export class Phone {
   reboot() {
     this.kill();
     if (this.platform === 'android') this.location.restore();
+    this.alarm.boot();
   }
 
   /** Android kills an app when it takes a permission away. */
@@ -119,12 +153,14 @@ export class Phone {
     const narrowed = this.isAllowed && permission !== this.permission && permission !== 'always';
     this.permission = permission;
     if (this.platform === 'android' && narrowed) this.kill();
+    if (permission === 'denied' && this.#isRunningOnIos) this.location.reportDenial();
     this.review();
   }
 
   setServices(on) {
     this.servicesOn = on;
     if (this.platform === 'android' && !on) this.location.dropGeofences();
+    if (!on && this.#isRunningOnIos) this.location.reportDenial();
     this.review();
   }
 
@@ -132,26 +168,50 @@ export class Phone {
     const told = (network === 'offline') !== (this.network === 'offline');
     this.network = network;
     if (network === 'offline') this.process?.dropConnections();
-    if (told) this.process?.emit('network', { isConnected: network !== 'offline' });
+    if (told) this.process?.emit('network', this.networkInfo);
+  }
+
+  /** Moves to 'wifi' or 'cellular', which ends every connection. */
+  setNetworkType(type) {
+    this.networkType = type;
+    this.process?.dropConnections();
+    this.process?.emit('network', this.networkInfo);
+  }
+
+  /** iOS tells a running app of each change. Android tells it only when the battery turns low. */
+  setBattery(pct) {
+    const turnedLow = pct <= ANDROID_LOW_BATTERY_PCT && this.batteryPct > ANDROID_LOW_BATTERY_PCT;
+    this.batteryPct = pct;
+    if (this.platform === 'ios' || turnedLow)
+      this.process?.emit('battery', { batteryLevel: pct / 100 });
+  }
+
+  /** Hands the app one reading of `{ lat, lng, accuracyM }`, as the system would. */
+  feedFix(fix) {
+    this.location.feed(fix);
   }
 
   /** Hands an event to a task, starting or waking the app first. */
-  runTask(name, data) {
+  runTask(name, data, { error = null, isJob = true } = {}) {
+    const isRationed = isJob && this.platform === 'android' && !this.foreground;
+    if (isRationed && this.jobQuota.isSpent) return;
     this.#wake();
     const { process } = this;
     const task = process.tasks.get(name);
     if (!task) return this.location.stopTask(name);
 
-    const run = {};
+    const run = { startedAt: Date.now() };
     const finish = () => {
       clearTimeout(run.timeout);
-      if (!this.#runningTasks.delete(run) || this.#runningTasks.size > 0) return;
-      if (this.platform === 'android') this.#grantTime(HEADLESS_LINGER_MS);
+      if (!this.#runningTasks.delete(run)) return;
+      if (isRationed) this.jobQuota.spend(Date.now() - run.startedAt);
+      if (this.platform === 'android' && this.#runningTasks.size === 0)
+        this.#grantTime(HEADLESS_LINGER_MS);
     };
     run.timeout = setTimeout(finish, WAKE_WINDOW_MS[this.platform]);
     this.#runningTasks.add(run);
     process.deliver(() => {
-      Promise.resolve(task({ data, error: null }))
+      Promise.resolve(task({ data, error }))
         .catch((error) => this.faults.push(error))
         .then(finish);
     });
@@ -163,6 +223,16 @@ export class Phone {
       this.#grantTime(WAKE_WINDOW_MS[this.platform]);
     }
     this.location.reviewGps();
+    this.meter.setStanding(this.#isRunningOnIos);
+  }
+
+  get #isRunningOnIos() {
+    return this.platform === 'ios' && Boolean(this.process) && !this.isSuspended;
+  }
+
+  #setForeground(foreground) {
+    this.#timerClock = { ms: this.timerClockMs, at: Date.now(), cpuMs: this.meter.cpuMs };
+    this.foreground = foreground;
   }
 
   #mayKeepRunning() {
@@ -178,6 +248,7 @@ export class Phone {
     if (!this.process) {
       this.process = new AppProcess(this);
       this.processStarts += 1;
+      this.meter.startProcess();
       this.location.restore();
       this.program(this, this.process);
     }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { mock } from 'node:test';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@family/common/time';
 import { storedPoints } from './family.js';
 import { FAR_AWAY, HOME, phoneTest, recordQueuedPoints, SCHOOL } from './scene.js';
@@ -122,3 +123,47 @@ phoneTest('a server that is down signs nobody out', { jobsEveryMs: MINUTE }, asy
   world.wire.setServerUp(true);
   assert.equal((await world.finish(phone.process.app.api.get('/me'))).member.displayName, 'Sam');
 });
+
+for (const [status, code] of [
+  [400, 'BAD_REQUEST'],
+  [409, 'CHANGED_MEANWHILE'],
+  [503, 'UNAVAILABLE'],
+]) {
+  phoneTest(
+    `points outlast a ${status} from the server`,
+    { platform: 'android' },
+    async (scene) => {
+      const { world, teen, phone } = scene;
+      const captured = recordQueuedPoints(phone);
+      const text = JSON.stringify({ error: 'Try again.', code });
+      const refusing = mock.method(world.wire, 'request', async () => ({ status, text }));
+      await world.run(phone.journeys.goTo(SCHOOL) + 3 * MINUTE);
+      refusing.mock.restore();
+
+      assert.equal(await world.finish(phone.process.app.flushQueue()), 0);
+      assert.ok(captured.size > 2);
+      assert.equal((await storedSince(world, teen, firstTime(captured))).length, captured.size);
+    },
+  );
+}
+
+phoneTest(
+  'a refused request is kept for its screen, and holds up nothing',
+  { platform: 'ios' },
+  async (scene) => {
+    const { world, teen, phone } = scene;
+    const { app } = phone.process;
+    phone.setNetwork('offline');
+    await world.finish(
+      app.queueRequest({ kind: 'mark', method: 'post', url: `/legs/${teen.id}/done` }),
+    );
+    await world.run(phone.journeys.goTo(SCHOOL));
+    phone.setNetwork('up');
+    assert.equal(await world.finish(app.flushQueue()), 0);
+
+    const [{ id, request, error }] = await world.finish(app.listRefusedRequests());
+    assert.deepEqual([request.kind, error.code], ['mark', 'NOT_FOUND']);
+    await world.finish(app.dismissRefusedRequest(id));
+    assert.equal((await world.finish(app.listRefusedRequests())).length, 0);
+  },
+);

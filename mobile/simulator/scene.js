@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { destination } from '@family/common/geo';
+import { MINUTE } from '@family/common/time';
 import { createFamily, givePhone, openMap } from './family.js';
 import { startWorld } from './world.js';
 
@@ -12,7 +13,10 @@ export const FAR_AWAY = destination(HOME, 60000, 0);
  * Plays `script` with Sam's phone open at home and Dana at her map, not yet looking. It fails if
  * the OS ever threw at the app.
  */
-export async function playScene({ places = [HOME, SCHOOL], jobsEveryMs, ...phoneSetup }, script) {
+export async function playScene(
+  { places = [HOME, SCHOOL], jobsEveryMs = MINUTE, ...phoneSetup },
+  script,
+) {
   const world = await startWorld({ jobsEveryMs });
   try {
     const { guardian, teen } = await createFamily(world, places);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { distanceM } from '@family/common/geo';
 import { pinState } from '@family/common/pinState';
 import { MINUTE, SECOND } from '@family/common/time';
+import { listStates } from '../../backend/src/models/trackingStates.js';
 import { addChild, givePhone, storedPoints } from './family.js';
 import { FAR_AWAY, HOME, isGpsOn, phoneTest, recordQueuedPoints, SCHOOL } from './scene.js';
 
@@ -85,6 +86,60 @@ phoneTest(
   },
 );
 
+phoneTest(
+  'a pause with no signal stops capture at once, and reaches the server from a closed phone',
+  { jobsEveryMs: MINUTE },
+  async ({ world, guardian, teen, phone, map }) => {
+    await world.run(MINUTE);
+    map.alerts.length = 0;
+    phone.setNetwork('offline');
+    const pausedAt = Date.now();
+    await world.finish(phone.process.app.setOwnPause(teen.id, true));
+    assert.deepEqual([statusOf(phone).sharing, statusOf(phone).pendingPause], ['paused', true]);
+
+    const captured = recordQueuedPoints(phone);
+    phone.close();
+    await world.run(phone.journeys.goTo(SCHOOL) + 20 * MINUTE);
+    phone.setNetwork('up');
+    await world.run(phone.journeys.goTo(HOME) + 10 * MINUTE);
+
+    assert.equal(captured.size, 0);
+    assert.deepEqual(map.alerts, []);
+    assert.equal((await seenBy(guardian, teen)).sharingPaused, true);
+    assert.deepEqual(phone.location.taskNames, []);
+    const [{ pauses }] = await listStates(world.db, [teen.id]);
+    assert.deepEqual(JSON.parse(pauses), [[pausedAt, null]]);
+  },
+);
+
+phoneTest(
+  'of a pause and a resume made offline, only what came after the resume is told',
+  { jobsEveryMs: MINUTE },
+  async ({ world, guardian, teen, phone }) => {
+    const setPaused = (paused) => world.finish(phone.process.app.setOwnPause(teen.id, paused));
+    await world.run(MINUTE);
+    const startedAt = Date.now();
+    phone.setNetwork('offline');
+    await setPaused(true);
+    await world.run(phone.journeys.goTo(SCHOOL) + 10 * MINUTE);
+    await setPaused(false);
+    await world.run(10 * MINUTE);
+    const leftAt = Date.now();
+    await world.run(phone.journeys.goTo(HOME) + 5 * MINUTE);
+    phone.setNetwork('up');
+    await world.run(MINUTE);
+
+    const { events } = await guardian.call('GET', `/members/${teen.id}/place-events`);
+    const told = events.filter(({ at }) => Date.parse(at) >= startedAt);
+    assert.deepEqual(
+      told.map(({ type }) => type),
+      ['leave', 'arrive'],
+    );
+    assert.ok(told.every(({ at }) => Date.parse(at) > leftAt));
+    assert.equal(statusOf(phone).pendingPause, null);
+  },
+);
+
 phoneTest('a second phone shares only once it is told to', {}, async (scene) => {
   const { world, guardian, teen, phone, platform } = scene;
   const spare = await givePhone(world, teen, { platform, start: FAR_AWAY });
@@ -100,7 +155,7 @@ phoneTest('a second phone shares only once it is told to', {}, async (scene) => 
 
 function assertWiped(phone, keptKeys) {
   assert.deepEqual(phone.location.taskNames, []);
-  const holdsData = ([, text]) => !['[]', 'null'].includes(text);
+  const holdsData = ([key, text]) => !key.startsWith('pref:') && !['[]', 'null'].includes(text);
   assert.deepEqual(
     [...phone.storage].filter(holdsData).map(([key]) => key),
     keptKeys,

@@ -9,11 +9,13 @@ const ENTRY = `
   export * from './tracking';
   export { onAlertToasts } from './tracking/alerts';
   export * from './tracking/notifications';
-  export { getTrackingStatus } from './tracking/tracker';
+  export { getTrackingStatus, setStandby } from './tracking/tracker';
+  export * from './tracking/permissionSteps';
   export { api } from './api/client';
   export * from './api/credentials';
   export * from './api/queue';
-  export { connectSocket } from './api/socket';
+  export * from './api/rides';
+  export { connectSocket, isSocketConnected, onSocketEvent } from './api/socket';
 `;
 
 const scripts = {};
@@ -35,7 +37,7 @@ function compile(platform) {
 export function shippedApp(wire) {
   return (phone, process) => {
     const module = { exports: {} };
-    const log = (...words) => phone.logs.push(words.join(' '));
+    const log = (...words) => void phone.logs.push(words.join(' '));
     const context = vm.createContext({
       module,
       require: nativeRequire(phone, process),

@@ -34,17 +34,27 @@ export class Wire extends http.Agent {
     if (!isUp) for (const end of this.#serverEnds) end.destroy();
   }
 
-  /** Resolves to `{ status, text }`, or to null when the connection fails. */
+  /** Resolves to `{ status, text, isKeptAlive }`, or to null when the connection fails. */
   request(url, { method, headers, body }) {
     this.openRequests += 1;
     return new Promise((resolve) => {
       const length = { 'content-length': Buffer.byteLength(body ?? '') };
-      const options = { agent: this, method, headers: { ...headers, ...length } };
+      const options = {
+        agent: this,
+        method,
+        headers: { ...headers, ...length, connection: 'keep-alive' },
+      };
       http
         .request(url, options, (reply) => {
           let text = '';
           reply.setEncoding('utf8').on('data', (chunk) => (text += chunk));
-          reply.on('end', () => resolve({ status: reply.statusCode, text }));
+          reply.on('end', () =>
+            resolve({
+              status: reply.statusCode,
+              text,
+              isKeptAlive: reply.headers.connection !== 'close',
+            }),
+          );
           reply.on('error', () => resolve(null));
         })
         .on('error', () => resolve(null))

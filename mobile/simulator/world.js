@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
@@ -25,15 +25,18 @@ const QUIET_TURNS = 3;
 /**
  * The whole backend, on a new SQLite database and a virtual clock that the whole process shares.
  * Only one world can run at a time. No job runs more often than `jobsEveryMs`, which a long run may
- * raise. Any other option replaces that part of the app, such as its `region`.
+ * raise. `database` is the bytes of a database to start from. Any other option replaces that part
+ * of the app, such as its `region`.
  */
 export async function startWorld({
   startAt = WORLD_START,
   jobsEveryMs = 2 * SECOND,
+  database,
   ...given
 } = {}) {
   const clock = FakeTimers.install({ now: startAt, toFake: FAKED, shouldClearNativeTimers: true });
   const dataDir = mkdtempSync(join(tmpdir(), 'simulator-'));
+  if (database) writeFileSync(join(dataDir, 'family.db'), database);
   const settings = readSettings({ DATA_DIR: dataDir, PUBLIC_URL: SERVER_ADDRESS, PORT: '0' });
   const log = createLog('error');
   const db = await openDatabase(settings, log);
@@ -98,19 +101,19 @@ export async function startWorld({
 }
 
 function scheduleJobs(ctx) {
-  const jobs = Object.entries(JOBS).map(([name, { cron, run }]) => ({
-    name,
-    run,
-    schedule: new Cron(cron),
-    dueAt: 0,
-  }));
+  const jobs = Object.entries(JOBS).map(([name, { cron, run }]) => {
+    const [dueAt, nextAt] = new Cron(cron).nextRuns(2).map(Number);
+    return { name, run, dueAt, everyMs: nextAt - dueAt, isRunning: false };
+  });
   return () => {
-    for (const job of jobs.filter(({ dueAt }) => dueAt <= Date.now())) {
-      // As on a real server, a job never overlaps itself.
-      job.dueAt = Infinity;
+    const now = Date.now();
+    // As on a real server, a job never overlaps itself.
+    for (const job of jobs.filter(({ dueAt, isRunning }) => dueAt <= now && !isRunning)) {
+      job.dueAt = now + job.everyMs - ((now - job.dueAt) % job.everyMs);
+      job.isRunning = true;
       ctx.background
         .run(`The ${job.name} job`, () => job.run(ctx))
-        .then(() => (job.dueAt = job.schedule.nextRun().getTime()));
+        .then(() => (job.isRunning = false));
     }
   };
 }
