@@ -1,50 +1,38 @@
-import { useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { fetchInbox } from '../api/inbox';
 import EmptyState from '../components/ui/EmptyState';
 import Loaded from '../components/ui/Loaded';
 import Row from '../components/ui/Row';
 import RowGroup from '../components/ui/RowGroup';
 import Screen from '../components/ui/Screen';
 import SectionLabel from '../components/ui/SectionLabel';
-import Text from '../components/ui/Text';
+import { useInbox } from '../hooks/useInbox';
 import { useNow } from '../hooks/useNow';
-import { useResource } from '../hooks/useResource';
+import { useOpenAlert } from '../hooks/useOpenAlert';
 import { useScreenPadding } from '../hooks/useScreenPadding';
 import { t } from '../i18n';
 import { spacing } from '../theme';
 import { alertLook } from '../utils/alertLooks';
 import { formatDay, formatTime } from '../utils/format';
 
-const PAGE_SIZE = 100;
-
 export default function AlertsScreen() {
-  const limit = useRef(PAGE_SIZE);
-  const inbox = useResource(() => fetchInbox(limit.current), {
-    events: ['alert:new', 'family:changed'],
-  });
+  const inbox = useInbox();
+  const open = useOpenAlert();
   const padding = useScreenPadding();
   const now = useNow();
-
-  function loadOlder() {
-    if (inbox.data?.length !== limit.current) return;
-    limit.current += PAGE_SIZE;
-    inbox.reload();
-  }
 
   return (
     <Screen title={t('inbox.title')} scroll={false}>
       <FlatList
-        data={byDay(inbox.data ?? [], now)}
+        data={byDay(inbox.data?.alerts ?? [], now)}
         keyExtractor={({ day }) => day}
-        renderItem={renderDay}
+        renderItem={({ item }) => renderDay(item, open)}
         tabIndex={0}
         initialNumToRender={3}
-        onEndReached={loadOlder}
+        onEndReached={inbox.more}
         contentContainerStyle={padding}
         ListHeaderComponent={
           <Loaded resource={inbox}>
-            {(alerts) =>
+            {({ alerts }) =>
               alerts.length === 0 && (
                 <EmptyState
                   icon="notifications"
@@ -70,7 +58,7 @@ function byDay(alerts, now) {
   return days;
 }
 
-function renderDay({ item: { day, alerts } }) {
+function renderDay({ day, alerts }, open) {
   return (
     <View style={styles.day}>
       <SectionLabel>{day}</SectionLabel>
@@ -80,8 +68,8 @@ function renderDay({ item: { day, alerts } }) {
             key={id}
             {...alertLook(data.type)}
             title={title}
-            subtitle={body}
-            trailing={<Text variant="caption">{formatTime(at)}</Text>}
+            subtitle={`${formatTime(at)} · ${body}`}
+            onPress={() => open(data)}
           />
         ))}
       </RowGroup>

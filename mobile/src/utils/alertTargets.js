@@ -6,6 +6,7 @@ const MAP = { ...screen('Tabs'), params: { screen: 'Map' } };
 const CARPOOLS = { ...screen('Tabs'), params: { screen: 'Carpools' }, onlyWith: 'CarpoolDetail' };
 const MEMBER = screen('MemberDetail', 'memberId');
 const CARPOOL = screen('CarpoolDetail', 'carpoolId');
+const OPEN_LEGS = { ...CARPOOL, params: { show: 'needsDriver' } };
 const LEG_IN_CARPOOL = [screen('CarpoolDetail', 'carpoolId', 'legId'), CARPOOL];
 
 // Each row lists its screens from the best to the worst. A type that is not listed takes the row of
@@ -17,9 +18,9 @@ const TARGETS = {
   member: [MEMBER],
   visibility: [screen('Visibility')],
   pickup: [screen('OnMyWay')],
-  'leg:uncovered': [{ ...CARPOOL, params: { show: 'needsDriver' } }],
-  'leg:covered': LEG_IN_CARPOOL,
-  'leg:released': LEG_IN_CARPOOL,
+  'leg:uncovered': [OPEN_LEGS],
+  'leg:covered': [{ ...CARPOOL, params: { show: 'mine' } }],
+  'leg:released': [OPEN_LEGS],
   'leg:moved': LEG_IN_CARPOOL,
   'leg:cancelled': LEG_IN_CARPOOL,
   leg: [screen('Ride', 'legId'), CARPOOL, CARPOOLS],

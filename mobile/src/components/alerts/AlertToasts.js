@@ -4,6 +4,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useOpenAlert } from '../../hooks/useOpenAlert';
 import { t } from '../../i18n';
 import { onAlertToasts } from '../../tracking/alerts';
+import { onNotificationTap } from '../../tracking/notifications';
 import { alertLook } from '../../utils/alertLooks';
 
 /** Shows alerts as toasts. Tapping one, or a notification, opens what it is about. */
@@ -11,6 +12,8 @@ export default function AlertToasts() {
   const navigation = useNavigation();
   const { toast } = useFeedback();
   const open = useOpenAlert();
+
+  useEffect(() => onNotificationTap(open), [open]);
 
   useEffect(() => {
     // Alerts that come together, or while one is showing, make one toast that the newest leads.
