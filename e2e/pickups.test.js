@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { destination } from '@family/common/geo';
+import { HOUR } from '@family/common/time';
 import { browserForFile, createGuardian, eventually, invite, stage } from './support/index.js';
 
 const browser = await browserForFile();
@@ -31,9 +32,13 @@ test('acceptance check 7: a pickup sends two updates, and ends as arrived', asyn
     if (minutes === 10)
       await rider.getByTestId('toast').getByText('Dana is roughly 10 min away').waitFor();
   }
+  for (const minutes of [10, 2])
+    await driver.getByText(`Sam’s phone got the ${minutes}-minute update.`).waitFor();
   await drive(60);
   await driver.getByTestId('pickup-card').getByText('Arrived').waitFor();
   await rider.getByText('Arrived', { exact: true }).waitFor();
+  await rider.getByRole('button', { name: 'Dismiss' }).click();
+  await rider.getByText('Pickup by Dana').waitFor({ state: 'detached' });
   const titles = (await sam.get('/alerts')).alerts.map(({ title }) => title);
   assert.deepEqual(titles, ['Dana is roughly 2 min away', 'Dana is roughly 10 min away']);
 });
@@ -74,4 +79,35 @@ test('nobody can be tapped until the pickups that would move the list have loade
   assert.equal(await page.getByText('Who are you picking up?').count(), 0);
   release();
   await page.getByText('Who are you picking up?').waitFor();
+});
+
+test('a driver is offered an old position with its age, and a place when the rider pauses', async (t) => {
+  const { backend, phone } = await stage(t, browser);
+  const dana = await createGuardian(backend, 'Dana', { platform: 'ios' });
+  backend.clock.set(Date.now() - 8.5 * HOUR);
+  const sam = await invite(backend, dana, 'teen', 'Sam');
+  await sam.checkIn([SCHOOL]);
+  backend.clock.set(Date.now());
+  await dana.post('/places', { name: 'Library', ...destination(SCHOOL, 2000, 90) });
+  await dana.checkIn([destination(SCHOOL, 10000, 90)]);
+  for (let ended = 0; ended < 5; ended++) {
+    const { pickup } = await dana.post('/pickups', { riderMemberId: sam.id });
+    await dana.post(`/pickups/${pickup.id}/cancel`);
+  }
+  const { page } = await phone({ as: dana, path: 'on-my-way' });
+  const tap = (name) => page.getByRole('button', { name }).click();
+  await page.getByText(/^Ended at \d/).waitFor();
+
+  await tap(/Sam.*Last seen 8 h ago/s);
+  await tap('Use the position from 8 h ago');
+  await page.getByText('15 min away (approximate)').waitFor();
+  await page.getByTestId(`pin-${sam.id}`).filter({ visible: true }).waitFor({ state: 'attached' });
+  await page.getByText('Directions').waitFor();
+  assert.equal(await page.getByTestId('pickup-card').count(), 1);
+
+  await sam.put(`/members/${sam.id}/pause`, { paused: true });
+  await page.getByText('You cannot see where Sam is now.').waitFor();
+  await tap('Choose a place to meet');
+  await tap(/Library/);
+  await page.getByText('12 min away (approximate)').waitFor();
 });

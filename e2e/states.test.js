@@ -6,7 +6,7 @@ import { forgetSavedData, OUTAGE, walkTroubleTour } from './support/troubleTour.
 
 const browser = await browserForFile();
 const EMPTY_STATES =
-  /Add someone to your family|Create or join|Nobody to pick up|No legs coming|last known/;
+  /Add someone to your family|Create or join|Nobody to pick up|No rides coming|last known/;
 
 test('every screen says that it is loading, has failed or is offline, and then recovers', async (t) => {
   const { backend, phone } = await stage(t, browser);

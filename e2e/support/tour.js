@@ -2,6 +2,7 @@ import { destination } from '@family/common/geo';
 import { DAY, MINUTE, toIso } from '@family/common/time';
 import { addPendingChild, createGuardian, signUp } from '../../backend/test/support/index.js';
 import { createDemoFamily } from '../../demo/family.js';
+import { acknowledgeAlerts } from './alerts.js';
 import accountsStops from './tour/accounts.js';
 import alertsStops from './tour/alerts.js';
 import carpoolsStops from './tour/carpools.js';
@@ -35,9 +36,7 @@ const SUBJECTS = [
  * `open(page)` is a dialog, a sheet or a later step of the screen at that path.
  */
 export async function createTour(backend) {
-  const { dana, lee, sam, mia, omar, places, carpool } = await createDemoFamily(backend, {
-    timeZone: 'America/Chicago',
-  });
+  const { dana, lee, sam, mia, omar, places, carpool } = await createDemoFamily(backend);
   const { home, school } = places;
   const now = backend.clock.now();
   const visit = (place, minutesAgo) =>
@@ -55,7 +54,7 @@ export async function createTour(backend) {
   await sam.checkIn([...visit(school, 40), { ...destination(home, 750, 20), batteryPct: 48 }]);
   await lee.checkIn([{ ...destination(home, 1000, 140), batteryPct: 64 }]);
   await dana.checkIn(visit(home, 1));
-  await omar.checkIn([destination(home, 700, 0)]);
+  await omar.checkIn([destination(home, 4000, 270)]);
   await sam.put(`/visibility/${lee.id}`, { live: false, places: true });
   await lee.post('/pickups', { riderMemberId: mia.id });
 
@@ -68,10 +67,9 @@ export async function createTour(backend) {
   const { code } = (await dana.post('/invites', { role: 'guardian' })).invite;
   await backend.settled();
   // Otherwise each would first open under a toast, and with no position of its own.
-  for (const person of [dana, lee, sam, mia]) {
-    await person.post('/alerts/ack', {
-      ids: (await person.get('/alerts')).alerts.map(({ id }) => id),
-    });
+  for (const person of [dana, lee, sam, mia, omar]) {
+    await acknowledgeAlerts(person);
+    person.timezoneId = carpool.timeZone;
     person.at = (await person.sees(person)).location;
   }
   const today = new URLSearchParams({ from: toIso(now - DAY), until: toIso(now + MINUTE) });
@@ -101,7 +99,8 @@ export async function createTour(backend) {
 export async function walkTour(tour, openPhone, look) {
   const phones = new Map();
   for (const [name, { as, path, shows, open }] of Object.entries(tour)) {
-    if (!phones.has(as)) phones.set(as, await openPhone({ as, at: as?.at }));
+    const zone = as?.timezoneId && { timezoneId: as.timezoneId };
+    if (!phones.has(as)) phones.set(as, await openPhone({ as, at: as?.at, ...zone }));
     const { page } = phones.get(as);
     await page.goto(new URL(`/app/${path}`, page.url()).href);
     await open?.(page);

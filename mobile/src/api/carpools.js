@@ -1,8 +1,7 @@
-import { HOUR, toIso } from '@family/common/time';
 import { api } from './client';
 
-const SAVED_LEGS = 400;
-const PAST_LEGS_STAY_MS = 12 * HOUR;
+// With the most riders on each, this many legs stay under Android's 2 MB for one stored value.
+const SAVED_LEGS = 150;
 
 export function fetchCarpools() {
   return api.get('/carpools');
@@ -10,49 +9,42 @@ export function fetchCarpools() {
 
 export const SAVED_CARPOOLS = { key: 'saved:/carpools' };
 
-export function fetchCarpool(id, { withPast }) {
-  const params = withPast ? {} : { endingAfter: toIso(Date.now() - PAST_LEGS_STAY_MS) };
-  return api.get(`/carpools/${id}`, { params });
-}
-
 /** With this copy a leg can be claimed offline. A driver's position is never saved. */
 export function savedCarpool(id) {
-  const keep = ({ carpool, legs }) => ({
+  const keep = ({ carpool, events, legs, next }) => ({
     carpool,
-    legs: legs
-      .filter((leg) => Date.parse(leg.windowEnd) > Date.now())
-      .slice(0, SAVED_LEGS)
-      .map((leg) => ({ ...leg, driverLocation: null })),
+    next,
+    events: events.slice(0, SAVED_LEGS),
+    legs: legs.slice(0, SAVED_LEGS).map((leg) => ({ ...leg, driverLocation: null })),
   });
   return { key: `saved:/carpools/${id}`, keep };
 }
 
-export async function saveCarpool(id, input) {
-  return (await (id ? api.put(`/carpools/${id}`, input) : api.post('/carpools', input))).carpool;
-}
-
-export async function createCarpoolInvite(id) {
-  return (await api.post(`/carpools/${id}/invites`, {})).invite;
+export async function createCarpoolInvite(carpoolId, id) {
+  return (await api.post(`/carpools/${carpoolId}/invites`, { id })).invite;
 }
 
 export function removeCarpoolFamily(id, familyId) {
   return api.delete(`/carpools/${id}/families/${familyId}`);
 }
 
-export function saveLeg(carpoolId, legId, input) {
-  return legId ? api.put(`/legs/${legId}`, input) : api.post(`/carpools/${carpoolId}/legs`, input);
-}
-
-/** `action` is release, done or cancel. A claim goes through the queue. */
+/** `action` is release or cancel. A claim goes through the queue. */
 export function actOnLeg(legId, action) {
   return api.post(`/legs/${legId}/${action}`, {});
 }
 
-export async function fetchLegEta(legId) {
-  return (await api.get(`/legs/${legId}/eta`)).eta;
+/** `action` is cancel or restore. */
+export function actOnEvent(eventId, action, body = {}) {
+  return api.post(`/events/${eventId}/${action}`, body);
 }
 
-/** `scope` is `carpools/<id>` for all coming legs, or `legs/<id>` for one. */
+export async function fetchOwnDrives() {
+  return (await api.get('/drives')).drives;
+}
+
+export const SAVED_DRIVES = { key: 'saved:/drives', keep: (drives) => drives.slice(0, SAVED_LEGS) };
+
+/** `scope` is `carpools/<id>` for all coming legs, `events/<id>` for both rides, or `legs/<id>` for one. */
 export function setRider(scope, memberId, rides) {
   const url = `/${scope}/riders/${memberId}`;
   return rides ? api.put(url, { shareName: true }) : api.delete(url);

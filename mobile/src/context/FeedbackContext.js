@@ -4,7 +4,8 @@ export const FeedbackContext = createContext(null);
 
 /**
  * Gives `toast({ title, message?, tone?, icon?, onPress? })`, and
- * `confirm({ title, message?, confirmLabel, cancelLabel?, danger? })`, which resolves to the answer.
+ * `confirm({ title, message?, items?, confirmLabel, cancelLabel?, danger? })`, which resolves to
+ * the answer.
  */
 export function useFeedback() {
   return useContext(FeedbackContext);

@@ -1,31 +1,38 @@
-import { actOnLeg } from '../api/carpools';
-import { queueClaim } from '../api/queue';
+import { actOnEvent, actOnLeg } from '../api/carpools';
+import { withdrawClaim } from '../api/queue';
 import { useFeedback } from '../context/FeedbackContext';
 import { t } from '../i18n';
-import { formatSeenWindow, legLabel } from '../utils/carpoolTimes';
+import { entryIdOf } from '../utils/carpoolEntries';
+import { eventLabel, legLabel } from '../utils/carpoolTimes';
 import { useAction } from './useAction';
 
-/** Gives `(leg, action)`, which asks first. A claim goes through the queue, so it works offline. */
-export function useLegActions({ timeZone }, onChanged) {
+/** Gives `act(subject, action)`: withdraw, release or cancel a leg, or restore an event. */
+export function useLegActions({ timeZone }, refresh) {
   const { confirm } = useFeedback();
-  return useAction(async (leg, action) => {
-    const label = legLabel(leg, timeZone);
-    const agreed =
-      action === 'done' ||
-      (await confirm({
-        title: t(`legs.questions.${action}.title`),
-        message: t(`legs.questions.${action}.message`, {
-          leg: label,
-          seen: formatSeenWindow(leg, timeZone),
-        }),
-        confirmLabel: t(`legs.questions.${action}.yes`),
-        cancelLabel: t('legs.questions.no'),
-        danger: action !== 'claim',
-      }));
-    if (!agreed) return;
-    const { id: legId, windowStart, windowEnd } = leg;
-    if (action === 'claim') return queueClaim({ legId, label, body: { windowStart, windowEnd } });
-    await actOnLeg(legId, action);
-    await onChanged();
-  }).run;
+  const agreesTo = (action, label) =>
+    confirm({
+      title: t(`legs.questions.${action}.title`),
+      message: t(`legs.questions.${action}.message`, { label }),
+      confirmLabel: t(`legs.questions.${action}.yes`),
+      cancelLabel: t('legs.questions.no'),
+      danger: action !== 'restore',
+    });
+
+  async function changeLeg(leg, action) {
+    if (!(await agreesTo(action, legLabel(leg, timeZone)))) return;
+    await actOnLeg(leg.id, action);
+    await refresh([entryIdOf(leg)]);
+  }
+
+  const actions = {
+    withdraw: (leg) => withdrawClaim(leg.id),
+    release: changeLeg,
+    cancel: changeLeg,
+    async restore(event) {
+      if (!(await agreesTo('restore', eventLabel(event, timeZone)))) return;
+      await actOnEvent(event.id, 'restore');
+      await refresh([event.id]);
+    },
+  };
+  return useAction((subject, action) => actions[action](subject, action)).run;
 }

@@ -1,42 +1,26 @@
-import { useEffect, useState } from 'react';
-import { savedCarpool } from '../api/carpools';
-import { onQueueChanged } from '../api/queue';
-import LegList from '../components/carpools/LegList';
+import EntryList from '../components/carpools/EntryList';
 import IconButton from '../components/ui/IconButton';
 import Loaded from '../components/ui/Loaded';
 import Screen from '../components/ui/Screen';
 import { useSession } from '../context/SessionContext';
-import { useCarpool } from '../hooks/useCarpool';
-import { useSocketEvent } from '../hooks/useSocketEvent';
+import { useCarpoolPages } from '../hooks/useCarpoolPages';
 import { t } from '../i18n';
 
+/** An alert opens it on the one entry of `eventId` or `legId`, or on the view that `show` names. */
 export default function CarpoolDetailScreen({ navigation, route }) {
   const { isGuardian } = useSession();
-  const { carpoolId } = route.params;
-  const [withPast, setWithPast] = useState(false);
-  const resource = useCarpool(carpoolId, { withPast, savedCopy: savedCarpool(carpoolId) });
-  const { data, reload, setData } = resource;
+  const { carpoolId, eventId, legId, show = eventId || legId ? 'one' : 'all' } = route.params;
+  const pages = useCarpoolPages(carpoolId, { show, eventId, legId });
+  const carpool = pages.data?.carpool;
 
-  useEffect(() => onQueueChanged(() => void reload()), [reload]);
-  useSocketEvent('leg:live', ({ legId, driverLocation }) =>
-    setData(
-      (last) =>
-        last && {
-          ...last,
-          legs: last.legs.map((leg) => (leg.id === legId ? { ...leg, driverLocation } : leg)),
-        },
-    ),
-  );
-
-  const destination = data?.carpool.destination;
   return (
     <Screen
-      title={data?.carpool.name ?? t('carpools.one')}
-      subtitle={destination && t('carpools.to', { name: destination.name })}
-      scroll={!data}
+      title={carpool?.name ?? t('carpools.one')}
+      subtitle={carpool?.destination && t('carpools.to', { name: carpool.destination.name })}
+      scroll={!carpool}
       action={
         isGuardian &&
-        data && (
+        carpool && (
           <IconButton
             icon="options-outline"
             label={t('carpools.manage')}
@@ -45,11 +29,15 @@ export default function CarpoolDetailScreen({ navigation, route }) {
         )
       }
     >
-      <Loaded resource={resource}>
-        {(detail) => (
-          <LegList {...detail} onChanged={reload} onShowPast={() => setWithPast(true)} />
-        )}
-      </Loaded>
+      {carpool ? (
+        <EntryList
+          pages={pages}
+          show={show}
+          onShow={(view) => navigation.setParams({ show: view })}
+        />
+      ) : (
+        <Loaded resource={pages} />
+      )}
     </Screen>
   );
 }

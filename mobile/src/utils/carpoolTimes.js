@@ -1,6 +1,7 @@
-import { LEG_LEAD_MS } from '@family/common/limits';
+import { seenFrom } from '@family/common/legs';
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
+import { getCalendars } from 'expo-localization';
 import { t } from '../i18n';
 
 // A carpool's times are shown in its own time zone, so that every family reads the same ones.
@@ -11,11 +12,17 @@ export function formatInZone(time, pattern, timeZone) {
 
 export const zoneName = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');
 
-export const phoneTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+export const phoneTimeZone = () => getCalendars()[0].timeZone;
 
-export function formatLegDay({ windowStart }, timeZone) {
-  return formatInZone(windowStart, 'EEE, MMM d', timeZone);
-}
+export const formatCarpoolDay = (time, timeZone) => formatInZone(time, 'EEE, MMM d', timeZone);
+
+export const formatLegDay = (leg, timeZone) => formatCarpoolDay(leg.windowStart, timeZone);
+
+export const formatEventStart = (event, timeZone) =>
+  formatInZone(event.start, 'EEE, MMM d, p', timeZone);
+
+export const eventLabel = (event, timeZone) =>
+  `${event.title}, ${formatEventStart(event, timeZone)}`;
 
 export function formatWindow({ windowStart, windowEnd }, timeZone) {
   return `${formatInZone(windowStart, 'p', timeZone)} – ${formatInZone(windowEnd, 'p', timeZone)}`;
@@ -23,7 +30,10 @@ export function formatWindow({ windowStart, windowEnd }, timeZone) {
 
 /** The times between which a leg's driver is seen. */
 export function formatSeenWindow(leg, timeZone) {
-  return formatWindow({ ...leg, windowStart: Date.parse(leg.windowStart) - LEG_LEAD_MS }, timeZone);
+  return formatWindow(
+    { ...leg, windowStart: seenFrom({ windowStart: Date.parse(leg.windowStart) }) },
+    timeZone,
+  );
 }
 
 export function legLabel(leg, timeZone) {

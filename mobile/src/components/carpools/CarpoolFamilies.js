@@ -5,6 +5,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { newId } from '../../utils/newId';
 import Button from '../ui/Button';
 import InviteLink from '../family/InviteLink';
 import Row from '../ui/Row';
@@ -18,7 +19,12 @@ export default function CarpoolFamilies({ carpool, onChanged }) {
   const [invite, setInvite] = useState(null);
   const organizes = carpool.organizerFamilyId === own.id;
 
-  const createInvite = useAction(async () => setInvite(await createCarpoolInvite(carpool.id)));
+  // The id is kept until a reply comes, so that trying again makes no second link.
+  const [inviteId, setInviteId] = useState(newId);
+  const createInvite = useAction(async () => {
+    setInvite(await createCarpoolInvite(carpool.id, inviteId));
+    setInviteId(newId());
+  });
   const remove = useAction(async ({ id, name }) => {
     const question = {
       title: t('carpools.removeTitle', { name }),
@@ -50,6 +56,7 @@ export default function CarpoolFamilies({ carpool, onChanged }) {
             icon="home"
             tone="info"
             title={family.name}
+            subtitle={t('carpools.drives', { count: family.drives })}
             pill={
               family.id === carpool.organizerFamilyId
                 ? { label: t('carpools.organizer') }

@@ -1,75 +1,113 @@
-import { memo } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../context/SessionContext';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
-import { formatWindow, legLabel } from '../../utils/carpoolTimes';
+import { hasRiderFrom, isStillOn } from '../../utils/carpoolEntries';
+import { formatSeenWindow, formatWindow, legLabel } from '../../utils/carpoolTimes';
+import { driverPill, legAt, rideName, riderNames } from '../../utils/rideWords';
 import Button from '../ui/Button';
+import CheckRow from '../ui/CheckRow';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
-import RowGroup from '../ui/RowGroup';
+import Text from '../ui/Text';
 
-const TONES = {
-  open: 'warning',
-  pending: 'info',
-  claimed: 'success',
-  live: 'accent',
-  done: 'faint',
-  cancelled: 'danger',
-};
+const MAIN_ACTIONS = ['claim', 'claimAgain'];
 
-/** `state` is the leg's, or 'pending'. `action` is what the viewer can do: claim, release or done. */
-function LegRow({ leg, state, action, isMine, timeZone, onAction, onOpen }) {
-  const riders = leg.riders.map(({ name }) => name).join(', ');
-  const details = [
-    [leg.title, leg.location].filter(Boolean).join(' · '),
-    riders ? t('legs.riders', { names: riders }) : t('legs.noRiders'),
-  ];
+export default function LegRow({
+  leg,
+  now,
+  timeZone,
+  isPending,
+  isTicked,
+  onTick,
+  onClaim,
+  onAction,
+  onOpen,
+}) {
+  const navigation = useNavigation();
+  const { member, family, isGuardian } = useSession();
+  const byClock = legAt(leg, now);
+  const state = byClock.state === 'open' && isPending ? 'pending' : byClock.state;
+  const pill =
+    state === 'pending'
+      ? { label: t('claims.pending'), tone: 'info' }
+      : driverPill(byClock, member.id);
+  const isMine = leg.driverMemberId === member.id;
+  const isChangeable = isGuardian && isStillOn(leg, now);
+  const actions = isChangeable ? actionsFor(leg, state, { isMine, familyId: family.id, now }) : [];
+  const label = legLabel(leg, timeZone);
+  const riders = riderNames(leg.riders);
+
+  const openRide = () => navigation.navigate('Ride', { legId: leg.id });
+  const presses = {
+    claim: () => onClaim([leg]),
+    claimAgain: () => onClaim([leg], { timesShown: true }),
+    stops: openRide,
+    progress: openRide,
+  };
+
   return (
     <View testID={`leg-${leg.id}`}>
-      <RowGroup>
-        <Row
-          stripe={TONES[state]}
-          title={`${t(`legs.directions.${leg.direction}`)} · ${formatWindow(leg, timeZone)}`}
-          subtitle={details.filter(Boolean).join('\n')}
-          onPress={onOpen && (() => onOpen(leg.id))}
-        />
-        <View style={styles.driver}>
-          <View style={styles.status}>
-            <Pill
-              label={statusOf(leg, state, isMine)}
-              tone={state === 'done' ? 'supporting' : TONES[state]}
-            />
+      <Row
+        stripe={pill.tone}
+        title={`${rideName(leg)} · ${formatWindow(leg, timeZone)}`}
+        subtitle={riders ? t('legs.riders', { names: riders }) : t('legs.noRiders')}
+        onPress={isChangeable ? () => onOpen(leg.id) : undefined}
+      />
+      <View style={styles.controls}>
+        {actions.includes('claimAgain') && (
+          <View style={styles.question}>
+            <Text variant="row" tone="warning">
+              {t('claims.stillDrive')}
+            </Text>
+            <Text variant="supporting">
+              {t('claims.seen', { seen: formatSeenWindow(leg, timeZone) })}
+            </Text>
           </View>
-          {action && (
-            <Button
-              compact
-              variant={action === 'release' ? 'plain' : 'main'}
-              label={t(`legs.actions.${action}`)}
-              accessibilityLabel={`${t(`legs.actions.${action}`)}: ${legLabel(leg, timeZone)}`}
-              onPress={() => onAction(leg, action)}
-            />
-          )}
+        )}
+        <View style={styles.status}>
+          <Pill {...pill} />
         </View>
-      </RowGroup>
+        {actions.includes('claim') && (
+          <CheckRow
+            label={t('claims.select')}
+            accessibilityLabel={`${t('claims.select')}: ${label}`}
+            checked={isTicked}
+            onChange={(ticked) => onTick(leg, ticked)}
+          />
+        )}
+        {actions.map((action) => (
+          <Button
+            key={action}
+            compact
+            variant={MAIN_ACTIONS.includes(action) ? 'main' : 'plain'}
+            label={t(`legs.actions.${action}`)}
+            accessibilityLabel={`${t(`legs.actions.${action}`)}: ${label}`}
+            onPress={presses[action] ?? (() => onAction(leg, action))}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
-function statusOf({ driverName: name }, state, isMine) {
-  if (state === 'claimed' || state === 'live')
-    return t(`legs.${isMine ? 'mine' : 'theirs'}.${state}`, { name });
-  return state === 'done' && name ? t('legs.drove', { name }) : t(`legs.states.${state}`);
+function actionsFor(leg, state, { isMine, familyId, now }) {
+  if (state === 'open') return [leg.askedToDriveAgain ? 'claimAgain' : 'claim'];
+  if (state === 'pending') return ['withdraw'];
+  if (isMine) return now < Date.parse(leg.windowStart) ? ['stops', 'release'] : ['stops'];
+  return state === 'live' && hasRiderFrom(leg, familyId) ? ['progress'] : [];
 }
 
-export default memo(LegRow);
-
 const styles = StyleSheet.create({
-  driver: {
+  controls: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingBottom: spacing.md,
   },
-  status: { flex: 1 },
+  question: { width: '100%' },
+  status: { flexGrow: 1, flexShrink: 1 },
 });

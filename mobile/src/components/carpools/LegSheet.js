@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../context/SessionContext';
 import { t } from '../../i18n';
+import { entryIdOf } from '../../utils/carpoolEntries';
 import { formatLegDay, formatWindow } from '../../utils/carpoolTimes';
 import Button from '../ui/Button';
 import FamilyLoaded from '../family/FamilyLoaded';
@@ -25,7 +26,9 @@ export default function LegSheet({ leg, carpool, onAction, onChanged, onDismiss 
         <RiderSwitches
           scope={`legs/${leg.id}`}
           riderIds={leg.riders.map(({ memberId }) => memberId)}
-          onChanged={onChanged}
+          agreedIds={carpool.standingRiderIds}
+          onChanged={() => onChanged([entryIdOf(leg)])}
+          onLeave={onDismiss}
         />
       </FamilyLoaded>
       {carpool.organizerFamilyId === family.id && (
@@ -34,7 +37,11 @@ export default function LegSheet({ leg, carpool, onAction, onChanged, onDismiss 
             variant="plain"
             label={t('legs.edit')}
             onPress={afterClosing(() =>
-              navigation.navigate('LegForm', { carpoolId: carpool.id, legId: leg.id }),
+              navigation.navigate('LegForm', {
+                carpoolId: carpool.id,
+                legId: leg.id,
+                eventId: leg.eventId ?? undefined,
+              }),
             )}
           />
           <Button

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { setRider } from '../../api/carpools';
 import { useFamily } from '../../context/FamilyContext';
@@ -8,8 +9,19 @@ import ErrorBanner from '../ui/ErrorBanner';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 
-/** The family's own riders for a `scope` of `setRider`. A child's name is shared only on a yes. */
-export default function RiderSwitches({ scope, riderIds, onChanged }) {
+/**
+ * The family's own riders for a `scope` of `setRider`. The guardian is asked before a child's name is
+ * shared, unless it is one of `agreedIds`. `onLeave` is called before another screen opens.
+ */
+export default function RiderSwitches({
+  scope,
+  riderIds,
+  agreedIds = [],
+  describe,
+  onChanged,
+  onLeave,
+}) {
+  const navigation = useNavigation();
   const { members } = useFamily();
   const [asking, setAsking] = useState(null);
   const change = useAction(
@@ -21,10 +33,20 @@ export default function RiderSwitches({ scope, riderIds, onChanged }) {
     { inline: true },
   );
   const choose = (member, rides) =>
-    rides && member.role === 'child' ? setAsking(member) : change.run(member, rides);
+    rides && member.role === 'child' && !agreedIds.includes(member.id)
+      ? setAsking(member)
+      : change.run(member, rides);
   const candidates = members.filter(({ id, role }) => role !== 'guardian' || riderIds.includes(id));
 
-  if (candidates.length === 0) return <Banner tone="info" message={t('riders.none')} />;
+  function addChild() {
+    onLeave?.();
+    navigation.navigate('AddChild');
+  }
+
+  if (candidates.length === 0) {
+    const action = { label: t('riders.addChild'), onPress: addChild };
+    return <Banner tone="info" message={t('riders.none')} action={action} />;
+  }
   return (
     <>
       <RowGroup>
@@ -33,6 +55,7 @@ export default function RiderSwitches({ scope, riderIds, onChanged }) {
             key={member.id}
             avatar={member}
             title={member.displayName}
+            subtitle={describe?.(member)}
             accessibilityLabel={t('riders.rides', { name: member.displayName })}
             toggle={{
               value: riderIds.includes(member.id),

@@ -5,6 +5,7 @@ import Dialog from './Dialog';
 export default function ConfirmDialog({
   title,
   message,
+  items,
   confirmLabel,
   cancelLabel,
   danger,
@@ -12,7 +13,7 @@ export default function ConfirmDialog({
 }) {
   const decline = () => onAnswer(false);
   return (
-    <Dialog visible title={title} message={message} onDismiss={decline}>
+    <Dialog visible title={title} message={message} items={items} onDismiss={decline}>
       <Button
         label={confirmLabel}
         variant={danger ? 'danger' : 'main'}

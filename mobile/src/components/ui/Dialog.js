@@ -1,11 +1,12 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, spacing } from '../../theme';
 import Overlay from './Overlay';
 import Text from './Text';
 
 const MAX_WIDTH = 400;
 
-export default function Dialog({ visible, title, message, onDismiss, children }) {
+/** `items` lists what the message is about, as `{ id, title, subtitle?, warning? }`. */
+export default function Dialog({ visible, title, message, items, onDismiss, children }) {
   const { width } = useWindowDimensions();
   if (!visible) return null;
   return (
@@ -23,6 +24,17 @@ export default function Dialog({ visible, title, message, onDismiss, children })
           {message}
         </Text>
       )}
+      {items?.map((item) => (
+        <View key={item.id}>
+          <Text variant="row">{item.title}</Text>
+          {Boolean(item.subtitle) && <Text variant="supporting">{item.subtitle}</Text>}
+          {Boolean(item.warning) && (
+            <Text variant="supporting" tone="warning">
+              {item.warning}
+            </Text>
+          )}
+        </View>
+      ))}
       {children}
     </Overlay>
   );

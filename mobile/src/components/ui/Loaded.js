@@ -1,7 +1,6 @@
-import { t } from '../../i18n';
-import Banner from './Banner';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
+import OutdatedBanner from './OutdatedBanner';
 
 /**
  * Shows a `useResource` result: a spinner, a failure with a retry, or `children(data)`. Controls
@@ -12,14 +11,7 @@ export default function Loaded({ resource: { data, error, loading, reload }, bel
   const hasFailed = error && data === null;
   return (
     <>
-      {error && !hasFailed && (
-        <Banner
-          icon={error.offline ? 'cloud-offline' : undefined}
-          title={t(error.offline ? 'common.offline' : 'common.loadFailed')}
-          message={t('common.mayBeOld')}
-          action={{ label: t('common.retry'), onPress: reload }}
-        />
-      )}
+      {error && !hasFailed && <OutdatedBanner error={error} onRetry={reload} />}
       {hasFailed ? <ErrorState error={error} onRetry={reload} /> : children(data)}
       {below}
     </>

@@ -6,13 +6,15 @@ import Gradient from './Gradient';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function Segmented({ label, options, value, onChange, error }) {
+export default function Segmented({ label, hideLabel, options, value, onChange, error }) {
   const { colors } = useAppearance();
   return (
     <View style={styles.field}>
-      <Text variant="supporting" style={styles.label}>
-        {label}
-      </Text>
+      {!hideLabel && (
+        <Text variant="supporting" style={styles.label}>
+          {label}
+        </Text>
+      )}
       <View
         role="radiogroup"
         aria-label={label}
