@@ -55,6 +55,7 @@ test('a second guardian who pays is the one who moves on', async (t) => {
   await danas.getByText('Only one of you needs to give a card.').waitFor();
   await submitCard(popup, CARDS.good);
   await qrCode(sams).waitFor();
+  await danas.getByText(/Given by Dana and Sam on/).waitFor();
   await button(danas, 'Set up a new device').waitFor();
 });
 

@@ -1,8 +1,20 @@
 import { finished, Readable } from 'node:stream';
+import { setImmediate as nextRound } from 'node:timers/promises';
 import { SECOND } from '@family/common/time';
+import pLimit from 'p-limit';
 
 const STALL_MS = 30 * SECOND;
 const SHUTDOWN_GRACE_MS = SECOND;
+
+const oneAtATime = pLimit(1);
+
+/** All downloads share one piece per round of the event loop, so many cost others no more than one. */
+async function* takingTurns(pieces) {
+  for await (const piece of pieces) {
+    yield piece;
+    await oneAtATime(nextRound);
+  }
+}
 
 /** Old clients read the ASCII name, and the rest read the one after it (RFC 6266). */
 function attachmentNamed(fileName) {
@@ -26,7 +38,7 @@ export function createDownloads(api, { stallMs = STALL_MS } = {}) {
 
   return function sendJson(reply, { pieces, fileName }) {
     const response = reply.raw;
-    const body = Readable.from(pieces, { objectMode: false });
+    const body = Readable.from(takingTurns(pieces), { objectMode: false });
     running.add(response);
     // Unlike an event, this also fires for a reader who has already gone.
     finished(response, () => running.delete(response));

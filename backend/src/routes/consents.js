@@ -55,6 +55,8 @@ export default async function consentRoutes(api, { ctx }) {
     '/consents/:id/return',
     {
       access: 'member',
+      // Like a start, each return spends one of the operator's reads at once.
+      limit: 'consentStart',
       about:
         '`consent`. Says that the guardian is back in the app, for this call only. It ends a declined page only for its payer',
     },

@@ -16,7 +16,7 @@ async function createSchoolDay(backend, { home, school }) {
       lng: from.lng + ((to.lng - from.lng) * minute) / minutes,
       recordedAt: start + (firstMinute + minute) * MINUTE,
     }));
-  const friend = destination(school, 900, 100);
+  const friend = destination(school, 900, 40);
   await child.checkIn([
     ...along(home, home, 0, 30),
     ...along(home, school, 30, 20),

@@ -44,7 +44,8 @@ export function useConsentCheck(memberId) {
       setPollError(error);
       if (newer) show(newer);
       else if (error.status === 404) reload();
-      timer = setTimeout(() => follow(error ? ask : pollConsent), POLL_MS);
+      const asksAgain = error && error.status !== 429;
+      timer = setTimeout(() => follow(asksAgain ? ask : pollConsent), POLL_MS);
     }
     follow(returnToConsent);
     return () => {

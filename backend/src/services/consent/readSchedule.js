@@ -37,7 +37,7 @@ const sinceReadMs = (consent, now) => Math.abs(now - consent.readAt);
 
 /** The return page is a sign that something has just happened, but anyone can open it. */
 export function isDueForReturnPage(consent, now) {
-  return sinceReadMs(consent, now) >= POLL_GAP_MS;
+  return consent.state !== 'failed' && sinceReadMs(consent, now) >= POLL_GAP_MS;
 }
 
 /** An app that is left open polls every second, which is worth a read only with no webhook. */

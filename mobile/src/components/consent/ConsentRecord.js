@@ -6,9 +6,15 @@ import ConsentSteps from './ConsentSteps';
 import PrivacyPolicyLink from '../children/PrivacyPolicyLink';
 
 export default function ConsentRecord({ consent }) {
-  const guardian = useFamily().members.find(({ id }) => id === consent.guardianMemberId);
+  const { members } = useFamily();
+  const { guardianMemberId, payerMemberId } = consent;
+  const names = [...new Set([guardianMemberId, payerMemberId])].map(
+    (memberId) =>
+      members.find(({ id }) => id === memberId)?.displayName ?? t('consent.formerGuardian'),
+  );
   const record = t('consent.record', {
-    guardian: guardian?.displayName ?? t('consent.formerGuardian'),
+    guardian:
+      names.length > 1 ? t('consent.both', { first: names[0], second: names[1] }) : names[0],
     when: format(consent.completedAt, 'PPp'),
     version: consent.noticeVersion,
   });

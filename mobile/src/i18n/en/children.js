@@ -102,7 +102,7 @@ export default {
     pointsTitle: '%{name}’s positions',
     map: 'Map of %{name}’s day',
     empty:
-      '%{name}’s device sent no position on this day. Other days are under Data on their profile.',
+      'No position of %{name}’s is stored for this day. Other days are under Data on their profile.',
     at: 'At %{place}',
     near: 'Near %{near}',
     unnamed: 'Not at a saved place',

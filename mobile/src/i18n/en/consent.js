@@ -77,6 +77,7 @@ export default {
     failures: {
       declined: 'The card was declined, and nothing was held. Try another card.',
       insufficientFunds: 'The card has too little money for a $1 hold. Try another card.',
+      tooManyDeclines: 'Too many cards were declined, so the page was closed. Nothing was held.',
       expired: 'The payment page expired before a card passed. Nothing was held.',
       cancelled: 'The last check was stopped, because the guardian who began it has left.',
       captured: 'The $1 was charged by mistake, and has been refunded.',
@@ -87,6 +88,7 @@ export default {
     retry: 'Retry',
     neverCharged: 'Done, and nothing was charged',
     record: 'Given by %{guardian} on %{when}, for version %{version} of the notice.',
+    both: '%{first} and %{second}',
     formerGuardian: 'a former guardian',
     withdraw: 'Withdraw consent',
     withdrawTitle: 'Withdraw consent?',
