@@ -49,8 +49,6 @@ export const selectTogglesOfSubject = prepared((db, { memberId, placeIds }) =>
   toggles(db).where('subjectMemberId', '=', memberId).where('placeId', 'in', idsIn(db, placeIds)),
 );
 
-export { insertPlaceEvents } from './placeEvents.js';
-
 export function listPlaceEventRows(db, memberId, since) {
   return db
     .selectFrom('placeEvents')

@@ -15,8 +15,6 @@ import { indexBy } from '../base/groupBy.js';
 // This is the one answer to "may this viewer see this member, now?". Every read, socket event and
 // alert asks it at the moment of delivery. `allowed` in models/visibility.js explains the fields.
 
-export { grantDefaults } from './grants.js';
-
 const NOTHING = { live: 0, placesGranted: 0, position: 0, places: 0 };
 const SHARES_LISTED_AHEAD_MS = 400 * DAY;
 
