@@ -81,10 +81,30 @@ export function listIdleSignIns(db, before) {
   return signInsUnusedSince(db, 'active', before).execute();
 }
 
-export async function deleteEndedSignIns(db, { before, limit }) {
+/** A subquery of the ids of the sign-ins that have ended, and were last used before this time. */
+export function endedSignInIds(db, before) {
+  return signInsUnusedSince(db, 'revoked', before);
+}
+
+/** A subquery of the ids of these members' devices that have one of these `statuses`. */
+export function deviceIdsOf(db, memberIds, statuses) {
+  return db
+    .selectFrom('devices')
+    .select('id')
+    .where('memberId', 'in', memberIds)
+    .where('status', 'in', statuses);
+}
+
+/** Deletes up to `limit` of the alerts' copies that wait for these devices, and says how many. */
+export async function deleteSomeDeliveries(db, deviceIds, limit) {
+  const some = db
+    .selectFrom('alertDeliveries')
+    .select(['deviceId', 'alertId'])
+    .where('deviceId', 'in', deviceIds)
+    .limit(limit);
   const { numDeletedRows } = await db
-    .deleteFrom('devices')
-    .where('id', 'in', signInsUnusedSince(db, 'revoked', before).limit(limit))
+    .deleteFrom('alertDeliveries')
+    .where((eb) => eb(eb.refTuple('deviceId', 'alertId'), 'in', some))
     .executeTakeFirst();
   return Number(numDeletedRows);
 }
@@ -124,7 +144,6 @@ export async function revokeDeviceRows(db, match, exceptId = '') {
       .where('id', '=', memberId)
       .where('deviceId', '=', id)
       .execute();
-    await db.deleteFrom('alertDeliveries').where('deviceId', '=', id).execute();
   }
   return revoked;
 }

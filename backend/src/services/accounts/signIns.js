@@ -2,7 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY, MINUTE } from '@family/common/time';
 import { Refusal } from '../../errors.js';
 import {
-  deleteEndedSignIns,
+  deleteSomeDeliveries,
+  endedSignInIds,
   findDevice,
   listIdleSignIns,
   listSignIns,
@@ -10,6 +11,7 @@ import {
   updateDevice,
 } from '../../models/devices.js';
 import { findMemberOfAccount } from '../../models/members.js';
+import { deleteRowsOf } from '../../models/upkeep.js';
 import { tellFamilyChanged } from '../base/announcements.js';
 import { hashCode, idForRequest } from '../base/codes.js';
 import { transact } from '../base/work.js';
@@ -92,5 +94,7 @@ export async function retireSignIns(ctx) {
     await revokeDevices(ctx, { id });
     await nextTurn();
   }
-  await inChunks((limit) => deleteEndedSignIns(ctx.db, { before: now - DAY, limit }));
+  const ids = endedSignInIds(ctx.db, now - DAY);
+  await inChunks((limit) => deleteSomeDeliveries(ctx.db, ids, limit));
+  await inChunks((limit) => deleteRowsOf(ctx.db, 'devices', 'id', { ids, limit }));
 }

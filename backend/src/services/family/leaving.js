@@ -1,16 +1,22 @@
 import { confirmsName } from '@family/common/childInputs';
 import { conflict, forbidden, Refusal } from '../../errors.js';
 import { deleteAccountRow, lockAccount, updateAccount } from '../../models/accounts.js';
-import { listActiveDevices } from '../../models/devices.js';
+import { deleteSomeDeliveries, deviceIdsOf, listActiveDevices } from '../../models/devices.js';
 import { deleteFamilyRow, lockFamily } from '../../models/families.js';
 import { deleteMemberRows, findMemberOfAccount, listMembers } from '../../models/members.js';
 import { lockFamilyStates } from '../../models/trackingStates.js';
 import { confirmPassword } from '../accounts/passwords.js';
 import { tellFamilyChanged } from '../base/announcements.js';
 import { assertAccount, assertGuardian, relative } from '../base/callers.js';
-import { withdrawFromCarpools } from '../carpools/carpoolFamilies.js';
+import { eraseSomeSeats, withdrawFromCarpools } from '../carpools/carpoolFamilies.js';
 import { revokeDevices } from '../accounts/devices.js';
-import { deleteHistory, eraseInSteps, finishErasures, noteErasure } from '../upkeep/erasure.js';
+import {
+  deleteChunk,
+  deleteHistory,
+  eraseInSteps,
+  finishErasures,
+  noteErasure,
+} from '../upkeep/erasure.js';
 import { endPickupsOf } from '../pickups/pickupProgress.js';
 import { afterCommit } from '../base/work.js';
 import { alertAccountDeleted, alertRemoved } from './memberAlerts.js';
@@ -128,7 +134,17 @@ async function eraseHistory(ctx, members) {
   for (const { id, role } of members) {
     if (role === 'child') await revokeDevices(ctx, { memberId: id });
   }
-  return deleteHistory(ctx, HISTORY, idsOf(members));
+  const ids = idsOf(members);
+  const devices = (...statuses) => deviceIdsOf(ctx.db, ids, statuses);
+  // Deliveries go first, or each alert in a chunk would take one for every device along.
+  return (
+    (await deleteChunk((limit) =>
+      deleteSomeDeliveries(ctx.db, devices('active', 'revoked'), limit),
+    )) ??
+    (await deleteHistory(ctx, [['devices', 'id']], devices('revoked'))) ??
+    (await deleteHistory(ctx, HISTORY, ids)) ??
+    deleteChunk((limit) => eraseSomeSeats(ctx, members, limit))
+  );
 }
 
 async function eraseMembers(ctx, members, familyGoes) {
