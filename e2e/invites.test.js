@@ -42,7 +42,7 @@ test('a revoked invite leaves the list, and its link says why it does not work',
 
   const stranger = await phone({ path: `join/${code}` });
   await shown(stranger.page, 'This invite does not work');
-  await shown(stranger.page, (await dana.request('POST', '/invites/preview', { code })).body.error);
+  await shown(stranger.page, 'This invite was cancelled. Ask for a new one.');
 });
 
 test('a pasted guardian invite needs “18 or older” before joining', async (t) => {

@@ -14,8 +14,6 @@ const listeners = createListeners();
 let address = canChooseServer ? readServerAddress(builtInAddress) : window.location.origin;
 let isFinal = !canChooseServer;
 
-export const serverAddress = address;
-
 /** The server's origin, or null on a phone that has none yet. Call it at each use. */
 export function currentServer() {
   return address;

@@ -3,7 +3,7 @@ import { currentServer } from '../api/serverAddress';
 import AccountRows from '../components/accounts/AccountRows';
 import Card from '../components/ui/Card';
 import FamilyLoaded from '../components/family/FamilyLoaded';
-import NotificationsRow from '../components/alerts/NotificationsRow';
+import ReachSettings from '../components/location/ReachSettings';
 import OfflineBanner from '../components/ui/OfflineBanner';
 import Row from '../components/ui/Row';
 import RowGroup from '../components/ui/RowGroup';
@@ -72,9 +72,7 @@ export default function SettingsScreen({ navigation }) {
       </RowGroup>
 
       <SectionLabel>{t('settings.thisDevice')}</SectionLabel>
-      <RowGroup>
-        <NotificationsRow />
-      </RowGroup>
+      <ReachSettings />
       <Card>
         <Segmented
           label={t('settings.appearance')}

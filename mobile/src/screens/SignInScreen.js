@@ -11,6 +11,7 @@ import CheckRow from '../components/ui/CheckRow';
 import ErrorBanner from '../components/ui/ErrorBanner';
 import Field from '../components/ui/Field';
 import OnboardingFrame from '../components/accounts/OnboardingFrame';
+import Text from '../components/ui/Text';
 import { holdInvite } from '../context/heldInvite';
 import { useSession } from '../context/SessionContext';
 import { useForm } from '../hooks/useForm';
@@ -73,11 +74,16 @@ export default function SignInScreen({ navigation, route }) {
               onPress={() => navigation.navigate('LinkDevice')}
             />
           ) : (
-            <Button
-              variant="link"
-              label={t('signIn.forgotten')}
-              onPress={() => navigation.navigate('RecoverAccount')}
-            />
+            <>
+              <Text variant="supporting" center>
+                {t('signIn.forgotten')}
+              </Text>
+              <Button
+                variant="link"
+                label={t('signIn.recover')}
+                onPress={() => navigation.navigate('RecoverAccount')}
+              />
+            </>
           )}
         </>
       }

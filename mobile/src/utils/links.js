@@ -46,9 +46,3 @@ export function routeForLink({ kind, code, server }) {
     params: { code, ...(server && { server }) },
   };
 }
-
-/** The code in a device setup link, or null if the text holds no such link. */
-export function deviceCodeIn(text) {
-  const link = readLink(text);
-  return link?.kind === 'link' ? link.code : null;
-}

@@ -39,6 +39,7 @@ export default {
     submit: 'Sign in',
     switch: 'New here? Create an account',
     forgotten: 'Forgot your password?',
+    recover: 'Recover your account',
   },
   signUp: {
     title: 'Create your account',
@@ -60,12 +61,6 @@ export default {
     sharesElsewhere: 'Make your pin follow this device',
     policy: 'Privacy policy',
     thisDevice: 'This device',
-    notifications: 'Notifications',
-    notificationHints: {
-      usual: 'Alerts while the app is closed',
-      denied: 'Turned off in the phone’s settings. Alerts still appear in the app.',
-      unsupported: 'In a browser, alerts appear in the app',
-    },
     appearance: 'Appearance',
     appearances: { dark: 'Dark', light: 'Light', system: 'System' },
     account: 'Account',
@@ -104,7 +99,7 @@ export default {
     keepTitle: 'This is shown only once',
     keep: 'Keep it somewhere safe, away from this phone. Anyone who has it and your email can take over your account.',
     howToUse:
-      'To use it, tap “Forgot your password?” when you sign in. It works once, and a new code or password cancels it.',
+      'To use it, tap “Recover your account” when you sign in. It works once, and a new code or password cancels it.',
     copy: 'Copy code',
     copied: 'Code copied',
     copyFailed: 'The code could not be copied. Write it down instead.',
