@@ -2,15 +2,53 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
-// Imports run one way; each entry lists the layers that a folder may not reach up into.
+// Imports run one way: a folder may use those on its own line and below, and none above.
 const LAYERS = {
-  'backend/src/models': ['services', 'routes', 'realtime', 'adapters'],
-  'backend/src/adapters': ['services', 'routes', 'realtime'],
-  'backend/src/services': ['routes', 'realtime'],
-  'mobile/src/api': ['screens', 'components', 'context', 'hooks'],
-  'mobile/src/tracking': ['screens', 'components', 'context', 'hooks'],
-  'mobile/src/components': ['screens'],
+  'backend/src': [
+    ['routes', 'realtime', 'jobs', 'commands'],
+    ['http', 'pages'],
+    ['services'],
+    ['adapters'],
+    ['models'],
+  ],
+  'mobile/src': [
+    ['navigation'],
+    ['screens'],
+    ['components'],
+    ['hooks', 'context'],
+    ['tracking'],
+    ['api'],
+  ],
 };
+
+// These only validate and answer. Every query that they need goes through a service's rules.
+const ENTRANCES = ['routes', 'realtime', 'jobs'];
+
+const importOrder = Object.entries(LAYERS).flatMap(([root, layers]) =>
+  layers.flatMap((folders, depth) =>
+    folders.map((folder) => {
+      const barred = [
+        ...layers.slice(0, depth).flat(),
+        ...(ENTRANCES.includes(folder) ? ['models', 'adapters'] : []),
+      ];
+      return barring(`${root}/${folder}`, [
+        ...barred,
+        root === 'mobile/src' ? 'backend' : 'mobile',
+      ]);
+    }),
+  ),
+);
+
+function barring(folder, barred) {
+  const pattern = {
+    regex: `^(\\.\\./)+(${barred.join('|')})/`,
+    message: 'Imports run one way: see docs/development.md.',
+  };
+  return {
+    files: [`${folder}/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns: [pattern] }] },
+  };
+}
 
 export default defineConfig([
   globalIgnores(['data', 'test-results', 'mobile/{dist,ios,android,.expo}']),
@@ -53,10 +91,6 @@ export default defineConfig([
       ],
     },
   },
-  ...Object.entries(LAYERS).map(([folder, above]) => ({
-    files: [`${folder}/**`],
-    rules: {
-      'no-restricted-imports': ['error', { patterns: above.map((layer) => `**/${layer}/*`) }],
-    },
-  })),
+  ...importOrder,
+  barring('common/src', ['backend', 'mobile']),
 ]);
