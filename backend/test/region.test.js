@@ -80,7 +80,7 @@ test('with a region', async (t) => {
     assert.deepEqual(namesOf(wide('towns')), ['Springfield']);
     assert.deepEqual(
       new Set(wide('edges').map(({ properties }) => properties.road_class)),
-      new Set([1]),
+      new Set([1, 2]),
     );
     assert.deepEqual((await tileAt(FAR_AWAY, 14))('edges'), []);
     assert.equal((await dana.request('GET', '/streets/15/0/0')).status, 400);
