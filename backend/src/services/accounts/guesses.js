@@ -14,7 +14,8 @@ async function counted(ctx, limit, key, isRight) {
 }
 
 /** A signed-in device has a count of its own. Only someone who has the password can add devices. */
-export function guessFromDevice(ctx, account, deviceId, isRight) {
+export async function guessFromDevice(ctx, account, deviceId, isRight) {
+  await ctx.limits.spend('passwordUse', deviceId);
   return counted(ctx, 'password', `${targetOf(account.email, account)} ${deviceId}`, isRight);
 }
 

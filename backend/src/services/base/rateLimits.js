@@ -10,6 +10,9 @@ const LIMITS = {
   signIn: [200, 600, 'sign-ins'],
   password: [20, 600, 'wrong passwords'],
   passwordFromAnywhere: [100, 600, 'wrong passwords'],
+  // Checking even the right password is slow. This counts by device, so that a stolen phone cannot
+  // stop its owner from changing the password.
+  passwordUse: [60, 600, 'requests that need your password'],
   code: [100, 600, 'tries of a code'],
   invite: [60, 600, 'invites'],
   consentStart: [60, 600, 'card checks'],
