@@ -123,7 +123,7 @@ test('a code that was offered after sign-up resets a forgotten password', async 
   await old.getByText('Get a recovery code').waitFor({ state: 'detached' });
 
   const { page } = await phone({ path: 'sign-in' });
-  await press(page, 'Forgot your password?');
+  await press(page, 'Recover your account');
   await shown(page, /Example Operator, operator@example\.com/);
   await page.getByRole('textbox', { name: 'Email' }).fill(dana.email);
   await page.getByLabel('Recovery code').fill(code);

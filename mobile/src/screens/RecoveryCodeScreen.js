@@ -1,5 +1,6 @@
 import { passwordInput } from '@family/common/accountInputs';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { logFailure } from '../api/logFailure';
 import { makeRecoveryCode } from '../api/session';
 import PasswordField from '../components/accounts/PasswordField';
@@ -33,7 +34,7 @@ export default function RecoveryCodeScreen({ navigation }) {
       <Screen title={t('recoveryCode.title')}>
         <Banner title={t('recoveryCode.keepTitle')} message={t('recoveryCode.keep')} />
         <Card>
-          <Text variant="title" center selectable testID="recovery-code">
+          <Text variant="title" center selectable style={styles.code} testID="recovery-code">
             {code}
           </Text>
           <Button
@@ -64,3 +65,5 @@ export default function RecoveryCodeScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ code: { fontSize: 18 } });

@@ -91,7 +91,7 @@ export default {
     title: 'Recovery code',
     hasOne: 'You have one, for a forgotten password',
     hasNone: 'Make one, in case you forget your password',
-    offer: 'This app sends no email, so a recovery code is your way back in.',
+    offer: 'If you ever forget your password, a recovery code gets you back in.',
     get: 'Get a recovery code',
     about: 'If you forget your password, this one-time code lets you set a new one.',
     replaces: 'A new code cancels the one that you have now.',
