@@ -109,16 +109,16 @@ test('a silence is a gap, also between two fixes at one place, and its line is n
   );
 });
 
-test('a slow walk is a trip, and a short errand from a place is not hidden', () => {
+test('a slow walk is a trip, and a short errand from a place is not hidden', async () => {
   const [corner, shop] = [destination(home, 900, 90), destination(home, 380, 0)];
-  assert.deepEqual(outline(readDay(going(home, corner, 0, 40), [])), [['trip', 0, 40]]);
+  assert.deepEqual(outline(await readDay(going(home, corner, 0, 40), [])), [['trip', 0, 40]]);
   const errand = [
     ...going(home, home, 0, 29),
     ...going(home, shop, 30, 35),
     ...going(shop, home, 36, 41),
     ...going(home, home, 42, 60),
   ];
-  const kinds = readDay(errand, [{ ...home, radiusM: 150 }]).map(({ kind }) => kind);
+  const kinds = (await readDay(errand, [{ ...home, radiusM: 150 }])).map(({ kind }) => kind);
   assert.deepEqual(kinds, ['stay', 'trip', 'stay']);
 });
 
@@ -144,14 +144,14 @@ test('only a guardian reads a day, only a child’s, and only one day at a time'
   });
 });
 
-test('on any day the entries are in order, and none but a gap covers a long silence', () => {
+test('on any day the entries are in order, and none but a gap covers a long silence', async () => {
   const step = fc.record({
     sec: fc.constantFrom(1, 15, 60, 60, 240, 660, 1500),
     metres: fc.constantFrom(0, 0, 20, 90, 300, 2000),
     bearing: fc.nat(359),
     accuracyM: fc.constantFrom(null, 5, 40, 120, 900),
   });
-  const holds = (steps) => {
+  const holds = async (steps) => {
     let last = fix(home, 0);
     const points = steps.map(({ sec, metres, bearing, accuracyM }) => {
       last = {
@@ -162,7 +162,7 @@ test('on any day the entries are in order, and none but a gap covers a long sile
       return last;
     });
     let lastEnd = -Infinity;
-    for (const { kind, from, until } of readDay(points, [{ ...home, radiusM: 150 }])) {
+    for (const { kind, from, until } of await readDay(points, [{ ...home, radiusM: 150 }])) {
       assert.ok(lastEnd <= from && from <= until);
       lastEnd = until;
       if (kind === 'gap') continue;
@@ -174,7 +174,7 @@ test('on any day the entries are in order, and none but a gap covers a long sile
       assert.ok(times.slice(1).every((time, index) => time - times[index] <= 20 * MINUTE));
     }
   };
-  fc.assert(fc.property(fc.array(step, { maxLength: 60, size: 'max' }), holds), {
+  await fc.assert(fc.asyncProperty(fc.array(step, { maxLength: 60, size: 'max' }), holds), {
     seed: 1,
     numRuns: 1000,
   });

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { distanceM } from '@family/common/geo';
 import { MINUTE } from '@family/common/time';
 import { accuracyOf, LONGEST_HOP_MS, sampleDay } from './daySamples.js';
@@ -80,11 +81,13 @@ function joinStays(entries) {
 
 function entriesOfRun(samples) {
   const stays = findStays(samples);
+  let next = 0;
   return [...stays, null].flatMap((after, index) => {
     const before = stays[index - 1];
-    const between = samples.filter(
-      ({ from }) => from > (before?.until ?? -Infinity) && from < (after?.from ?? Infinity),
-    );
+    const between = [];
+    for (; samples[next]?.from < (after?.from ?? Infinity); next++) {
+      if (!before || samples[next].from > before.until) between.push(samples[next]);
+    }
     return [...entriesBetween(before, between, after), after].filter(Boolean);
   });
 }
@@ -95,13 +98,13 @@ function entriesOfRun(samples) {
  *   trip   `distanceM`, and the `steps` that it is known to have passed through
  *   gap    a time of which nothing is known. `points` counts those that were no use.
  */
-export function readDay(points, places) {
+export async function readDay(points, places) {
   if (points.length === 0) return [];
   const smallestFirst = places.toSorted((a, b) => a.radiusM - b.radiusM);
-  const samples = sampleDay(points).map((sample) => ({
-    ...sample,
-    place: placeOf(sample, smallestFirst),
-  }));
+  const samples = await sampleDay(points);
+  await letOthersRun();
+  for (const sample of samples) sample.place = placeOf(sample, smallestFirst);
+  await letOthersRun();
   const [first, last] = [points[0].recordedAt, points.at(-1).recordedAt];
   if (samples.length === 0)
     return [{ kind: 'gap', from: first, until: last, points: points.length }];

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isUsableFix } from '@family/common/arrivals';
 import { distanceM } from '@family/common/geo';
 import { MINUTE, SECOND } from '@family/common/time';
@@ -6,6 +7,7 @@ import { MINUTE, SECOND } from '@family/common/time';
 // half a minute of fixes, which outvotes a stray fix and bounds the work at 2,880 samples a day.
 
 const SAMPLE_MS = 30 * SECOND;
+const SAMPLES_PER_TURN = 500;
 const SAME_SPOT_M = 100;
 const TOP_SPEED_MPS = 70;
 /** After a silence this long, the next sample may be anywhere. */
@@ -63,12 +65,16 @@ function longestPossibleChain(samples) {
 }
 
 /** The samples that can be believed, from points in order of time. */
-export function sampleDay(points) {
+export async function sampleDay(points) {
   const slots = new Map();
   for (const point of points.filter(isUsableFix)) {
     const slot = Math.floor(point.recordedAt / SAMPLE_MS);
     if (!slots.has(slot)) slots.set(slot, []);
     slots.get(slot).push(point);
   }
-  return longestPossibleChain([...slots.values()].map(toSample));
+  const samples = [];
+  for (const fixes of slots.values()) {
+    if (samples.push(toSample(fixes)) % SAMPLES_PER_TURN === 0) await letOthersRun();
+  }
+  return longestPossibleChain(samples);
 }
