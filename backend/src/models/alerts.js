@@ -70,19 +70,6 @@ export const selectUndelivered = prepared((db, { deviceId, since, limit }) => {
     .orderBy('serial');
 });
 
-/** What was said about a member's phone, once each however many guardians were told. */
-export function listPhoneAlertsAbout(db, memberId, since) {
-  return db
-    .selectFrom('alerts')
-    .select(['title', 'body', 'data', 'at'])
-    .distinct()
-    .where('aboutMemberId', '=', memberId)
-    .where('needsPosition', '=', 1)
-    .where('at', '>', since)
-    .orderBy('at')
-    .execute();
-}
-
 export const deleteDeliveries = prepared((db, { deviceId, alertIds }) =>
   db
     .deleteFrom('alertDeliveries')

@@ -48,15 +48,3 @@ export function listTogglesOfWatcher(db, memberId) {
 export const selectTogglesOfSubject = prepared((db, { memberId, placeIds }) =>
   toggles(db).where('subjectMemberId', '=', memberId).where('placeId', 'in', idsIn(db, placeIds)),
 );
-
-export function listPlaceEventRows(db, memberId, since) {
-  return db
-    .selectFrom('placeEvents')
-    .innerJoin('places', 'places.id', 'placeEvents.placeId')
-    .selectAll('placeEvents')
-    .select('places.name as placeName')
-    .where('memberId', '=', memberId)
-    .where('at', '>', since)
-    .orderBy('at')
-    .execute();
-}

@@ -1,6 +1,6 @@
-import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { placeChanges, placeInput } from '@family/common/placeInputs';
+import { createDownloads } from '../http/downloads.js';
 import { recentPlaceEvents } from '../services/places/placeHistory.js';
 import {
   createPlace,
@@ -20,6 +20,8 @@ const eventsInput = z.object({
 });
 
 export default async function placeRoutes(api, { ctx }) {
+  const sendJson = createDownloads(api);
+
   api.get(
     '/places',
     { access: 'member', about: "`places`, each with the caller's own `alerts` toggles" },
@@ -63,7 +65,7 @@ export default async function placeRoutes(api, { ctx }) {
     },
     async ({ caller, params, query }, reply) => {
       const pieces = await recentPlaceEvents(ctx, caller, params.id, query.limit);
-      return reply.type('application/json').send(Readable.from(pieces));
+      return sendJson(reply, { pieces });
     },
   );
 }

@@ -7,7 +7,6 @@ import {
   insertAlerts,
   insertDeliveries,
   listInbox,
-  listPhoneAlertsAbout,
   selectUndelivered,
 } from '../../models/alerts.js';
 import { listActiveDevices } from '../../models/devices.js';
@@ -91,20 +90,6 @@ export async function readInboxPage(ctx, memberId, { before, limit }) {
     rows.push(row);
   }
   return { alerts: rows.map(alertView), next: null };
-}
-
-/** The member's whole inbox, newest first. */
-export async function readInbox(ctx, memberId) {
-  const alerts = [];
-  for await (const row of readableAlerts(ctx, memberId, { limit: MAX_ALERTS_PER_PAGE })) {
-    alerts.push(alertView(row));
-  }
-  return alerts;
-}
-
-/** The alerts that a child's phone has raised, for the child's export. */
-export async function readAlertsAbout(ctx, memberId) {
-  return (await listPhoneAlertsAbout(ctx.db, memberId, keptSince(ctx))).map(alertView);
 }
 
 /** The newest alerts that a device is owed, so that a backlog never delays a fresh one. */

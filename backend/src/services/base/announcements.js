@@ -2,7 +2,7 @@ import { listActiveDevices } from '../../models/devices.js';
 import { listMembers } from '../../models/members.js';
 import { afterCommit } from './work.js';
 
-// Socket events. They wait for the commit, and go only to devices that are active at that moment.
+// These socket events wait for the commit, and go only to devices that are active at that moment.
 
 async function deviceIdsOf(ctx, memberIds) {
   return (await listActiveDevices(ctx.db, memberIds)).map((device) => device.id);

@@ -16,14 +16,13 @@ const WORDING = {
  * alerts its creator about everyone else, and every guardian about every child.
  */
 export function alertToggles(rows) {
-  const key = (...ids) => ids.join();
-  const chosen = new Map(
-    rows.map((row) => [key(row.placeId, row.subjectMemberId, row.watcherMemberId), row]),
-  );
+  const chosen = groupBy(rows, 'placeId');
   return (place, subject, watcher) => {
     const isCreator = place.createdByMemberId === watcher.id && subject.id !== watcher.id;
     const usual = isCreator || (watcher.role === 'guardian' && subject.role === 'child');
-    const row = chosen.get(key(place.id, subject.id, watcher.id));
+    const row = chosen
+      .get(place.id)
+      ?.find((row) => row.subjectMemberId === subject.id && row.watcherMemberId === watcher.id);
     return { onArrive: Boolean(row?.onArrive ?? usual), onLeave: Boolean(row?.onLeave ?? usual) };
   };
 }

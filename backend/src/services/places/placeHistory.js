@@ -3,6 +3,7 @@ import { RECENT_ARRIVALS_MS } from '@family/common/limits';
 import { forbidden } from '../../errors.js';
 import { listPlaceEventPage } from '../../models/placeEvents.js';
 import { relative } from '../base/callers.js';
+import { jsonPieces, mapPages } from '../base/jsonPieces.js';
 import { placeEventView } from '../base/views.js';
 import { whatViewerSees } from '../visibility/visibility.js';
 
@@ -35,7 +36,8 @@ export async function recentPlaceEvents(ctx, caller, memberId, limit) {
   }
   const after = ctx.clock.now() - RECENT_ARRIVALS_MS;
   const filter = { memberId, viewerId: caller.memberId, after };
-  return asJson(limit ? newestPage(ctx, filter, limit) : placeEventPages(ctx, filter));
+  const pages = limit ? newestPage(ctx, filter, limit) : placeEventPages(ctx, filter);
+  return jsonPieces({ memberId }, { events: mapPages(pages, placeEventView) });
 }
 
 async function* newestPage(ctx, filter, limit) {
@@ -45,16 +47,4 @@ async function* newestPage(ctx, filter, limit) {
     if (rows.length >= limit) break;
   }
   yield rows.slice(0, limit).reverse();
-}
-
-async function* asJson(pages) {
-  // Nothing is sent before the first page is read, so that a failure there gets its own status.
-  let pending = '{"events":[';
-  let separator = '';
-  for await (const rows of pages) {
-    yield pending + separator + JSON.stringify(rows.map(placeEventView)).slice(1, -1);
-    pending = '';
-    separator = ',';
-  }
-  yield `${pending}]}`;
 }
