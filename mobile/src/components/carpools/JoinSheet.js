@@ -2,7 +2,7 @@ import { codeInput } from '@family/common/familyInputs';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
-import { inviteCodeIn } from '../../utils/links';
+import { inviteIn } from '../../utils/links';
 import Button from '../ui/Button';
 import Field from '../ui/Field';
 import Sheet from '../ui/Sheet';
@@ -12,11 +12,11 @@ export default function JoinSheet({ visible, onDismiss }) {
   const form = useForm({
     schema: codeInput,
     initial: { code: '' },
-    prepare: ({ code }) => ({ code: inviteCodeIn(code) }),
+    prepare: ({ code }) => inviteIn(code),
     guard: false,
-    onSubmit({ code }) {
+    onSubmit(_, typed) {
       onDismiss();
-      navigation.navigate('Invite', { code });
+      navigation.navigate('Invite', inviteIn(typed.code));
     },
   });
   return (
