@@ -24,12 +24,14 @@ api.defaults.adapter = (config) => {
 };
 
 let complaints;
+let position;
 
 beforeEach(() => {
   // Replies and socket events come from a real server, at moments that no act() can wrap.
   global.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
   AppState.currentState = 'active';
+  position = HOME;
   setLocationAccess('always');
   complaints = [];
   for (const level of ['warn', 'error']) {
@@ -50,6 +52,8 @@ afterEach(async () => {
 /** Launches the whole app by a link, signed in `as` one of the tour's people. */
 export async function openApp({ as, path }) {
   Linking.getInitialURL.mockResolvedValue(APP_SCHEME + path);
+  // A phone stays where the tour put it, or it would end a pickup that a later stop shows.
+  if (as?.at) position = { ...HOME, latitude: as.at.lat, longitude: as.at.lng };
   if (as) await saveCredentials(as);
   await renderAsync(<App />);
 }
@@ -61,7 +65,7 @@ export function setLocationAccess(access) {
   Location.getForegroundPermissionsAsync.mockResolvedValue(answer(access !== 'denied'));
   Location.getBackgroundPermissionsAsync.mockResolvedValue(answer(access === 'always'));
   Location.getCurrentPositionAsync.mockImplementation(async () => ({
-    coords: HOME,
+    coords: position,
     timestamp: Date.now(),
   }));
 }
