@@ -30,7 +30,7 @@ export async function playDemo({ trace: traceFile, region: extract, speed }) {
     const { dana, lee, sam, mia, omar, carpool, legs } = await createDemoFamily(backend, { spots });
     const { home, school, library, work, wayBetween } = spots;
     const car = { at: work, riderIds: [] };
-    const hasAudience = () => backend.server.io.engine.clientsCount > 0;
+    const hasAudience = () => backend.server.io.sockets.sockets.size > 0;
     const phones = [
       driveLeg(omar, legs[0], car, { wayBetween, hasAudience, signal }),
       follow(

@@ -8,7 +8,7 @@ import { createClient, createStorage, eventually, PASSWORD, spawnServer } from '
 
 const DEMO = join(import.meta.dirname, '../demo/run.js');
 
-test('the demo replays a trace through the API, and cleans up after itself', async (t) => {
+test('the demo replays a trace, sets the driver off once the app is open, and cleans up', async (t) => {
   const scratch = await createStorage({ sqlite: true });
   t.after(scratch.remove);
   const folder = scratch.env.DATA_DIR;
@@ -29,6 +29,9 @@ test('the demo replays a trace through the API, and cleans up after itself', asy
     assert.equal(members.find(({ displayName }) => displayName === 'Sam').location.lat, 40.01);
     assert.ok(members.every(({ location }) => location));
   });
+  const screen = await createClient(demo, tokens).connect();
+  const { driverLocation: first } = await screen.next('leg:live');
+  await screen.next('leg:live', ({ driverLocation }) => driverLocation.lat !== first.lat);
   assert.match(demo.output, /made up/);
   assert.equal(await demo.stop(), 0);
   assert.deepEqual(readdirSync(folder), ['trace.csv']);
