@@ -1,4 +1,5 @@
 import { idsIn } from './dialect.js';
+import { listParticipants } from './legAudiences.js';
 import { comingLegs, legMatches } from './legs.js';
 import { legOpensBy } from './legWindows.js';
 import { seatsOfLeg } from './seats.js';
@@ -127,14 +128,6 @@ export async function advanceLegStates(db, now) {
   ];
 }
 
-/** `{ id, familyId }` for every guardian of every family in a carpool. */
-export function listCarpoolGuardians(db, carpoolId) {
-  return db
-    .selectFrom('carpoolFamilies')
-    .innerJoin('members', 'members.familyId', 'carpoolFamilies.familyId')
-    .select(['members.id', 'members.familyId'])
-    .where('carpoolId', '=', carpoolId)
-    .where('status', '=', 'joined')
-    .where('role', '=', 'guardian')
-    .execute();
+export async function listCarpoolGuardians(db, carpoolId) {
+  return (await listParticipants(db, carpoolId)).filter(({ role }) => role === 'guardian');
 }

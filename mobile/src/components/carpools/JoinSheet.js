@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { inviteIn } from '../../utils/links';
+import InviteLinkField from '../family/InviteLinkField';
 import Button from '../ui/Button';
-import Field from '../ui/Field';
 import Sheet from '../ui/Sheet';
 
 export default function JoinSheet({ visible, onDismiss }) {
@@ -21,11 +21,8 @@ export default function JoinSheet({ visible, onDismiss }) {
   });
   return (
     <Sheet visible={visible} title={t('carpools.join')} onDismiss={onDismiss}>
-      <Field
+      <InviteLinkField
         label={t('carpools.inviteLink')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        inputMode="url"
         onSubmitEditing={form.submit}
         {...form.field('code')}
       />
