@@ -16,6 +16,8 @@ export const carpoolInviteInput = z.object({ id: idField.optional() });
 
 /** An entry of a carpool's list is an event with its legs, or a leg with no event. */
 export const MAX_ENTRIES_PER_PAGE = 50;
+/** The app's page. It fills two screens, and stays under 200 kB with the most riders on every leg. */
+export const USUAL_ENTRIES_PER_PAGE = 6;
 
 const PAGE_MESSAGE = `Ask for 1 to ${MAX_ENTRIES_PER_PAGE} entries.`;
 const CURSOR_MESSAGE = 'Use the value that the page before gave.';
@@ -33,7 +35,7 @@ export const carpoolPageInput = z
       .regex(/^\d{1,14}_[\da-f-]{36}$/, CURSOR_MESSAGE)
       .transform((text) => ({ at: parseInt(text, 10), id: text.split('_')[1] })),
     past: z.stringbool('Use true or false.'),
-    show: z.enum(['mine', 'needsDriver'], 'Use mine or needsDriver.'),
+    show: z.enum(['mine', 'needsDriver'], 'Choose your own legs, or those that need a driver.'),
     ids: z
       .string(PAGE_MESSAGE)
       .transform((text) => text.split(',').filter(Boolean))

@@ -2,7 +2,13 @@
 
 /** For each filter, the condition that one of an entry's legs has to meet. */
 const FILTERS = {
-  needsDriver: (eb, { now }) => eb('legs.state', '=', 'open').and('legs.windowEnd', '>', now),
+  // Asked for open legs, SQLite would go through all of the server's for each event.
+  needsDriver: (eb, { now }) =>
+    eb('legs.state', 'not in', ['claimed', 'live', 'done', 'cancelled']).and(
+      'legs.windowEnd',
+      '>',
+      now,
+    ),
   mine: (eb, { memberIds }) =>
     eb('legs.driverMemberId', 'in', memberIds).or(
       hasRow(

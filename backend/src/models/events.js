@@ -1,5 +1,6 @@
+import { writeChanges } from './bulkUpdates.js';
 import { idsIn } from './dialect.js';
-import { insertAll, overwriting } from './inserts.js';
+import { insertAll } from './inserts.js';
 
 export const NO_POINT = { lat: null, lng: null, pointSource: null, pointFamilyId: null };
 
@@ -7,10 +8,8 @@ export function insertEvents(db, rows) {
   return insertAll(db, 'events', rows);
 }
 
-/** Writes back whole rows that were read and then changed. */
-export async function overwriteEvents(db, rows) {
-  const columns = Object.keys(rows[0] ?? {}).filter((name) => !['id', 'carpoolId'].includes(name));
-  await insertAll(db, 'events', rows, overwriting(['id'], columns));
+export function saveEventChanges(db, changes) {
+  return writeChanges(db, 'events', changes);
 }
 
 export function findEvent(db, id) {

@@ -1,22 +1,37 @@
+import { sql } from 'kysely';
 import { idsIn } from './dialect.js';
 
-/** Everyone in the families that take part in a carpool, as `{ id, familyId, role }`. */
+const FEW_MEMBERS = 5;
+
+/** Everyone in the families that take part in a carpool, as `{ id, familyId, role, rides }`. */
 export function listParticipants(db, carpoolId) {
   return db
     .selectFrom('carpoolFamilies')
     .innerJoin('members', 'members.familyId', 'carpoolFamilies.familyId')
     .select(['members.id', 'members.familyId', 'members.role'])
+    .select((eb) =>
+      eb
+        .selectFrom('legRiders')
+        .select(eb.lit(1).as('found'))
+        .whereRef('riderMemberId', '=', 'members.id')
+        .orderBy('riderMemberId')
+        .limit(1)
+        .as('rides'),
+    )
     .where('carpoolId', '=', carpoolId)
     .where('status', '=', 'joined')
     .execute();
 }
 
-/** Who rides on these legs, as `{ legId, riderMemberId }`, leaving out the riders in `exceptIds`. */
-export function listSeats(db, legIds, exceptIds) {
+/** Which of these members ride on these legs, as `{ legId, riderMemberId }`. */
+export function listSeats(db, legIds, memberIds) {
+  // Looking up every pair of a leg and a member pays only for a few members. An expression in
+  // place of the column has the database read each leg's riders instead.
+  const rider = memberIds.length <= FEW_MEMBERS ? 'riderMemberId' : sql`"riderMemberId" || ''`;
   return db
     .selectFrom('legRiders')
     .select(['legId', 'riderMemberId'])
     .where('legId', 'in', idsIn(db, JSON.stringify(legIds)))
-    .where('riderMemberId', 'not in', idsIn(db, JSON.stringify(exceptIds)))
+    .where(rider, 'in', idsIn(db, JSON.stringify(memberIds)))
     .execute();
 }

@@ -1,25 +1,14 @@
 import { sql } from 'kysely';
-import { insertAll, overwriting } from './inserts.js';
+import { writeChanges } from './bulkUpdates.js';
+import { insertAll } from './inserts.js';
 import { legEndsAfter } from './legWindows.js';
 
 export function insertLegs(db, rows) {
   return insertAll(db, 'legs', rows);
 }
 
-const RESCHEDULED_COLUMNS = [
-  'direction',
-  'windowStart',
-  'windowEnd',
-  'state',
-  'driverMemberId',
-  'formerDriverMemberId',
-  'cancelledWithEvent',
-  'awaitsStandingRiders',
-];
-
-/** Writes back whole rows that were read and then moved, cancelled or restored. */
-export function overwriteLegs(db, rows) {
-  return insertAll(db, 'legs', rows, overwriting(['id'], RESCHEDULED_COLUMNS));
+export function saveLegChanges(db, changes) {
+  return writeChanges(db, 'legs', changes);
 }
 
 export function findLeg(db, id) {

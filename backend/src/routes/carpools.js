@@ -6,7 +6,8 @@ import {
   newLegInput,
   riderInput,
 } from '@family/common/carpoolInputs';
-import { sendInParts } from '../http/sendInParts.js';
+import { createDownloads } from '../http/downloads.js';
+import { jsonPieces } from '../http/jsonPieces.js';
 import { removeFamily } from '../services/carpools/carpoolFamilies.js';
 import { describeCarpool } from '../services/carpools/carpoolPages.js';
 import {
@@ -19,6 +20,8 @@ import { createLeg } from '../services/carpools/legs.js';
 import { addStandingRider, removeStandingRider } from '../services/carpools/riders.js';
 
 export default async function carpoolRoutes(api, { ctx }) {
+  const sendJson = createDownloads(api);
+
   api.get(
     '/carpools',
     { access: 'member', about: '`carpools`, each with `comingLegs`, `openLegs` and `nextLegAt`' },
@@ -42,7 +45,7 @@ export default async function carpoolRoutes(api, { ctx }) {
         '`carpool`, `events`, `legs` with their `riders` and `driverLocation`, `hasEarlierLegs`, and `next`, which is the `after` of the next page. See [pages](schedules.md#pages)',
     },
     async ({ caller, params, query }, reply) =>
-      sendInParts(reply, await describeCarpool(ctx, caller, params.id, query)),
+      sendJson(reply, { pieces: jsonPieces(await describeCarpool(ctx, caller, params.id, query)) }),
   );
 
   api.put(

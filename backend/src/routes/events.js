@@ -4,7 +4,8 @@ import {
   newEventInput,
   reasonInput,
 } from '@family/common/eventInputs';
-import { sendInParts } from '../http/sendInParts.js';
+import { createDownloads } from '../http/downloads.js';
+import { jsonPieces } from '../http/jsonPieces.js';
 import { listUnknownLocations } from '../services/carpools/destinations.js';
 import {
   answerLocation,
@@ -14,6 +15,8 @@ import {
 } from '../services/carpools/eventForms.js';
 
 export default async function eventRoutes(api, { ctx }) {
+  const sendJson = createDownloads(api);
+
   api.post(
     '/carpools/:id/events',
     {
@@ -22,7 +25,7 @@ export default async function eventRoutes(api, { ctx }) {
       about: 'The new `events` and their `legs`. In `repeat.weekdays`, 1 is Monday',
     },
     async ({ caller, params, body }, reply) =>
-      sendInParts(reply, await createEvents(ctx, caller, params.id, body)),
+      sendJson(reply, { pieces: jsonPieces(await createEvents(ctx, caller, params.id, body)) }),
   );
 
   api.put(

@@ -6,7 +6,8 @@ import {
   previewOptionsInput,
   scheduleUrlInput,
 } from '@family/common/scheduleInputs';
-import { sendInParts } from '../http/sendInParts.js';
+import { createDownloads } from '../http/downloads.js';
+import { jsonPieces } from '../http/jsonPieces.js';
 import {
   describeLink,
   dropLink,
@@ -20,6 +21,8 @@ import { importSchedule } from '../services/schedules/scheduleImports.js';
 const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
 
 export default async function scheduleImportRoutes(api, { ctx }) {
+  const sendJson = createDownloads(api);
+
   // A file is read from its bytes, whatever type its sender gives it.
   api.removeContentTypeParser('text/plain');
   api.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => bytes);
@@ -67,7 +70,7 @@ export default async function scheduleImportRoutes(api, { ctx }) {
     },
     async ({ caller, params, query, body }, reply) => {
       const legs = await importSchedule(ctx, caller, params.id, body);
-      return query.legs === false ? {} : sendInParts(reply, { legs });
+      return query.legs === false ? {} : sendJson(reply, { pieces: jsonPieces({ legs }) });
     },
   );
 

@@ -8,7 +8,7 @@ import { joinedCarpool } from './carpoolAccess.js';
 import { carpoolView, eventView, legViews } from './carpoolViews.js';
 import { firstUnknownLocation } from './destinations.js';
 
-const ROWS_PER_PART = 100;
+const ROWS_PER_PART = 50;
 const oneAtATime = pLimit(1);
 
 /**
@@ -16,6 +16,8 @@ const oneAtATime = pLimit(1);
  * that it names in `ids`, or else all of them, in parts.
  */
 export async function describeCarpool(ctx, caller, carpoolId, query) {
+  // Every open app asks at once after a change, so other requests get a turn between any two.
+  await oneAtATime(setImmediate);
   const carpool = await joinedCarpool(ctx, caller, carpoolId);
   const isPaged = Boolean(query.limit || query.ids);
   const endingAfter = query.endingAfter ?? (isPaged ? ctx.clock.now() : undefined);
@@ -80,7 +82,7 @@ async function eventViews(ctx, carpool, ids) {
 }
 
 async function readWhole(ctx, caller, carpool, { endingAfter }) {
-  const legs = await inTurn(() => listLegIds(ctx.db, { carpoolId: carpool.id, endingAfter }));
+  const legs = await listLegIds(ctx.db, { carpoolId: carpool.id, endingAfter });
   return legsWithEvents(ctx, caller, carpool, legs);
 }
 
@@ -94,7 +96,7 @@ export function legsWithEvents(ctx, caller, carpool, legs) {
     for (let start = 0; start < ids.length; start += ROWS_PER_PART) {
       // The reader's family may have been removed since the reply began.
       await joinedCarpool(ctx, caller, carpool.id);
-      yield inTurn(() => read(ids.slice(start, start + ROWS_PER_PART)));
+      yield read(ids.slice(start, start + ROWS_PER_PART));
     }
   }
   return {
@@ -104,9 +106,4 @@ export function legsWithEvents(ctx, caller, carpool, legs) {
       (legIds) => legViews(ctx, caller, { legIds }),
     ),
   };
-}
-
-/** However many long replies are under way, other requests get a turn between any two parts. */
-function inTurn(read) {
-  return oneAtATime(() => setImmediate().then(read));
 }

@@ -71,13 +71,11 @@ async function changesByReader(ctx, carpool, changes) {
   for (let from = 0, to = CHANGES_NAMED + 1; from < changes.length; from = to, to *= 2) {
     const batch = changes.slice(from, to);
     const legIds = batch.flatMap(({ legs }) => legs.map(({ id }) => id));
-    const settled = people.filter(({ id, familyId }) => hasEnough(id) && hasEnough(familyId));
+    const wanted = people
+      .filter(({ id, familyId, rides }) => rides && !(hasEnough(id) && hasEnough(familyId)))
+      .map(({ id }) => id);
     const seats = groupBy(
-      await listSeats(
-        ctx.db,
-        legIds,
-        settled.map(({ id }) => id),
-      ),
+      wanted.length > 0 ? await listSeats(ctx.db, legIds, wanted) : [],
       'legId',
     );
     for (const [offset, { legs }] of batch.entries()) {

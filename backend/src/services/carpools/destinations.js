@@ -5,7 +5,7 @@ import {
   listEvents,
   listLocationsWithNoPoint,
   NO_POINT,
-  overwriteEvents,
+  saveEventChanges,
 } from '../../models/events.js';
 import { findClearMatch } from '../region/addresses.js';
 import { wordsOf } from '../schedules/text.js';
@@ -108,9 +108,9 @@ export async function keepNamedDestination(ctx, before, after) {
       lat === null && namesDestination(before, location) && !namesDestination(after, location),
   );
   const copy = () => pointColumns(before, carpoolDestination(before), 'organizer');
-  await overwriteEvents(
+  await saveEventChanges(
     ctx.db,
-    events.map((event) => ({ ...event, ...copy() })),
+    events.map((event) => ({ before: event, after: { ...event, ...copy() } })),
   );
 }
 

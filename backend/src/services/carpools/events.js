@@ -1,5 +1,5 @@
 import { dueAt, isOver, legsOfEvent } from '@family/common/legs';
-import { insertEvents, overwriteEvents } from '../../models/events.js';
+import { insertEvents, saveEventChanges } from '../../models/events.js';
 import { listLegRows } from '../../models/legs.js';
 import { groupBy } from '../base/groupBy.js';
 import { tellCarpoolChanged } from './carpoolAccess.js';
@@ -47,10 +47,7 @@ export async function changeEvents(ctx, caller, carpool, pairs, reason) {
     };
   });
 
-  await overwriteEvents(
-    ctx.db,
-    pairs.map(({ after }) => after),
-  );
+  await saveEventChanges(ctx.db, pairs);
   await rewriteLegs(
     ctx,
     changes.flatMap(({ legChanges }) => legChanges),

@@ -1,4 +1,5 @@
-import { overwriteLegs } from '../../models/legs.js';
+import { seenFrom } from '@family/common/legs';
+import { saveLegChanges } from '../../models/legs.js';
 import { requestCheckIn } from '../base/announcements.js';
 import { resetLegProgress } from '../driving/legProgress.js';
 import { announceModes } from '../location/trackingModes.js';
@@ -20,12 +21,13 @@ export function lostLegsOf(changes) {
 
 /** Stores these changes. Hold the carpool's lock. */
 export async function rewriteLegs(ctx, changes) {
-  await overwriteLegs(
-    ctx.db,
-    changes.map(({ after }) => after),
+  await saveLegChanges(ctx.db, changes);
+  // Only a leg that has opened or been warned about has any progress. One that was driven keeps it.
+  const now = ctx.clock.now();
+  const startingAfresh = changes.filter(
+    ({ before, after }) =>
+      after.state !== 'done' && (seenFrom(before) <= now || before.warnedHours),
   );
-  // A ride that was driven keeps its marks.
-  const startingAfresh = changes.filter(({ after }) => after.state !== 'done');
   await resetLegProgress(
     ctx,
     startingAfresh.map(({ after }) => after.id),

@@ -31,10 +31,12 @@ export function assertEndIsToCome(ctx, field, end) {
 /** Adds legs and gives them. Those to come get the standing riders. Hold the carpool's lock. */
 export async function addLegs(ctx, carpool, windows) {
   const now = ctx.clock.now();
-  const legs = windows.map(({ id = randomUUID(), eventId = null, ...window }) => ({
-    ...window,
-    id,
-    eventId,
+  const legs = windows.map((window) => ({
+    id: window.id ?? randomUUID(),
+    eventId: window.eventId ?? null,
+    direction: window.direction,
+    windowStart: window.windowStart,
+    windowEnd: window.windowEnd,
     carpoolId: carpool.id,
     state: 'open',
     awaitsStandingRiders: Number(window.windowEnd > now),
