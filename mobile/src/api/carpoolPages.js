@@ -1,10 +1,9 @@
-import { MAX_ENTRIES_PER_PAGE } from '@family/common/carpoolInputs';
+import { MAX_ENTRIES_PER_PAGE, USUAL_ENTRIES_PER_PAGE } from '@family/common/carpoolInputs';
 import { HOUR, toIso } from '@family/common/time';
 import { Mutex } from 'async-mutex';
 import { entryIdOf, entryTimeOf } from '../utils/carpoolEntries';
 import { api } from './client';
 
-const PAGE_SIZE = 12;
 const PAST_LEGS_STAY_MS = 12 * HOUR;
 const QUERIES = {
   mine: { show: 'mine' },
@@ -41,7 +40,11 @@ export function createCarpoolPages(carpoolId, { show, eventId, legId }) {
     if (show === 'one')
       return get({ ids: eventId ?? entryIdOf((await api.get(`/legs/${legId}`)).leg) });
     let loaded = null;
-    for (let wanted = lastIndexOnScreen + PAGE_SIZE; wanted > 0; wanted -= MAX_ENTRIES_PER_PAGE) {
+    for (
+      let wanted = lastIndexOnScreen + USUAL_ENTRIES_PER_PAGE;
+      wanted > 0;
+      wanted -= MAX_ENTRIES_PER_PAGE
+    ) {
       loaded = await withNextPage(loaded, Math.min(wanted, MAX_ENTRIES_PER_PAGE));
       if (!loaded.next) break;
     }
@@ -88,7 +91,8 @@ export function createCarpoolPages(carpoolId, { show, eventId, legId }) {
       return catchUp();
     },
     /** Adds the page that follows the cursor `after`, unless that has been added already. */
-    more: (after) => catchUp(() => (list.next === after ? withNextPage(list, PAGE_SIZE) : list)),
+    more: (after) =>
+      catchUp(() => (list.next === after ? withNextPage(list, USUAL_ENTRIES_PER_PAGE) : list)),
     moveDriver: ({ legId: id, driverLocation }) =>
       catchUp(() => ({
         ...list,
