@@ -68,7 +68,7 @@ export async function describeChildDay(ctx, caller, memberId, { from, until }) {
   for await (const page of pointPages(ctx, { memberId, after, upTo: until - 1 }))
     points.push(...page);
   const places = await selectPlacesOfFamilies(ctx.db, { familyIds: [child.familyId] });
-  const entries = readDay(points, places);
+  const entries = await readDay(points, places);
 
   const unnamed = entries.flatMap(spotsToName).filter(({ place }) => !place);
   const labels = await describePoints(ctx, unnamed);
