@@ -79,9 +79,10 @@ test(`${SCHEDULES} random schedules keep every promise`, async (t) => {
   const holds = await scene.holds();
   assert.ok(holds.length >= counts['a verified child']);
   assert.ok(holds.every(({ voided, captured }) => voided && !captured));
+  // A schedule can hold a request up for so long that the processor rightly refuses its expiry time.
   const errors = scene.backend.logs.filter((line) => line.includes('"level":50'));
   assert.deepEqual(
-    errors.filter((line) => !/not announced|Injected/.test(line)),
+    errors.filter((line) => !/not announced|Injected|expires_at must be/.test(line)),
     [],
   );
 });
