@@ -13,6 +13,7 @@ import { createLoader } from '../api/loader';
 import { logFailure } from '../api/logFailure';
 import { fetchIdentity } from '../api/session';
 import { readLink } from '../utils/links';
+import { holdInvite } from './heldInvite';
 
 const NOBODY = { account: null, device: null, member: null, family: null };
 
@@ -75,6 +76,8 @@ export function createSessionStore() {
     read: () => session,
     /** Picks up where the app left off, offline too. Returns the way to stop. */
     open() {
+      // Android can close the screens and keep the process, with an invite from last time in it.
+      holdInvite(null);
       const stops = [
         onCredentialsEnded((status) => publish({ status, revoked: true })),
         onConnectivityChange((isOnline) => isOnline && finishSignOuts()),
