@@ -4,7 +4,7 @@ import { HOUR } from './time.js';
 export const MAX_EVENT_TITLE_LENGTH = 200;
 export const MAX_EVENT_LOCATION_LENGTH = 300;
 
-/** There and back. */
+/** An event has a ride there and a ride home. */
 export const LEGS_PER_EVENT = 2;
 
 const TRIM_IT = 'Export one team or one season, and try again.';

@@ -12,7 +12,7 @@ const DOWNLOAD_IT = 'Download the calendar, and import that file.';
 export function createCalendarFetcher({ allowedAddresses = [], timeoutMs = 15 * SECOND } = {}) {
   return {
     async fetch(url) {
-      // Loaded on first use, as most days no link is read.
+      // These load on first use, since many servers never read a link.
       const { default: axios } = await import('axios');
       const agents = await import('request-filtering-agent');
       const filter = { allowIPAddressList: allowedAddresses };

@@ -2,6 +2,6 @@ import { seatForgottenRiders } from '../services/carpools/standingSeats.js';
 import { readDueLinks } from '../services/schedules/followedLinks.js';
 
 export const scheduleJobs = {
-  followedLinks: { cron: '* * * * *', run: readDueLinks },
+  followedLinks: { cron: '*/5 * * * * *', run: readDueLinks },
   standingRiders: { cron: '* * * * *', run: seatForgottenRiders },
 };

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY } from '@family/common/time';
-import { addEvent } from '../support/carpools.js';
-import { PASSWORD } from '../support/index.js';
-import { alertsOf, HOME_GROUND, SATURDAY, seasons } from './season.js';
+import { distanceM } from '@family/common/geo';
+import { DAY, MINUTE } from '@family/common/time';
+import { installTown, SPOTS } from '../../made-up-town/index.js';
+import { addEvent, createCarpool } from '../support/carpools.js';
+import { backendFor, createClock, createGuardian, PASSWORD } from '../support/index.js';
+import { alertsOf, claim, HOME_GROUND, NOW, SATURDAY, seasons } from './season.js';
 
 const season = await seasons();
 const AWAY = { lat: 47.3, lng: 9.4 };
@@ -18,6 +20,34 @@ test('an event goes to the carpool’s destination only when its location names 
     assert.deepEqual(await destinationOf(location), HOME_GROUND, location);
   for (const location of ['Home ground, Elkmoor', 'Owls home ground', 'TBD'])
     assert.equal(await destinationOf(location), null, location);
+});
+
+test('an away game has no ETA until its ground is known, and then one to that ground', async () => {
+  const { backend, dana, omar, lee, carpool, path } = await season();
+  const { there } = await addEvent(dana, carpool, SATURDAY, { location: 'Sedge Turf' });
+  await claim(omar, [there]);
+  backend.clock.set(SATURDAY - 20 * MINUTE);
+  await omar.checkIn([HOME_GROUND]);
+  const eta = async () => (await lee.get(`/legs/${there.id}/eta`)).eta;
+  assert.equal(await eta(), null);
+  await dana.put(`${path}/locations`, { location: 'Sedge Turf', point: AWAY });
+  assert.ok((await eta()).etaSec > 3600);
+});
+
+test('an address with one clear match gives an event its point', async (t) => {
+  const backend = await backendFor(t, {
+    prepare: installTown,
+    jobs: false,
+    clock: createClock({ frozenAt: NOW }),
+  });
+  const dana = await createGuardian(backend);
+  const carpool = await createCarpool([dana]);
+  const pointOf = async (location) =>
+    (await addEvent(dana, carpool, SATURDAY, { location })).event.point;
+  // The first search starts its thread, which a busy machine may not do within a lookup's deadline.
+  await backend.ctx.region.clearMatch(SPOTS.library.address, []);
+  assert.ok(distanceM(await pointOf(SPOTS.library.address), SPOTS.library) < 50);
+  assert.equal(await pointOf('Sedge Turf, Elkmoor'), null);
 });
 
 test('the organizer is asked once for each location, and later events take the answer', async () => {

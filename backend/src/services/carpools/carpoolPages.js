@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { USUAL_ENTRIES_PER_PAGE } from '@family/common/carpoolInputs';
 import pLimit from 'p-limit';
 import { listEntries, listLegsOfEntries } from '../../models/carpoolEntries.js';
 import { listEvents } from '../../models/events.js';
@@ -12,14 +13,14 @@ const ROWS_PER_PART = 50;
 const oneAtATime = pLimit(1);
 
 /**
- * A carpool with some of its events and legs: a page when the query has a `limit`, the entries
+ * A carpool with some of its events and legs: a page when the query asks for one, the entries
  * that it names in `ids`, or else all of them, in parts.
  */
 export async function describeCarpool(ctx, caller, carpoolId, query) {
   // Every open app asks at once after a change, so other requests get a turn between any two.
   await oneAtATime(setImmediate);
   const carpool = await joinedCarpool(ctx, caller, carpoolId);
-  const isPaged = Boolean(query.limit || query.ids);
+  const isPaged = ['limit', 'after', 'show', 'past', 'ids'].some((name) => query[name]);
   const endingAfter = query.endingAfter ?? (isPaged ? ctx.clock.now() : undefined);
   const read = query.ids ? readNamed : isPaged ? readPage : readWhole;
   return {
@@ -49,7 +50,7 @@ async function filterFor(ctx, caller, show) {
   return { show, memberIds: members.map(({ id }) => id), now: ctx.clock.now() };
 }
 
-async function readPage(ctx, caller, carpool, { limit, show, ...range }) {
+async function readPage(ctx, caller, carpool, { limit = USUAL_ENTRIES_PER_PAGE, show, ...range }) {
   const filter = await filterFor(ctx, caller, show);
   const found = await listEntries(ctx.db, carpool.id, { ...range, filter, limit: limit + 1 });
   const entries = found.slice(0, limit);

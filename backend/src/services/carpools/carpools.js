@@ -20,7 +20,7 @@ import { indexBy } from '../base/groupBy.js';
 import { issueInvite } from '../family/invites.js';
 import { transact } from '../base/work.js';
 
-// The carpool keeps a copy of the place. Left out, the destination stays; null clears it.
+// The carpool keeps a copy of the place. The copy stays when no place is given, and null clears it.
 async function destinationColumns(ctx, caller, destinationPlaceId) {
   if (destinationPlaceId === undefined) return {};
   if (destinationPlaceId === null) return NO_DESTINATION;

@@ -8,7 +8,7 @@ import { tellCarpoolChanged } from './carpoolAccess.js';
 // A season's legs times its standing riders can be more rows than one transaction may write while
 // check-ins wait. So a leg is stored with a mark, and gets its riders in a short transaction.
 
-const SEATS_PER_TRANSACTION = 1000;
+const SEATS_PER_TRANSACTION = 400;
 
 /** Seats the standing riders on the soonest marked legs, and says whether more may be left. */
 function seatSome(ctx, carpoolId) {

@@ -18,7 +18,7 @@ import { compareWithCarpool, previewSchedule } from './previews.js';
 
 // A calendar's link is its password, so only its host ever leaves this file.
 
-const LINKS_READ_AT_ONCE = 4;
+const LINKS_READ_AT_ONCE = 8;
 
 function linkView({ url, lastReadAt, failingSince }) {
   return {
@@ -83,18 +83,15 @@ export async function previewLink(ctx, caller, carpoolId, answers) {
   return previewSchedule(ctx, caller, carpoolId, link, { ...JSON.parse(link.answers), ...answers });
 }
 
-/** Reads each link whose hour has come. It changes no event: the organizer confirms every change. */
+/** Reads the next few links whose hour has come. It changes no event: the organizer does that. */
 export async function readDueLinks(ctx) {
-  let links;
-  do {
-    const now = ctx.clock.now();
-    links = await takeDueScheduleLinks(ctx.db, {
-      now,
-      nextReadAt: now + HOUR,
-      limit: LINKS_READ_AT_ONCE,
-    });
-    await Promise.all(links.map((link) => readLink(ctx, link)));
-  } while (links.length > 0);
+  const now = ctx.clock.now();
+  const links = await takeDueScheduleLinks(ctx.db, {
+    now,
+    nextReadAt: now + HOUR,
+    limit: LINKS_READ_AT_ONCE,
+  });
+  await Promise.all(links.map((link) => readLink(ctx, link)));
 }
 
 async function readLink(ctx, { carpoolId, familyId, url, answers }) {

@@ -40,6 +40,7 @@ export function matchEvents({ events, traces }, storedEvents, { timeZone, now })
     side.item.id ? `${side.item.start} ${wordsOf(side.item.title)}` : byStart(side);
   pair(liveRows, stored, (side) => `${byStart(side)}\n${side.place}`);
   pair(liveRows, stored, byStart, isSameGame);
+  // Different keys suggest another team's file, unless other rows show that it is the same one.
   const isKnownFile = rows.some((row) => row.match);
   const isLikely = (row, event) =>
     isKnownFile || (isSameGame(row, event) && !(row.key && event.key));

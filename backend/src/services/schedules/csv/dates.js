@@ -55,7 +55,7 @@ export function fits(day, weekday) {
 
 /**
  * Decides once for a file what 03/04/2027 means: by most of the dates that can be read only one
- * way, or else by `fallback`. Null if no date is written like that.
+ * way, or else by `fallback`. It gives null if no date is written like that.
  */
 export function decideDayOrder(texts, fallback, now) {
   const dates = [...new Set(texts)].map(toParts).filter(({ words }) => ALL_NUMBERS.test(words));

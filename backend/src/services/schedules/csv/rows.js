@@ -36,7 +36,7 @@ export function findRows(text) {
   return rows;
 }
 
-/** The one that finds the most headings. Counting separators is misled by commas in addresses. */
+/** Picks the delimiter that finds the most headings, since commas in addresses mislead a count. */
 function findDelimiter(text) {
   let best = { delimiter: null, count: 0 };
   for (const delimiter of DELIMITERS) {

@@ -15,7 +15,7 @@ const RANGE_MARK = / ?(?:[-–—]|\bto\b|\buntil\b) ?/i;
 const HOLDS_DATE =
   /\d{4}\b.*\d|\d[-/.]\d\d?[-/.]\d\d|\d\/\d|\b(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/i;
 
-/** Parts a cell that may hold a date, a time or both. `expected` says what a lone value is. */
+/** Splits a cell that may hold a date, a time or both. `expected` says what a lone value is. */
 export function splitDateAndTime(cell, expected) {
   const text = cell.normalize('NFKC');
   const serial = /^([4-6]\d{4})([.,]\d+)$/.exec(text);

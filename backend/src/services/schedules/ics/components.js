@@ -4,7 +4,8 @@ const MAX_DEPTH = 8;
 
 // node-ical's own handlers merge events that share a UID, give up on the file at one bad event,
 // and read unknown zones in the server's. With only these two it still unfolds lines, splits
-// parameters and unescapes text, and leaves each value as it was written.
+// parameters and unescapes text, and leaves each value as it was written. That parser is not
+// documented, so calendarLibrary.test.js fails when node-ical is upgraded.
 const nestingHandlers = {
   BEGIN(value, _parameters, _properties, open) {
     const type = value.trim().toUpperCase();
