@@ -57,7 +57,7 @@ export async function addChild(world, guardian) {
   const birthYear = new Date().getUTCFullYear() - 8;
   await guardian.call('POST', '/members', { id, displayName: 'Mia', birthYear });
   await updateMember(world.db, id, { consentStatus: 'verified' });
-  return { id, ...(await guardian.call('POST', `/members/${id}/link-codes`, {})) };
+  return { ...(await guardian.call('POST', `/members/${id}/link-codes`, {})), id };
 }
 
 /**

@@ -28,6 +28,7 @@ jest.mock('react-native-maps', () => {
     default: MapView,
     Marker: (props) => <View testID="native-marker" {...props} />,
     Circle: (props) => <View testID="native-circle" {...props} />,
+    Polyline: (props) => <View testID="native-polyline" {...props} />,
     fitToCoordinates,
   };
 });
