@@ -171,7 +171,7 @@ phoneTest(
     phone.kill();
     await world.run(3 * HOUR);
     assert.ok(phone.processStarts <= 14, `${phone.processStarts} starts`);
-    assert.equal(phone.location.optionsOf('rest').timeInterval, 15 * MINUTE);
+    assert.equal(phone.location.optionsOf('rest').timeInterval, 30 * MINUTE);
     assert.equal(phone.location.serviceTask, null);
 
     phone.open();

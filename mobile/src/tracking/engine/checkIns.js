@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '@family/common/time';
 import { isLive } from './plan';
+import { openWindows } from './state';
 
 // The radio costs more than GPS, and stays on for 10 s after any use. So whatever can wait is sent
 // with the socket's next beat, which turns the radio on anyway.
@@ -28,7 +29,9 @@ export function noteFailedCheckIn(state, now, foreground) {
 
 function waitBetweenCheckIns(state, now, { hasQueued, connected, radioOn }) {
   if (state.news > 0) return 0;
-  if (isLive(state, now)) return hasQueued ? 0 : LEASE_RENEWAL_MS;
+  // While a phone lingers after its last viewer, nobody is waiting for its fixes.
+  const isWanted = state.reasons.length > 0 || openWindows(state, now).length > 0;
+  if (isLive(state, now) && isWanted) return hasQueued ? 0 : LEASE_RENEWAL_MS;
   if (connected && !radioOn) return ROUTINE_WAIT_MS.betweenBeats;
   if (hasQueued && !state.burst) return 0;
   return connected ? ROUTINE_WAIT_MS.withBeat : ROUTINE_WAIT_MS.withNoSocket;

@@ -109,8 +109,9 @@ function isWorthKeeping(state, fix, now) {
   return elapsed >= STILL_FIX_MS && isUsableFix(fix) && !wouldCross(state, fix);
 }
 
+// A third of fixes are further off than their accuracy says, and for a poor fix that is a long way.
 function isBeyondNoise(from, to) {
-  return sureDistanceM(from, to) > NOISE_MARGIN_M;
+  return sureDistanceM(from, to) > (isUsableFix(to) ? NOISE_MARGIN_M : to.accuracyM);
 }
 
 function isUnconfirmed(visits) {
@@ -165,8 +166,9 @@ function noteCrossings(state, fix, now) {
   else if (state.burst.goodFixes >= BURST_GOOD_FIXES) endFruitlessBurst(state, now);
 }
 
+// It starts during live mode too, which may end before the crossing is settled.
 function startBurst(state, now) {
-  if (!isLive(state, now)) state.burst ??= { until: now + BURST_MS, goodFixes: 0 };
+  state.burst ??= { until: now + BURST_MS, goodFixes: 0 };
 }
 
 // The OS may have been early, and it will not report the same crossing again.

@@ -22,10 +22,11 @@ const QUICK_TASK = 'precise';
 const ALARM_TASK = 'alarm';
 const RESTORED_KEY = 'tracking:restRestoredAt';
 
-// With no distance filter these fixes also wake the app, whose timers do not run.
+// Geofences notice movement and the alarm keeps time, so these fixes only back both up. With a
+// distance filter, a still phone would get none.
 const REST_OPTIONS = {
   accuracy: Location.Accuracy.Balanced,
-  timeInterval: 15 * MINUTE,
+  timeInterval: 30 * MINUTE,
   distanceInterval: 0,
 };
 
