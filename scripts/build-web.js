@@ -34,7 +34,7 @@ const LIBRARY_FILES = [
 ];
 
 const COMPRESSIBLE = /\.(m?js|css|wasm|ttf)$/;
-const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 const { resolve } = createRequire(path.join(MOBILE, 'package.json'));
 
