@@ -20,7 +20,7 @@ const CENTRED = { x: 0.5, y: 0.5 };
 const LOGO_HEIGHT = 28;
 
 /**
- * The one map, on the phone's own provider; MapCanvas.web.js is the browser's.
+ * Draws a map with the phone's own provider. MapCanvas.web.js does the same in a browser.
  *
  * - `pins`: `{ id, lat, lng, title, caption?, accuracyM?, batteryPct?, icon?, tone?, muted?,
  *   status?, accessibilityLabel?, onPress? }`

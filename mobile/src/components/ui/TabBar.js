@@ -29,6 +29,7 @@ export default function TabBar({ available, current, onChoose }) {
 
   return (
     <View style={[styles.slot, { bottom }]}>
+      <View style={[styles.floor, { bottom: -bottom, backgroundColor: colors.page }]} />
       <View role="tablist" style={[styles.bar, surface]}>
         {TABS.filter(({ name }) => available.includes(name)).map(({ name, icon, disc }) => {
           const chosen = name === current;
@@ -80,6 +81,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // This hides what scrolls into the gap under the bar.
+  floor: { position: 'absolute', top: '50%', left: -spacing.lg, right: -spacing.lg },
   bar: {
     width: '100%',
     maxWidth: 528,
