@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AddSomeoneCard from '../components/family/AddSomeoneCard';
 import AlertsButton from '../components/alerts/AlertsButton';
@@ -24,10 +24,16 @@ import { t } from '../i18n';
 import { column, radius, spacing, TOUCH_TARGET } from '../theme';
 import { memberPin, memberStatus } from '../utils/memberStatus';
 
+const FIT_BUTTON_CORNER = { width: spacing.lg + TOUCH_TARGET, height: spacing.xxl + TOUCH_TARGET };
+// On a shorter screen, a note above the map would leave too little of it.
+const ROOMY_HEIGHT = 700;
+
 export default function MapScreen({ navigation }) {
   const { family, isGuardian } = useSession();
   const { members, places, me, loaded, stale } = useFamily();
   const safeTop = useSafeAreaInsets().top;
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const streetsNote = Platform.OS === 'web' && <NoStreetsBanner />;
   const now = useNow();
   const [insets, setInsets] = useState({ top: 0, bottom: 0 });
   const [fitKey, setFitKey] = useState(0);
@@ -56,6 +62,7 @@ export default function MapScreen({ navigation }) {
         focus={pins}
         fitKey={fitKey}
         insets={insets}
+        coveredCorner={FIT_BUTTON_CORNER}
         style={StyleSheet.absoluteFill}
       />
       <View
@@ -79,7 +86,7 @@ export default function MapScreen({ navigation }) {
           <PickupBanner />
           <RideBanner />
           <SharingBanners />
-          {Platform.OS === 'web' && <NoStreetsBanner />}
+          {isRoomy && streetsNote}
         </ScrollView>
       </View>
       <View style={styles.space}>
@@ -106,6 +113,7 @@ export default function MapScreen({ navigation }) {
             <MemberRow key={entry.member.id} isMe={entry.member === me} {...entry} />
           ))}
         </View>
+        {!isRoomy && streetsNote}
         {isGuardian && <OwnTrackingCard />}
       </MapPanel>
     </View>

@@ -31,6 +31,7 @@ const LOGO_HEIGHT = 28;
  *   the user moves it, and fits again when `fitKey` changes. With `onPick` it does not follow.
  * - `onPick(point, camera)` reports a tap. The camera's `metresPerPixel` says how exact it can be.
  * - `insets`: `{ top, bottom }`, the parts that the screen covers.
+ * - `coveredCorner`: `{ width, height }` at the lower right, which labels keep clear of.
  */
 export default function MapCanvas({ label, onPick, fitKey, insets: covered, style, ...content }) {
   const insets = { top: 0, bottom: 0, ...covered };

@@ -38,7 +38,7 @@ const KEEP_CLEAR = 8;
  * pin gets a `slot` for its whole tag, or for its avatar alone where the tag would cover something.
  * `camera` is `{ lat, lng, metresPerPixel, width, height }`, or null until the map has one.
  */
-export function arrangeLabels({ pins, places = [], markers = [] }, camera) {
+export function arrangeLabels({ pins, places = [], markers = [], coveredCorner }, camera) {
   if (!camera) {
     return {
       pins: pins.map((pin) => ({ ...pin, slot: TAG_SLOTS[0], zIndex: 1 })),
@@ -50,6 +50,13 @@ export function arrangeLabels({ pins, places = [], markers = [] }, camera) {
   const points = [...dots, ...markers.map((marker) => squareAt(marker, MARKER_SIZE, camera))];
   const names = arrangeNames(places, points, camera);
   const taken = [...points, ...names.map(({ box }) => box)];
+  if (coveredCorner) {
+    const [x, y] = [
+      (view.width - coveredCorner.width) / 2,
+      (view.height - coveredCorner.height) / 2,
+    ];
+    taken.push({ ...coveredCorner, x, y, weight: KEEP_CLEAR });
+  }
 
   const take = (dot, slot) => taken.push(boxAt(dot, slot)) && slot;
   const costAt = (dot) => (slot) => {

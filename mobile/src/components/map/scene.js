@@ -28,11 +28,12 @@ export function sceneOf(content, colors, camera) {
     color: colors.accent,
     outline: 1.5,
   }));
+  const places = circles.filter(({ name }) => name);
   const labelRoom = TAG.height + spacing.xl;
   const side = pins.length > 0 ? TAG.width / 2 + spacing.sm : spacing.xl;
 
   return {
-    ...arrangeLabels({ pins, markers, places: circles.filter(({ name }) => name) }, camera),
+    ...arrangeLabels({ pins, markers, places, coveredCorner: content.coveredCorner }, camera),
     discs: [...placeDiscs, ...accuracyDiscs],
     markers,
     lines: lines.filter(({ points }) => points.length > 1),
