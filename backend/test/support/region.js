@@ -1,8 +1,6 @@
 import { copyFile } from 'node:fs/promises';
 import { installCachedRegion } from '../../made-up-town/regionCache.js';
-import { fieldFile, needsFieldData } from './fieldData.js';
-
-export const SAMPLE_EXTRACT = !needsFieldData.skip && fieldFile('region/liechtenstein.osm.pbf');
+import { fieldFile } from './fieldData.js';
 
 export const VADUZ = { lat: 47.141, lng: 9.5215 };
 export const MALBUN = { lat: 47.1027, lng: 9.6083 };
