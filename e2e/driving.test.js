@@ -4,6 +4,7 @@ import { destination } from '@family/common/geo';
 import { createDemoFamily } from '../demo/family.js';
 import { browserForFile, eventually, stage } from './support/index.js';
 import { press, shown } from './support/steps.js';
+import { acknowledgeAlerts } from './support/alerts.js';
 
 const browser = await browserForFile();
 const seen = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
@@ -16,7 +17,7 @@ async function drivingDay(t) {
   const beyondHome = destination(demo.places.home, 9000, 80);
   await demo.omar.checkIn([beyondHome]);
   async function open(as, options) {
-    await as.post('/alerts/ack', { ids: (await as.get('/alerts')).alerts.map(({ id }) => id) });
+    await acknowledgeAlerts(as);
     return phone({ as, timezoneId: demo.carpool.timeZone, ...options });
   }
   return { ...demo, beyondHome, open };

@@ -3,8 +3,6 @@ import { stop, tap } from './stop.js';
 export default async function drivingStops({ dana, omar, mia, sam, alone, carpool }) {
   const { legs } = await dana.get('/agenda');
   const [underWay, ownDrive, uncovered] = legs.map(({ id }) => `rides/${id}`);
-  await omar.post('/alerts/ack', { ids: (await omar.get('/alerts')).alerts.map(({ id }) => id) });
-  omar.at = (await omar.sees(omar)).location;
   return {
     'carpools-empty': stop(alone, 'carpools', 'Create or join a carpool'),
     carpools: stop(dana, 'carpools', 'Needs driver'),
