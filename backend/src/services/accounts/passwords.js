@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 import { Refusal } from '../../errors.js';
 import { findAccount, lockAccount, updateAccount } from '../../models/accounts.js';
 import { deviceRemoved } from '../base/callers.js';
@@ -7,15 +8,18 @@ import { transact } from '../base/work.js';
 import { revokeDevices } from './devices.js';
 import { guessFromDevice } from './guesses.js';
 
+// Hashes take turns, so that a burst of sign-ins leaves the other cores to check-ins.
+const inTurn = pLimit(2);
+
 // Keyboards encode an accented letter in more than one way.
-export const hashPassword = (password) => hash(password.normalize('NFKC'));
+export const hashPassword = (password) => inTurn(() => hash(password.normalize('NFKC')));
 
 let decoyHash;
 
 /** With no hash to compare, as for an unknown email, it takes just as long to say no. */
 export async function matchesHash(passwordHash, password) {
   const against = passwordHash ?? (await (decoyHash ??= hashPassword(randomUUID())));
-  return verify(against, password.normalize('NFKC'));
+  return inTurn(() => verify(against, password.normalize('NFKC')));
 }
 
 function wrongPassword(field) {
