@@ -1,33 +1,21 @@
-import { useEffect, useState } from 'react';
-import { logFailure } from '../../api/logFailure';
-import { readStored, writeStored } from '../../api/storage';
+import { StyleSheet } from 'react-native';
+import { useAppearance } from '../../context/AppearanceContext';
 import { useHasStreets } from '../../hooks/useHasStreets';
 import { t } from '../../i18n';
-import Banner from '../ui/Banner';
+import { radius, spacing } from '../../theme';
+import Text from '../ui/Text';
 
-const SEEN_KEY = 'pref:noStreetsSeen';
-
-/** Explains the browser's blank map, until the reader says that they have seen it. */
+/** Explains the browser's blank map. It has no button, since banners that load later move it. */
 export default function NoStreetsBanner() {
-  const hasStreets = useHasStreets();
-  const [isSeen, setIsSeen] = useState(true);
-
-  useEffect(() => {
-    readStored(SEEN_KEY, false).then(setIsSeen, logFailure('read a preference'));
-  }, []);
-
-  function dismiss() {
-    setIsSeen(true);
-    writeStored(SEEN_KEY, true).catch(logFailure('save a preference'));
-  }
-
-  if (isSeen || hasStreets !== false) return null;
+  const { colors } = useAppearance();
+  if (useHasStreets() !== false) return null;
   return (
-    <Banner
-      tone="info"
-      icon="map-outline"
-      message={t('map.noStreets')}
-      action={{ label: t('map.noStreetsSeen'), onPress: dismiss }}
-    />
+    <Text variant="supporting" style={[styles.note, { backgroundColor: colors.card }]}>
+      {t('map.noStreets')}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.field },
+});

@@ -12,7 +12,6 @@ export default {
     notUpdating: 'Positions are not updating',
     noStreets:
       'This map has no streets yet. Whoever runs the server can add them with “npm run region”.',
-    noStreetsSeen: 'Hide this note',
     noKey: 'This build has no Google Maps key, so the map cannot be drawn. Everything else works.',
     cannotDraw: 'The map could not be drawn. Check your connection and reload the page.',
   },
