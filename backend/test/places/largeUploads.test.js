@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { MAX_POINTS_PER_DAY } from '@family/common/limits';
 import { DAY, MINUTE } from '@family/common/time';
 import { raiseAlerts } from '../../src/services/alerts/alerts.js';
-import { createGuardian, invite } from '../support/index.js';
+import { createGuardian, eventually, invite, postgresUrl } from '../support/index.js';
 import { alertsOf, ELSEWHERE, eventsOf, SCHOOL, startScene } from './scene.js';
 
 const { backend, clock, family } = await startScene({ env: { RATE_LIMIT_SCALE: '1' } });
@@ -114,31 +115,54 @@ test('a fresh alert does not wait behind a backlog that was never acknowledged',
   assert.deepEqual([alerts.length, alerts.at(-1).title], [50, 'Fresh']);
 });
 
-test('removing a member or their watcher during an upload never deadlocks', async (t) => {
-  const { dana } = await familyOnOneSpot();
-  // A deadlock is retried, so it shows only in the errors with which transactions end.
-  const failures = [];
-  const begin = backend.db.transaction.bind(backend.db);
-  t.mock.method(backend.db, 'transaction', () => ({
-    execute: (work) =>
-      begin()
-        .execute(work)
-        .catch((error) => {
-          failures.push(error.code);
-          throw error;
-        }),
-  }));
-  for (let round = 0; round < 12; round++) {
-    const lee = await invite(backend, dana, 'guardian', 'Lee');
-    await lee.post('/places', SCHOOL);
-    clock.advance(20 * MINUTE);
-    const uploader = round % 2 ? lee : dana;
-    await Promise.all([
-      uploader
-        .checkIn(visitsFrom(clock.now() - 19 * MINUTE, 2))
-        .catch((error) => assert.match(error.message, /NO_FAMILY/)),
-      dana.delete(`/members/${lee.id}`),
-    ]);
-  }
-  assert.ok(!failures.includes('40P01'));
-});
+const onPostgres = { skip: !postgresUrl && 'Only PostgreSQL locks rows.' };
+
+async function untilBlocking(pid) {
+  const blocked = sql`select 1 from pg_stat_activity where ${pid} = any(pg_blocking_pids(pid))`;
+  await eventually(async () => (await blocked.execute(backend.db)).rows.length > 0);
+}
+
+for (const removed of ['uploader', 'watcher']) {
+  test(
+    `removing the ${removed} in the middle of an upload does not deadlock`,
+    onPostgres,
+    async (t) => {
+      const dana = await createGuardian(backend);
+      const watcher = await invite(backend, dana, 'guardian', 'Lee');
+      const uploader = await invite(backend, dana, 'teen', 'Sam');
+      await watcher.post('/places', SCHOOL);
+      await uploader.checkIn([{ ...ELSEWHERE, recordedAt: clock.now() - 2 * DAY }]);
+      await backend.settled();
+
+      // The upload stops after its first query, which takes its lock, until the removal waits for it.
+      // A deadlock is retried, so it shows only in the errors with which transactions end.
+      const failures = [];
+      let removal;
+      const holdingBack = (pid) => ({
+        transformQuery: ({ node }) => node,
+        async transformResult({ result }) {
+          if (removal) return result;
+          removal = dana.delete(`/members/${{ uploader, watcher }[removed].id}`);
+          await untilBlocking(pid);
+          return result;
+        },
+      });
+      const begin = backend.db.transaction.bind(backend.db);
+      t.mock.method(backend.db, 'transaction', () => ({
+        execute: (work) =>
+          begin()
+            .execute(async (transaction) => {
+              const [{ pid }] = (await sql`select pg_backend_pid() as pid`.execute(transaction))
+                .rows;
+              return work(transaction.withPlugin(holdingBack(pid)));
+            })
+            .catch((error) => {
+              failures.push(error.message);
+              throw error;
+            }),
+      }));
+      await uploader.checkIn(visitsFrom(clock.now() - DAY, 1));
+      assert.deepEqual([await removal, failures], [{}, []]);
+    },
+  );
+}

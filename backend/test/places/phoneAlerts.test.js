@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '@family/common/time';
+import { noteHeardFrom } from '../../src/services/location/heardFrom.js';
 import { addLinkedChild, invite, linkDevice } from '../support/index.js';
 import { alertsOf, ELSEWHERE, SCHOOL, startScene } from './scene.js';
 
@@ -58,7 +59,7 @@ test("an hour's silence outside every place alerts once for each episode", async
   await wait(MINUTE);
   await wait(2 * HOUR);
   assert.deepEqual(await typesOf(dana), ['phone:silent']);
-  await mia.checkIn();
+  await noteHeardFrom(backend.ctx, (await dana.sees(mia)).deviceId);
   await wait(HOUR);
   assert.deepEqual(await typesOf(dana), Array(2).fill('phone:silent'));
 });
