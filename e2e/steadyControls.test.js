@@ -52,7 +52,7 @@ for (const viewport of [PHONE, ZOOMED_PHONE]) {
       if (!pages.has(as)) {
         const { page, context } = await phone({ as, at: as.at, viewport, reducedMotion: 'reduce' });
         await context.addInitScript(forgetSavedData);
-        // Live news may move things, so the socket is left unanswered.
+        // A live update is allowed to move things, so the socket is left unanswered.
         await context.routeWebSocket(/socket\.io/, () => {});
         pages.set(as, page);
       }

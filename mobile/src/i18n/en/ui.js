@@ -23,7 +23,6 @@ export default {
     save: 'Save',
     signOut: 'Sign out',
     unreachable: 'No connection',
-    you: 'You',
   },
   crash: {
     header: 'Something went wrong',
