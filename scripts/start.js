@@ -1,4 +1,3 @@
-import { prepare } from './install.js';
+import './setup.js';
 
-await prepare();
 await import('../backend/src/server.js');

@@ -1,0 +1,3 @@
+import { prepare } from './install.js';
+
+await prepare();
