@@ -21,6 +21,7 @@ const MISHAPS = {
   offline: (phone) => phone.setNetwork('offline'),
   silent: (phone) => phone.setNetwork('silent'),
   online: (phone) => phone.setNetwork('up'),
+  changeNetwork: (phone, pick) => phone.setNetworkType(pick % 2 ? 'wifi' : 'cellular'),
   loseReplies: (phone, pick) => (phone.repliesToLose = 1 + (pick % 3)),
   crashMidWrite: (phone, pick) => (phone.writesUntilCrash = 1 + (pick % 8)),
 };
@@ -134,7 +135,7 @@ for (const platform of ['ios', 'android']) {
   test(`${platform}: whatever happens, points are stored once, alerts show once and GPS keeps its lease`, () =>
     fc.assert(
       fc.asyncProperty(story, ({ seed, steps }) =>
-        playScene({ platform, seed, jobsEveryMs: 10 * SECOND }, (scene) =>
+        playScene({ platform, seed, jobsEveryMs: 2 * MINUTE }, (scene) =>
           play({ ...scene, startedAt: Date.now() + MINUTE }, steps),
         ),
       ),

@@ -14,7 +14,8 @@ async function driverWithOpenLeg({ world, guardian, platform }) {
     windowStart: toIso(seenFrom + 15 * MINUTE),
     windowEnd: toIso(seenFrom + 45 * MINUTE),
   });
-  const claim = () => world.finish(phone.process.app.queueClaim({ legId: leg.id }));
+  const claim = () =>
+    world.finish(phone.process.app.queueClaims([{ legId: leg.id, carpoolId: carpool.id }]));
   return { phone, leg, seenFrom, claim };
 }
 

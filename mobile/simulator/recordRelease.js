@@ -33,7 +33,9 @@ for (const phone of phones) {
   phone.journeys.goTo(SCHOOL);
 }
 const { app } = phones[0].process;
-await world.finish(app.queueClaim({ legId: leg.id, label: 'To the pool' }));
+await world.finish(
+  app.queueClaims([{ legId: leg.id, carpoolId: carpool.id, label: 'To the pool' }]),
+);
 await world.run(30 * MINUTE);
 await world.finish(app.setOwnPause(guardian.id, true));
 

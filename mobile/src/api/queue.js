@@ -25,7 +25,6 @@ onBeforeWipe(() => {
 
 /** Calls back whenever a claim or a request is added, answered, withdrawn or dismissed. */
 export const onQueueChanged = listeners.add;
-export const onClaimsChanged = onQueueChanged;
 
 export async function countQueued() {
   return (await storing.runExclusive(() => readItems())).length;
@@ -56,10 +55,6 @@ export function queueClaims(claims) {
       legIds.add(claim.legId);
     }
   });
-}
-
-export function queueClaim(claim) {
-  return queueClaims([claim]);
 }
 
 /** Takes back a pending claim. It may have reached the server unanswered, so a release follows. */

@@ -24,8 +24,8 @@ import { statusOf } from './engine/status';
 import { askToBeOpened } from './notifications';
 import { applyPlan, readAccess, sharesWhenClosed } from './os/adapter';
 
-// Holds the engine's state, keeps it on disk, and keeps the OS doing what the plan says. Nothing
-// here waits for the network or for a fix, so a lease can always end on time.
+// This holds the engine's state, keeps it on disk, and keeps the OS doing what the plan says.
+// Nothing here waits for the network or for a fix, so a lease can always end on time.
 
 const STATE_KEY = 'tracking:state';
 const STANDBY_KEY = 'pref:standby';
@@ -76,15 +76,21 @@ export function updateTracker(change = () => {}, { radioOn = false } = {}) {
       keepOpen: state.enabled && Boolean(applied?.reachable),
       paceMs: paceOf(state),
     });
-    if (applied)
-      await askToBeOpened(Boolean(applied.needsOpening)).catch(logFailure('ask to be opened'));
+    if (justOpened || applied?.needsOpening) {
+      await askToBeOpened(!justOpened).catch(logFailure('ask to be opened'));
+    }
     publishStatus({
       ...statusOf(state, now),
       standby,
       staysReachable: Boolean(applied?.staysReachable),
     });
 
-    const link = { hasQueued: await hasQueued(), connected: isSocketConnected(), radioOn };
+    const link = {
+      hasQueued: await hasQueued(),
+      connected: isSocketConnected(),
+      radioOn,
+      foreground,
+    };
     outlook = {
       plan,
       pollEveryMs: applied?.streaming ? undefined : intervalMs,
@@ -129,7 +135,7 @@ export async function readBattery() {
   return level >= 0 ? Math.round(level * 100) : null;
 }
 
-/** Null until the state has been read. The same object until something in it changes. */
+/** Returns null until the state has been read, and then the same object until it changes. */
 export function getTrackingStatus() {
   return status;
 }

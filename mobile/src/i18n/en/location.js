@@ -1,7 +1,6 @@
 export default {
   tracking: {
     alertChannel: 'Arrivals, pickups and carpools',
-    moreAlerts: { one: 'And 1 more in Alerts', other: 'And %{count} more in Alerts' },
     service: {
       title: 'Family Carpool is on',
       body: 'Open the app to see who can see you.',

@@ -5,11 +5,12 @@ import { openWindows } from './state';
 // The radio costs more than GPS, and stays on for 10 s after any use. So whatever can wait is sent
 // with the socket's next beat, which turns the radio on anyway.
 const LEASE_RENEWAL_MS = 30 * SECOND;
+const ON_SCREEN_WAIT_MS = 4 * MINUTE;
 const ROUTINE_WAIT_MS = { withNoSocket: 14 * MINUTE, withBeat: 25 * MINUTE, betweenBeats: HOUR };
 const FIRST_RETRY_MS = 10 * SECOND;
 const LONGEST_RETRY_MS = { attended: 30 * SECOND, unattended: 5 * MINUTE };
 
-/** When the next check-in is due. `link` is `{ hasQueued, connected, radioOn }`. */
+/** When the next check-in is due. `link` is `{ hasQueued, connected, radioOn, foreground }`. */
 export function nextCheckInAt(state, now, link) {
   if (!state.enabled) return Infinity;
   const wait = waitBetweenCheckIns(state, now, link);
@@ -27,12 +28,14 @@ export function noteFailedCheckIn(state, now, foreground) {
   state.failures += 1;
 }
 
-function waitBetweenCheckIns(state, now, { hasQueued, connected, radioOn }) {
+function waitBetweenCheckIns(state, now, { hasQueued, connected, radioOn, foreground }) {
   if (state.news > 0) return 0;
   // While a phone lingers after its last viewer, nobody is waiting for its fixes.
   const isWanted = state.reasons.length > 0 || openWindows(state, now).length > 0;
   if (isLive(state, now) && isWanted) return hasQueued ? 0 : LEASE_RENEWAL_MS;
-  if (connected && !radioOn) return ROUTINE_WAIT_MS.betweenBeats;
+  if (connected && !radioOn) {
+    return foreground && hasQueued ? ON_SCREEN_WAIT_MS : ROUTINE_WAIT_MS.betweenBeats;
+  }
   if (hasQueued && !state.burst) return 0;
   return connected ? ROUTINE_WAIT_MS.withBeat : ROUTINE_WAIT_MS.withNoSocket;
 }

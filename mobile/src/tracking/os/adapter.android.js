@@ -46,6 +46,7 @@ const LONGEST_TASK_MS = { withService: 3 * SECOND, bare: 14 * SECOND };
 // What this process has started: nothing yet (null), 'stopped', 'bare' or 'withService'.
 let resting = null;
 let appliedQuickOptions;
+let hasRunTask = false;
 
 export const sharesWhenClosed = true;
 export const hasStandby = false;
@@ -54,8 +55,16 @@ export function listen(handlers) {
   defineTasks(handlers, {
     locationTasks: [REST_TASK, QUICK_TASK],
     alarmTask: ALARM_TASK,
-    longestTaskMs: () => LONGEST_TASK_MS[resting] ?? LONGEST_TASK_MS.bare,
+    runTask,
   });
+}
+
+function runTask(start) {
+  hasRunTask = true;
+  let timer;
+  const limitMs = LONGEST_TASK_MS[resting] ?? LONGEST_TASK_MS.bare;
+  const limit = new Promise((resolve) => (timer = setTimeout(resolve, limitMs)));
+  return Promise.race([start(), limit]).finally(() => clearTimeout(timer));
 }
 
 export async function applyPlan(plan, { always, foreground, justOpened }) {
@@ -74,7 +83,9 @@ export async function applyPlan(plan, { always, foreground, justOpened }) {
   if (level !== 'blocked') await monitorRegions(restingSpot ? [...regions, restingSpot] : regions);
 
   const reachable = resting === 'withService';
-  return { streaming, reachable, staysReachable: reachable, needsOpening: resting === 'bare' };
+  // An app that is being opened also reads as in the background for a moment, but has run no task.
+  const needsOpening = resting === 'bare' && hasRunTask;
+  return { streaming, reachable, staysReachable: reachable, needsOpening };
 }
 
 export function openSettings(permission) {

@@ -53,7 +53,7 @@ export function readFix({ precise }) {
 }
 
 export async function applyPlan({ level }) {
-  const watching = level !== 'off' && level !== 'blocked';
+  const watching = !['off', 'blocked', 'listen'].includes(level);
   if (watching && watchId === null) {
     watchId = navigator.geolocation.watchPosition(
       (position) => handlers.onFixes([toFix(position)]),

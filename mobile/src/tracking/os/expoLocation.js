@@ -4,22 +4,21 @@ import * as TaskManager from 'expo-task-manager';
 import { logFailure } from '../../api/logFailure';
 import { readStored, writeStored } from '../../api/storage';
 
-// What the iOS and Android adapters have in common.
+// This is what the iOS and Android adapters have in common.
 
 const REGION_TASK = 'places';
 const REGIONS_KEY = 'tracking:regions';
 const GPS_ACCURACY_M = 15;
 
-/** Must run as the bundle loads: an event for a task that is not defined unregisters the task. */
+/** This must run as the bundle loads, because an event for an undefined task unregisters it. */
 export function defineTasks(
   { onFixes, onRegion, onChange },
-  { locationTasks, alarmTask, longestTaskMs },
+  { locationTasks, alarmTask, runTask = (start) => start() },
 ) {
   const define = (name, handle) =>
     TaskManager.defineTask(name, ({ data, error }) => {
       if (error) logFailure(`run the ${name} task`)(error);
-      const work = error ? onChange() : handle(data);
-      return longestTaskMs ? waitAtMost(longestTaskMs(), work) : work;
+      return runTask(() => (error ? onChange() : handle(data)));
     });
   if (alarmTask) define(alarmTask, onChange);
   for (const name of locationTasks) define(name, ({ locations }) => onFixes(locations.map(toFix)));
@@ -30,12 +29,6 @@ export function defineTasks(
     }),
   );
   addBatteryLevelListener(onChange);
-}
-
-function waitAtMost(ms, work) {
-  let timer;
-  const limit = new Promise((resolve) => (timer = setTimeout(resolve, ms)));
-  return Promise.race([work, limit]).finally(() => clearTimeout(timer));
 }
 
 export async function readAccess() {
