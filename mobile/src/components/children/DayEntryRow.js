@@ -1,4 +1,3 @@
-import { t } from '../../i18n';
 import { entryWords } from '../../utils/dayWords';
 import Row from '../ui/Row';
 
@@ -18,7 +17,6 @@ export default function DayEntryRow({ entry, isChosen, onPress }) {
       subtitle={subtitle}
       stripe={isChosen ? 'accent' : undefined}
       pill={number && { label: String(number), tone: 'accent' }}
-      accessibilityLabel={t(`childDay.${isChosen ? 'showAll' : 'showOne'}`, { title, subtitle })}
       onPress={kind === 'gap' ? undefined : onPress}
     />
   );

@@ -115,8 +115,6 @@ export default {
     onlyRough: 'Only rough positions',
     hours: '%{hours} h',
     minutes: '%{minutes} min',
-    showOne: '%{title}, %{subtitle}. Show on the map',
-    showAll: '%{title}, %{subtitle}. Show the whole day',
     note: 'A still phone rests and sends little, so gaps are usual. Nothing is known about a gap, and a dashed line only joins two positions.',
     allPoints: { one: 'Show the 1 position', other: 'Show all %{count} positions' },
   },
