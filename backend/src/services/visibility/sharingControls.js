@@ -20,10 +20,15 @@ export function changeViewer(ctx, caller, viewerId, { memberId = caller.memberId
   });
 }
 
+export function setPaused(ctx, caller, memberId, request) {
+  return transact(ctx, async (ctx) =>
+    applyPause(ctx, await selfOrOwnChild(ctx, caller, memberId), request),
+  );
+}
+
 /** `at` is when the member asked, which is earlier than now if their phone was offline. */
-export function setPaused(ctx, caller, memberId, { paused, at }) {
+export function applyPause(ctx, member, { paused, at }) {
   return transact(ctx, async (ctx) => {
-    const member = await selfOrOwnChild(ctx, caller, memberId);
     const [state] = await lockStates(ctx.db, [member.id]);
     if (!state) throw notFound();
     const pauses = changePauses(JSON.parse(state.pauses), { paused, at }, ctx.clock.now());
