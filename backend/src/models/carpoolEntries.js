@@ -1,3 +1,5 @@
+import { MAX_LEGS_PER_CARPOOL } from '@family/common/limits';
+
 // A carpool's list is made of entries. An entry is an event with its legs, or a leg with no event.
 
 /** For each filter, the condition that one of an entry's legs has to meet. */
@@ -33,28 +35,41 @@ export async function listEntries(db, carpoolId, { limit, after, past, endingAft
   const isComing = (eb) => eb('legs.windowEnd', '>', endingAfter);
   const isShown = (eb) => FILTERS[filter.show](eb, filter);
 
-  const page = (table, time, anyLeg) =>
-    db
-      .selectFrom(table)
-      .select(['id', `${time} as at`])
+  const page = (rows, table, time, anyLeg) => {
+    // With a limit of its own, the list is put in order first and then tested only until the page
+    // is full, even by a PostgreSQL that has not yet counted a season that was just imported.
+    const inOrder = rows
+      .selectAll()
       .where('carpoolId', '=', carpoolId)
       .$if(Boolean(after), (query) =>
         query.where((eb) => eb(eb.refTuple(time, 'id'), follows, eb.tuple(after.at, after.id))),
       )
-      .where((eb) => (past ? eb.not(anyLeg(eb, isComing)) : anyLeg(eb, isComing)))
+      .orderBy(time, order)
+      .orderBy('id', order)
+      .limit(MAX_LEGS_PER_CARPOOL);
+    return db
+      .selectFrom(inOrder.as(table))
+      .select(['id', `${time} as at`])
       .$if(Boolean(filter), (query) => query.where((eb) => anyLeg(eb, isShown)))
+      .where((eb) => (past ? eb.not(anyLeg(eb, isComing)) : anyLeg(eb, isComing)))
       .orderBy(time, order)
       .orderBy('id', order)
       .limit(limit);
+  };
 
-  const events = page('events', 'start', (eb, condition) =>
+  const events = page(db.selectFrom('events'), 'events', 'start', (eb, condition) =>
     hasRow(eb, eb.selectFrom('legs').whereRef('eventId', '=', 'events.id').where(condition)),
   );
-  const loneLegs = page('legs', 'windowStart', (eb, condition) => condition(eb));
+  const loneLegs = page(
+    db.selectFrom('legs').where('eventId', 'is', null),
+    'legs',
+    'windowStart',
+    (eb, condition) => condition(eb),
+  );
   return db
     .selectFrom(events.as('eventPage'))
     .selectAll()
-    .unionAll(db.selectFrom(loneLegs.where('eventId', 'is', null).as('legPage')).selectAll())
+    .unionAll(db.selectFrom(loneLegs.as('legPage')).selectAll())
     .orderBy('at', order)
     .orderBy('id', order)
     .limit(limit)

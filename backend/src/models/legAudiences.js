@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { idsIn } from './dialect.js';
+import { idsIn, isPostgres } from './dialect.js';
 
 const FEW_MEMBERS = 5;
 
@@ -33,5 +33,24 @@ export function listSeats(db, legIds, memberIds) {
     .select(['legId', 'riderMemberId'])
     .where('legId', 'in', idsIn(db, JSON.stringify(legIds)))
     .where(rider, 'in', idsIn(db, JSON.stringify(memberIds)))
+    .execute();
+}
+
+/** The riders of these legs, with their names and marks. */
+export function listRidersOfLegs(db, legIds) {
+  // Until PostgreSQL has counted a new season, it reads every seat for any other form of this query.
+  const isOnThem = isPostgres(db)
+    ? sql`"legId" = any(array${idsIn(db, JSON.stringify(legIds))})`
+    : sql`"legId" in ${idsIn(db, JSON.stringify(legIds))}`;
+  return db
+    .with(
+      (table) => table('seats').materialized(),
+      (db) => db.selectFrom('legRiders').selectAll().where(isOnThem),
+    )
+    .selectFrom('seats')
+    .innerJoin('members', 'members.id', 'seats.riderMemberId')
+    .innerJoin('families', 'families.id', 'members.familyId')
+    .select(['legId', 'riderMemberId', 'mark', 'markedAt'])
+    .select(['displayName', 'familyId', 'families.name as familyName'])
     .execute();
 }

@@ -23,13 +23,12 @@ export async function describeCarpool(ctx, caller, carpoolId, query) {
   const isPaged = ['limit', 'after', 'show', 'past', 'ids'].some((name) => query[name]);
   const endingAfter = query.endingAfter ?? (isPaged ? ctx.clock.now() : undefined);
   const read = query.ids ? readNamed : isPaged ? readPage : readWhole;
-  return {
-    carpool: await detailedView(ctx, caller, carpool),
-    hasEarlierLegs:
-      endingAfter !== undefined && (await hasLegsEndedBy(ctx.db, carpoolId, endingAfter)),
-    next: null,
-    ...(await read(ctx, caller, carpool, { ...query, endingAfter })),
-  };
+  const [view, hasEarlierLegs, entries] = await Promise.all([
+    detailedView(ctx, caller, carpool),
+    endingAfter !== undefined && hasLegsEndedBy(ctx.db, carpoolId, endingAfter),
+    read(ctx, caller, carpool, { ...query, endingAfter }),
+  ]);
+  return { carpool: view, hasEarlierLegs, next: null, ...entries };
 }
 
 async function detailedView(ctx, caller, carpool) {

@@ -1,8 +1,9 @@
 import { legStateAt } from '@family/common/legs';
 import { toIso } from '@family/common/time';
 import { listJoinedFamilies } from '../../models/carpools.js';
+import { listRidersOfLegs } from '../../models/legAudiences.js';
 import { listLegs } from '../../models/legs.js';
-import { listRiders, listStandingRiders } from '../../models/riders.js';
+import { listStandingRiders } from '../../models/riders.js';
 import { groupBy, indexBy } from '../base/groupBy.js';
 import { locationView } from '../base/views.js';
 import { firstName, riderViews } from '../driving/riderViews.js';
@@ -51,7 +52,13 @@ export function eventView(carpool, event) {
 export async function legViews(ctx, caller, match) {
   const now = ctx.clock.now();
   const legs = await listLegs(ctx.db, match);
-  const riders = groupBy(await listRiders(ctx.db, match), 'legId');
+  const riders = groupBy(
+    await listRidersOfLegs(
+      ctx.db,
+      legs.map(({ id }) => id),
+    ),
+    'legId',
+  );
   const liveIds = legs.filter((leg) => legStateAt(leg, now) === 'live').map((leg) => leg.id);
   const viewers = liveIds.length > 0 ? await legViewers(ctx, liveIds) : [];
   const seen = indexBy(
