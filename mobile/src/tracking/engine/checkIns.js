@@ -6,7 +6,11 @@ import { openWindows } from './state';
 // with the socket's next beat, which turns the radio on anyway.
 const LEASE_RENEWAL_MS = 30 * SECOND;
 const ON_SCREEN_WAIT_MS = 4 * MINUTE;
-const ROUTINE_WAIT_MS = { withNoSocket: 14 * MINUTE, withBeat: 25 * MINUTE, betweenBeats: HOUR };
+const ROUTINE_WAIT_MS = {
+  withNoSocket: 14 * MINUTE,
+  withBeat: 55 * MINUTE,
+  betweenBeats: 1.5 * HOUR,
+};
 const FIRST_RETRY_MS = 10 * SECOND;
 const LONGEST_RETRY_MS = { attended: 30 * SECOND, unattended: 5 * MINUTE };
 

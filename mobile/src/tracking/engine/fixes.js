@@ -43,9 +43,11 @@ export function noteRegion(state, { placeId, inside }, now) {
   if (placeId === RESTING_SPOT_ID && !inside) state.settleAt ??= now + SETTLE_MS;
   const known = state.places.some((place) => place.id === placeId);
   if (!isCapturing(state) || !known || inside === Boolean(state.visits[placeId]?.inside)) return;
+  if (!state.hadFalseAlarm) return startBurst(state, now);
   // A phone lying near an edge flaps across it, so after one false alarm a cheap fix goes first.
-  if (state.hadFalseAlarm) state.lookAt = now;
-  else startBurst(state, now);
+  // That fix may be too poor to show an arrival, so another follows.
+  state.lookAt = now;
+  if (inside) state.settleAt = now + SECOND_LOOK_MS;
 }
 
 /** Ends a burst that has run out of time. */
@@ -106,12 +108,19 @@ function isWorthKeeping(state, fix, now) {
   // could fake an arrival.
   if (isBeyondNoise(lastFix, fix)) return true;
   if (isUsableFix(fix) && (!isUsableFix(lastFix) || isUnconfirmed(state.visits))) return true;
+  if (isUsableFix(fix) && liesInNewPlace(state, fix)) return true;
   return elapsed >= STILL_FIX_MS && isUsableFix(fix) && !wouldCross(state, fix);
 }
 
 // A third of fixes are further off than their accuracy says, and for a poor fix that is a long way.
 function isBeyondNoise(from, to) {
   return sureDistanceM(from, to) > (isUsableFix(to) ? NOISE_MARGIN_M : to.accuracyM);
+}
+
+function liesInNewPlace({ places, visits }, fix) {
+  return places.some(
+    (place) => !visits[place.id]?.inside && distanceM(fix, place) <= place.radiusM,
+  );
 }
 
 function isUnconfirmed(visits) {

@@ -45,7 +45,7 @@ export function initialState() {
     settleAt: null,
     owesFix: false,
 
-    // `news` counts the things that the server should hear at once.
+    // `news` counts the things that the server should hear at once. Phones have saved that name.
     news: 0,
     checkedInAt: 0,
     failures: 0,
