@@ -70,6 +70,7 @@ for (const format of FORMATS) {
       await assertQueueArrived(world, phone, saved[index]);
 
     const [parent, child] = phones;
+    await world.finish(parent.process.app.setOwnPause(saved[0].memberId, false));
     phones.forEach((phone) => phone.close());
     await world.run(child.journeys.goTo(HOME) + 5 * MINUTE);
     assert.deepEqual(

@@ -1,6 +1,6 @@
 /** @jest-environment ./test/support/withBackend.mjs */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
@@ -16,7 +16,8 @@ const NEVER_ASKED = {
 
 const ownMap = tour['map-empty'];
 const ownSettings = { ...ownMap, path: tour.settings.path };
-const tap = async (text) => fireEventAsync.press(await screen.findByText(text));
+// A tap does not wait for its handler, which may itself be waiting for a dialog's answer.
+const tap = async (text) => void fireEvent.press(await screen.findByText(text));
 const setNotificationAccess = (answer) =>
   Notifications.getPermissionsAsync.mockResolvedValue(answer);
 
