@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@family/common/time';
 import { threadFor } from './thread.js';
-import { createTurns } from './turns.js';
+import { createQueues } from '../../queues.js';
 
 const DEADLINE_NS = 3_000_000_000n;
 const UPGRADE_WAIT_MS = 5 * SECOND;
@@ -12,7 +12,7 @@ export async function openAddresses(files, log) {
   if (!existsSync(files.search) && !existsSync(files.firstAddresses)) return null;
   const thread = threadFor('./search/worker.js', files, { idleTimeout: Infinity });
   const upgrader = threadFor('./build/upgradeWorker.js', files, { idleTimeout: 0 });
-  const inTurn = createTurns();
+  const inTurn = createQueues();
   let isReady = false;
 
   async function getReady() {

@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import { threadFor } from './thread.js';
-import { createTurns } from './turns.js';
+import { createQueues } from '../../queues.js';
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 
@@ -13,7 +13,7 @@ export function openTiles(files, roads) {
   if (!thread && !roads) return null;
   // A region from release 1.0 has no shapes, so the routing engine draws its roads, without names.
   const cut = async (zxy) => thread?.run(zxy) ?? promisify(gzip)(await roads.roadTile(zxy));
-  const inTurn = createTurns();
+  const inTurn = createQueues();
   const cache = new LRUCache({
     max: 10_000,
     maxSize: CACHE_BYTES,

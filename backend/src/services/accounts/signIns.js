@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { DAY, MINUTE } from '@family/common/time';
 import { Refusal } from '../../errors.js';
 import {
@@ -92,7 +92,7 @@ export async function retireSignIns(ctx) {
   const now = ctx.clock.now();
   for (const { id } of await listIdleSignIns(ctx.db, now - SIGN_IN_IDLE_MS)) {
     await revokeDevices(ctx, { id });
-    await nextTurn();
+    await letOthersRun();
   }
   const ids = endedSignInIds(ctx.db, now - DAY);
   await inChunks((limit) => deleteSomeDeliveries(ctx.db, ids, limit));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MAX_ALERTS_PER_PAGE, RETENTION_MS } from '@family/common/limits';
 import { toIso } from '@family/common/time';
 import {
@@ -75,7 +75,7 @@ async function* readableAlerts(ctx, memberId, { last, limit }) {
     yield* rows.filter(({ hidden }) => !hidden);
     if (rows.length < limit) return;
     last = rows.at(-1);
-    await nextTurn();
+    await letOthersRun();
   }
 }
 

@@ -1,10 +1,10 @@
-import pLimit from 'p-limit';
 import { insidePlaceIds } from '@family/common/arrivals';
 import { toIso } from '@family/common/time';
 import { conflict } from '../../errors.js';
 import { updateMember } from '../../models/members.js';
 import { insertPoints } from '../../models/points.js';
 import { lockStatesOfDevices, saveStates } from '../../models/trackingStates.js';
+import { createQueues } from '../../queues.js';
 import { mayTakeSharing } from '../accounts/devices.js';
 import { acknowledgeAlerts, undeliveredAlerts } from '../alerts/alerts.js';
 import { requestCheckIn, tellFamilyChanged } from '../base/announcements.js';
@@ -24,7 +24,7 @@ const POINTS_PER_BATCH = 2000;
 /** Gives `checkIn(upload)`. Uploads that arrive together share a few queries and one commit. */
 export function createCheckIns(ctx) {
   const placesOf = createPlaceCache();
-  const turnsByDevice = new Map();
+  const inTurn = createQueues();
   let announcing;
 
   async function takeUploads(uploads) {
@@ -53,15 +53,7 @@ export function createCheckIns(ctx) {
   }
 
   // A device's uploads take turns, so that a later one cannot overtake the slices of an earlier.
-  return (upload) => {
-    const turns = turnsByDevice.get(upload.deviceId) ?? { take: pLimit(1), waiting: 0 };
-    turnsByDevice.set(upload.deviceId, turns);
-    turns.waiting += 1;
-    return turns.take(takeInSlices, upload).finally(() => {
-      turns.waiting -= 1;
-      if (turns.waiting === 0) turnsByDevice.delete(upload.deviceId);
-    });
-  };
+  return (upload) => inTurn(upload.deviceId, () => takeInSlices(upload));
 }
 
 // The batch found no member for whom this device may share, and this works out why.

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isUsableFix, suggestsInside } from '@family/common/arrivals';
 import { LOW_BATTERY_PCT } from '@family/common/phoneHealth';
 import { HOUR } from '@family/common/time';
@@ -81,7 +81,7 @@ export async function reportSilentPhones(ctx) {
       if (!(await markSilenceJudged(ctx.db, state)) || !keptFix(state, now)) return;
       if (!(await wasLastAtPlace(ctx, state))) await raisePhoneAlert(ctx, state, 'silent');
     });
-    await nextTurn();
+    await letOthersRun();
   }
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { nextReleaseAt, releaseHeldEvents } from '@family/common/arrivals';
 import { MINUTE, SECOND } from '@family/common/time';
 import { insertPlaceEvents } from '../../models/placeEvents.js';
@@ -64,7 +64,7 @@ export async function releaseDueEvents(ctx) {
     let isDone = false;
     while (!isDone) {
       isDone = await transact(ctx, (ctx) => releaseSlice(ctx, memberId));
-      await nextTurn();
+      await letOthersRun();
     }
   }
 }

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { RECENT_ARRIVALS_MS } from '@family/common/limits';
 import { forbidden } from '../../errors.js';
 import { listPlaceEventPage } from '../../models/placeEvents.js';
@@ -20,7 +20,7 @@ export async function* placeEventPages(ctx, filter) {
     const visible = rows.filter(({ hidden }) => !hidden);
     if (visible.length > 0) yield visible;
     last = rows[EVENTS_PER_PAGE - 1];
-    if (last) await nextTurn();
+    if (last) await letOthersRun();
   } while (last);
 }
 
