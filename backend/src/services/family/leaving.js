@@ -19,6 +19,7 @@ import {
 } from '../upkeep/erasure.js';
 import { endPickupsOf } from '../pickups/pickupProgress.js';
 import { afterCommit } from '../base/work.js';
+import { applyPause } from '../visibility/sharingControls.js';
 import { alertAccountDeleted, alertRemoved } from './memberAlerts.js';
 
 // Leaving, being removed and being deleted all erase the Member and everything about them.
@@ -134,6 +135,13 @@ async function eraseHistory(ctx, members) {
   for (const { id, role } of members) {
     if (role === 'child') await revokeDevices(ctx, { memberId: id });
   }
+  const unfinished = await deleteSomeHistory(ctx, members);
+  // A deletion that needs more steps hides the pins now, and lets no new point in.
+  if (unfinished) for (const member of members) await applyPause(ctx, member, { paused: true });
+  return unfinished;
+}
+
+async function deleteSomeHistory(ctx, members) {
   const ids = idsOf(members);
   const devices = (...statuses) => deviceIdsOf(ctx.db, ids, statuses);
   // Deliveries go first, or each alert in a chunk would take one for every device along.
