@@ -9,16 +9,21 @@ import { joinedCarpool } from './carpoolAccess.js';
 import { carpoolView, eventView, legViews } from './carpoolViews.js';
 import { firstUnknownLocation } from './destinations.js';
 
-const ROWS_PER_PART = 50;
-const oneAtATime = pLimit(1);
+const ROWS_PER_PART = 20;
+
+// Every open app asks at once after a change. Reading two at a time, each in a new turn of the event
+// loop, leaves both time and database connections for check-ins.
+const twoAtATime = pLimit(2);
 
 /**
  * A carpool with some of its events and legs: a page when the query asks for one, the entries
  * that it names in `ids`, or else all of them, in parts.
  */
-export async function describeCarpool(ctx, caller, carpoolId, query) {
-  // Every open app asks at once after a change, so other requests get a turn between any two.
-  await oneAtATime(setImmediate);
+export function describeCarpool(ctx, caller, carpoolId, query) {
+  return twoAtATime(() => setImmediate().then(() => readCarpool(ctx, caller, carpoolId, query)));
+}
+
+async function readCarpool(ctx, caller, carpoolId, query) {
   const carpool = await joinedCarpool(ctx, caller, carpoolId);
   const isPaged = ['limit', 'after', 'show', 'past', 'ids'].some((name) => query[name]);
   const endingAfter = query.endingAfter ?? (isPaged ? ctx.clock.now() : undefined);
