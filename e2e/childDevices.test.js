@@ -22,6 +22,9 @@ const SCHOOL = { lat: 47.165, lng: 9.509 };
 const folder = await mkdtemp(join(tmpdir(), 'family-camera-'));
 const video = join(folder, 'camera.y4m');
 const browser = await browserForFile({ args: fakeCameraArgs(video) });
+const refusingBrowser = await browserForFile({
+  args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream=deny'],
+});
 after(() => rm(folder, { recursive: true }));
 
 async function withFamily(t, addChild = addLinkedChild) {
@@ -110,7 +113,7 @@ test('acceptance check 6: a child who arrives at school raises one notification'
 });
 
 test('a camera that is refused leaves the pasted link', async (t) => {
-  const { phone } = await stage(t, browser);
+  const { phone } = await stage(t, refusingBrowser);
   const { page } = await phone({ path: 'link', permissions: ['geolocation'] });
   await page.getByText('The camera is not allowed.').waitFor();
   await page.getByLabel('Or paste the link').waitFor();

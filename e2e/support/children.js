@@ -23,6 +23,8 @@ export async function submitCard(popup, cardNumber) {
 
 /** Chromium's flags for a camera that sees the video in `file`. */
 export const fakeCameraArgs = (file) => [
+  // The headless shell has no camera prompt, and gives no camera unless one is faked.
+  '--use-fake-ui-for-media-stream',
   '--use-fake-device-for-media-stream',
   `--use-file-for-fake-video-capture=${file}`,
 ];

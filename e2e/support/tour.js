@@ -72,6 +72,7 @@ export async function createTour(backend) {
     person.timezoneId = carpool.timeZone;
     person.at = (await person.sees(person)).location;
   }
+  keepReporting(backend, [lee, omar]);
   const today = new URLSearchParams({ from: toIso(now - DAY), until: toIso(now + MINUTE) });
   const scene = {
     backend,
@@ -93,6 +94,13 @@ export async function createTour(backend) {
   const tour = {};
   for (const stopsOf of SUBJECTS) Object.assign(tour, await stopsOf(scene));
   return tour;
+}
+
+/** An ETA needs a driver's fix under 2 minutes old, and a tour can take longer than that. */
+function keepReporting(backend, drivers) {
+  const report = (driver) => driver.checkIn([{ ...driver.at, recordedAt: backend.clock.now() }]);
+  const timer = setInterval(() => Promise.allSettled(drivers.map(report)), MINUTE);
+  backend.sockets.push({ close: () => clearInterval(timer) });
 }
 
 /** Opens each stop in turn and calls `look(page, name)`. `openPhone(options)` gives a phone. */
