@@ -9,6 +9,7 @@ import {
   createCarpool,
   createGuardian,
   createStorage,
+  eventually,
   spawnServer,
 } from './support/index.js';
 
@@ -58,7 +59,10 @@ test('twenty kill -9s under load lose no acknowledged point or claim, and repeat
   }
 
   for (const delayMs of fc.sample(fc.integer({ min: 60, max: 200 }), { seed: 9, numRuns: KILLS })) {
+    const before = senders.map(({ done }) => done);
     const load = Promise.all([...senders, claimer].map(keepSending));
+    // The delay starts once the load is flowing, however slowly a busy machine warms up.
+    await eventually(() => senders.every(({ done }, index) => done > before[index]));
     await sleep(delayMs);
     await server.stop('SIGKILL');
     await load;
@@ -67,7 +71,9 @@ test('twenty kill -9s under load lose no acknowledged point or claim, and repeat
   }
 
   for (const sender of senders) await sender.send(sender.done++);
-  const { alerts } = await dana.get('/alerts');
+  const pages = [await dana.get('/alerts')];
+  while (pages.at(-1).next) pages.push(await dana.get(`/alerts?before=${pages.at(-1).next}`));
+  const alerts = pages.flatMap((page) => page.alerts);
   for (const [index, { done }] of senders.entries()) {
     const { id } = children[index];
     const { points, events } = await dana.get(`/members/${id}/export`);

@@ -78,7 +78,7 @@ test('a leg is saved with the date and times from the phone’s pickers', async 
   );
   await tap('Save');
 
-  await screen.findAllByText(/To Pool:/);
+  await screen.findAllByText(/To your stop:/);
   // The picked clock time is read in the carpool's zone, whatever the phone's.
   const { carpool, legs } = await dana.get(`/${tour.carpool.path}`);
   const { windowStart, windowEnd } = legs.at(-1);
