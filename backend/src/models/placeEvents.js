@@ -47,13 +47,3 @@ export function listPlaceEventPage(
     .orderBy('event.id', direction)
     .execute();
 }
-
-export async function countPlaceEvents(db, memberId, since) {
-  const { count } = await db
-    .selectFrom('placeEvents')
-    .select((eb) => eb.fn.countAll().as('count'))
-    .where('memberId', '=', memberId)
-    .where('at', '>', since)
-    .executeTakeFirst();
-  return count;
-}

@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { idsIn } from './dialect.js';
 import { insertAll, keepingExisting } from './inserts.js';
-import { legMatches } from './legs.js';
 
 export function insertLegRiders(db, rows) {
   return insertAll(db, 'legRiders', rows, keepingExisting);
@@ -25,19 +24,6 @@ export async function deleteStandingRiders(db, carpoolId, memberIds) {
     .deleteFrom('standingRiders')
     .where('carpoolId', '=', carpoolId)
     .where('riderMemberId', 'in', memberIds)
-    .execute();
-}
-
-/** The riders of the legs that `match`. */
-export function listRiders(db, match) {
-  return db
-    .selectFrom('legs')
-    .innerJoin('legRiders', 'legRiders.legId', 'legs.id')
-    .innerJoin('members', 'members.id', 'legRiders.riderMemberId')
-    .innerJoin('families', 'families.id', 'members.familyId')
-    .select(['legId', 'riderMemberId', 'mark', 'markedAt'])
-    .select(['displayName', 'familyId', 'families.name as familyName'])
-    .where(legMatches(match))
     .execute();
 }
 

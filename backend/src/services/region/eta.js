@@ -12,11 +12,6 @@ export async function estimateEta(ctx, from, to) {
   return { etaSec: roadSec, approximate: false };
 }
 
-/** The driving time from each point to the next. */
-export function estimateHops(ctx, points) {
-  return Promise.all(points.slice(1).map((to, index) => estimateEta(ctx, points[index], to)));
-}
-
 /** A table of driving times: `sec[i][j]` is from source i to target j. */
 export async function estimateTimes(ctx, sources, targets = sources) {
   const byRoad = await askRoads(ctx, (signal) => ctx.region.routeTable(sources, targets, signal));

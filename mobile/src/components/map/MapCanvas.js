@@ -16,7 +16,7 @@ import { PATH_WIDTH, sceneOf } from './scene';
 import { useAutoFit } from './useAutoFit';
 
 const CENTRED = { x: 0.5, y: 0.5 };
-// The provider's logo has to stay in sight, and sits in the corner below the scale.
+// The provider's logo has to stay visible, and sits in the corner below the scale.
 const LOGO_HEIGHT = 28;
 
 /**
