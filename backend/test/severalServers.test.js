@@ -200,6 +200,7 @@ test('scheduled jobs that run on two servers do their work once', onPostgres, as
     (await person.get('/alerts')).alerts.map(({ data }) => data.type).sort();
   assert.deepEqual(await types(dana), [
     'member:joined',
+    'pickup:expired',
     'place:arrive',
     'place:arrive',
     'place:leave',
