@@ -28,18 +28,18 @@ export function listEvents(db, { ids, ...match }) {
     .execute();
 }
 
-/** The location of each event that has no point and is neither over nor cancelled, soonest first. */
-export async function listLocationsWithNoPoint(db, carpoolId, now) {
-  const rows = await db
+/** Counts by `location` the `events` that have no point and are still to come, soonest first. */
+export function listLocationsWithNoPoint(db, carpoolId, now) {
+  return db
     .selectFrom('events')
-    .select('location')
+    .select(({ fn }) => ['location', fn.countAll().as('events')])
     .where('carpoolId', '=', carpoolId)
     .where('lat', 'is', null)
     .where('cancelledAt', 'is', null)
     .where('end', '>', now)
-    .orderBy('start')
+    .groupBy('location')
+    .orderBy(({ fn }) => fn.min('start'))
     .execute();
-  return rows.map(({ location }) => location);
 }
 
 /** Erases the points that were copied from a family's places, and gives their carpools' ids. */

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isLostRace } from '../../models/dialect.js';
 
 // A service is a function whose first argument, `ctx`, holds the app's parts (see app.js).
@@ -37,6 +38,9 @@ export async function afterCommit(ctx, effect) {
     ctx.log.error({ err: error }, 'A change was saved but not announced');
   }
 }
+
+/** Pauses long work for a check-in, which takes several turns of the event loop. */
+export const letCheckInsThrough = () => sleep(1);
 
 /** Work that no caller waits for. Its failures are logged, and shutting down waits for it. */
 export function createBackground(log) {

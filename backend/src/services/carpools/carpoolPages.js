@@ -1,18 +1,18 @@
-import { setImmediate } from 'node:timers/promises';
 import { USUAL_ENTRIES_PER_PAGE } from '@family/common/carpoolInputs';
 import pLimit from 'p-limit';
 import { listEntries, listLegsOfEntries } from '../../models/carpoolEntries.js';
 import { listEvents } from '../../models/events.js';
 import { countDrivesByFamily, hasLegsEndedBy, listLegIds } from '../../models/legs.js';
 import { listMembers } from '../../models/members.js';
+import { letCheckInsThrough } from '../base/work.js';
 import { joinedCarpool } from './carpoolAccess.js';
 import { carpoolView, eventView, legViews } from './carpoolViews.js';
 import { firstUnknownLocation } from './destinations.js';
 
 const ROWS_PER_PART = 20;
 
-// Every open app asks at once after a change. Reading two at a time, each in a new turn of the event
-// loop, leaves both time and database connections for check-ins.
+// Every open app asks at once after a change. Reading two at a time, each after a pause,
+// leaves both time and database connections for check-ins.
 const twoAtATime = pLimit(2);
 
 /**
@@ -20,7 +20,9 @@ const twoAtATime = pLimit(2);
  * that it names in `ids`, or else all of them, in parts.
  */
 export function describeCarpool(ctx, caller, carpoolId, query) {
-  return twoAtATime(() => setImmediate().then(() => readCarpool(ctx, caller, carpoolId, query)));
+  return twoAtATime(() =>
+    letCheckInsThrough().then(() => readCarpool(ctx, caller, carpoolId, query)),
+  );
 }
 
 async function readCarpool(ctx, caller, carpoolId, query) {

@@ -83,17 +83,18 @@ async function earlierAnswers(ctx, carpool) {
 /** The soonest location that the organizer has to be asked about, or null. */
 export async function firstUnknownLocation(ctx, carpool) {
   const locations = await listLocationsWithNoPoint(ctx.db, carpool.id, ctx.clock.now());
-  return [...new Set(locations)].find((location) => needsOwnPoint(carpool, location)) ?? null;
+  return locations.find(({ location }) => needsOwnPoint(carpool, location))?.location ?? null;
 }
 
 /** The distinct locations of coming events that have no destination, the soonest first. */
 export async function listUnknownLocations(ctx, caller, carpoolId) {
   const carpool = await organizedCarpool(ctx, caller, carpoolId);
   const unknown = new Map();
-  for (const location of await listLocationsWithNoPoint(ctx.db, carpoolId, ctx.clock.now())) {
+  const locations = await listLocationsWithNoPoint(ctx.db, carpoolId, ctx.clock.now());
+  for (const { location, events } of locations) {
     const key = wordsOf(location);
-    if (unknown.has(key)) unknown.get(key).events += 1;
-    else if (needsOwnPoint(carpool, location)) unknown.set(key, { location, events: 1 });
+    if (unknown.has(key)) unknown.get(key).events += events;
+    else if (needsOwnPoint(carpool, location)) unknown.set(key, { location, events });
   }
   return {
     count: unknown.size,

@@ -1,8 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import { lockCarpool } from '../../models/carpools.js';
 import { listCarpoolsAwaitingRiders, takeLegsAwaitingRiders } from '../../models/legs.js';
 import { insertLegRiders, listStandingRiders } from '../../models/riders.js';
-import { afterCommit, transact } from '../base/work.js';
+import { afterCommit, letCheckInsThrough, transact } from '../base/work.js';
 import { tellCarpoolChanged } from './carpoolAccess.js';
 
 // A season's legs times its standing riders can be more rows than one transaction may write while
@@ -26,7 +25,7 @@ function seatSome(ctx, carpoolId) {
 }
 
 async function seatTheRest(ctx, carpoolId) {
-  do await setImmediate();
+  do await letCheckInsThrough();
   while (await seatSome(ctx, carpoolId));
 }
 

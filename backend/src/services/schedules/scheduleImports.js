@@ -3,6 +3,7 @@ import { conflict, notFound } from '../../errors.js';
 import { listEvents } from '../../models/events.js';
 import { insertScheduleImport } from '../../models/scheduleImports.js';
 import { groupBy, indexBy } from '../base/groupBy.js';
+import { letCheckInsThrough } from '../base/work.js';
 import { organizedCarpool, withOrganizedCarpool } from '../carpools/carpoolAccess.js';
 import { legsWithEvents } from '../carpools/carpoolPages.js';
 import { lookUpLocations, pointColumns } from '../carpools/destinations.js';
@@ -22,6 +23,8 @@ export async function importSchedule(ctx, caller, carpoolId, ticked) {
   const pointOf = ({ point, location }) =>
     point ? pointColumns(carpool, point, 'calendar') : lookUp(location);
 
+  // Reading a large request and storing it are each slow, so no check-in waits for both.
+  await letCheckInsThrough();
   const legs = await withOrganizedCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
     const stored = indexBy(await listEvents(ctx.db, { carpoolId }), 'id');
     const pairs = [...indexBy(changes, 'eventId').values()].flatMap((change) => {

@@ -1,18 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { deleteErasure, listErasures } from '../../models/members.js';
 import { deletePoints } from '../../models/points.js';
 import { clearValue, findValue, setValue } from '../../models/serverValues.js';
 import { deleteRowsOf, truncateLog, vacuum } from '../../models/upkeep.js';
 import { createBatcher } from '../base/batcher.js';
-import { transact } from '../base/work.js';
+import { letCheckInsThrough, transact } from '../base/work.js';
 import { renewBackup } from './backups.js';
 
 const ROWS_PER_CHUNK = 1000;
 const UNFINISHED = Symbol('unfinished');
-
-// A check-in takes several turns of the event loop, and should wait for one chunk only.
-const letCheckInsThrough = () => sleep(1);
 
 /** Calls `deleteSome(limit)` until it deletes fewer, letting check-ins in between. Gives the total. */
 export async function inChunks(deleteSome) {
