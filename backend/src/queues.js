@@ -1,18 +1,15 @@
-import pLimit from 'p-limit';
-
 /**
  * Gives `inTurn(asker, call)`, which runs each asker's calls one at a time, in order. However much
  * one asks for, another then waits behind at most one of its calls.
  */
 export function createQueues() {
-  const queues = new Map();
+  // Each call is chained to the last, since a `p-limit` for every upload cost 2% of a check-in.
+  const lastCalls = new Map();
   return (asker, call) => {
-    const queue = queues.get(asker) ?? { run: pLimit(1), length: 0 };
-    queues.set(asker, queue);
-    queue.length += 1;
-    return queue.run(call).finally(() => {
-      queue.length -= 1;
-      if (queue.length === 0) queues.delete(asker);
-    });
+    const result = (lastCalls.get(asker) ?? Promise.resolve()).then(call);
+    const forget = () => void (lastCalls.get(asker) === ended && lastCalls.delete(asker));
+    const ended = result.then(forget, forget);
+    lastCalls.set(asker, ended);
+    return result;
   };
 }
