@@ -1,5 +1,6 @@
 import { isUsableFix } from '@family/common/arrivals';
 import { MINUTE } from '@family/common/time';
+import { createQueues } from '../../queues.js';
 
 // The updates at about 10 and about 2 minutes out, which pickups and carpool legs both send.
 
@@ -9,8 +10,8 @@ const FRESH_FIX_MS = 2 * MINUTE;
 
 export const ARRIVAL_RADIUS_M = 100;
 
-// For each pickup or leg, the last step in line on this server.
-const lastSteps = new Map();
+// Each pickup or leg has its own line of steps on this server.
+const inTurn = createQueues();
 
 /** Whether a driver's fix is precise and recent enough to give an ETA or an arrival. */
 export function givesEta(fix, now) {
@@ -38,7 +39,7 @@ export function updateWords(update, driverName, { etaSec, approximate }) {
  * routes can be asked for at once, and a slow answer neither loses an update nor undoes a newer one.
  */
 export async function applyInOrder(id, measuring, apply) {
-  const step = Promise.allSettled([measuring, lastSteps.get(id)]).then(() => measuring.then(apply));
-  lastSteps.set(id, step);
-  await step.finally(() => lastSteps.get(id) === step && lastSteps.delete(id));
+  // A measurement that fails before its turn must not count as an unhandled rejection.
+  const measured = Promise.allSettled([measuring]);
+  await inTurn(id, () => measured.then(() => measuring).then(apply));
 }
