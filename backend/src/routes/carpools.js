@@ -7,7 +7,7 @@ import {
   riderInput,
 } from '@family/common/carpoolInputs';
 import { createDownloads } from '../http/downloads.js';
-import { jsonPieces } from '../http/jsonPieces.js';
+import { jsonPieces } from '../services/base/jsonPieces.js';
 import { removeFamily } from '../services/carpools/carpoolFamilies.js';
 import { describeCarpool } from '../services/carpools/carpoolPages.js';
 import {

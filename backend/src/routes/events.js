@@ -5,7 +5,7 @@ import {
   reasonInput,
 } from '@family/common/eventInputs';
 import { createDownloads } from '../http/downloads.js';
-import { jsonPieces } from '../http/jsonPieces.js';
+import { jsonPieces } from '../services/base/jsonPieces.js';
 import { listUnknownLocations } from '../services/carpools/destinations.js';
 import {
   answerLocation,

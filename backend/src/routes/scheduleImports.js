@@ -7,7 +7,7 @@ import {
   scheduleUrlInput,
 } from '@family/common/scheduleInputs';
 import { createDownloads } from '../http/downloads.js';
-import { jsonPieces } from '../http/jsonPieces.js';
+import { jsonPieces } from '../services/base/jsonPieces.js';
 import {
   describeLink,
   dropLink,

@@ -1,20 +1,30 @@
 /**
- * One JSON object as pieces of text, so that memory does not grow with it. It has the `fields`, of
- * which there must be one, and then an array for each of `lists`, which give rows a page at a time.
+ * Writes `fields` as one JSON object, in pieces. A field may be an async iterable of arrays, which
+ * becomes one array, a part at a time, so that a long list is never held or written out at once.
  */
-export async function* jsonPieces(fields, lists) {
-  yield JSON.stringify(fields).slice(0, -1);
-  for (const [name, pages] of Object.entries(lists)) {
-    yield `,${JSON.stringify(name)}:[`;
-    let separator = '';
-    for await (const rows of pages) {
-      if (rows.length === 0) continue;
-      yield separator + JSON.stringify(rows).slice(1, -1);
-      separator = ',';
+export async function* jsonPieces(fields) {
+  const given = Object.entries(fields).filter(([, value]) => value !== undefined);
+  let text = '{';
+  for (const [index, [name, value]] of given.entries()) {
+    text += `${index > 0 ? ',' : ''}${JSON.stringify(name)}:`;
+    if (!value?.[Symbol.asyncIterator]) {
+      text += JSON.stringify(value);
+      continue;
     }
-    yield ']';
+    yield `${text}[`;
+    yield* itemsOf(value);
+    text = ']';
   }
-  yield '}';
+  yield `${text}}`;
+}
+
+async function* itemsOf(parts) {
+  let separator = '';
+  for await (const part of parts) {
+    if (part.length === 0) continue;
+    yield separator + JSON.stringify(part).slice(1, -1);
+    separator = ',';
+  }
 }
 
 export async function* mapPages(pages, toView) {

@@ -77,11 +77,9 @@ export async function reviewChildData(ctx, caller, memberId, { from, until }) {
     limit: POINTS_PER_REVIEW + 1,
   });
   const events = placeEventPages(ctx, { memberId, after, upTo: until - 1 });
-  return jsonPieces(
-    {
-      points: points.slice(0, POINTS_PER_REVIEW).map(pointView),
-      more: points.length > POINTS_PER_REVIEW,
-    },
-    { events: mapPages(events, placeEventView) },
-  );
+  return jsonPieces({
+    points: points.slice(0, POINTS_PER_REVIEW).map(pointView),
+    more: points.length > POINTS_PER_REVIEW,
+    events: mapPages(events, placeEventView),
+  });
 }

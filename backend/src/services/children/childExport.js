@@ -107,7 +107,8 @@ export async function exportChildData(ctx, caller, memberId) {
   const after = keptSince(ctx);
   const fields = await readShortParts(ctx, child, after);
   const rides = pagesOf((page) => listRidesOf(ctx.db, memberId, page));
-  const pieces = jsonPieces(fields, {
+  const pieces = jsonPieces({
+    ...fields,
     rides: mapPages(rides, (ride) => rideView(ride, after)),
     alerts: alertPages(ctx, memberId, after),
     events: mapPages(placeEventPages(ctx, { memberId, after }), placeEventView),

@@ -37,7 +37,7 @@ export async function recentPlaceEvents(ctx, caller, memberId, limit) {
   const after = ctx.clock.now() - RECENT_ARRIVALS_MS;
   const filter = { memberId, viewerId: caller.memberId, after };
   const pages = limit ? newestPage(ctx, filter, limit) : placeEventPages(ctx, filter);
-  return jsonPieces({ memberId }, { events: mapPages(pages, placeEventView) });
+  return jsonPieces({ memberId, events: mapPages(pages, placeEventView) });
 }
 
 async function* newestPage(ctx, filter, limit) {
