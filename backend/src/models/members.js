@@ -1,6 +1,3 @@
-import { idsIn } from './dialect.js';
-import { prepared } from './prepared.js';
-
 export async function insertMember(db, member) {
   await db.insertInto('members').values(member).execute();
   await db.insertInto('trackingStates').values({ memberId: member.id }).execute();
@@ -9,10 +6,6 @@ export async function insertMember(db, member) {
 export function findMember(db, id) {
   return db.selectFrom('members').selectAll().where('id', '=', id).executeTakeFirst();
 }
-
-export const selectMemberNames = prepared((db, { memberIds }) =>
-  db.selectFrom('members').select(['id', 'displayName']).where('id', 'in', idsIn(db, memberIds)),
-);
 
 export function findMemberOfAccount(db, accountId) {
   return db.selectFrom('members').selectAll().where('accountId', '=', accountId).executeTakeFirst();

@@ -39,12 +39,6 @@ export function savePlaceAlerts(db, rows) {
   return insertAll(db, 'placeAlerts', rows, overwriting(TOGGLE_KEY, TOGGLES));
 }
 
-const toggles = (db) => db.selectFrom('placeAlerts').select([...TOGGLE_KEY, ...TOGGLES]);
-
 export function listTogglesOfWatcher(db, memberId) {
-  return toggles(db).where('watcherMemberId', '=', memberId).execute();
+  return db.selectFrom('placeAlerts').selectAll().where('watcherMemberId', '=', memberId).execute();
 }
-
-export const selectTogglesOfSubject = prepared((db, { memberId, placeIds }) =>
-  toggles(db).where('subjectMemberId', '=', memberId).where('placeId', 'in', idsIn(db, placeIds)),
-);

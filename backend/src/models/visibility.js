@@ -65,13 +65,28 @@ export function maySeePlaceEvent(db, subjectId, viewerId, at) {
     .where(sql`coalesce(${nextHiddenFrom} > ${at}, true)`)}`;
 }
 
-/** The members who may see a subject's place event that is dated `at`. */
-export const selectPlaceEventViewers = prepared((db, { familyId, subjectId, at }) =>
+export const selectMaySeePlaceEvent = prepared((db, { subjectId, viewerId, at }) =>
+  db.selectNoFrom(maySeePlaceEvent(db, subjectId, viewerId, at).as('maySee')),
+);
+
+/** Each member who may see each of these stored place events, with their choice of its alerts. */
+export const selectPlaceEventViewers = prepared((db, { eventIds }) =>
   db
-    .selectFrom('members')
-    .select(['members.id', 'members.role'])
-    .where('members.familyId', '=', familyId)
-    .where(maySeePlaceEvent(db, subjectId, sql.ref('members.id'), at)),
+    .selectFrom('placeEvents as event')
+    .innerJoin('places', 'places.id', 'event.placeId')
+    .innerJoin('members as visitor', 'visitor.id', 'event.memberId')
+    .innerJoin('members as watcher', 'watcher.familyId', 'visitor.familyId')
+    .leftJoin('placeAlerts as choice', (join) =>
+      join
+        .onRef('choice.placeId', '=', 'places.id')
+        .onRef('choice.subjectMemberId', '=', 'visitor.id')
+        .onRef('choice.watcherMemberId', '=', 'watcher.id'),
+    )
+    .select(['event.id as eventId', 'places.name as placeName', 'places.createdByMemberId'])
+    .select(['visitor.displayName as subjectName', 'visitor.role as subjectRole'])
+    .select(['watcher.id', 'watcher.role', 'choice.onArrive', 'choice.onLeave'])
+    .where('event.id', 'in', idsIn(db, eventIds))
+    .where(maySeePlaceEvent(db, sql.ref('visitor.id'), sql.ref('watcher.id'), sql.ref('event.at'))),
 );
 
 export const selectAllowedOfSubjects = prepared((db, { subjectIds }) =>

@@ -12,3 +12,5 @@ export function groupBy(rows, key) {
 export function indexBy(rows, key) {
   return new Map(rows.map((row) => [row[key], row]));
 }
+
+export const idsOf = (rows) => rows.map(({ id }) => id);

@@ -14,6 +14,7 @@ import { indexBy } from '../base/groupBy.js';
 import { placeView } from '../base/views.js';
 import { transact } from '../base/work.js';
 import { createPlaceCache } from '../places/placeCache.js';
+import { createEventBatch } from '../places/placeEvents.js';
 import { isLocationOff, notePhoneProblems, raisePhoneAlert } from './phoneAlerts.js';
 import { deliverPositions, followJourneys } from './positionDelivery.js';
 import { announceStatuses, AT_REST, decideMode, reasonsByMember } from './trackingModes.js';
@@ -79,6 +80,7 @@ async function runBatch(ctx, uploads, placesOf) {
     places: await placesOf(ctx.db, rows),
     reasons: await reasonsByMember(ctx, [...states.keys()], now),
     allowances: new Map(rows.map(({ familyId }) => [familyId, createAllowance()])),
+    eventBatch: createEventBatch(),
     outcomes: [],
     points: [],
     heard: new Set(),
@@ -94,6 +96,7 @@ async function runBatch(ctx, uploads, placesOf) {
     batch.outcomes.push(outcome);
   }
 
+  await batch.eventBatch.finish(ctx);
   await insertPoints(ctx.db, batch.points);
   await saveStates(ctx.db, [...batch.heard]);
   return batch;
@@ -101,7 +104,7 @@ async function runBatch(ctx, uploads, placesOf) {
 
 /** Gives the upload's `reply`, or else its `progress` when it needs another slice. */
 async function takeUpload(ctx, batch, state, upload) {
-  const { now } = batch;
+  const { eventBatch, now } = batch;
   const visits = JSON.parse(state.visits);
   const shares = state.deviceId === upload.deviceId || (await takeSharing(ctx, state, upload));
   if (!shares)
@@ -109,7 +112,7 @@ async function takeUpload(ctx, batch, state, upload) {
 
   const places = batch.places.get(state.familyId);
   const allowance = batch.allowances.get(state.familyId);
-  const slice = await takeSlice(ctx, upload, { state, visits, places, allowance, now });
+  const slice = await takeSlice(ctx, upload, { state, visits, places, allowance, eventBatch, now });
   const moved = slice.moved || upload.moved;
   state.lastHeardAt = now;
   batch.points.push(...slice.rows);

@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { applyFix, isUsableFix } from '@family/common/arrivals';
-import {
-  EVENTS_SENT_PER_SLICE,
-  keepVisits,
-  sendQueuedEvents,
-  storePlaceEvents,
-} from '../places/placeEvents.js';
+import { EVENTS_SENT_PER_SLICE, keepVisits } from '../places/placeEvents.js';
 import { resumedBetween } from '../visibility/pauses.js';
 import { dayOf, withinDailyLimit } from './dailyPoints.js';
 import { admissiblePoints, clockOffset, pinTime } from './pointIntake.js';
@@ -24,7 +19,11 @@ export function createAllowance() {
  * `visits`. It gives the `rows` of points to store, whether the pin `moved`, and the points that
  * are `left` for another slice, which is null once the upload is finished.
  */
-export async function takeSlice(ctx, upload, { state, visits, places, allowance, now }) {
+export async function takeSlice(
+  ctx,
+  upload,
+  { state, visits, places, allowance, eventBatch, now },
+) {
   const pauses = JSON.parse(state.pauses);
   state.clockOffsetMs = clockOffset(state.clockOffsetMs, upload.sentAt, upload.receivedAt);
   const points =
@@ -47,13 +46,11 @@ export async function takeSlice(ctx, upload, { state, visits, places, allowance,
     moved = true;
   }
   allowance.storedEvents -= events.length;
-  await storePlaceEvents(ctx, state, events, upload.receivedAt);
+  eventBatch.add(state, events, upload.receivedAt);
 
   // Nothing is sent before the last point, because a later event may replace a late one.
   const hasMorePoints = count < points.length;
-  if (!hasMorePoints) {
-    allowance.sentEvents -= await sendQueuedEvents(ctx, state, places, allowance.sentEvents);
-  }
+  if (!hasMorePoints) allowance.sentEvents -= eventBatch.sendQueued(state, allowance.sentEvents);
   keepVisits(state, visits, now, { hasMorePoints });
 
   const kept = count > 0 ? await withinDailyLimit(ctx, state, points.slice(0, count)) : [];

@@ -1,8 +1,6 @@
-import { selectMemberNames } from '../../models/members.js';
-import { selectTogglesOfSubject } from '../../models/places.js';
 import { raiseAlerts } from '../alerts/alerts.js';
-import { tellMembers } from '../base/announcements.js';
-import { groupBy } from '../base/groupBy.js';
+import { tellEachGroup } from '../base/announcements.js';
+import { groupBy, idsOf } from '../base/groupBy.js';
 import { placeEventView } from '../base/views.js';
 import { placeEventViewers } from '../visibility/visibility.js';
 
@@ -11,56 +9,62 @@ const WORDING = {
   leave: { toggle: 'onLeave', verb: 'left', body: 'Departure alert' },
 };
 
-/**
- * Gives `(place, subject, watcher) => toggles` from the stored choices. Where there is none, a place
- * alerts its creator about everyone else, and every guardian about every child.
- */
-export function alertToggles(rows) {
-  const chosen = groupBy(rows, 'placeId');
-  return (place, subject, watcher) => {
-    const isCreator = place.createdByMemberId === watcher.id && subject.id !== watcher.id;
-    const usual = isCreator || (watcher.role === 'guardian' && subject.role === 'child');
-    const row = chosen
-      .get(place.id)
-      ?.find((row) => row.subjectMemberId === subject.id && row.watcherMemberId === watcher.id);
-    return { onArrive: Boolean(row?.onArrive ?? usual), onLeave: Boolean(row?.onLeave ?? usual) };
+// Unless a watcher has made a choice, a place alerts its creator about everyone else, and every
+// guardian about every child.
+function togglesFrom(choice, { createdByMemberId }, subject, watcher) {
+  const isCreator = createdByMemberId === watcher.id && subject.id !== watcher.id;
+  const usual = isCreator || (watcher.role === 'guardian' && subject.role === 'child');
+  return {
+    onArrive: Boolean(choice?.onArrive ?? usual),
+    onLeave: Boolean(choice?.onLeave ?? usual),
   };
 }
 
-/** Tells a member's viewers of these stored events, and alerts those who want to hear of them. */
-export async function sendPlaceEvents(ctx, state, events, places) {
-  const { memberId } = state;
-  const [{ displayName }] = await selectMemberNames(ctx.db, { memberIds: [memberId] });
-  const subject = { id: memberId, role: state.role, displayName };
-  const placeIds = events.map(({ placeId }) => placeId);
-  const togglesFor = alertToggles(await selectTogglesOfSubject(ctx.db, { memberId, placeIds }));
+/** Gives `(place, subject, watcher) => toggles` from that watcher's stored choices. */
+export function alertToggles(choices) {
+  const byPlace = groupBy(choices, 'placeId');
+  return (place, subject, watcher) => {
+    const choice = byPlace.get(place.id)?.find((row) => row.subjectMemberId === subject.id);
+    return togglesFrom(choice, place, subject, watcher);
+  };
+}
+
+/** Tells the viewers of these stored events, and alerts those who want to hear of them. */
+export async function sendPlaceEvents(ctx, events) {
+  if (events.length === 0) return;
+  const viewersByEvent = await placeEventViewers(ctx, idsOf(events));
   const alerts = [];
-  for (const [at, eventsThen] of groupBy(events, 'at')) {
-    const viewers = await placeEventViewers(ctx, state, at);
-    const viewerIds = viewers.map(({ id }) => id);
-    for (const event of eventsThen) {
-      const place = places.find(({ id }) => id === event.placeId);
-      // The place may have been deleted while the event waited to be sent.
-      if (!place) continue;
-      const { toggle } = WORDING[event.type];
-      const watchers = viewers.filter((viewer) => togglesFor(place, subject, viewer)[toggle]);
-      alerts.push(...watchers.map((watcher) => alertFor(watcher, subject, place, event)));
-      const view = placeEventView({ ...event, memberId, placeName: place.name });
-      await tellMembers(ctx, viewerIds, 'place:event', view);
-    }
+  const groups = [];
+  for (const event of events) {
+    const viewers = viewersByEvent.get(event.id);
+    // The place may have been deleted while the event waited to be sent.
+    if (!viewers) continue;
+    const watchers = viewers.filter((viewer) => wantsAlert(viewer, event));
+    alerts.push(...watchers.map((watcher) => alertFor(watcher, event)));
+    groups.push({
+      memberIds: idsOf(viewers),
+      payload: placeEventView({ ...event, placeName: viewers[0].placeName }),
+    });
   }
+  await tellEachGroup(ctx, 'place:event', groups);
   await raiseAlerts(ctx, alerts);
 }
 
-function alertFor(watcher, subject, place, { type, at, late }) {
+function wantsAlert({ id, role, subjectRole, createdByMemberId, ...choice }, event) {
+  const subject = { id: event.memberId, role: subjectRole };
+  const toggles = togglesFrom(choice, { createdByMemberId }, subject, { id, role });
+  return toggles[WORDING[event.type].toggle];
+}
+
+function alertFor({ id, subjectName, placeName }, { memberId, placeId, type, at, late }) {
   return {
-    memberId: watcher.id,
-    aboutMemberId: subject.id,
+    memberId: id,
+    aboutMemberId: memberId,
     needsPlaces: true,
-    topicId: place.id,
-    title: `${subject.displayName} ${WORDING[type].verb} ${place.name}`,
+    topicId: placeId,
+    title: `${subjectName} ${WORDING[type].verb} ${placeName}`,
     body: WORDING[type].body,
-    data: { type: `place:${type}`, memberId: subject.id, placeId: place.id },
+    data: { type: `place:${type}`, memberId, placeId },
     at,
     quiet: late,
   };

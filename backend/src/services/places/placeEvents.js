@@ -3,7 +3,6 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { nextReleaseAt, releaseHeldEvents } from '@family/common/arrivals';
 import { MINUTE, SECOND } from '@family/common/time';
 import { insertPlaceEvents } from '../../models/placeEvents.js';
-import { selectPlacesOfFamilies } from '../../models/places.js';
 import { listMemberIdsWithDueEvents, lockStates, saveStates } from '../../models/trackingStates.js';
 import { transact } from '../base/work.js';
 import { sendPlaceEvents } from './placeAlerts.js';
@@ -16,36 +15,48 @@ const LATE_AFTER_MS = 10 * MINUTE;
 const TAKE_OVER_AFTER_MS = 30 * SECOND;
 
 /**
- * Stores the `{ placeId, type, at }` events that a member has raised, and queues them to be sent.
- * Of those that were late at `now`, only the last for each place stays in the queue.
+ * Gathers one transaction's events, for any number of members, so that `finish` stores and sends
+ * them all with the same few queries.
  */
-export async function storePlaceEvents(ctx, state, raised, now) {
-  if (raised.length === 0) return;
-  const events = raised.map((event) => ({ ...event, id: randomUUID() }));
-  await insertPlaceEvents(
-    ctx.db,
-    events.map((event) => ({ ...event, memberId: state.memberId })),
-  );
-  const unsent = [
-    ...JSON.parse(state.unsentEvents ?? '[]'),
-    ...events.map((event) => ({ ...event, late: now - event.at > LATE_AFTER_MS })),
-  ];
-  const lastLate = new Map(
-    unsent.filter(({ late }) => late).map(({ placeId, id }) => [placeId, id]),
-  );
-  state.unsentEvents = JSON.stringify(
-    unsent.filter(({ id, placeId, late }) => !late || lastLate.get(placeId) === id),
-  );
-}
+export function createEventBatch() {
+  const toStore = [];
+  const toSend = [];
+  return {
+    /**
+     * Takes the `{ placeId, type, at }` events that a member has raised, and queues them to be
+     * sent. Of those that were late at `now`, only the last for each place stays in the queue.
+     */
+    add(state, raised, now) {
+      if (raised.length === 0) return;
+      const events = raised.map((event) => ({ ...event, id: randomUUID() }));
+      toStore.push(...events.map((event) => ({ ...event, memberId: state.memberId })));
+      const unsent = [
+        ...JSON.parse(state.unsentEvents ?? '[]'),
+        ...events.map((event) => ({ ...event, late: now - event.at > LATE_AFTER_MS })),
+      ];
+      const lastLate = new Map(
+        unsent.filter(({ late }) => late).map(({ placeId, id }) => [placeId, id]),
+      );
+      state.unsentEvents = JSON.stringify(
+        unsent.filter(({ id, placeId, late }) => !late || lastLate.get(placeId) === id),
+      );
+    },
 
-/** Sends up to `limit` of a member's queued events, and says how many it sent. */
-export async function sendQueuedEvents(ctx, state, places, limit) {
-  if (state.unsentEvents === null || limit === 0) return 0;
-  const unsent = JSON.parse(state.unsentEvents);
-  const sending = unsent.splice(0, limit);
-  state.unsentEvents = unsent.length > 0 ? JSON.stringify(unsent) : null;
-  await sendPlaceEvents(ctx, state, sending, places);
-  return sending.length;
+    /** Takes up to `limit` events off a member's queue to be sent, and says how many it took. */
+    sendQueued(state, limit) {
+      if (state.unsentEvents === null || limit === 0) return 0;
+      const unsent = JSON.parse(state.unsentEvents);
+      const sending = unsent.splice(0, limit);
+      state.unsentEvents = unsent.length > 0 ? JSON.stringify(unsent) : null;
+      toSend.push(...sending.map((event) => ({ ...event, memberId: state.memberId })));
+      return sending.length;
+    },
+
+    async finish(ctx) {
+      await insertPlaceEvents(ctx.db, toStore);
+      await sendPlaceEvents(ctx, toSend);
+    },
+  };
 }
 
 /**
@@ -73,10 +84,11 @@ async function releaseSlice(ctx, memberId) {
   const [state] = await lockStates(ctx.db, [memberId]);
   if (!state) return true;
   const now = ctx.clock.now();
-  const places = await selectPlacesOfFamilies(ctx.db, { familyIds: [state.familyId] });
   const visits = JSON.parse(state.visits);
-  await storePlaceEvents(ctx, state, releaseHeldEvents(visits, now), now);
-  await sendQueuedEvents(ctx, state, places, EVENTS_SENT_PER_SLICE);
+  const events = createEventBatch();
+  events.add(state, releaseHeldEvents(visits, now), now);
+  events.sendQueued(state, EVENTS_SENT_PER_SLICE);
+  await events.finish(ctx);
   keepVisits(state, visits, now);
   await saveStates(ctx.db, [state]);
   return state.unsentEvents === null;

@@ -6,11 +6,12 @@ import { listStates } from '../../models/trackingStates.js';
 import {
   selectDevicesThatSeePins,
   selectLegViewers,
+  selectMaySeePlaceEvent,
   selectPlaceEventViewers,
   selectAllowedOfSubjects,
   selectAllowedOfViewer,
 } from '../../models/visibility.js';
-import { indexBy } from '../base/groupBy.js';
+import { groupBy, indexBy } from '../base/groupBy.js';
 
 // This is the one answer to "may this viewer see this member, now?". Every read, socket event and
 // alert asks it at the moment of delivery. `allowed` in models/visibility.js explains the fields.
@@ -29,9 +30,15 @@ export function viewersOf(ctx, subjectIds) {
   return selectAllowedOfSubjects(ctx.db, { subjectIds });
 }
 
-/** The `{ id, role }` of each member who may see this member's place event that is dated `at`. */
-export function placeEventViewers(ctx, { familyId, memberId }, at) {
-  return selectPlaceEventViewers(ctx.db, { familyId, subjectId: memberId, at });
+/** Whether a viewer may see a member's place event that is dated `at`. */
+export async function seesPlaceEvent(ctx, viewerId, subjectId, at) {
+  const [{ maySee }] = await selectMaySeePlaceEvent(ctx.db, { subjectId, viewerId, at });
+  return Boolean(maySee);
+}
+
+/** A Map from the ids of stored place events to the members who may see each. */
+export async function placeEventViewers(ctx, eventIds) {
+  return groupBy(await selectPlaceEventViewers(ctx.db, { eventIds }), 'eventId');
 }
 
 /** For each subject whose pin is shown, the devices that may be sent it. */

@@ -4,7 +4,7 @@ import { selectPlacesOfFamilies } from '../../models/places.js';
 import { listStates } from '../../models/trackingStates.js';
 import { locationView, trackingView } from '../base/views.js';
 import { resumedBetween } from './pauses.js';
-import { keptFix, placeEventViewers, whatViewerSees } from './visibility.js';
+import { keptFix, seesPlaceEvent, whatViewerSees } from './visibility.js';
 
 /**
  * A Map from each of these members' ids to `{ canSee, location, tracking, currentPlace }`, with
@@ -36,7 +36,6 @@ async function currentPlace(ctx, caller, state, places) {
   if (!place) return null;
   // This is the time of an arrival, so it is hidden from whoever may not see that arrival.
   const { since } = visits[place.id];
-  const viewers = await placeEventViewers(ctx, state, since);
-  const maySeeArrival = viewers.some(({ id }) => id === caller.memberId);
+  const maySeeArrival = await seesPlaceEvent(ctx, caller.memberId, state.memberId, since);
   return { id: place.id, name: place.name, since: maySeeArrival ? toIso(since) : null };
 }
