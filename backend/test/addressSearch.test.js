@@ -44,6 +44,10 @@ test('in a state whose towns share their street names', async (t) => {
     ['9999 N Main St', 'North Main Street, Brookton', '9999'],
     ['123 Zebra St, Ashford', 'Ashford', '123 Zebra St'],
     ['62703', '62703'],
+    ['123 So. Main St', '123 South Main Street, Brookton'],
+    ['Soccer Field 200 Oak Ave', '200 Oak Avenue, Brookton', 'Soccer Field'],
+    ['lincoln e.s.', 'Lincoln Elementary School, near Brookton'],
+    ['Carnegie’s Library', 'Carnegie Library, near Brookton'],
   ]) {
     await t.test(`"${text}" finds ${label}`, async () => {
       const found = await best(dana, text);
@@ -98,6 +102,8 @@ test('in a state whose towns share their street names', async (t) => {
   await t.test('a match is clear only when nothing else could be meant', async () => {
     const clear = async (text) => (await findClearMatch(backend.ctx, text, SPOTS.home))?.label;
     assert.equal(await clear('Field 3, 200 Oak Ave, Ashford, IL'), '200 Oak Avenue, Ashford');
+    assert.equal(await clear('200 Oak Ave, 2nd Floor, Ashford'), '200 Oak Avenue, Ashford');
+    assert.equal(await clear('Riverside Park, 9 Oak Ave, Ashford'), 'Riverside Park, near Ashford');
     assert.equal(
       await clear('Lincoln Elementary, Fairview'),
       `${SPOTS.school.name}, near Fairview`,
@@ -124,6 +130,7 @@ test('in one town, a name alone is clear, unless the text may mean somewhere els
     '200 W Oak Ave',
     'Elementary School',
     'Old Riverside Park',
+    'Riverside Park, 9 Zebra Rd',
     'TBD',
   ]) {
     assert.equal(await findClearMatch(ctx, text, SPOTS.home), null, text);
@@ -138,6 +145,17 @@ test('real addresses in Baltimore are found as schedules write them', needsField
   assert.deepEqual([gym.label, gym.ignored], ['1934 Eastern Avenue, Baltimore', ['Gym']]);
   assert.ok(distanceM(await best(dana, '21224'), gym) < 5000);
   assert.equal((await dana.get(`/address?at=${gym.lat},${gym.lng}`)).label, '1934 Eastern Avenue');
+  for (const [text, label] of [
+    ['1100 Fort Ave', '1100 East Fort Avenue, Baltimore'],
+    ['7018 Gough St, Baltimore, MD 21224', '7018 Gough Street, Highlandtown'],
+    ['Patterson H.S.', 'Patterson High School'],
+    ['Joseph Lee Rec Ctr', 'Joseph Lee Recreation Center'],
+    ["St Elizabeth's School", 'Saint Elizabeth School'],
+    ['Utz Field', 'Utz-Twardowicz Stadium'],
+    ['Canton, Baltimore, MD', 'Canton'],
+  ]) {
+    assert.equal((await best(dana, text)).label, label);
+  }
 });
 
 test(
@@ -149,6 +167,7 @@ test(
     assert.equal((await dana.get(`/address?at=${found.lat},${found.lng}`)).label, 'Städtle 32');
     for (const text of [
       'stadtle 32',
+      'Staedtle 32',
       'STÄDTLE 32',
       '32 städtle',
       ' Städtle  32, '.normalize('NFD'),

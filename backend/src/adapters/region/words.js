@@ -3,13 +3,20 @@ const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd',
 
 // The spellings joined by a slash mean the same, and the first one stands for them all.
 const DIRECTIONS =
-  'n/north s/south e/east w/west ne/northeast nw/northwest se/southeast sw/southwest';
+  'n/no/north s/so/south e/east w/west ne/northeast nw/northwest se/southeast sw/southwest';
 const STREET_TYPES = `st/street/saint ave/av/avenue rd/road dr/drive/doctor ln/lane ct/court
   blvd/boulevard hwy/highway pkwy/pky/parkway pl/place cir/circle ter/terr/terrace trl/trail
   sq/square way/wy aly/alley rte/rt/route expy/expressway tpke/turnpike`;
-const SMALL_WORDS = 'mt/mount ft/fort jr/junior the of and at';
+const SMALL_WORDS = 'mt/mount ft/fort st/sankt jr/junior the of and at in';
 const OTHER_SPELLINGS = `1st/first 2nd/second 3rd/third 4th/fourth 5th/fifth 6th/sixth 7th/seventh
-  8th/eighth 9th/ninth 10th/tenth center/centre/ctr heights/hts field/fld park/pk school/sch`;
+  8th/eighth 9th/ninth 10th/tenth center/centre/ctr heights/hts field/fld park/pk school/sch
+  recreation/rec strasse/str`;
+
+// These say what sort of place it is, and not which one.
+const VENUE_WORDS = new Set(
+  `home away field fields pitch diamond rink gym pool stadium arena park school elementary middle
+  high center complex main lot parking gate door upper lower`.split(/\s+/),
+);
 
 const groupsIn = (...lists) =>
   lists
@@ -34,9 +41,9 @@ export function wordsOf(text) {
   return plain.match(/\p{L}+|\p{N}+(?:(?:st|nd|rd|th|\p{L})(?!\p{L}))?/gu) ?? [];
 }
 
-/** One spelling for a word and its abbreviations. */
+/** One spelling for a word and its abbreviations. "Staedtle" is "Städtle" on a plain keyboard. */
 export function standardForm(word) {
-  return STANDARD_FORMS.get(word) ?? word;
+  return STANDARD_FORMS.get(word) ?? word.replace(/(?<=[aou])e(?=..)/g, '');
 }
 
 /** The same text for every way of writing a name, such as "N. Main St" and "North Main Street". */
@@ -55,6 +62,10 @@ export function isNumber(word) {
 
 export function isStreetType(word) {
   return STREET_TYPE_WORDS.has(word);
+}
+
+export function isVenueWord(word) {
+  return VENUE_WORDS.has(word);
 }
 
 /** Whether a word is in so many names, as "Street" is, that it cannot pick one out alone. */

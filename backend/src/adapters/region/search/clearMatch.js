@@ -1,25 +1,25 @@
 import { distanceM } from '@family/common/geo';
 import { KIND } from '../kinds.js';
-import { isCommon } from '../words.js';
+import { isCommon, isVenueWord } from '../words.js';
 import { metresToClosest } from './candidates.js';
 
 // A team travels about this far, so two matches within it leave room for doubt.
 const TRAVEL_M = 80_000;
+const SAME_BUILDING_M = 20;
 const SAME_HOUSE_M = 100;
 const SAME_SPOT_M = 400;
 const SURELY_IN_AREA_M = 5000;
 const CLEAR_LEAD_POINTS = 3;
-// These say what sort of place it is, and not which one.
-const VENUE_WORDS = new Set(
-  `home away field fields pitch diamond rink gym pool stadium arena park school elementary middle
-  high center complex main lot parking gate door upper lower`.split(/\s+/),
-);
 
 /** The best of the `ranked` matches if nothing casts doubt on it, and otherwise null. */
 export function clearMatchAmong(ranked, words, near) {
-  const isPlausible = (match) => isExact(match, words) && isInReach(match, near);
-  const [best] = ranked;
-  if (!best || !isPlausible(best)) return null;
+  const isPlausible = (match) =>
+    isExact(withItsStreet(match, ranked), words) && isInReach(match, near);
+  // The best match may be a shop or a school at the very address that was typed.
+  const best = ranked.find(
+    (match) => distanceM(ranked[0].place, match.place) <= SAME_BUILDING_M && isPlausible(match),
+  );
+  if (!best) return null;
   const sameWithinM = best.place.kind === KIND.house ? SAME_HOUSE_M : SAME_SPOT_M;
   const isRival = (other) =>
     best.points - other.points < CLEAR_LEAD_POINTS &&
@@ -29,13 +29,25 @@ export function clearMatchAmong(ranked, words, near) {
   return ranked.some(isRival) ? null : best;
 }
 
+/** Schedules give a venue with its address, which the map often lacks. A street nearby will do. */
+function withItsStreet(match, ranked) {
+  if (match.place.kind !== KIND.spot) return match;
+  const street = ranked.find(
+    ({ place, name, isNumbered }) =>
+      isNumbered &&
+      name.used.every((word) => !match.name.used.includes(word)) &&
+      distanceM(place, match.place) <= SURELY_IN_AREA_M,
+  );
+  return street ? { ...match, used: [...match.used, ...street.name.used] } : match;
+}
+
 function isInReach({ place, areas }, near) {
   if (areas.length === 0) return metresToClosest(near, place) <= TRAVEL_M;
   return areas.every(({ isOwn, fromCentreM }) => isOwn || fromCentreM <= SURELY_IN_AREA_M);
 }
 
 function isExact({ place, name, used, areas }, words) {
-  const isVague = (text) => isCommon(text) || VENUE_WORDS.has(text);
+  const isVague = (text) => isCommon(text) || isVenueWord(text);
   const ignored = words.filter((word) => !used.includes(word) && !word.isAside);
   const [first, last] = [name.used[0], name.used.at(-1)];
   // An ignored word that touches the name changes it, as the "S" of "123 S Main St" does.

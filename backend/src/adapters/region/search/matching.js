@@ -1,16 +1,19 @@
 import { KIND } from '../kinds.js';
-import { isCommon, numberKey, standardForm, wordsOf } from '../words.js';
+import { isCommon, isVenueWord, numberKey, standardForm, wordsOf } from '../words.js';
 
 // These are the points for each typed word that a match accounts for.
 export const WORD_POINTS = 10;
+const VENUE_WORD_POINTS = 8.5;
 const COMMON_WORD_POINTS = 4;
-const CUT_SHORT_SHARE = 0.7;
+// A word that is only cut short or plural, such as "Elem" or "Leo's", earns this share of them.
+const LOOSE_WORD_SHARE = 0.7;
 // A number beside a street's name earns the first of these, and a house on the map the second too.
 const NUMBERED_STREET_POINTS = 2;
 const HOUSE_POINTS = 4;
+// Leaving out the "School" of a name costs this much, and leaving out a telling word twice as much.
 const UNTYPED_WORD_COST = 0.7;
 const LONGEST_NUMBER = 3;
-// The number after one of these words is not a house number.
+// A small number after one of these words is not a house number.
 const NUMBERED_THINGS = ['field', 'pitch', 'diamond', 'rink', 'gym', 'gate', 'door', 'lot'];
 
 /**
@@ -31,8 +34,9 @@ function matchName(text, words) {
   let best = null;
   for (let start = 0; start < words.length; start += 1) {
     const run = matchRun(nameWords, words.slice(start));
+    // "Fort Ave" has only common words, but is most of "East Fort Avenue".
     const saysEnough =
-      run.isTelling || run.untyped.length === 0 || run.used.length === words.length;
+      run.isTelling || run.used.length === words.length || isMostOfACommonName(run);
     // In "Oak Park, 200 Oak" the street is the second Oak.
     const beatsBest = !best || run.points + (words[start - 1]?.isNumber ? 0.1 : 0) > best.points;
     if (run.used.length > 0 && saysEnough && beatsBest) best = run;
@@ -40,22 +44,34 @@ function matchName(text, words) {
   return best;
 }
 
+function isMostOfACommonName({ used, untyped }) {
+  return used.length > untyped.length && untyped.every(isCommon);
+}
+
 function matchRun(nameWords, words) {
   const run = { used: [], untyped: [...nameWords], points: 0, isTelling: false };
   for (const word of words) {
     if (word.isAside || word.part !== words[0].part) break;
     const wholeAt = run.untyped.findIndex((other) => standardForm(other) === word.standard);
-    const isCutShort = wholeAt < 0 && word.mayBeCutShort;
-    const at = isCutShort ? run.untyped.findIndex((other) => other.startsWith(word.text)) : wholeAt;
+    const fitsLoosely = (other) =>
+      other === word.singular || (word.mayBeCutShort && other.startsWith(word.text));
+    const at = wholeAt < 0 ? run.untyped.findIndex(fitsLoosely) : wholeAt;
     if (at < 0) break;
     const [nameWord] = run.untyped.splice(at, 1);
     run.used.push(word);
-    run.points +=
-      (word.isCommon ? COMMON_WORD_POINTS : WORD_POINTS) * (isCutShort ? CUT_SHORT_SHARE : 1);
+    run.points += pointsFor(word) * (wholeAt < 0 ? LOOSE_WORD_SHARE : 1);
     run.isTelling ||= !isCommon(nameWord);
   }
-  run.points -= UNTYPED_WORD_COST * Math.min(3, run.untyped.length);
+  const telling = run.untyped.filter(
+    (other) => !isCommon(other) && !isVenueWord(other) && !words.some(({ text }) => text === other),
+  );
+  run.points -= UNTYPED_WORD_COST * Math.min(3, run.untyped.length + telling.length);
   return run;
+}
+
+function pointsFor(word) {
+  if (word.isCommon) return COMMON_WORD_POINTS;
+  return isVenueWord(word.standard) ? VENUE_WORD_POINTS : WORD_POINTS;
 }
 
 /** For a house that is not on the map, this offers its street and never another house. */
@@ -72,7 +88,7 @@ function withHouses(store, street, words) {
     }));
     if (houses.length > 0) return houses;
   }
-  return [{ ...street, points }];
+  return [{ ...street, points, isNumbered: numbers.length > 0 }];
 }
 
 /** A spot also accounts for its own street and number, when they are typed with its name. */
@@ -116,8 +132,9 @@ function isHouseNumber(span, words, streetPart) {
   const { at, part } = span[0];
   const inPart = words.filter((word) => word.part === part);
   if (part !== streetPart && inPart.length > span.length) return false;
-  if (words[at - 1]?.part === part && NUMBERED_THINGS.includes(words[at - 1].standard))
-    return false;
+  const followsAThing =
+    words[at - 1]?.part === part && NUMBERED_THINGS.includes(words[at - 1].standard);
+  if (followsAThing && parseInt(span[0].text, 10) < 100) return false;
   return span.every(
     (word) => word.part === part && !word.isAside && (word.isNumber || word.text.length === 1),
   );

@@ -2,10 +2,12 @@ import { isCommon, isNumber, standardForm, wordsOf } from '../words.js';
 
 const MAX_WORDS = 24;
 const SHORTEST_ABBREVIATION = 4;
-const UNIT_WORDS = ['apt', 'apartment', 'unit', 'suite', 'ste', 'room', 'rm', 'floor', 'bldg'];
+const UNIT =
+  /^(?:(?:apt|apartment|unit|suite|ste|room|rm|floor|bldg|building) (?:\d+.?|.)|\d+\p{L}\p{L} fl(?:oor)?)$/u;
 const COUNTRIES = ['usa', 'united states', 'united states of america'];
 const SCHOOL_INITIALS = new Map([
   ['hs', ['high', 'school']],
+  ['ms', ['middle', 'school']],
   ['es', ['elementary', 'school']],
 ]);
 
@@ -28,17 +30,23 @@ export function readQuery(text) {
     isNumber: isNumber(word.text),
     isCommon: isCommon(word.text),
     isAside: isUnit(word, words) || isStateOrCountry(word, words),
+    singular: word.text.replace(/(?<=\p{L}{3})s$/u, ''),
     mayBeCutShort: mayBeCutShort(word, words),
   }));
 }
 
-function wordsOfPart(part) {
-  return part.split(/\s+/).flatMap((typed) => {
-    const chunk = { typed };
-    return wordsOf(typed)
-      .flatMap((text) => (/^[A-Z]{2}$/.test(typed) && SCHOOL_INITIALS.get(text)) || text)
-      .map((text) => ({ text, chunk }));
-  });
+function wordsOfPart(part, partIndex) {
+  return part
+    .trim()
+    .split(/\s+/)
+    .flatMap((typed, index) => {
+      const chunk = { typed };
+      const initials = wordsOf(typed).join('');
+      // After a comma or a house number, "MS" is a state.
+      const isState = initials === 'ms' && (partIndex > 0 || /^\d/.test(part));
+      const school = index > 0 && !isState && SCHOOL_INITIALS.get(initials);
+      return (school || wordsOf(typed)).map((text) => ({ text, chunk }));
+    });
 }
 
 /** The last word may be half typed, and an earlier one may be an abbreviation such as "Elem". */
@@ -48,9 +56,8 @@ function mayBeCutShort({ text, at }, words) {
 }
 
 function isUnit({ at, chunk }, words) {
-  const startsUnit = (index) =>
-    UNIT_WORDS.includes(words[index]?.text) && /^(\d+.?|.)$/.test(words[index + 1]?.text ?? '');
-  return chunk.typed.startsWith('#') || startsUnit(at) || startsUnit(at - 1);
+  const startsUnit = (index) => UNIT.test(`${words[index]?.text} ${words[index + 1]?.text}`);
+  return (at > 0 && chunk.typed.startsWith('#')) || startsUnit(at) || startsUnit(at - 1);
 }
 
 function isStateOrCountry({ text, at, part, chunk }, words) {

@@ -75,7 +75,9 @@ function fitOf(place, area) {
   const stated = area.isPostcode ? place.postcode : place.city;
   const isOwn = nameKey(wordsOf(stated || place.town)) === area.key;
   if (!isOwn && fromCentreM > 2 * area.radiusM) return null;
-  const doubt = stated || fromCentreM > area.radiusM ? OTHER_AREA_COST : UNSTATED_AREA_COST;
+  // Where the map marks no town, another stated name is as likely one of the typed town's quarters.
+  const isElsewhere = (area.isPostcode || place.town) && (stated || fromCentreM > area.radiusM);
+  const doubt = isElsewhere ? OTHER_AREA_COST : UNSTATED_AREA_COST;
   const wordPoints = WORD_POINTS * area.words.length * (area.standsAlone ? 1 : LOOSE_AREA_SHARE);
   return {
     ...area,

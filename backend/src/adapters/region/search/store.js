@@ -40,6 +40,7 @@ export function openStore(file) {
 }
 
 /** Words hold only letters or digits and are quoted, so nothing typed is read as FTS5 syntax. */
-function termFor({ text, standard, mayBeCutShort }) {
-  return mayBeCutShort ? `("${text}"* OR "${standard}")` : `"${standard}"`;
+function termFor({ text, standard, singular, mayBeCutShort }) {
+  const forms = new Set([`"${text}"${mayBeCutShort ? '*' : ''}`, `"${standard}"`, `"${singular}"`]);
+  return `(${[...forms].join(' OR ')})`;
 }
