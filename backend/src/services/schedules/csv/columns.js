@@ -1,57 +1,65 @@
-/** Each of `stems`, with each of `endings` and then alone. */
-function spellings(stems, endings) {
-  const withEndings = (stem) => [...endings.split(' ').map((ending) => stem + ending), stem];
-  return stems.split(' ').flatMap(withEndings).join(' ');
-}
+// A heading is compared in lower case, with only its letters and digits: "Game #" is "gameno".
+// These words in front of it do not change its meaning, so "Game Start Time" is "Start Time".
+const QUALIFIERS = `(event|game|match|fixture|practice|session|class|scheduled|approx|approximate
+  |est|estimated|expected|additional|playing)*`.replace(/\s/g, '');
 
-const GROUNDS = spellings(
-  'location venue place where facility site ground complex park stadium arena eventlocation gamelocation',
-  'name',
-);
+const GROUND = '(location|venue|place|where|facility|site|ground|complex|park|stadium|arena)';
+const PITCH = '(field|pitch|court|diamond|rink|sheet|gym|room)';
+const OF_PLACE = `(${GROUND}|${PITCH}|pool|school)?`;
+const GROUNDS = `location(name|s)? venue(name|s)? ${GROUND}{1,2}(name|s)?
+  ${GROUND}${PITCH} ${PITCH}${GROUND}`;
+const SIDE = '(s|teams?|teamname|name|side|club|school)?';
+const BE_THERE = '(arrival|arrive|bethere|report|checkin|warmups?)';
+const HOW_EARLY = '(time|date|by|at|in|early|before|start|minutes|mins?|hours)*';
 
-// What each column holds, and the headings that team apps and people give it, best first.
-// Earlier entries choose first, so beside "Start Time" a plain "Start" is the date.
+// What each column holds, and patterns for the headings that team apps and people give it, best
+// first. Earlier entries choose first, so beside "Start Time" a plain "Start" is the date.
 const HEADINGS = {
-  start: `starttime timestart begintime startdatetime startdateandtime start starts startsat
-    startingtime begin begins eventtime gametime matchtime practicetime kickoff kickofftime time
-    times fromtime timefrom fromdatetime startat from`,
-  end: `endtime timeend finishtime stoptime enddatetime enddateandtime end ends endsat endingtime
-    finish finishes stop totime timeto todatetime endat until till to`,
-  date: `startdate datestart date eventdate gamedate matchdate practicedate dates datetime
-    dateandtime daydate dayanddate fromdate datefrom when start starts from day`,
-  endDate: 'enddate dateend finishdate todate dateto end ends to',
-  arrival: `${spellings('arrival arrive bethere report checkin warmup', 'time by at early before minutes mins timeminutes earlyminutes bytime')}
-    timearrival timetoarrive earlyarrival minutesearly minutestoarriveearly playerarrival meettime meetat meetingtime calltime`,
-  id: `uid eventid gameid matchid fixtureid id uniqueid gameno gamenumber matchno matchnumber eventno eventnumber`,
-  weekday: 'day weekday dayofweek',
-  duration: `duration length durationminutes durationmins durationmin durationhours lengthminutes
-    eventduration gamelength minutes mins hours`,
+  start: `starttime timestart begintime startdate(and)?time starts?(at)? startingtime begins?
+    (event|game|match|practice)time (kickoff|ko|tipoff|faceoff|firstpitch)(time)? times?
+    from(date)?time timefrom from`,
+  end: `endtime timeend (finish|stop)time enddate(and)?time ends?(at)? endingtime finish(es)? stop
+    to(date)?time timeto until till to`,
+  date: `startdate datestart dates? date(and)?time day(and)?date fromdate datefrom when starts?
+    from day`,
+  endDate: 'enddate dateend finishdate todate dateto ends? to',
+  month: 'month',
+  year: 'year',
+  weekday: 'day weekday dayof(the)?week dow',
+  arrival: `(team|players?|early)?${BE_THERE}${HOW_EARLY} (time|minutes)(to)?${BE_THERE}(early)?
+    minutesearly meet(ing)?(time|at) calltime`,
+  id: 'uid (event|game|match|fixture)id (unique)?id (game|match|event)(no|number)',
+  duration: '(duration|length)(in)?(minutes|mins?|hours|hrs)? minutes mins hours',
   zone: 'timezone tz',
-  allDay: 'alldayevent allday isallday',
-  status: 'status eventstatus gamestatus',
-  cancelled: 'cancelled canceled iscancelled iscanceled',
-  title: 'title eventtitle subject eventname gameeventname summary event name activity what',
-  home: spellings('home host team1 teama', 'team teams teamname name side club'),
-  away: spellings(
-    'away guest visitor visiting road team2 teamb',
-    's team teams teamname name side club',
-  ),
-  opponent: `opponentname ${spellings('opponent opposition opposing', 's team')} vs versus against`,
-  kind: 'eventtype type gametype description',
+  allDay: '(is)?allday(event)?',
+  status: 'status',
+  cancelled: '(is)?cancell?ed',
+  title: 'title subject eventname summary ^event name activity what matchup fixture',
+  home: `(home|host|team1|teama)${SIDE} teamhome`,
+  away: `(away|guest|visitor|visiting|road|team2|teamb)${SIDE} teamaway`,
+  opponent: `(opponent|opposition|opposing)${SIDE} vs versus against`,
+  kind: 'teams shortlabel eventtype type description event meet game',
   location: GROUNDS,
   venue: GROUNDS,
-  pitch: spellings('field pitch court diamond rink sheet gym room', 'name no number identifier'),
-  detail: 'locationdetails locationdetail venuedetails sublocation subvenue subfacility',
-  address: `address locationaddress venueaddress siteaddress facilityaddress fieldaddress
-    groundaddress fulladdress streetaddress address1 addressline1 street`,
-  town: 'city town locationcity venuecity sitecity',
-  state: 'state province locationstate venuestate sitestate',
-  postcode: 'zip zipcode postcode postalcode locationzip venuezip sitezip',
+  pitch: `${PITCH}{1,2}(name|s)? (surface|pool)name`,
+  pitchNumber: `${PITCH}{1,2}(no|num|number|identifier)`,
+  detail: `${GROUND}details? sub${GROUND}`,
+  address: `${OF_PLACE}(full|street)?addr(ess)?(line)?1? ${OF_PLACE}street`,
+  secondAddress: `${OF_PLACE}addr(ess)?(line)?2`,
+  town: `${OF_PLACE}(city|town|suburb){1,2}`,
+  state: `${OF_PLACE}(state|province){1,2} st`,
+  postcode: `${OF_PLACE}(zip(code)?|post(al)?code){1,2}`,
 };
 
-const KEYS = Object.entries(HEADINGS).map(([role, keys]) => [role, keys.split(/\s+/)]);
-const KNOWN_KEYS = new Set(KEYS.flatMap(([, keys]) => keys));
+/** A pattern that opens with ^ takes no qualifier: "Event" is a title, but "Game/Event" a kind. */
+const toPattern = (text) => new RegExp(`^${QUALIFIERS}(${text})$`);
+const PATTERNS = Object.entries(HEADINGS).map(([role, list]) => [
+  role,
+  list.split(/\s+/).map(toPattern),
+]);
+const KNOWN = toPattern(Object.values(HEADINGS).join(' ').replace(/\s+/g, '|'));
 const REMARK = /[([]([^()[\]]*)[)\]]/;
+const DATE_OR_TIME = /^\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}|^\d\d?(?::\d\d|(?:-\d\d?)? ?[ap]m\b)/i;
 const LONGEST_HEADING = 60;
 
 function toKey(heading) {
@@ -62,7 +70,7 @@ function toKey(heading) {
       .replace(/#\s*$/, 'no')
       .replace(/[^a-z\d]/g, '');
   // "Time (start)" means something whole, and "Time (arrival)" is not the time at all.
-  if (KNOWN_KEYS.has(squeeze(heading)) || /arriv|meet|depart/i.test(REMARK.exec(heading)?.[1])) {
+  if (KNOWN.test(squeeze(heading)) || /arriv|meet|depart/i.test(REMARK.exec(heading)?.[1])) {
     return squeeze(heading);
   }
   return squeeze(heading.replace(REMARK, ''));
@@ -70,20 +78,39 @@ function toKey(heading) {
 
 /** Each role's column, as `{ index, heading, remark }`, if this row is a row of headings. */
 export function findColumns(cells) {
+  // The cells "Game Day" and "Home" are not headings in a row that has a date or a time.
+  if (cells.some((cell) => DATE_OR_TIME.test(cell))) return null;
   const headings = cells.map((cell) => cell.normalize('NFKC'));
   const keys = headings.map(toKey);
-  if (keys.filter((key) => KNOWN_KEYS.has(key)).length < 2) return null;
+  if (keys.filter((key) => KNOWN.test(key)).length < 2) return null;
 
+  let columns = assignRoles(headings, keys);
+  // Where "From" is not needed for the date or time, it and "To" are the two ends of a journey.
+  if (
+    keys.includes('from') &&
+    !Object.values(columns).some(({ index }) => keys[index] === 'from')
+  ) {
+    columns = assignRoles(
+      headings,
+      keys.map((key) => (key === 'to' ? 'place' : key)),
+    );
+  }
+  return columns.date || columns.start ? columns : null;
+}
+
+function assignRoles(headings, keys) {
+  const free = [...keys];
   const columns = {};
-  for (const [role, wanted] of KEYS) {
-    const index = wanted.map((key) => keys.indexOf(key)).find((found) => found >= 0);
+  for (const [role, patterns] of PATTERNS) {
+    const index = patterns
+      .map((pattern) => free.findIndex((key) => pattern.test(key)))
+      .find((found) => found >= 0);
     if (index === undefined) continue;
     const heading = headings[index];
     columns[role] = { index, heading, remark: REMARK.exec(heading)?.[1].trim() ?? '' };
-    keys[index] = '';
+    free[index] = '';
   }
-  const holdsADate = cells.some((cell) => /^\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}/.test(cell));
-  return (columns.date || columns.start) && !holdsADate ? columns : null;
+  return columns;
 }
 
 export function cell({ cells, columns }, role) {

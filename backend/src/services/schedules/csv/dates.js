@@ -3,8 +3,9 @@ import { DAY } from '@family/common/time';
 import { RowProblem } from '../problems.js';
 import { quote } from '../text.js';
 
-const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-const WEEKDAY = /\b(sun|mon|tue|wed|thu|fri|sat)(?:s|r|rs|nes|ur)?(?:day)?\b/i;
+const WEEKDAYS = ['su', 'mo', 'tu', 'we', 'th', 'fr', 'sa'];
+const WEEKDAY =
+  /\b(?:(?:sun|mon|tue|wed|thu|fri|sat)(?:s|r|rs|nes|ur)?(?:day)?|su|mo|tu|we|th|fr|sa)\b/i;
 const ALL_NUMBERS = /^\d\d? \d\d?(?: \d\d| \d{4})?$/;
 const NO_YEAR = /^(?:\d\d? \d\d?|[a-z]{3,9} \d\d?|\d\d? [a-z]{3,9})$/;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
@@ -31,7 +32,7 @@ export function toParts(text) {
     .match(/\p{L}+|\d+/gu);
   return {
     words: (words ?? []).join(' ').replace(/\bsept\b/, 'sep'),
-    weekday: WEEKDAYS.indexOf(WEEKDAY.exec(text)?.[1].toLowerCase()),
+    weekday: WEEKDAYS.indexOf(WEEKDAY.exec(text)?.[0].slice(0, 2).toLowerCase()),
   };
 }
 

@@ -1,11 +1,11 @@
 import { DAY } from '@family/common/time';
-import { readArrival } from '../arrivals.js';
+import { arrivalInNote, readArrival } from '../arrivals.js';
 import { CANCELLED, judgeNote, judgeStatus, judgeTitle, strongest } from '../cancellations.js';
 import { ALL_DAY, RowProblem, ifReadable, readEntries } from '../problems.js';
 import { quote } from '../text.js';
 import { findZone, ianaZone, toInstant } from '../zones.js';
 import { cell } from './columns.js';
-import { decideDayOrder, readDate } from './dates.js';
+import { decideDayOrder, readDate, toParts } from './dates.js';
 import { locationOf, titleOf } from './labels.js';
 import { findRows } from './rows.js';
 import {
@@ -18,7 +18,7 @@ import {
 import { decideYears } from './years.js';
 
 const YES = /^(?:true|yes|y|1(?:[.,]0+)?|x|✓|✔|cancell?ed)$/i;
-const NOT_GIVEN = /^(?:tb[acd]|n\/a|\?+|-+|0+(?::00)*)$/i;
+const NOT_GIVEN = /^(?:tb[acd]|n\/a|none|null|\?+|-+|0+(?::00)*)$/i;
 const MIDNIGHT = /^(?:12:00(?::00)? ?am|0?0:00(?::00)?)$/i;
 
 /** One entry for each row of a CSV file, and the day order and year that its dates were read in. */
@@ -53,6 +53,13 @@ function timeCell(row, role) {
   return /^[ap]\.?m\.?$/i.test(next) ? `${cell(row, role)} ${next}`.trim() : cell(row, role);
 }
 
+/** Some sheets keep the month, and perhaps the year, in columns of their own. */
+function dateCell(row) {
+  const [day, month, year] = ['date', 'month', 'year'].map((role) => cell(row, role));
+  if (!month || !/^\d\d?$/.test(toParts(day).words)) return day;
+  return year.length === 4 ? `${year} ${month} ${day}` : `${month} ${day} ${year}`.trim();
+}
+
 function orderInHeading({ date }) {
   return /\bdd?\W?mm?\b/i.test(date?.remark) && !/^y/i.test(date.remark)
     ? 'dayFirst'
@@ -61,7 +68,7 @@ function orderInHeading({ date }) {
 
 /** Dates and times come in columns of their own, together in one, or as a range. */
 function findWhen(row) {
-  const date = splitDateAndTime(cell(row, 'date'), 'date');
+  const date = splitDateAndTime(dateCell(row), 'date');
   const start = splitDateAndTime(timeCell(row, 'start'), 'time');
   const endDate = splitDateAndTime(cell(row, 'endDate'), 'date');
   const end = splitDateAndTime(timeCell(row, 'end'), 'time');
@@ -82,10 +89,8 @@ function findWhen(row) {
 
 /** A column of weekdays helps to settle the day order, and catches a mistyped date. */
 function weekdayOf(row, date) {
-  const isWeekday = /^(?:sun|mon|tue|wed|thu|fri|sat)(?:s|r|rs|nes|ur)?(?:day)?\.?$/i;
-  return isWeekday.test(cell(row, 'weekday')) && !/^(?:sun|mon|tue|wed|thu|fri|sat)/i.test(date)
-    ? cell(row, 'weekday')
-    : '';
+  const { words, weekday } = toParts(cell(row, 'weekday'));
+  return weekday >= 0 && !words && toParts(date).weekday < 0 ? cell(row, 'weekday') : '';
 }
 
 function judge(row, title) {
@@ -129,9 +134,12 @@ function endOf(row, { start, startDay, zone }, context) {
 
 function arrivalOf(row, start, zone) {
   const text = timeCell(row, 'arrival').normalize('NFKC');
-  if (!/\d|noon/i.test(text)) return {};
-  const arriveBy = readArrival(text, start, zone);
+  const isGiven = /\d|noon|hour/i.test(text);
+  const arriveBy = isGiven
+    ? readArrival(text, start, zone, row.columns.arrival.heading)
+    : arrivalInNote(row.cells.join('\n'), start, zone);
   if (arriveBy) return { arriveBy };
+  if (!isGiven) return {};
   return { doubt: `The arrival time ${quote(text)} does not fit its start, and is left out.` };
 }
 

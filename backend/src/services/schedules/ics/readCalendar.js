@@ -52,14 +52,15 @@ function entriesOf(events, context) {
 }
 
 /** A changed date may give only what differs from its series. */
-function labelOf({ component, changes, title, location, point }, relatives) {
-  const series = changes && relatives.find((other) => !other.changes);
-  if (!series) return { title, location, point };
-  const isSamePlace = !component.properties.location || location === series.location;
+function labelOf(event, relatives) {
+  const series = (event.changes && relatives.find((other) => !other.changes)) || event;
+  const { title, madeUpTitle } = event.madeUpTitle ? series : event;
+  const isSamePlace = !event.component.properties.location || event.location === series.location;
   return {
-    title: textOf(component, 'summary') ? title : series.title,
-    location: isSamePlace ? series.location : location,
-    point: point ?? (isSamePlace ? series.point : undefined),
+    title,
+    madeUpTitle,
+    location: isSamePlace ? series.location : event.location,
+    point: event.point ?? (isSamePlace ? series.point : undefined),
   };
 }
 
@@ -73,6 +74,7 @@ function eventsOf(calendar, timeZone) {
     return {
       component,
       title,
+      madeUpTitle: textOf(component, 'summary') ? undefined : true,
       location: toLocation(textOf(component, 'location')),
       point: pointOf(component),
       uid: textOf(component, 'uid'),
@@ -112,8 +114,9 @@ function readEvent(event, relatives, context) {
   if (judgement === CANCELLED || series?.judgement === CANCELLED) return [CANCELLED];
 
   const start = readStart(event);
+  if (series && !context.withPast && start.instant < context.now - DAY) return [];
   const length = readLength(event, start);
-  const note = textOf(component, 'description').slice(0, 2000);
+  const note = `${event.title}\n${textOf(component, 'description').slice(0, 2000)}`;
   const noteZone =
     start.zone === UTC ? (ifReadable(event.floatingZone) ?? context.homeZone) : start.zone;
   const isEndless = /^(?!.*(?:UNTIL|COUNT)=)./i.test(textOf(component, 'rrule'));
