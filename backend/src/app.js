@@ -10,6 +10,7 @@ import { webApp } from './http/webApp.js';
 import { acceptConnections } from './realtime/connections.js';
 import { createSockets, createSocketServer } from './realtime/sockets.js';
 import { createRateLimits } from './services/base/rateLimits.js';
+import { createGuessCounts } from './services/accounts/guessCounts.js';
 import { createTokens, loadSigningKey } from './services/accounts/tokens.js';
 import { createBackground } from './services/base/work.js';
 import { createReaderPool } from './services/schedules/readerPool.js';
@@ -33,6 +34,7 @@ export async function buildApp(parts) {
     sockets,
     tokens: createTokens(settings.signingKey ?? (await loadSigningKey(db)), clock),
     limits: createRateLimits(settings.rateLimitScale),
+    guesses: createGuessCounts(settings.rateLimitScale, clock),
     background: createBackground(log),
     scheduleReader: createReaderPool(),
     cleanUp: createCleanUp(parts),

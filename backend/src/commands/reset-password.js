@@ -1,6 +1,6 @@
 import { emailField } from '@family/common/accountInputs';
 import { accountWithEmail } from '../services/accounts/accounts.js';
-import { resetPassword } from '../services/accounts/passwords.js';
+import { resetPassword } from '../services/accounts/resetPasswords.js';
 import { runWithApp } from './runWithApp.js';
 
 await runWithApp(async (ctx) => {

@@ -1,6 +1,7 @@
 import { idField } from '@family/common/inputs';
 import { notFound, parse } from '../errors.js';
 import { assertAccount, assertGuardian, assertMember, identify } from '../services/base/callers.js';
+import { clientAddress } from './clients.js';
 
 // What each `access` asks of `request.caller`. A route with an id in it says `member`, and its
 // service checks the role after the id, so that someone else's id is a 404 for everyone.
@@ -37,7 +38,7 @@ function guardFor(ctx, { url, access, knowsCaller, limit = 'general' }) {
     reply.header('cache-control', 'no-store');
     const token = request.headers.authorization?.replace(/^bearer /i, '');
     if (access === 'public') {
-      await ctx.limits.spend(limit, request.ip);
+      await ctx.limits.spend(limit, clientAddress(request));
       if (knowsCaller && token) request.caller = await callerIfAny(ctx, token);
     } else {
       const deviceId = ctx.tokens.deviceIdOf(token);

@@ -8,6 +8,7 @@ import {
   signUpInput,
 } from '@family/common/accountInputs';
 import { textField } from '@family/common/inputs';
+import { clientAddress } from '../http/clients.js';
 import { signIn, signUp } from '../services/accounts/accounts.js';
 import { revokeDevices } from '../services/accounts/devices.js';
 import { changePassword } from '../services/accounts/passwords.js';
@@ -17,6 +18,8 @@ import { describeCaller } from '../services/family/families.js';
 import { deleteAccount } from '../services/family/leaving.js';
 
 const TOKENS = '`accessToken`, `refreshToken`';
+
+const withAddress = (request) => ({ ...request.body, address: clientAddress(request) });
 
 export default async function accountRoutes(api, { ctx }) {
   api.get(
@@ -37,13 +40,11 @@ export default async function accountRoutes(api, { ctx }) {
       body: signUpInput,
       about: `${TOKENS}. 403 \`INVITE_REQUIRED\` where a live invite is needed`,
     },
-    ({ body, ip }) => signUp(ctx, { ...body, address: ip }),
+    (request) => signUp(ctx, withAddress(request)),
   );
 
-  api.post(
-    '/auth/login',
-    { access: 'public', limit: 'signIn', body: signInInput, about: TOKENS },
-    ({ body, ip }) => signIn(ctx, { ...body, address: ip }),
+  api.post('/auth/login', { access: 'public', body: signInInput, about: TOKENS }, (request) =>
+    signIn(ctx, withAddress(request)),
   );
 
   api.post(
@@ -53,7 +54,7 @@ export default async function accountRoutes(api, { ctx }) {
       body: z.object({ refreshToken: z.string('Send the refresh token.') }),
       about: TOKENS,
     },
-    ({ body, ip }) => refresh(ctx, { ...body, address: ip }),
+    (request) => refresh(ctx, withAddress(request)),
   );
 
   api.post(
@@ -103,11 +104,10 @@ export default async function accountRoutes(api, { ctx }) {
     '/auth/recover',
     {
       access: 'public',
-      limit: 'signIn',
       body: recoveryInput,
       about: `Sets the password, and revokes every other device. ${TOKENS}`,
     },
-    ({ body, ip }) => recoverAccount(ctx, { ...body, address: ip }),
+    (request) => recoverAccount(ctx, withAddress(request)),
   );
 
   api.get(

@@ -23,7 +23,7 @@ function run(backend, command, ...words) {
   });
 }
 
-test("the operator's reset lets a locked-out owner in, and signs every device out", async (t) => {
+test("the operator's reset lets the owner in past a guesser, and signs every device out", async (t) => {
   const backend = await backendFor(t, { jobs: false, env: { RATE_LIMIT_SCALE: '0.05' } });
   const dana = await createGuardian(backend);
   const signIn = (password) =>
@@ -37,7 +37,10 @@ test("the operator's reset lets a locked-out owner in, and signs every device ou
   assert.deepEqual(await signIn('a guess'), [429, 'RATE_LIMITED']);
 
   const { stdout } = await run(backend, 'reset-password', dana.email.toUpperCase());
-  assert.deepEqual(await signIn(stdout.match(/password is (\S+)/)[1]), [200, undefined]);
+  const [, password] = stdout.match(/password is (\S+)/);
+  for (let guesses = 0; guesses < 12; guesses++) await signIn('a guess');
+  assert.deepEqual(await signIn(`x${password}`), [429, 'RATE_LIMITED']);
+  assert.deepEqual(await signIn(password), [200, undefined]);
   assert.deepEqual(await dana.refusal('GET', '/me'), [401, 'DEVICE_REMOVED']);
   await backend.runJob('revokedSockets');
   await eventually(() => socket.disconnected);

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { createClient, PASSWORD, startBackend } from '../support/index.js';
+import { MINUTE } from '@family/common/time';
+import { createClient, createClock, PASSWORD, startBackend } from '../support/index.js';
 
-// At this scale one address has 2 wrong passwords, and all addresses together have 10.
+// At this scale one address has 2 wrong passwords, and a group of addresses has 10.
 const env = { RATE_LIMIT_SCALE: '0.1', TRUST_PROXY: '127.0.0.1' };
-const backend = await startBackend({ jobs: false, env });
+const clock = createClock({ frozenAt: Date.now() });
+const backend = await startBackend({ jobs: false, env, clock });
 after(() => backend.close());
 
 const NEW_PASSWORD = 'another one';
@@ -55,6 +57,38 @@ test('guesses from many addresses are bounded, and the owner still gets in', asy
   await postFrom(work, '/auth/refresh', { refreshToken: dana.refreshToken });
   assert.equal((await signIn(dana, PASSWORD, work)).status, 200);
   assert.equal((await recover(dana, await makeCode(dana))).status, 200);
+});
+
+test('guessers who keep on from many addresses do not keep the owner from a new one', async () => {
+  const dana = await signUpAtHome();
+  const guessers = Array.from({ length: 9 }, newAddress);
+  const guessAll = () => Promise.all(guessers.map((address) => signIn(dana, 'a guess', address)));
+  await Promise.all([guessAll(), guessAll()]);
+  clock.advance(5 * MINUTE);
+  const refusal = (await guessAll()).find(({ status }) => status === 429);
+  assert.match(refusal.body.error, /limit of 10 wrong passwords/);
+
+  assert.equal((await signIn(dana, PASSWORD)).status, 200);
+});
+
+test("at a guesser's own address the owner waits for one try, or recovers at once", async () => {
+  const dana = await signUpAtHome();
+  const guessAtHome = () => statusesOf(25, () => signIn(dana, 'a guess', dana.home));
+  await guessAtHome();
+  const { headers } = await signIn(dana, PASSWORD, dana.home);
+  assert.equal(headers.get('retry-after'), '300');
+  clock.advance(5 * MINUTE);
+  assert.equal((await signIn(dana, PASSWORD, dana.home)).status, 200);
+
+  assert.deepEqual((await guessAtHome()).slice(0, 2), [401, 429]);
+  assert.equal((await recover(dana, await makeCode(dana), { address: dana.home })).status, 200);
+});
+
+test("the IPv6 addresses of one home share one address's tries", async () => {
+  const dana = await signUpAtHome();
+  const home = ['2001:db8::1', '2001:db8:0:ff::2', '2001:db8:0:1:a:b:c:d'];
+  assert.deepEqual(await statusesOf(3, () => signIn(dana, 'a guess', home.pop())), [401, 401, 429]);
+  assert.equal((await signIn(dana, PASSWORD, '2001:db8:0:100::1')).status, 200);
 });
 
 test('guessing on a stolen phone does not stop the owner from signing it out', async () => {

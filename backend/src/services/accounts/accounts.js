@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../errors.js';
 import { findAccountByEmail, insertAccount, updateAccount } from '../../models/accounts.js';
+import { hashCode } from '../base/codes.js';
 import { transact } from '../base/work.js';
 import { inviteForSignUp, reserveInvite } from '../family/joining.js';
-import { guessFromAddress } from './guesses.js';
+import { guessFromAddress, guessWithProof } from './guesses.js';
 import { hashPassword, lockUnchanged, matchesHash } from './passwords.js';
+import { isFromReset } from './resetPasswords.js';
 import { findRequestedSignIn, openSignIn } from './signIns.js';
 
 function emailTaken() {
@@ -43,7 +45,11 @@ export async function signIn(ctx, request) {
 async function signInWithPassword(ctx, account, request, refusal) {
   const { email, password, address } = request;
   const isRight = () => matchesHash(account?.passwordHash, password);
-  if (!(await guessFromAddress(ctx, { email, account, address }, isRight))) throw refusal;
+  const guessing =
+    account && isFromReset(ctx, account.id, password)
+      ? guessWithProof(ctx, account, hashCode(password), isRight)
+      : guessFromAddress(ctx, { email, account, address }, isRight);
+  if (!(await guessing)) throw refusal;
   await ctx.limits.spend('signIn', account.id);
   return transact(ctx, async (ctx) => {
     await lockUnchanged(ctx, account, refusal);

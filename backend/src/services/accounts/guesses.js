@@ -1,32 +1,47 @@
 // Wrong passwords are counted by where they come from, so that a guesser slows only themselves.
-// Each function runs `isRight()` as one guess and gives its answer. A right guess is not counted.
+// Each `guess…` function runs `isRight()` as one guess and gives its answer, which is false if wrong.
+
+const TRIES_OF_ONE = 20;
+const TRIES_OF_A_GROUP = 100;
 
 // Guesses at an old password say nothing about a new one, so a new password starts new counts.
 // That holds on every server at once, even when the operator's command set it.
 const targetOf = (email, account) => `${email} ${account?.passwordHash.slice(-12)}`;
 
-async function counted(ctx, limit, key, isRight) {
-  // Counting first stops many guesses at once from all passing under the limit.
-  await ctx.limits.spend(limit, key);
-  const answer = await isRight();
-  if (answer) await ctx.limits.refund(limit, key);
-  return answer;
+/** Remembers that an account was rightly used from this address. */
+export function noteFamiliarAddress(ctx, accountId, address) {
+  ctx.guesses.familiarAddresses.set(`${accountId} ${address}`, true);
 }
 
 /** A signed-in device has a count of its own. Only someone who has the password can add devices. */
 export async function guessFromDevice(ctx, account, deviceId, isRight) {
   await ctx.limits.spend('passwordUse', deviceId);
-  return counted(ctx, 'password', `${targetOf(account.email, account)} ${deviceId}`, isRight);
+  return guessWithProof(ctx, account, deviceId, isRight);
 }
 
-/**
- * Someone who is signed out is counted by address, and again with all other addresses. Those that
- * the account was lately used from are added up apart, so strangers cannot use up their tries.
- */
-export function guessFromAddress(ctx, { email, account, address }, isRight) {
+/** Whoever has shown `proof`, something that no guesser has, shares a count with nobody. */
+export function guessWithProof(ctx, account, proof, isRight) {
+  return ctx.guesses.counted(`${targetOf(account.email, account)} ${proof}`, TRIES_OF_ONE, isRight);
+}
+
+/** Someone who is signed out is counted by address, and again with all addresses of its group. */
+export function guessFromAddress(ctx, guesser, isRight) {
+  const { counted, triedAddresses } = ctx.guesses;
+  const { email, account, address } = guesser;
   const target = targetOf(email, account);
-  const group = ctx.limits.isFamiliar(account?.id, address) ? 'familiar' : 'strange';
-  return counted(ctx, 'password', `${target} ${address}`, () =>
-    counted(ctx, 'passwordFromAnywhere', `${target} ${group}`, isRight),
+  return counted(`${target} ${address}`, TRIES_OF_ONE, () =>
+    counted(`${target} ${groupOf(ctx, guesser)}`, TRIES_OF_A_GROUP, async () => {
+      // It is marked first, or all the guesses that it sends at once would be its first.
+      triedAddresses.set(`${email} ${address}`, true);
+      await ctx.limits.spend('signIn', address);
+      return isRight();
+    }),
   );
+}
+
+// An address gets one try a day among the new ones. So however fast a guesser's addresses
+// try, they do not use up the tries that the owner needs at home or somewhere new.
+function groupOf({ guesses }, { email, account, address }) {
+  if (guesses.familiarAddresses.has(`${account?.id} ${address}`)) return 'familiar';
+  return guesses.triedAddresses.has(`${email} ${address}`) ? 'tried before' : 'new';
 }

@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import { Refusal } from '../../errors.js';
@@ -81,15 +81,4 @@ export async function changePassword(ctx, caller, { currentPassword, newPassword
     await updateAccount(ctx.db, account.id, columns);
     await revokeDevices(ctx, { accountId: account.id }, caller.deviceId);
   });
-}
-
-/** The operator's reset. It makes the password itself, so that none ends up in a shell's history. */
-export async function resetPassword(ctx, accountId) {
-  const password = randomBytes(9).toString('base64url');
-  const columns = await passwordColumns(password);
-  await transact(ctx, async (ctx) => {
-    await updateAccount(ctx.db, accountId, columns);
-    await revokeDevices(ctx, { accountId });
-  });
-  return password;
 }

@@ -17,6 +17,7 @@ import { hashCode, idForRequest } from '../base/codes.js';
 import { transact } from '../base/work.js';
 import { inChunks } from '../upkeep/erasure.js';
 import { addDevice, revokeDevices } from './devices.js';
+import { noteFamiliarAddress } from './guesses.js';
 
 // A sign-in is a Device row that belongs to an account. A child's device is never one.
 
@@ -31,7 +32,7 @@ export function findRequestedSignIn(ctx, accountId, requestId) {
 
 /** Gives the tokens of a new sign-in, or of the same one for a resend. Lock the account first. */
 export async function openSignIn(ctx, accountId, { id: requestId, platform, address }) {
-  ctx.limits.noteAddress(accountId, address);
+  noteFamiliarAddress(ctx, accountId, address);
   const earlier = await findRequestedSignIn(ctx, accountId, requestId);
   if (earlier?.status === 'active') return ctx.tokens.forAccount(earlier);
 
@@ -57,7 +58,7 @@ export async function refresh(ctx, { refreshToken, address }) {
   const claim = ctx.tokens.readRefreshToken(refreshToken);
   const device = claim && (await transact(ctx, (ctx) => rotate(ctx, claim)));
   if (!device) throw new Refusal(401, 'REFRESH_REFUSED', 'Sign in again to go on.');
-  ctx.limits.noteAddress(device.accountId, address);
+  noteFamiliarAddress(ctx, device.accountId, address);
   return ctx.tokens.forAccount(device);
 }
 

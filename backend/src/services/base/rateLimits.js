@@ -1,15 +1,12 @@
-import { LRUCache } from 'lru-cache';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { DAY } from '@family/common/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@family/common/time';
 import { Refusal } from '../../errors.js';
 
 // Each limit is [calls, seconds, what is being counted]. Each server counts for itself, by account
-// where the caller is signed in and by address where not.
+// where the caller is signed in and by address where not. Wrong passwords have counts of their own.
 const LIMITS = {
   signUp: [100, 600, 'sign-ups'],
   signIn: [200, 600, 'sign-ins'],
-  password: [20, 600, 'wrong passwords'],
-  passwordFromAnywhere: [100, 600, 'wrong passwords'],
   // Checking even the right password is slow. This counts by device, so that a stolen phone cannot
   // stop its owner from changing the password.
   passwordUse: [60, 600, 'requests that need your password'],
@@ -23,6 +20,15 @@ const LIMITS = {
   general: [2000, 60, 'requests'],
 };
 
+/** The refusal for going over `limit`, such as "20 exports", within `periodMs`. */
+export function overLimit(limit, periodMs, waitMs) {
+  const retryAfterSec = Math.ceil(waitMs / SECOND);
+  const period = periodMs === DAY ? 'a day' : `${periodMs / MINUTE} min`;
+  const wait = periodMs === DAY ? `${Math.ceil(waitMs / HOUR)} h` : `${retryAfterSec} s`;
+  const message = `That is over the limit of ${limit} in ${period}. Try again in ${wait}.`;
+  return Object.assign(new Refusal(429, 'RATE_LIMITED', message), { retryAfterSec });
+}
+
 export function createRateLimits(scale) {
   const limiters = {};
   for (const [name, [calls, duration]] of Object.entries(LIMITS)) {
@@ -32,22 +38,14 @@ export function createRateLimits(scale) {
       keyPrefix: '',
     });
   }
-  // Addresses are personal, so they are held in memory only.
-  const familiar = new LRUCache({ max: 50_000, ttl: 30 * DAY });
   return {
     /** Counts one use of the named limit by `key`, and refuses once it is spent. */
     spend(name, key) {
       const limiter = limiters[name];
       return limiter.consume(key).catch(({ msBeforeNext }) => {
-        const retryAfterSec = Math.ceil(msBeforeNext / 1000);
-        const limit = `${limiter.points} ${LIMITS[name][2]} in ${limiter.duration / 60} min`;
-        const message = `That is over the limit of ${limit}. Try again in ${retryAfterSec} s.`;
-        throw Object.assign(new Refusal(429, 'RATE_LIMITED', message), { retryAfterSec });
+        const limit = `${limiter.points} ${LIMITS[name][2]}`;
+        throw overLimit(limit, limiter.duration * SECOND, msBeforeNext);
       });
     },
-    refund: (name, key) => limiters[name].reward(key),
-    /** Remembers that an account was rightly used from this address. */
-    noteAddress: (accountId, address) => familiar.set(`${accountId} ${address}`, true),
-    isFamiliar: (accountId, address) => familiar.has(`${accountId} ${address}`),
   };
 }

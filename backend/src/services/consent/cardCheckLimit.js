@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_CARD_CHECKS_PER_DAY } from '@family/common/limits';
-import { DAY, HOUR, SECOND } from '@family/common/time';
-import { Refusal } from '../../errors.js';
+import { DAY } from '@family/common/time';
 import { countCardChecks, insertCardCheck } from '../../models/cardChecks.js';
+import { overLimit } from '../base/rateLimits.js';
 
 /**
  * Counts one new card check, or refuses it, so that nobody can try stolen cards on the operator's
@@ -14,10 +14,7 @@ export async function spendCardCheck(ctx, accountId) {
   const { count, earliest } = await countCardChecks(ctx.db, accountId, now - DAY);
   if (count >= limit) {
     ctx.log.warn({ accountId, limit }, 'An account is over the daily limit of card checks');
-    const waitMs = earliest + DAY - now;
-    const message = `That is over the limit of ${limit} card checks in a day. Try again in ${Math.ceil(waitMs / HOUR)} h.`;
-    const retryAfterSec = Math.ceil(waitMs / SECOND);
-    throw Object.assign(new Refusal(429, 'RATE_LIMITED', message), { retryAfterSec });
+    throw overLimit(`${limit} card checks`, DAY, earliest + DAY - now);
   }
   await insertCardCheck(ctx.db, { id: randomUUID(), accountId, startedAt: now });
 }
