@@ -13,8 +13,10 @@ async function getMigrations() {
   return migrations;
 }
 
+export const migratorOf = (db) => new Migrator({ db, provider: { getMigrations } });
+
 /** Runs the numbered migrations that have not run yet: all of them, or none. */
 export async function migrate(db) {
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  const { error } = await migratorOf(db).migrateToLatest();
   if (error) throw error;
 }

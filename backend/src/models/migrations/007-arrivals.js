@@ -39,7 +39,10 @@ export async function up(db) {
   await addColumn(db, 'alerts', 'needsPosition', FLAG);
   // The serial number keeps alerts of the same moment in the order in which they were raised.
   await addColumn(db, 'alerts', 'serial', `${TIME} default 0`);
-  if (!isPostgres(db)) await sql`update alerts set serial = rowid`.execute(db);
+  const storedOrder = isPostgres(db) ? sql`ctid` : sql`rowid`;
+  await sql`update alerts set serial = numbered.serial
+    from (select id, row_number() over (order by ${storedOrder}) as serial from alerts) as numbered
+    where numbered.id = alerts.id`.execute(db);
   // A place is now the topic of its alerts, so that they can be deleted with it.
   const data = isPostgres(db) ? sql`data::json` : sql`data`;
   await sql`update alerts set "topicId" = ${data} ->> 'placeId' where "needsPlaces" = 1`.execute(
