@@ -23,7 +23,7 @@ export async function startServer(settings, { jobs = true, ...given } = {}) {
   try {
     const db = await openDatabase(settings, log);
     closers.push(() => db.destroy());
-    if (settings.databaseUrl) await checkSqliteLeftBehind({ db, settings, log });
+    await checkSqliteLeftBehind({ db, settings, log });
     const region = await openRegion({ dataDir: settings.dataDir, log });
     closers.push(region.close);
     const cards = await startCardProcessor({ settings, clock, log });

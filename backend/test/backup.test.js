@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { copyFileSync, readdirSync, readFileSync, statSync, watch, writeFileSync } from 'node:fs';
+import {
+  chownSync,
+  copyFileSync,
+  readdirSync,
+  readFileSync,
+  statSync,
+  watch,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
@@ -44,6 +52,15 @@ test('a backup of a running server restores it, sign-ins included', async (t) =>
   const returning = createClient(restored, { accessToken: guardian.accessToken });
   assert.deepEqual((await returning.sees(teen)).location, (await guardian.sees(teen)).location);
   assert.deepEqual(await returning.get('/places'), await guardian.get('/places'));
+});
+
+const asRoot = { skip: process.getuid?.() !== 0 && 'only root can give a file away' };
+
+test("a backup that root makes belongs to the server's user", asRoot, async (t) => {
+  const { dataDir } = await backendFor(t, { sqlite: true, jobs: false });
+  chownSync(join(dataDir, 'family.db'), 4321, 4321);
+  await backUp(dataDir);
+  assert.equal(statSync(join(dataDir, 'backup.db')).uid, 4321);
 });
 
 test('an erasure replaces the backup, so nobody lives on in it', async (t) => {

@@ -19,7 +19,7 @@ import {
 } from './support/index.js';
 
 const onPostgres = { skip: !postgresUrl && 'the move needs PostgreSQL' };
-const COMMAND = join(import.meta.dirname, '../src/commands/move-to-postgres.js');
+const COMMANDS = join(import.meta.dirname, '../src/commands');
 
 /** A running server on SQLite, and `storage`: its data folder with an empty PostgreSQL. */
 async function outgrown(t) {
@@ -28,13 +28,19 @@ async function outgrown(t) {
   const postgres = await createStorage();
   t.after(postgres.remove);
   const env = { ...postgres.env, DATA_DIR: old.dataDir };
+  const run = (command) =>
+    promisify(execFile)(process.execPath, [join(COMMANDS, `${command}.js`)], {
+      cwd: old.dataDir,
+      env,
+    });
   return {
+    run,
     old,
     postgres,
     startOnPostgres: () => startBackend({ storage: { env }, jobs: false, clock }),
     sqliteFiles: () => readdirSync(old.dataDir).filter((name) => /^(family|backup)\b/.test(name)),
     move(answer = '') {
-      const running = promisify(execFile)(process.execPath, [COMMAND], { cwd: old.dataDir, env });
+      const running = run('move-to-postgres');
       running.child.stdin.end(answer);
       return running;
     },
@@ -42,7 +48,7 @@ async function outgrown(t) {
 }
 
 test('a move to PostgreSQL keeps every family, sign-in and device', onPostgres, async (t) => {
-  const { old, move, startOnPostgres, sqliteFiles } = await outgrown(t);
+  const { old, run, move, startOnPostgres, sqliteFiles } = await outgrown(t);
   const { guardian, child, carpool } = await createFullFamily(old);
   for (let upload = 1; upload <= 5; upload++) {
     const recordedAt = (index) => old.clock.now() - (upload * 500 + index) * SECOND;
@@ -68,6 +74,7 @@ test('a move to PostgreSQL keeps every family, sign-in and device', onPostgres, 
   await assert.rejects(move('yes\n'), { code: 1, stderr: /still running/ });
   await old.stop();
   await assert.rejects(startOnPostgres(), /PostgreSQL is empty.*npm run move-to-postgres/);
+  await assert.rejects(run('invite'), { code: 1, stderr: /PostgreSQL is empty/ });
 
   assert.match((await move()).stdout, /copied to PostgreSQL and checked[^]*They are kept/);
   const moved = await startOnPostgres();

@@ -1,6 +1,7 @@
 import { buildApp } from '../app.js';
 import { createLog } from '../log.js';
 import { openDatabase } from '../models/database.js';
+import { checkSqliteLeftBehind } from '../services/upkeep/postgresMove.js';
 import { runCommand } from './runCommand.js';
 
 /**
@@ -13,6 +14,7 @@ export function runWithApp(command) {
     const log = createLog('error');
     const db = await openDatabase(settings, log);
     try {
+      await checkSqliteLeftBehind({ db, settings, log });
       const { ctx } = await buildApp({ settings, db, log, clock: { now: () => Date.now() } });
       await command(ctx);
       await ctx.background.settled();

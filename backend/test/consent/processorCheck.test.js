@@ -42,9 +42,12 @@ test('an outage stops the check, and is not taken for a refusal', async (t) => {
   assert.equal(report.mock.calls.at(-1).arguments[0], 'A decline can be counted');
 });
 
-test('the command does nothing without a sandbox key', async (t) => {
+test('the command asks for a sandbox key, on a production server too', async (t) => {
   const { dataDir } = await startStandIn(t);
-  const { status, stderr } = spawnSync(process.execPath, [COMMAND], { cwd: dataDir, env: {} });
+  const { status, stderr } = spawnSync(process.execPath, [COMMAND], {
+    cwd: dataDir,
+    env: { NODE_ENV: 'production' },
+  });
   assert.equal(status, 1);
   assert.match(stderr.toString(), /Set STRIPE_SECRET_KEY to a sandbox key/);
 });

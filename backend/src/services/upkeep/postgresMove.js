@@ -20,7 +20,8 @@ export function sqliteFiles(dataDir) {
 }
 
 /** Refuses an empty PostgreSQL beside a used SQLite database, and warns of one that was copied. */
-export async function checkSqliteLeftBehind({ db, settings: { dataDir }, log }) {
+export async function checkSqliteLeftBehind({ db, settings: { dataDir, databaseUrl }, log }) {
+  if (!databaseUrl) return;
   const isInUse = (await hasRows(db, 'accounts')) || (await findValue(db, 'copiedFromSqlite'));
   if (!isInUse && holdsPeople(sqliteFile(dataDir))) {
     throw new Error(
