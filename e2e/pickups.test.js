@@ -61,7 +61,7 @@ test('a driver who cannot see the rider picks a place, and can cancel', async (t
   await page.getByText('Meeting at School').waitFor();
   await page.getByRole('button', { name: 'Cancel pickup' }).click();
   await eventually(async () => (await kit.get('/pickups')).pickups[0].state === 'cancelled');
-  assert.equal((await kit.get('/alerts')).alerts[0].title, 'Your pickup was cancelled');
+  assert.equal((await kit.get('/alerts')).alerts[0].title, 'Sam cancelled the pickup');
 });
 
 test('nobody can be tapped until the pickups that would move the list have loaded', async (t) => {

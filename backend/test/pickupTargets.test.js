@@ -100,6 +100,19 @@ test('when the rider pauses, the driver picks a place and the rider is told once
   assert.deepEqual(await dana.refusal('PUT', path, { placeId: place.id }), [409, 'PICKUP_ENDED']);
 });
 
+test('where the rider was before a long pause is no target when they resume', async (t) => {
+  const { backend, sam, start, drive, walk, read } = await pickupFor(t);
+  await start();
+  await sam.put(`/members/${sam.id}/pause`, { paused: true });
+  await backend.settled();
+  backend.clock.advance(40 * MINUTE);
+  await sam.put(`/members/${sam.id}/pause`, { paused: false });
+  await drive(SCHOOL);
+  assert.deepEqual([progress(await read()), (await read()).target], [['active', null], null]);
+  await walk(secondsOut(900));
+  assert.deepEqual(progress(await read()), ['active', 900]);
+});
+
 test('a slow route to the earlier target sends no update for the new one', async (t) => {
   const answers = [];
   const routeSec = () => new Promise((resolve) => answers.push(resolve));

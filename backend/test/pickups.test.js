@@ -229,7 +229,7 @@ test('a cancellation alerts the other side only', async (t) => {
   await dana.post(`/pickups/${scene.id}/cancel`);
   assert.deepEqual(
     [(await titles(dana)).length, await titles(sam)],
-    [1, ['Your pickup was cancelled']],
+    [1, ['Dana cancelled the pickup']],
   );
 });
 

@@ -1,6 +1,5 @@
 import { updateWords } from './approachUpdates.js';
 
-const NO_MORE_UPDATES = 'No more updates will come.';
 const ENDINGS = { cancelled: 'was cancelled', expired: 'has timed out' };
 
 /** These belong to the pickup's topic, so they make no sound once it has ended. */
@@ -30,17 +29,31 @@ export function newPlaceAlert(pickup, place) {
 }
 
 /** The alerts for both sides of a pickup that has just been cancelled or has expired. */
-export function endingAlerts({ id, riderMemberId, driverMemberId, riderName }, state, leavingIds) {
-  const data = { type: `pickup:${state}`, pickupId: id };
-  const title = `Your pickup ${ENDINGS[state]}`;
-  // An alert that names a member is erased with them, so a rider who is leaving is not named.
-  const namingRider = !leavingIds.includes(riderMemberId) && {
-    aboutMemberId: riderMemberId,
-    title: state === 'cancelled' ? `${riderName} cancelled the pickup` : title,
-    body: `${riderName} gets no more updates from you.`,
-  };
+export function endingAlerts(pickup, state, leavingIds) {
+  const driver = { id: pickup.driverMemberId, name: pickup.driverName };
+  const rider = { id: pickup.riderMemberId, name: pickup.riderName };
+
+  // Each side may be in several pickups, so an alert names the other. An alert that names a member
+  // is erased with them, though, so one who is leaving is not named.
+  function alertFor(reader, other, body) {
+    const words = leavingIds.includes(other.id)
+      ? { title: `Your pickup ${ENDINGS[state]}`, body: 'No more updates will come.' }
+      : { title: endingTitle(state, other.name), body, aboutMemberId: other.id };
+    return {
+      memberId: reader.id,
+      ...words,
+      data: { type: `pickup:${state}`, pickupId: pickup.id },
+    };
+  }
+
   return [
-    { memberId: riderMemberId, title, body: `${NO_MORE_UPDATES} Check with your driver.`, data },
-    { memberId: driverMemberId, title, body: NO_MORE_UPDATES, data, ...namingRider },
+    alertFor(rider, driver, `No more updates will come from ${driver.name}. Check with them.`),
+    alertFor(driver, rider, `${rider.name} gets no more updates from you.`),
   ].filter(({ memberId }) => !leavingIds.includes(memberId));
+}
+
+function endingTitle(state, name) {
+  return state === 'cancelled'
+    ? `${name} cancelled the pickup`
+    : `Your pickup with ${name} ${ENDINGS[state]}`;
 }

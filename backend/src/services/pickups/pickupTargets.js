@@ -28,8 +28,10 @@ export async function targetOf(ctx, pickup) {
   if (pickup.targetName !== null) return storedTarget(pickup);
   const fix = await visibleFix(ctx, pickup.driverMemberId, pickup.riderMemberId);
   if (!fix) return null;
-  const isRecent = isRecentForPickup(fix.recordedAt, pickup.startedAt);
-  if (!isRecent || !isUsableFix(fix)) return storedTarget(pickup);
+  const stored = storedTarget(pickup);
+  // A pickup that has lost its target, as it does in a pause, looks for one as if it started now.
+  const isRecent = isRecentForPickup(fix.recordedAt, stored ? pickup.startedAt : ctx.clock.now());
+  if (!isRecent || !isUsableFix(fix)) return stored;
   const { lat, lng, accuracyM, recordedAt } = fix;
   return { lat, lng, accuracyM, recordedAt };
 }
