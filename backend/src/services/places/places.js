@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { nextReleaseAt, resetVisit, WORST_USABLE_ACCURACY_M } from '@family/common/arrivals';
+import { resetVisit, WORST_USABLE_ACCURACY_M } from '@family/common/arrivals';
 import { MAX_PLACES, RETENTION_MS } from '@family/common/limits';
 import { conflict, notFound } from '../../errors.js';
 import { bumpPlacesVersion, lockFamily } from '../../models/families.js';
@@ -24,6 +24,7 @@ import { transact } from '../base/work.js';
 import { deleteHistory, eraseInSteps } from '../upkeep/erasure.js';
 import { whatViewerSees } from '../visibility/visibility.js';
 import { alertToggles } from './placeAlerts.js';
+import { keepVisits } from './placeEvents.js';
 
 const HISTORY_OF_A_PLACE = [
   ['alerts', 'topicId'],
@@ -140,7 +141,7 @@ async function resetVisits(ctx, place, { gone = false } = {}) {
       place,
       gone ? null : await findLastPointWithin(ctx.db, state.memberId, usable),
     );
-    Object.assign(state, { visits: JSON.stringify(visits), releaseAt: nextReleaseAt(visits) });
+    keepVisits(state, visits, ctx.clock.now());
   }
   await saveStates(ctx.db, states);
 }
