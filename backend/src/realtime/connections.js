@@ -7,6 +7,8 @@ import { isPaced } from './engines.js';
 import { startHeartbeat } from './heartbeat.js';
 import { deviceRoom, screenRoom } from './sockets.js';
 
+const MAX_SOCKETS = 100;
+
 const memberIdPayload = z.union([
   idField,
   z.object({ memberId: idField }).transform(({ memberId }) => memberId),
@@ -43,6 +45,16 @@ function endLeases(ctx, socket) {
   return socket.data.hasWatched && stopWatching(ctx, { socketId: socket.id });
 }
 
+// Every position is sent to each socket, so an account's oldest makes room for one too many.
+function keepWithinLimit(ctx, socket) {
+  const room = `${socket.data.limitKey}:all`;
+  socket.join(room);
+  const ids = socket.nsp.adapter.rooms.get(room);
+  if (ids.size <= Math.ceil(MAX_SOCKETS * ctx.settings.rateLimitScale)) return;
+  const [oldestId] = ids;
+  socket.nsp.sockets.get(oldestId).disconnect(true);
+}
+
 export function acceptConnections(io, ctx) {
   io.use(async (socket, next) => {
     try {
@@ -60,6 +72,7 @@ export function acceptConnections(io, ctx) {
 
   io.on('connection', (socket) => {
     const { deviceId, limitKey } = socket.data;
+    keepWithinLimit(ctx, socket);
     socket.join(deviceRoom(deviceId));
     if (socket.handshake.auth.background !== true) socket.join(screenRoom(deviceId));
     if (isPaced(socket.request)) startHeartbeat(ctx, socket);

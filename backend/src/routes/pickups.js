@@ -21,6 +21,7 @@ export default async function pickupRoutes(api, { ctx }) {
     '/pickups',
     {
       access: 'member',
+      limit: 'pickupStart',
       body: pickupInput,
       about: '`pickup`: the active one, if this driver has one for this rider. 403 `PLACE_NEEDED`',
     },

@@ -8,6 +8,7 @@ import {
   backendFor,
   createClient,
   createGuardian,
+  eventually,
   invite,
   PASSWORD,
   signInAgain,
@@ -28,6 +29,28 @@ test('signing in again brings no fresh rate limits, and spends nobody else’s',
   for (let time = 0; time < 3; time++) await inviting(dana);
   assert.deepEqual(await inviting(await signInAgain(limited, dana)), [429, 'RATE_LIMITED']);
   assert.deepEqual(await inviting(omar), [200, undefined]);
+});
+
+test('an account has only so many sockets, pickups and viewers turned on again', async (t) => {
+  const limited = await backendFor(t, { jobs: false, env: { RATE_LIMIT_SCALE: '0.02' } });
+  const dana = await createGuardian(limited);
+  const sam = await invite(limited, dana, 'teen', 'Sam');
+  const sockets = [];
+  for (const person of [sam, dana, dana, dana]) sockets.push(await person.connect());
+  await eventually(() => sockets[1].disconnected);
+  assert.equal(sockets.filter(({ connected }) => connected).length, 3);
+
+  const startPickup = () => dana.refusal('POST', '/pickups', { riderMemberId: sam.id });
+  function sharePlaces(places) {
+    limited.clock.advance(SECOND);
+    return sam.refusal('PUT', `/visibility/${dana.id}`, { places });
+  }
+  const statuses = [];
+  for (let time = 0; time < 7; time++) {
+    const replies = [await startPickup(), await sharePlaces(false), await sharePlaces(true)];
+    statuses.push(replies.map(([status]) => status).join());
+  }
+  assert.deepEqual(statuses.slice(-2), ['200,200,200', '429,200,429']);
 });
 
 test('past the most sign-ins, the one unused for longest ends, but never the sharing one', async () => {

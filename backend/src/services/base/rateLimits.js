@@ -15,6 +15,9 @@ const LIMITS = {
   consentStart: [60, 600, 'card checks'],
   import: [60, 600, 'schedule imports'],
   export: [20, 600, 'exports'],
+  // Each of these two adds a row that is kept for 90 days, and that an export reads.
+  pickupStart: [300, 86_400, 'pickups'],
+  viewerTurnedOn: [300, 86_400, 'viewers turned on again'],
   upload: [2000, 60, 'uploads'],
   socketEvent: [600, 60, 'socket events'],
   general: [2000, 60, 'requests'],

@@ -105,8 +105,8 @@ export function endPickup(ctx, id, wanted, { cancelledBy, leavingIds = [] } = {}
 export async function endPickupsOf(ctx, members) {
   const leavingIds = members.map((member) => member.id);
   const since = ctx.clock.now() - PICKUP_LIFETIME_MS;
-  for (const { id } of await listPickupsOf(ctx.db, leavingIds, since)) {
-    await endPickup(ctx, id, 'cancelled', { leavingIds });
+  for (const { id, state } of await listPickupsOf(ctx.db, leavingIds, since)) {
+    if (state === 'active') await endPickup(ctx, id, 'cancelled', { leavingIds });
   }
 }
 

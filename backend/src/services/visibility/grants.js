@@ -40,6 +40,8 @@ export async function setGrant(ctx, subjectMemberId, viewerMemberId, switches) {
   const placesOffAt = before.places && !places ? now : before.placesOffAt;
   await updateGrant(ctx.db, pair, { live, places, placesOffAt });
   if (places && !before.places && placesOffAt < now) {
+    // Turning a viewer off is never refused.
+    await ctx.limits.spend('viewerTurnedOn', subjectMemberId);
     await insertHiddenSpan(ctx.db, { ...pair, id: randomUUID(), startAt: placesOffAt, endAt: now });
   }
 }
