@@ -10,6 +10,9 @@ export const insertPlaceEvents = preparedInsert('placeEvents', [
   'at',
 ]);
 
+// One fix can leave one place and arrive at another, and the leaving is then listed first.
+const turnOf = (type) => sql`case when ${type} = 'leave' then 0 else 1 end`;
+
 /**
  * A page of a member's events, in order of time, that follows the row `last`. With a `viewerId`,
  * each row says whether it is `hidden` from that viewer.
@@ -28,9 +31,16 @@ export function listPlaceEventPage(
     .where('memberId', '=', memberId)
     .where((eb) => eb.between('at', from, to))
     .$if(Boolean(last), (query) =>
-      query.where((eb) => eb(eb.refTuple('at', 'id'), beyond, eb.tuple(last.at, last.id))),
+      query.where((eb) =>
+        eb(
+          eb.refTuple('at', turnOf(sql.ref('type')), 'id'),
+          beyond,
+          eb.tuple(last.at, turnOf(last.type), last.id),
+        ),
+      ),
     )
     .orderBy('at', direction)
+    .orderBy(turnOf(sql.ref('type')), direction)
     .orderBy('id', direction)
     .limit(limit);
   return db
@@ -44,6 +54,7 @@ export function listPlaceEventPage(
       ),
     )
     .orderBy('event.at', direction)
+    .orderBy(turnOf(sql.ref('event.type')), direction)
     .orderBy('event.id', direction)
     .execute();
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { HOUR, MINUTE, toIso } from '@family/common/time';
+import { listPlaceEventPage } from '../../src/models/placeEvents.js';
 import { changePauses, isDuringPause } from '../../src/services/visibility/pauses.js';
 import { addLinkedChild, invite } from '../support/index.js';
 import { ELSEWHERE, eventsOf, MALL, SCHOOL, startScene, titlesOf } from './scene.js';
@@ -34,6 +35,21 @@ test('a child whose consent is withdrawn has no position or place for anyone', a
   assert.deepEqual(await titlesOf(dana), []);
   const { points, events } = await dana.get(`/members/${mia.id}/export`);
   assert.deepEqual([points.length, events.length], [2, 1]);
+});
+
+test('leaving one place is listed before arriving at the next, when one fix dates both', async () => {
+  const { dana, sam } = await family();
+  const places = Array(4).fill([SCHOOL, MALL]).flat();
+  for (const place of places) await goTo(sam, place);
+  const expected = places.flatMap(({ name }) => [`arrive ${name}`, `leave ${name}`]).slice(0, -1);
+  assert.deepEqual(await eventsOf(dana, sam), expected);
+  assert.deepEqual(await eventsOf(dana, sam, '?limit=9'), expected.slice(-9));
+
+  const pageAfter = (last, limit) =>
+    listPlaceEventPage(backend.db, { memberId: sam.id, after: 0, last, limit });
+  const all = await pageAfter(null, 20);
+  for (const [at, last] of all.entries())
+    assert.deepEqual(await pageAfter(last, 2), all.slice(at + 1, at + 3));
 });
 
 test('a teen is told of a new guardian, who gets no arrival from before they joined', async () => {
