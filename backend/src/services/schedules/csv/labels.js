@@ -26,7 +26,9 @@ export function titleOf(row) {
 export function locationOf(row) {
   const raw = (role) =>
     toLocation(row.rawCells[row.columns[role]?.index] ?? '').replace(NOT_A_PLACE, '');
-  const pitches = ['pitch', 'pitchNumber'].map((role) => namedPitch(raw(role), row.columns[role]));
+  const pitches = ['pitch', 'pitchNumber'].map((role) =>
+    namedPitch(raw(role).replace(/^(\d+)\.0$/, '$1'), row.columns[role]),
+  );
   const ground = withoutRepeats([raw('location'), raw('venue'), ...pitches, raw('detail')]);
   const street = withoutRepeats([raw('address'), raw('secondAddress')]);
   // An address copied from a map often begins with the ground's name.
