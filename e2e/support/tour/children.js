@@ -1,5 +1,7 @@
+import { tz } from '@date-fns/tz';
 import { destination } from '@family/common/geo';
-import { DAY, MINUTE, toIso } from '@family/common/time';
+import { DAY, HOUR, MINUTE, toIso } from '@family/common/time';
+import { startOfDay } from 'date-fns/startOfDay';
 import { addLinkedChild, createGuardian } from '../../../backend/test/support/index.js';
 import { stop, tap } from './stop.js';
 
@@ -9,7 +11,8 @@ async function createSchoolDay(backend, { home, school }) {
   const child = await addLinkedChild(backend, guardian, 'Noah');
   for (const { name, lat, lng } of [home, school])
     await guardian.post('/places', { name, lat, lng, alerts: [] });
-  const start = backend.clock.now() - DAY;
+  const yesterday = startOfDay(backend.clock.now() - DAY, { in: tz('America/Chicago') }).getTime();
+  const start = yesterday + 7.5 * HOUR;
   const along = (from, to, firstMinute, minutes) =>
     Array.from({ length: minutes }, (_, minute) => ({
       lat: from.lat + ((to.lat - from.lat) * minute) / minutes,
@@ -27,7 +30,7 @@ async function createSchoolDay(backend, { home, school }) {
   if (alerts.length > 0) await guardian.post('/alerts/ack', { ids: alerts.map(({ id }) => id) });
   const dayFrom = (from) =>
     `members/${child.id}/day?${new URLSearchParams({ from: toIso(from), until: toIso(from + DAY) })}`;
-  return { guardian, day: dayFrom(start), emptyDay: dayFrom(start - DAY) };
+  return { guardian, day: dayFrom(yesterday), emptyDay: dayFrom(yesterday - DAY) };
 }
 
 export default async function childrenStops({ backend, dana, mia, today, home, school }) {

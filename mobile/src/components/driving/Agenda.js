@@ -20,7 +20,7 @@ export default function Agenda({ legs, hasMore, now }) {
   const navigation = useNavigation();
   const { member, isGuardian } = useSession();
   const shown = legs.filter((leg) => isGuardian || ownRiders(leg, member).length > 0);
-  const days = new Map([[t('rides.today'), []]]);
+  const days = new Map([[t(shown.length > 0 ? 'rides.today' : 'agenda.thisWeek'), []]]);
   for (const leg of shown) {
     const day = rideDay(leg, now);
     days.set(day, [...(days.get(day) ?? []), leg]);
@@ -32,14 +32,15 @@ export default function Agenda({ legs, hasMore, now }) {
       leg.driverMemberId === member.id
         ? t('agenda.riderCount', { count: leg.riders.length })
         : riderNames(ownRiders(leg, member));
-    const about = [leg.title && leg.carpoolName, riders].filter(Boolean).join(' · ');
+    const facts = [rideWindow(leg), leg.title && leg.carpoolName, riders];
     return (
       <Row
         key={leg.id}
         stripe={pill.tone}
         title={`${rideName(leg)} · ${leg.title ?? leg.carpoolName}`}
-        subtitle={[rideWindow(leg), about].filter(Boolean).join('\n')}
+        subtitle={facts.filter(Boolean).join(' · ')}
         pill={pill}
+        isPillBelow
         onPress={() => navigation.navigate('Ride', { legId: leg.id })}
       />
     );

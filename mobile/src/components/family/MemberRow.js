@@ -7,8 +7,12 @@ import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
+const STATES_WITH_A_TIME = ['live', 'resting', 'silent', 'lastKnown'];
+
 export default function MemberRow({ member, status, isMe, onPress }) {
-  const { tone, icon, label, location, muted, hidden, place } = status;
+  const { tone, icon, label, location, muted, hidden, place, state, updated } = status;
+  // A pin that has shrunk to its avatar does not say how old it is, so the row always does.
+  const age = !STATES_WITH_A_TIME.includes(state) && updated;
   return (
     <Touchable testID={`member-${member.id}`} onPress={onPress} style={styles.row}>
       <Avatar member={member} muted={muted || hidden} />
@@ -30,6 +34,7 @@ export default function MemberRow({ member, status, isMe, onPress }) {
           <Icon name={icon} size={13} tone={tone} />
           <Text variant="supporting" tone={tone} style={styles.label}>
             {label}
+            {age && <Text variant="supporting">{` · ${age}`}</Text>}
           </Text>
         </View>
       </View>

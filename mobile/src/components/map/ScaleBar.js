@@ -11,7 +11,11 @@ export default function ScaleBar({ metresPerPixel, bottom }) {
   const { colors } = useAppearance();
   const { metres, pixels } = scaleStep(metresPerPixel, MAX_WIDTH);
   return (
-    <View aria-hidden testID="map-scale" style={[styles.scale, { bottom: bottom + spacing.sm }]}>
+    <View
+      aria-hidden
+      testID="map-scale"
+      style={[styles.scale, { bottom: bottom + spacing.xs, backgroundColor: colors.map.land }]}
+    >
       <Text variant="caption" tone="supporting" allowFontScaling={false}>
         {formatDistance(metres)}
       </Text>
@@ -21,6 +25,13 @@ export default function ScaleBar({ metresPerPixel, bottom }) {
 }
 
 const styles = StyleSheet.create({
-  scale: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
+  // It has a ground of its own, so that a street's name does not run through its figure.
+  scale: {
+    position: 'absolute',
+    left: spacing.md,
+    padding: spacing.xs,
+    borderRadius: spacing.xs,
+    pointerEvents: 'none',
+  },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
 });

@@ -8,17 +8,11 @@ export const NAME = { maxWidth: 140, height: 20, padding: 8, letterWidth: 7.5 };
 
 const GAP = DOT_SIZE - 2;
 const UP = -(TAG.height / 2 + GAP);
-const ASIDE = TAG.width / 2 + GAP;
-const SLID = (TAG.width - TAG.height) / 2;
+const NARROWEST_TAG = 120;
 const BELOW_NAME = -UP + NAME.height + 6;
 
 // Each list says where something's centre may go, in pixels from its point, best first.
 const NAME_SHIFTS = [24, -24, 46, -46];
-const TAG_SLOTS = [
-  ...[UP, -UP].flatMap((y) => [0, -SLID, SLID].map((x) => ({ x, y }))),
-  ...[-ASIDE, ASIDE].map((x) => ({ x, y: 0 })),
-  ...[0, -SLID, SLID].map((x) => ({ x, y: BELOW_NAME })),
-].map((slot) => ({ ...slot, ...TAG }));
 const AVATAR_SLOTS = [1, 2, 3].flatMap((ring) => {
   const step = AVATAR.width + 2;
   const line = Array.from({ length: 2 * ring + 1 }, (_, index) => index - ring);
@@ -28,6 +22,23 @@ const AVATAR_SLOTS = [1, 2, 3].flatMap((ring) => {
     .map(([column, row]) => ({ x: column * step, y: row * step - GAP, ...AVATAR, isShrunk: true }))
     .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
 });
+
+function tagSlotsOf(pin) {
+  const width = tagWidthOf(pin);
+  const slides = [0, -0.25, 0.25, -0.5, 0.5].map((share) => share * (width - TAG.height));
+  return [
+    ...[UP, -UP].flatMap((y) => slides.map((x) => ({ x, y }))),
+    ...[-1, 1].map((side) => ({ x: side * (width / 2 + GAP), y: 0 })),
+    ...slides.map((x) => ({ x, y: BELOW_NAME })),
+  ].map((slot) => ({ ...slot, width, height: TAG.height }));
+}
+
+/** A tag with no battery level to show is only as wide as its name needs. */
+function tagWidthOf({ title, batteryPct }) {
+  if (!title || typeof batteryPct === 'number') return TAG.width;
+  const needed = AVATAR.width + title.length * NAME.letterWidth + 2 * NAME.padding;
+  return Math.max(NARROWEST_TAG, Math.min(TAG.width, needed));
+}
 
 // Hiding a position or a place's name is worse than covering as much of another pin.
 const KEEP_CLEAR = 8;
@@ -41,7 +52,7 @@ const KEEP_CLEAR = 8;
 export function arrangeLabels({ pins, places = [], markers = [], coveredCorner }, camera) {
   if (!camera) {
     return {
-      pins: pins.map((pin) => ({ ...pin, slot: TAG_SLOTS[0], zIndex: 1 })),
+      pins: pins.map((pin) => ({ ...pin, slot: tagSlotsOf(pin)[0], zIndex: 1 })),
       names: places.map((place) => ({ ...place, shift: NAME_SHIFTS[0] })),
     };
   }
@@ -66,8 +77,8 @@ export function arrangeLabels({ pins, places = [], markers = [], coveredCorner }
     return Math.round(covered(box, taken) + outOfView);
   };
   const slots = dots
-    .map((dot) => {
-      const slot = TAG_SLOTS.find((tag) => costAt(dot)(tag) === 0);
+    .map((dot, at) => {
+      const slot = tagSlotsOf(pins[at]).find((tag) => costAt(dot)(tag) === 0);
       return slot && take(dot, slot);
     })
     .map((slot, at) => slot ?? take(dots[at], cheapest(AVATAR_SLOTS, costAt(dots[at]))));

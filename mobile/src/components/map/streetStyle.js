@@ -18,7 +18,8 @@ const ROAD_GROUPS = [
   { color: 'highway', classes: [0, 1], width: 5, namedFrom: 9 },
 ];
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
-const ALONG_LINE = { 'symbol-placement': 'line', 'symbol-spacing': 280 };
+// Names repeat often enough for a small map, such as a form's, to show some of them whole.
+const ALONG_LINE = { 'symbol-placement': 'line', 'symbol-spacing': 150 };
 
 /** The MapLibre sources and layers that draw our own backend's tiles in the theme's map colours. */
 export function streetStyle(colors) {

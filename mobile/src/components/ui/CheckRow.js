@@ -24,7 +24,7 @@ export default function CheckRow({
         aria-checked={checked}
         disabled={disabled}
         onPress={() => onChange(!checked)}
-        style={styles.row}
+        style={[styles.row, Boolean(hint) && styles.tall]}
       >
         <Icon
           name={checked ? 'checkbox' : 'square-outline'}
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
+  tall: { paddingVertical: spacing.sm },
   words: { flexShrink: 1 },
 });

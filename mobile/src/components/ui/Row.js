@@ -19,6 +19,7 @@ export default function Row({
   stripe,
   onPress,
   pill,
+  isPillBelow,
   toggle,
   trailing,
   busy,
@@ -32,7 +33,7 @@ export default function Row({
       {avatar && <Avatar member={avatar} />}
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.middle}>
-        <View style={styles.words}>
+        <View style={[styles.words, isPillBelow && styles.wholeLine]}>
           <Text variant="row" tone={tone === 'danger' ? 'danger' : 'text'}>
             {title}
           </Text>
@@ -95,5 +96,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', gap: 2 },
+  wholeLine: { flexBasis: '100%' },
   pill: { maxWidth: '100%' },
 });

@@ -1,12 +1,21 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useAppearance } from '../../context/AppearanceContext';
-import { spacing } from '../../theme';
+import { radius, spacing } from '../../theme';
 import Touchable from './Touchable';
 
 /** A switch after its words. Tapping the words flips it too, which makes a far larger target. */
 export default function SwitchRow({ label, value, disabled, onChange, style, children }) {
   const { colors } = useAppearance();
+  const tracks = { true: colors.gradient[0], false: colors.fieldBorder };
+  const track = tracks[Boolean(value)];
+  // A browser's switch is small, and its white thumb would vanish where it overhangs a white card.
+  const inBrowser = Platform.OS === 'web' && {
+    height: 24,
+    borderRadius: radius.full,
+    backgroundColor: track,
+    boxShadow: `0 0 0 3px ${track}`,
+  };
   return (
     <View style={styles.row}>
       <Touchable
@@ -24,11 +33,11 @@ export default function SwitchRow({ label, value, disabled, onChange, style, chi
         value={value}
         disabled={Boolean(disabled)}
         onValueChange={(next) => onChange(next)}
-        trackColor={{ true: colors.gradient[0], false: colors.fieldBorder }}
+        trackColor={tracks}
         ios_backgroundColor={colors.fieldBorder}
         thumbColor={colors.onGradient}
         color={colors.onGradient}
-        style={styles.switch}
+        style={[styles.switch, inBrowser]}
       />
     </View>
   );
@@ -37,6 +46,5 @@ export default function SwitchRow({ label, value, disabled, onChange, style, chi
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
   words: { flex: 1 },
-  // A phone's switch has its own size, and a browser's would be too small to tap.
-  switch: { alignSelf: 'center', ...Platform.select({ web: { height: 24 } }) },
+  switch: { alignSelf: 'center' },
 });

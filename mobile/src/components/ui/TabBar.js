@@ -20,10 +20,11 @@ const TABS = [
 export default function TabBar({ available, current, onChoose }) {
   const { colors } = useAppearance();
   const bottom = useTabBarOffset();
-  // The bar is solid, so that a list's text does not show through its labels.
+  // The bar is solid, so that a list's text does not show through its labels, and its edge is
+  // stronger than a card's, so that it stands out from the cards that scroll under it.
   const surface = {
     backgroundColor: colors.card,
-    borderColor: colors.hairline,
+    borderColor: tint(colors.supporting, 'strong'),
     boxShadow: colors.shadow,
   };
 

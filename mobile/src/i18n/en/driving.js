@@ -2,6 +2,7 @@ export default {
   agenda: {
     carpools: 'Your carpools',
     riderCount: { zero: 'No riders yet', one: '1 rider', other: '%{count} riders' },
+    thisWeek: 'This week',
     nothingToday: 'No drives or rides today.',
     nothingThisWeek: 'No drives or rides in the next 7 days.',
     more: 'There are more rides this week. Open a carpool to see them all.',

@@ -21,7 +21,7 @@ const ROADS = table({
   pedestrian: [7, 13],
   service: [7, 14],
 });
-const WATERWAYS = table({ coastline: [0, 6], river: [0, 7], canal: [1, 11], stream: [2, 13] });
+const WATERWAYS = table({ coastline: [1, 6], river: [0, 7], canal: [1, 11], stream: [2, 13] });
 const TOWNS = table({
   city: [0, 6],
   town: [1, 6],
@@ -75,7 +75,8 @@ export function areaShapes(tags, parts, centre) {
     minZoom: zoomFor(LEAST_AREA_PIXELS),
     parts,
   };
-  if (!tags.name) return [area];
+  // A river is named along its line. The middle of its winding banks is often on dry land.
+  if (!tags.name || tags.waterway === 'riverbank' || tags.water === 'river') return [area];
   const minZoom = zoomFor(LEAST_NAMED_AREA_PIXELS);
   return [area, { layer: 'names', type: 'point', name: tags.name, minZoom, parts: [centre] }];
 }
