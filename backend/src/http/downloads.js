@@ -1,19 +1,13 @@
 import { finished, Readable } from 'node:stream';
-import { setImmediate as nextRound } from 'node:timers/promises';
 import { SECOND } from '@family/common/time';
-import pLimit from 'p-limit';
+import { inTurn } from '../services/base/turns.js';
 
 const STALL_MS = 30 * SECOND;
 const SHUTDOWN_GRACE_MS = SECOND;
 
-const oneAtATime = pLimit(1);
-
 /** All downloads share one piece per round of the event loop, so many cost others no more than one. */
 async function* takingTurns(pieces) {
-  for await (const piece of pieces) {
-    yield piece;
-    await oneAtATime(nextRound);
-  }
+  for await (const piece of pieces) yield inTurn('downloads', () => piece);
 }
 
 /** Old clients read the ASCII name, and the rest read the one after it (RFC 6266). */
