@@ -169,6 +169,12 @@ test('what the organizer did by hand is not undone unless they tick it', async (
   );
 });
 
+test('an event that was added by hand is offered its new time, and not a twin', async () => {
+  const { dana, carpool, preview } = await season();
+  await addEvent(dana, carpool, SATURDAY);
+  assert.deepEqual(summary(await preview(table('06,11,Game,,1'))), ['moved Game?']);
+});
+
 test('a confirmation is refused whole when an event has changed since, or is another carpool’s', async () => {
   const { dana, path, events, preview } = await imported(table('02,17,A', '09,17,B'));
   const shown = await preview(table('02,18,A', '09,18,B', '10,18,C'));

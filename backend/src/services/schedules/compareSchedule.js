@@ -12,6 +12,7 @@ import { digest } from './text.js';
 const DOUBTS = {
   missing: 'It is not in this schedule. It may have come from another one.',
   unlike: 'Its title and its day are both different, so it may be another event.',
+  addedByHand: 'It was added by hand in this carpool, and this would change it.',
   byHand: 'It was set by hand in this carpool, and this would undo that.',
 };
 
@@ -102,6 +103,7 @@ function editOf(row, { event, isUnlike }) {
   if (!isFromSource && (current.cancelled || isDeepStrictEqual(after, current))) return null;
 
   const hasMoved = ['start', 'end', 'arriveBy'].some((time) => after[time] !== current[time]);
+  const ownDoubt = isImported(event) ? DOUBTS.byHand : DOUBTS.addedByHand;
   return changeTo(event, hasMoved ? 'moved' : 'edited', {
     after: {
       ...versionView(after),
@@ -110,7 +112,7 @@ function editOf(row, { event, isUnlike }) {
     },
     inFile: isDeepStrictEqual(after, inFile) ? undefined : versionView(inFile),
     restores: (current.cancelled && !after.cancelled) || undefined,
-    doubt: isUnlike ? DOUBTS.unlike : isFromSource ? row.doubt : DOUBTS.byHand,
+    doubt: isUnlike ? DOUBTS.unlike : isFromSource ? row.doubt : ownDoubt,
   });
 }
 

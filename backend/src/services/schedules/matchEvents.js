@@ -49,6 +49,7 @@ export function matchEvents({ events, traces }, storedEvents, { timeZone, now })
   pair(rows, imported, byKey);
   pair(liveRows, imported, byDay, isLikely);
   pair(otherRows, imported, byDay, isLikely);
+  pair(liveRows, stored, byDay, (row, event) => !isImported(event.item) && isSameGame(row, event));
   pair(
     withUniqueTitles(rows).filter(({ item }) => item.end),
     withUniqueTitles(imported.filter((event) => isInside(event) && event.item.end > now)),
