@@ -143,15 +143,16 @@ test('a new time releases the claim, and refuses a queued claim on the old time'
     ...leg,
     windowEnd: toIso(start + 3 * HOUR),
   });
+  const told = async () => (await omar.get('/alerts')).alerts.map(({ title }) => title);
   assert.deepEqual(
-    [moved.state, moved.driverMemberId, await legAlerts(omar)],
-    ['open', null, ['leg:moved']],
+    [moved.state, moved.driverMemberId, await told()],
+    ['open', null, ['A ride has changed']],
   );
   assert.deepEqual(await act(omar, leg, 'claim', leg), [409, 'LEG_MOVED']);
 
   await omar.post(`/legs/${leg.id}/claim`, moved);
   await dana.post(`/legs/${leg.id}/cancel`);
-  assert.deepEqual(await legAlerts(omar), ['leg:cancelled', 'leg:moved']);
+  assert.deepEqual(await told(), ['A ride was cancelled', 'A ride has changed']);
   assert.deepEqual(await act(omar, leg, 'claim'), [409, 'LEG_CANCELLED']);
 });
 

@@ -20,7 +20,7 @@ export async function writeChanges(db, table, changes) {
         sql`json_populate_recordset(null::${sql.id(table)}, ${json}::json)`,
         (name) => sql.id('given', name),
       ]
-    : [sql`json_each(${json})`, (name) => sql`given.value ->> ${sql.lit(name)}`];
+    : [sql`jsonb_each(${json})`, (name) => sql`given.value ->> ${sql.lit(name)}`];
   await db
     .updateTable(table)
     .from(source.as('given'))

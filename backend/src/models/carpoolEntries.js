@@ -1,4 +1,7 @@
 import { MAX_LEGS_PER_CARPOOL } from '@family/common/limits';
+import { isPostgres } from './dialect.js';
+import { legMatches } from './legs.js';
+import { legEndsAfter } from './legWindows.js';
 
 // A carpool's list is made of entries. An entry is an event with its legs, or a leg with no event.
 
@@ -23,6 +26,8 @@ const FILTERS = {
     ),
 };
 
+const meets = (eb, filter) => (filter ? FILTERS[filter.show](eb, filter) : eb.and([]));
+
 // PostgreSQL turns an EXISTS into a join of whole tables. This form stops once the page is full.
 const hasRow = (eb, query) => eb(query.select(eb.lit(1).as('found')).limit(1), 'is not', null);
 
@@ -32,14 +37,13 @@ const hasRow = (eb, query) => eb(query.select(eb.lit(1).as('found')).limit(1), '
  */
 export async function listEntries(db, carpoolId, { limit, after, past, endingAfter, filter }) {
   const [order, follows] = past ? ['desc', '<'] : ['asc', '>'];
-  const isComing = (eb) => eb('legs.windowEnd', '>', endingAfter);
-  const isShown = (eb) => FILTERS[filter.show](eb, filter);
+  const isComing = (eb) => legEndsAfter(eb, endingAfter);
+  const isWanted = (eb) => eb.and([meets(eb, filter), !past && isComing(eb)].filter(Boolean));
 
   const page = (rows, table, time, anyLeg) => {
     // With a limit of its own, the list is put in order first and then tested only until the page
     // is full, even by a PostgreSQL that has not yet counted a season that was just imported.
     const inOrder = rows
-      .selectAll()
       .where('carpoolId', '=', carpoolId)
       .$if(Boolean(after), (query) =>
         query.where((eb) => eb(eb.refTuple(time, 'id'), follows, eb.tuple(after.at, after.id))),
@@ -50,18 +54,25 @@ export async function listEntries(db, carpoolId, { limit, after, past, endingAft
     return db
       .selectFrom(inOrder.as(table))
       .select(['id', `${time} as at`])
-      .$if(Boolean(filter), (query) => query.where((eb) => anyLeg(eb, isShown)))
-      .where((eb) => (past ? eb.not(anyLeg(eb, isComing)) : anyLeg(eb, isComing)))
+      .$if(Boolean(past), (query) => query.where((eb) => eb.not(anyLeg(eb, isComing))))
+      .where((eb) => anyLeg(eb, isWanted))
       .orderBy(time, order)
       .orderBy('id', order)
       .limit(limit);
   };
 
-  const events = page(db.selectFrom('events'), 'events', 'start', (eb, condition) =>
-    hasRow(eb, eb.selectFrom('legs').whereRef('eventId', '=', 'events.id').where(condition)),
-  );
+  const eventRows = db.selectFrom('events').select(['id', 'start']);
+  const events = page(eventRows, 'events', 'start', (eb, condition) => {
+    const legs = eb.selectFrom('legs').where(condition);
+    if (!isPostgres(db) || filter?.show === 'mine')
+      return hasRow(eb, legs.whereRef('eventId', '=', 'events.id'));
+    // Unless it has to look up riders, PostgreSQL tests all of a carpool's legs sooner than it finds
+    // those of a few hundred events. The `is true` keeps it from joining them instead.
+    const eventIds = legs.select('eventId').where('carpoolId', '=', carpoolId);
+    return eb.parens(eb.parens('events.id', 'in', eventIds), 'is', true);
+  });
   const loneLegs = page(
-    db.selectFrom('legs').where('eventId', 'is', null),
+    db.selectFrom('legs').selectAll().where('eventId', 'is', null),
     'legs',
     'windowStart',
     (eb, condition) => condition(eb),
@@ -76,15 +87,15 @@ export async function listEntries(db, carpoolId, { limit, after, past, endingAft
     .execute();
 }
 
-/** The ids of these entries' legs, each with its entry's id and whether it meets `filter`. */
-export async function listLegsOfEntries(db, carpoolId, entryIds, filter) {
-  if (entryIds.length === 0) return [];
-  const rows = await db
+/** Those of `entryIds` that are in this carpool and meet any `filter`. */
+export async function listShownEntryIds(db, carpoolId, entryIds, filter) {
+  const legs = await db
     .selectFrom('legs')
-    .select((eb) => ['id', 'carpoolId', eb.fn.coalesce('eventId', 'id').as('entryId')])
-    .select((eb) => (filter ? FILTERS[filter.show](eb, filter) : eb.lit(1)).as('isShown'))
-    .where((eb) => eb('eventId', 'in', entryIds).or('id', 'in', entryIds))
+    .select(['id', 'eventId', 'carpoolId'])
+    .where(legMatches(db, { entryIds }))
+    .where((eb) => meets(eb, filter))
     .execute();
   // Asked for the carpool too, SQLite would walk through all of its legs.
-  return rows.filter((leg) => leg.carpoolId === carpoolId && entryIds.includes(leg.entryId));
+  const inCarpool = legs.filter((leg) => leg.carpoolId === carpoolId);
+  return entryIds.filter((id) => inCarpool.some((leg) => id === (leg.eventId ?? leg.id)));
 }

@@ -69,6 +69,26 @@ export function listJoinedFamilies(db, carpoolId) {
     .execute();
 }
 
+/** Everyone in the families that take part in a carpool, as `{ id, familyId, role, rides }`. */
+export function listParticipants(db, carpoolId) {
+  return db
+    .selectFrom('carpoolFamilies')
+    .innerJoin('members', 'members.familyId', 'carpoolFamilies.familyId')
+    .select(['members.id', 'members.familyId', 'members.role'])
+    .select((eb) =>
+      eb
+        .selectFrom('legRiders')
+        .select(eb.lit(1).as('found'))
+        .whereRef('riderMemberId', '=', 'members.id')
+        .orderBy('riderMemberId')
+        .limit(1)
+        .as('rides'),
+    )
+    .where('carpoolId', '=', carpoolId)
+    .where('status', '=', 'joined')
+    .execute();
+}
+
 export async function listParticipantIds(db, carpoolId) {
   const rows = await db
     .selectFrom('carpoolFamilies')

@@ -1,7 +1,7 @@
+import { listParticipants } from './carpools.js';
 import { idsIn } from './dialect.js';
-import { listParticipants } from './legAudiences.js';
 import { comingLegs, legMatches } from './legs.js';
-import { legOpensBy } from './legWindows.js';
+import { legEndsAfter, legOpensBy } from './legWindows.js';
 import { seatsOfLeg } from './seats.js';
 
 // Who drives which leg, and which legs still need someone.
@@ -36,24 +36,46 @@ export async function setDriver(db, legIds, driverMemberId) {
     .execute();
 }
 
+function claimedLegs(db, carpoolId, now) {
+  return comingLegs(db, carpoolId, now)
+    .select(['id', 'direction', 'windowStart', 'driverMemberId'])
+    .where('driverMemberId', 'is not', null)
+    .$call(soonestFirst);
+}
+
 /** A carpool's coming legs that have a driver. */
 export function listClaimedLegs(db, carpoolId, now) {
-  return comingLegs(db, carpoolId, now)
-    .select(['id', 'eventId', 'direction', 'windowStart', 'windowEnd', 'driverMemberId'])
-    .where('driverMemberId', 'is not', null)
-    .$call(soonestFirst)
+  return claimedLegs(db, carpoolId, now).execute();
+}
+
+/** The first `limit` of those that these members drive. */
+export function listLegsClaimedBy(db, carpoolId, memberIds, { now, limit }) {
+  return claimedLegs(db, carpoolId, now)
+    .where('driverMemberId', 'in', memberIds)
+    .limit(limit)
     .execute();
+}
+
+function drivesOf(db, memberId, now) {
+  return db
+    .selectFrom('legs')
+    .where(legMatches(db, { driverMemberId: memberId, endingAfter: now }))
+    .where('state', '!=', 'done');
+}
+
+export async function countDrivesOf(db, memberId, now) {
+  const { count } = await drivesOf(db, memberId, now)
+    .select(({ fn }) => fn.countAll().as('count'))
+    .executeTakeFirst();
+  return count;
 }
 
 /** A member's coming drives, in every carpool. */
 export function listDrivesOf(db, memberId, { now, limit }) {
-  return db
-    .selectFrom('legs')
+  return drivesOf(db, memberId, now)
     .innerJoin('carpools', 'carpools.id', 'legs.carpoolId')
     .select(['legs.id', 'carpoolId', 'carpools.name as carpoolName'])
     .select(['direction', 'windowStart', 'windowEnd'])
-    .where(legMatches({ driverMemberId: memberId, endingAfter: now }))
-    .where('state', '!=', 'done')
     .orderBy('windowEnd')
     .limit(limit)
     .execute();
@@ -66,7 +88,7 @@ export async function listFamilyLegIds(db, familyId, { carpoolIds, now, until, l
     .selectFrom('legs')
     .select('id')
     .where('carpoolId', 'in', idsIn(db, JSON.stringify(carpoolIds)))
-    .where(legMatches({ endingAfter: now }))
+    .where(legMatches(db, { endingAfter: now }))
     .where('windowStart', '<=', until)
     .where('state', '!=', 'cancelled')
     .where((eb) =>
@@ -85,7 +107,8 @@ export async function listFamilyLegIds(db, familyId, { carpoolIds, now, until, l
 function awaitsWarning({ now, hours, startsBy }) {
   return (eb) =>
     eb.and([
-      legMatches({ state: 'open', endingAfter: now })(eb),
+      eb('state', '=', 'open'),
+      legEndsAfter(eb, now),
       eb('windowStart', '<=', startsBy),
       eb.or([eb('warnedHours', 'is', null), eb('warnedHours', '>', hours)]),
       eb.exists(seatsOfLeg(eb)),

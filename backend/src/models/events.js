@@ -1,12 +1,14 @@
 import { writeChanges } from './bulkUpdates.js';
 import { idsIn } from './dialect.js';
-import { insertAll } from './inserts.js';
+import { preparedInsert } from './prepared.js';
 
 export const NO_POINT = { lat: null, lng: null, pointSource: null, pointFamilyId: null };
 
-export function insertEvents(db, rows) {
-  return insertAll(db, 'events', rows);
-}
+export const insertEvents = preparedInsert('events', [
+  ...['id', 'carpoolId', 'seriesId', 'sourceKey'],
+  ...['title', 'location', 'start', 'end', 'arriveBy'],
+  ...Object.keys(NO_POINT),
+]);
 
 export function saveEventChanges(db, changes) {
   return writeChanges(db, 'events', changes);

@@ -1,11 +1,19 @@
 import { sql } from 'kysely';
 import { writeChanges } from './bulkUpdates.js';
-import { insertAll } from './inserts.js';
+import { idsIn } from './dialect.js';
 import { legEndsAfter } from './legWindows.js';
+import { preparedInsert } from './prepared.js';
 
-export function insertLegs(db, rows) {
-  return insertAll(db, 'legs', rows);
-}
+export const insertLegs = preparedInsert('legs', [
+  'id',
+  'eventId',
+  'carpoolId',
+  'direction',
+  'windowStart',
+  'windowEnd',
+  'state',
+  'awaitsStandingRiders',
+]);
 
 export function saveLegChanges(db, changes) {
   return writeChanges(db, 'legs', changes);
@@ -16,24 +24,29 @@ export function findLeg(db, id) {
 }
 
 /**
- * The condition that a leg's columns equal `match`. It may also have to end after `endingAfter`,
- * be among `legIds`, or belong to one of `eventIds`.
+ * The condition that a leg's columns equal `match`. It may also have to end after `endingAfter`, be
+ * among `legIds`, belong to one of `eventIds`, or do either for one of a few `entryIds`.
  */
-export function legMatches({ endingAfter, legIds, eventIds, ...match }) {
-  const among = (eb, column, ids) => ids && (ids.length > 0 ? eb(column, 'in', ids) : eb.or([]));
+export function legMatches(db, { endingAfter, legIds, eventIds, entryIds, ...match }) {
   return (eb) =>
     eb.and(
       [
         eb.and(match),
         endingAfter !== undefined && legEndsAfter(eb, endingAfter),
-        among(eb, 'legs.id', legIds),
-        among(eb, 'legs.eventId', eventIds),
+        legIds && eb('legs.id', 'in', idsIn(db, JSON.stringify(legIds))),
+        eventIds && eb('legs.eventId', 'in', idsIn(db, JSON.stringify(eventIds))),
+        entryIds && isOfEntries(eb, entryIds),
       ].filter(Boolean),
     );
 }
 
+// PostgreSQL uses both indexes for an `or` only when the ids are given one by one.
+function isOfEntries(eb, ids) {
+  return ids.length > 0 ? eb('legs.id', 'in', ids).or('legs.eventId', 'in', ids) : eb.or([]);
+}
+
 export function listLegRows(db, match) {
-  return db.selectFrom('legs').selectAll().where(legMatches(match)).execute();
+  return db.selectFrom('legs').selectAll().where(legMatches(db, match)).execute();
 }
 
 /** The legs that `match` as `{ id, eventId }`, in order. */
@@ -41,7 +54,7 @@ export function listLegIds(db, match) {
   return db
     .selectFrom('legs')
     .select(['id', 'eventId'])
-    .where(legMatches(match))
+    .where(legMatches(db, match))
     .orderBy('windowStart')
     .orderBy('id')
     .execute();
@@ -75,19 +88,28 @@ export async function hasLegsEndedBy(db, carpoolId, time) {
   return Boolean(leg);
 }
 
-/** The legs that `match`, in order, with their events and drivers. */
-export function listLegs(db, match) {
-  return db
+/** The legs that `match`, in order, with their events, drivers and `riderIds`. */
+export async function listLegs(db, match) {
+  const legs = await db
     .selectFrom('legs')
     .leftJoin('events', 'events.id', 'legs.eventId')
     .leftJoin('members as driver', 'driver.id', 'legs.driverMemberId')
     .selectAll('legs')
     .select(['events.title', 'events.location', 'events.start as eventStart', 'events.arriveBy'])
     .select(['driver.displayName as driverName', 'driver.familyId as driverFamilyId'])
-    .where(legMatches(match))
+    .select((eb) =>
+      eb
+        .selectFrom('legRiders')
+        .select(sql`string_agg("riderMemberId", ',')`.as('ids'))
+        .whereRef('legId', '=', 'legs.id')
+        .as('riderIds'),
+    )
+    .where(legMatches(db, match))
     .orderBy('windowStart')
     .orderBy('legs.id')
     .execute();
+  for (const leg of legs) leg.riderIds = leg.riderIds?.split(',') ?? [];
+  return legs;
 }
 
 /** A query for a carpool's legs that are neither over nor cancelled. */

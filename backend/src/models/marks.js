@@ -2,7 +2,6 @@ import { idsIn } from './dialect.js';
 
 // How far each rider of a leg has got.
 
-const UNMARKED = { mark: 'waiting', markedAt: null };
 const FLAGS = ['sent10', 'sent2', 'reachedPickup', 'reachedDropOff'];
 
 function progressOfRiders(db) {
@@ -16,6 +15,17 @@ function progressOfRiders(db) {
 /** A leg's riders, each with their mark and flags. */
 export function listRiderProgress(db, legId) {
   return progressOfRiders(db).where('legId', '=', legId).execute();
+}
+
+/** The marks that have been made on these legs. */
+export async function listMarks(db, legIds) {
+  if (legIds.length === 0) return [];
+  return db
+    .selectFrom('legRiders')
+    .select(['legId', 'riderMemberId', 'mark', 'markedAt'])
+    .where('legId', 'in', idsIn(db, JSON.stringify(legIds)))
+    .where('markedAt', 'is not', null)
+    .execute();
 }
 
 /** The riders of these legs who were sent an update. */
@@ -36,16 +46,15 @@ export async function updateRiderProgress(db, legId, memberIds, changes) {
     .execute();
 }
 
-/** Puts these legs back to before anyone drove them or was warned about them. */
+/** Forgets where these legs' drivers have been, and what anyone was told of them. */
 export async function clearLegProgress(db, legIds) {
   const ids = idsIn(db, JSON.stringify(legIds));
+  const flagsAt = (value) => Object.fromEntries(FLAGS.map((flag) => [flag, value]));
   await db
     .updateTable('legRiders')
-    .set({ ...UNMARKED, ...Object.fromEntries(FLAGS.map((flag) => [flag, 0])) })
+    .set(flagsAt(0))
     .where('legId', 'in', ids)
-    .where((eb) =>
-      eb.or([eb('markedAt', 'is not', null), ...FLAGS.map((flag) => eb(flag, '=', 1))]),
-    )
+    .where((eb) => eb.or(flagsAt(1)))
     .execute();
   await db
     .updateTable('legs')
@@ -54,12 +63,17 @@ export async function clearLegProgress(db, legIds) {
     .execute();
 }
 
+const unmarking = (db) => db.updateTable('legRiders').set({ mark: 'waiting', markedAt: null });
+
+export async function clearMarksOfLegs(db, legIds) {
+  await unmarking(db)
+    .where('legId', 'in', idsIn(db, JSON.stringify(legIds)))
+    .where('markedAt', 'is not', null)
+    .execute();
+}
+
 /** Forgets the marks made before `cutoff`, and says how many there were. */
 export async function clearMarksBefore(db, cutoff) {
-  const { numUpdatedRows } = await db
-    .updateTable('legRiders')
-    .set(UNMARKED)
-    .where('markedAt', '<', cutoff)
-    .executeTakeFirst();
+  const { numUpdatedRows } = await unmarking(db).where('markedAt', '<', cutoff).executeTakeFirst();
   return Number(numUpdatedRows);
 }

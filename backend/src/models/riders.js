@@ -1,10 +1,13 @@
 import { sql } from 'kysely';
 import { idsIn } from './dialect.js';
 import { insertAll, keepingExisting } from './inserts.js';
+import { preparedInsert } from './prepared.js';
 
-export function insertLegRiders(db, rows) {
-  return insertAll(db, 'legRiders', rows, keepingExisting);
-}
+export const insertLegRiders = preparedInsert(
+  'legRiders',
+  ['legId', 'riderMemberId'],
+  keepingExisting,
+);
 
 export function insertStandingRiders(db, rows) {
   return insertAll(db, 'standingRiders', rows, keepingExisting);
@@ -24,6 +27,17 @@ export async function deleteStandingRiders(db, carpoolId, memberIds) {
     .deleteFrom('standingRiders')
     .where('carpoolId', '=', carpoolId)
     .where('riderMemberId', 'in', memberIds)
+    .execute();
+}
+
+export async function listRiderNames(db, memberIds) {
+  if (memberIds.length === 0) return [];
+  return db
+    .selectFrom('members')
+    .innerJoin('families', 'families.id', 'members.familyId')
+    .select(['members.id', 'displayName', 'familyId', 'families.name as familyName'])
+    .where('members.id', 'in', idsIn(db, JSON.stringify(memberIds)))
+    .orderBy('members.id')
     .execute();
 }
 

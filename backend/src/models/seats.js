@@ -1,16 +1,22 @@
 import { sql } from 'kysely';
 import { MAX_RIDERS_PER_LEG } from '@family/common/limits';
+import { idsIn } from './dialect.js';
 import { legMatches } from './legs.js';
+import { legIsSeen } from './legWindows.js';
 
 // A seat is one rider on one leg. A `scope` is `{ carpoolId, id?, eventId?, now? }`: the legs with
 // those columns, and with `now` only the ones that have not ended. Cancelled legs are among them,
 // since they may be restored.
 
+/** One transaction writes no more seats than this, since check-ins wait for it. */
+export const SEATS_AT_ONCE = 500;
+const FEW_MEMBERS = 10;
+
 function legsIn(db, { now, ...columns }) {
   return db
     .selectFrom('legs')
     .select('legs.id')
-    .where(legMatches({ ...columns, endingAfter: now }))
+    .where(legMatches(db, { ...columns, endingAfter: now }))
     .$if(now !== undefined, (legs) => legs.where('state', '!=', 'done'));
 }
 
@@ -23,29 +29,55 @@ export function seatsOfLeg(eb) {
 }
 
 const seatOf = (eb, memberId) => seatsOfLeg(eb).where('riderMemberId', '=', memberId);
-// The cast has each leg's few seats read once, instead of being searched for each member in turn.
-const isAmong = (column, memberIds) => (eb) => eb(eb.cast(column, 'text'), 'in', memberIds);
 const hasAny = async (query) => Boolean(await query.limit(1).executeTakeFirst());
+
+// Looking up every pair of a leg and a member pays only for a few members. The cast has the
+// database read each leg's seats once instead.
+function isSeatOf(eb, memberIds) {
+  const isFew = memberIds.length <= FEW_MEMBERS;
+  return eb(isFew ? 'riderMemberId' : eb.cast('riderMemberId', 'text'), 'in', memberIds);
+}
+
+function legsWithout(db, scope, memberId) {
+  return legsIn(db, scope).where((eb) => eb.not(eb.exists(seatOf(eb, memberId))));
+}
+
+/** Which of these members ride on these legs, as `{ legId, riderMemberId }`. */
+export function listSeats(db, legIds, memberIds) {
+  return db
+    .selectFrom('legRiders')
+    .select(['legId', 'riderMemberId'])
+    .where('legId', 'in', idsIn(db, JSON.stringify(legIds)))
+    .where((eb) => isSeatOf(eb, memberIds))
+    .execute();
+}
 
 /** Whether a leg in `scope` has no room for this member. */
 export function hasFullLeg(db, scope, memberId) {
-  const otherRiders = (eb) =>
+  const riders = (eb) =>
     seatsOfLeg(eb)
       .clearSelect()
-      .select(({ fn }) => fn.countAll().as('count'))
-      .where('riderMemberId', '!=', memberId);
-  return hasAny(legsIn(db, scope).where(otherRiders, '>=', MAX_RIDERS_PER_LEG));
+      .select(({ fn }) => fn.countAll().as('count'));
+  return hasAny(legsWithout(db, scope, memberId).where(riders, '>=', MAX_RIDERS_PER_LEG));
 }
 
-export function isAboardAny(db, scope, memberId) {
-  const isAboard = (eb) => eb.exists(seatOf(eb, memberId).where('mark', '=', 'aboard'));
-  return hasAny(legsIn(db, scope).where(isAboard));
+/** Whether this member is in the car on a leg in `scope` that is under way at `now`. */
+export function isAboardAny(db, scope, memberId, now) {
+  return hasAny(
+    legsIn(db, scope)
+      .where((eb) => legIsSeen(eb, now))
+      .where((eb) => eb.exists(seatOf(eb, memberId).where('mark', '=', 'aboard'))),
+  );
 }
 
-function insertSeats(db, legs, memberId) {
-  const newSeats = legs
-    .where((eb) => eb.not(eb.exists(seatOf(eb, memberId))))
-    .select(sql`cast(${memberId} as text)`.as('riderMemberId'));
+// The nearest legs change last, in the transaction that tells their drivers.
+const farthestFew = (legs) => legs.orderBy('windowStart', 'desc').limit(SEATS_AT_ONCE);
+
+/** Gives a member up to `SEATS_AT_ONCE` new seats in `scope`, and returns `{ legId }` for each. */
+export function seatRider(db, scope, memberId) {
+  const newSeats = legsWithout(db, scope, memberId)
+    .select(sql`cast(${memberId} as text)`.as('riderMemberId'))
+    .$call(farthestFew);
   return db
     .insertInto('legRiders')
     .columns(['legId', 'riderMemberId'])
@@ -54,47 +86,18 @@ function insertSeats(db, legs, memberId) {
     .execute();
 }
 
-/** Puts a member on the legs in `scope`, and gives `{ legId }` for each new seat. */
-export function seatRider(db, scope, memberId) {
-  return insertSeats(db, legsIn(db, scope), memberId);
-}
-
-/** Does the same on up to `limit` legs that have no driver to tell, and says how many. */
-export async function seatRiderQuietly(db, scope, memberId, limit) {
-  const legs = legsIn(db, scope).where('driverMemberId', 'is', null).limit(limit);
-  return (await insertSeats(db, legs, memberId)).length;
-}
-
-/** Takes members off the legs in `scope`, and gives `{ legId }` for each seat that they had. */
+/** Takes away as many of these members' seats in `scope`, and returns `{ legId }` for each. */
 export function unseatRiders(db, scope, memberIds) {
+  // A cross join makes SQLite go leg by leg, so the rows lie together and few pages change.
+  const seats = legsIn(db, scope)
+    .crossJoin('legRiders')
+    .whereRef('legId', '=', 'legs.id')
+    .select('riderMemberId')
+    .where((eb) => isSeatOf(eb, memberIds))
+    .$call(farthestFew);
   return db
     .deleteFrom('legRiders')
-    .where(isAmong('riderMemberId', memberIds))
-    .where('legId', 'in', legsIn(db, scope))
+    .where((eb) => eb(eb.refTuple('legId', 'riderMemberId'), 'in', seats))
     .returning('legId')
     .execute();
-}
-
-/**
- * Does the same for up to `limit` seats, and says how many. A leg that is still to be driven keeps
- * one of them, so that `unseatRiders` finds every leg whose driver has to be told.
- */
-export async function unseatRidersQuietly(db, scope, memberIds, limit) {
-  const anotherOfTheirs = (eb) =>
-    seatsOfLeg(eb)
-      .where(isAmong('legRiders.riderMemberId', memberIds))
-      .whereRef('legRiders.riderMemberId', '<', 'seat.riderMemberId');
-  // A cross join makes SQLite go leg by leg, so a chunk's rows lie together and few pages change.
-  const seats = legsIn(db, scope)
-    .crossJoin('legRiders as seat')
-    .whereRef('seat.legId', '=', 'legs.id')
-    .select('seat.riderMemberId')
-    .where(isAmong('seat.riderMemberId', memberIds))
-    .where((eb) => eb('state', 'not in', ['claimed', 'live']).or(eb.exists(anotherOfTheirs(eb))))
-    .limit(limit);
-  const { numDeletedRows } = await db
-    .deleteFrom('legRiders')
-    .where((eb) => eb(eb.refTuple('legId', 'riderMemberId'), 'in', seats))
-    .executeTakeFirst();
-  return Number(numDeletedRows);
 }

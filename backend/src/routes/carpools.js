@@ -9,7 +9,7 @@ import {
 import { createDownloads } from '../http/downloads.js';
 import { jsonPieces } from '../services/base/jsonPieces.js';
 import { removeFamily } from '../services/carpools/carpoolFamilies.js';
-import { describeCarpool } from '../services/carpools/carpoolPages.js';
+import { describeCarpoolPage, describeWholeCarpool } from '../services/carpools/carpoolPages.js';
 import {
   createCarpool,
   inviteToCarpool,
@@ -18,6 +18,8 @@ import {
 } from '../services/carpools/carpools.js';
 import { createLeg } from '../services/carpools/legs.js';
 import { addStandingRider, removeStandingRider } from '../services/carpools/riders.js';
+
+const asksForPage = (query) => Object.keys(query).some((name) => name !== 'endingAfter');
 
 export default async function carpoolRoutes(api, { ctx }) {
   const sendJson = createDownloads(api);
@@ -44,13 +46,20 @@ export default async function carpoolRoutes(api, { ctx }) {
       about:
         '`carpool`, `events`, `legs` with their `riders` and `driverLocation`, `hasEarlierLegs`, and `next`, which is the `after` of the next page. See [pages](schedules.md#pages)',
     },
-    async ({ caller, params, query }, reply) =>
-      sendJson(reply, { pieces: jsonPieces(await describeCarpool(ctx, caller, params.id, query)) }),
+    async ({ caller, params, query }, reply) => {
+      if (asksForPage(query)) return describeCarpoolPage(ctx, caller, params.id, query);
+      const whole = await describeWholeCarpool(ctx, caller, params.id, query);
+      return sendJson(reply, { pieces: jsonPieces(whole) });
+    },
   );
 
   api.put(
     '/carpools/:id',
-    { access: 'member', body: carpoolInput, about: '`carpool`' },
+    {
+      access: 'member',
+      body: carpoolInput.partial(),
+      about: '`carpool`. A field that is left out stays as it is',
+    },
     async ({ caller, params, body }) => ({
       carpool: await updateCarpool(ctx, caller, params.id, body),
     }),

@@ -175,6 +175,21 @@ test('a new driver starts afresh, and a family is not told that its own car is a
   assert.deepEqual(await titlesOf(lee, UPDATES), []);
 });
 
+test('a child stays aboard through a delay if the same driver goes on, but not to another day', async () => {
+  const { dana, priya, omar, noah, practice, event, there, timeAt, goTo, mark } = await drivenDay();
+  goTo(-20);
+  await mark(there, noah, 'aboard');
+  async function stateAfterDelay(minutes) {
+    const [start, end] = [minutes, minutes + 60].map((time) => toIso(timeAt(time)));
+    await dana.put(event, { ...practice, start, end });
+    await omar.post(`${there}/claim`);
+    return (await priya.get(there)).leg.riders.find(({ name }) => name === 'Noah').state;
+  }
+  assert.equal(await stateAfterDelay(15), 'aboard');
+  assert.equal(await stateAfterDelay(60), 'aboard');
+  assert.equal(await stateAfterDelay(20 * 60), 'waiting');
+});
+
 test('only a rider of the leg can be marked', async () => {
   const { dana, there, goTo, mark } = await drivenDay();
   const atHome = await addPendingChild(dana, 'Leo');

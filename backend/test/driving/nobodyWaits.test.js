@@ -112,23 +112,30 @@ test('a change of standing riders reaches an event that is cancelled and then re
 });
 
 test('a season with more seats than one transaction takes still changes whole, with one alert', async () => {
-  const { dana, priya, omar, path, practice, there, timeAt } = await practiceDay(backend);
+  const { dana, priya, omar, mia, path, practice, timeAt } = await practiceDay(backend);
   const repeat = {
     weekdays: [1, 2, 3, 4, 5, 6, 7],
     until: toIso(timeAt(0) + 299 * DAY).slice(0, 10),
   };
-  for (const title of ['Juniors', 'Seniors'])
-    await dana.post(`${path}/events`, { ...practice, id: randomUUID(), title, repeat });
-  await omar.post(`${there}/claim`);
+  const { legs } = await dana.post(`${path}/events`, { ...practice, id: randomUUID(), repeat });
+  while (legs.length > 0) await omar.post(`${path}/claims`, { legs: legs.splice(-200) });
   const riderCounts = async () => (await omar.get(path)).legs.map(({ riders }) => riders.length);
   await addRider(priya, path, await addPendingChild(priya, 'Leo'));
-  assert.deepEqual(await riderCounts(), Array(1202).fill(3));
+  assert.deepEqual(await riderCounts(), Array(602).fill(3));
+  await dana.delete(`/members/${mia.id}`, { confirmName: 'Mia' });
+  assert.deepEqual(await riderCounts(), Array(602).fill(2));
   await priya.delete(`${path}/families/${priya.familyId}`);
-  assert.deepEqual(await riderCounts(), Array(1202).fill(1));
+  assert.deepEqual(await riderCounts(), Array(602).fill(0));
   assert.deepEqual(await titlesOf(omar, /leg:riders/), [
-    'Leo (Priyas) was added to a ride that you drive',
+    'Leo (Priyas) was added to 600 rides that you drive',
+    'A rider was taken off 600 rides that you drive',
   ]);
-  assert.deepEqual(await titlesOf(omar, DEPARTURES), ['Priyas left Otters']);
+  assert.deepEqual(
+    (await alertsOf(omar, DEPARTURES)).map(({ body }) => body),
+    ['Their riders are off 600 rides that you drive.'],
+  );
+  await omar.delete(`${path}/families/${omar.familyId}`);
+  assert.ok((await dana.get(path)).legs.every(({ state }) => state === 'open'));
 });
 
 test('a full leg refuses one more rider, who is then on no leg', async () => {
@@ -155,11 +162,13 @@ for (const [type, words, actor] of [
     const day = await practiceDay(backend);
     const { dana, priya, omar, path, legs } = day;
     await omar.post(`${path}/claims`, { legs });
+    const sam = await invite(backend, priya, 'teen', 'Sam');
     await day[actor].delete(`${path}/families/${priya.familyId}`);
     for (const [person, who] of [
       [dana, 'Priyas'],
       [omar, 'Priyas'],
       [priya, 'Your family'],
+      [sam, 'Your family'],
     ]) {
       assert.deepEqual(
         (await alertsOf(person, DEPARTURES)).map(({ title, data, quiet }) => [

@@ -83,13 +83,33 @@ test('a phone number is taken as people type or paste it', async () => {
   assert.equal((await save('ask Dana')).status, 400);
 });
 
-test("the next day's driver is told when a stop moves, and not when it is saved again", async () => {
+test("the next day's driver is told of each change to a stop, and not when it is saved again", async () => {
   const { priya, omar, path, there, goTo } = await practiceDay(backend);
   await omar.post(`${there}/claim`);
   goTo(-180);
-  for (let times = 0; times < 2; times++)
-    await priya.put(`${path}/stop`, { label: 'Library', ...km(7) });
-  assert.deepEqual(await titlesOf(omar, /leg:stop/), ['A stop on your drive has changed']);
+  const library = { label: 'Library', ...km(7) };
+  for (const stop of [library, library, { ...library, note: 'Back door' }, null, null, library])
+    await (stop ? priya.put(`${path}/stop`, stop) : priya.delete(`${path}/stop`));
+  assert.deepEqual(
+    await titlesOf(omar, /leg:stop/),
+    Array(4).fill('A stop on your drive has changed'),
+  );
+});
+
+test("a later driver's phone is asked to renew its copy when a stop or the destination changes", async () => {
+  const { dana, priya, omar, path, practice, event, there } = await practiceDay(backend);
+  await omar.post(`${there}/claim`);
+  const phone = await omar.connect();
+  for (const change of [
+    () => priya.put(`${path}/stop`, { label: 'Library', ...km(7) }),
+    () => dana.put(path, { destinationPlaceId: null }),
+    () => dana.put(event, { ...practice, location: 'Elkmoor' }),
+    () => dana.put(`${path}/locations`, { location: 'Elkmoor', point: km(30) }),
+  ]) {
+    await change();
+    await phone.next('tracking:sync');
+  }
+  assert.equal(phone.received('tracking:sync').length, 4);
 });
 
 test('a stop goes when its family leaves', async () => {

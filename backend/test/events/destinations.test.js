@@ -69,6 +69,14 @@ test('the organizer is asked once for each location, and later events take the a
   assert.deepEqual(await alertsOf(lee), []);
 });
 
+test('a point for one event at "TBD" is not given to the others', async () => {
+  const { dana, carpool, path } = await season();
+  const { event } = await addEvent(dana, carpool, SATURDAY, { location: 'TBD' });
+  await addEvent(dana, carpool, SATURDAY + DAY, { location: 'TBD' });
+  await dana.put(`${path}/locations`, { location: 'TBD', point: AWAY, eventId: event.id });
+  assert.deepEqual(await destinations(dana, path), [47.3, null]);
+});
+
 test('an event that gets a new location does not keep the old point', async () => {
   const { dana, lee, carpool } = await season();
   const { event } = await addEvent(dana, carpool, SATURDAY, {

@@ -38,6 +38,30 @@ test('a weekly repeat keeps its time when the clocks change, and is safe to rese
   assert.deepEqual((await dana.get(path)).legs, legs);
 });
 
+test('a form that is corrected after a lost reply keeps the correction, and makes no twin', async () => {
+  const { dana, carpool, path } = await season();
+  const first = { id: randomUUID(), title: 'Practise', start: at(0), end: at(60) };
+  const weekly = (until) => ({ ...first, title: 'Practice', repeat: { weekdays: [6], until } });
+  const listedAfter = async (form) => {
+    await dana.post(`${path}/events`, form);
+    return (await dana.get(path)).events.map(({ title, cancelled }) => (cancelled ? 'off' : title));
+  };
+  assert.deepEqual(await listedAfter(first), ['Practise']);
+  assert.deepEqual(await listedAfter(weekly('2027-03-20')), Array(3).fill('Practice'));
+  assert.deepEqual(await listedAfter(weekly('2027-03-13')), ['Practice', 'Practice', 'off']);
+  await dana.put(`/events/${first.id}`, { ...first, title: 'Trials' });
+  assert.deepEqual(await listedAfter(weekly('2027-03-13')), ['Trials', 'Practice', 'off']);
+
+  const leg = await addLeg(dana, carpool, SATURDAY);
+  const turned = await dana.post(`${path}/legs`, { ...leg, direction: 'from' });
+  assert.deepEqual([turned.leg.id, turned.leg.direction], [leg.id, 'from']);
+  await dana.post('/carpools', { ...carpool, name: 'Eels' });
+  for (const changes of [{ kind: 'one_off' }, {}]) {
+    const { name, kind, destination } = (await dana.put(path, changes)).carpool;
+    assert.deepEqual([name, kind, destination], ['Eels', 'one_off', carpool.destination]);
+  }
+});
+
 test('an event that cannot be meant is refused beside its field, and nothing is stored', async () => {
   const { dana, path } = await season();
   const faults = [
@@ -90,8 +114,23 @@ test('one change is one alert for each person affected, and none for whoever mad
     'Otters: Game on Sat, Mar 6, 10:00 AM has moved to Sat, Mar 6, 12:00 PM and now ends at 1:00 PM. Reason: Wet pitch.';
   const bodies = async (person) => (await alertsOf(person)).map(({ body }) => body);
   assert.deepEqual(await bodies(omar), [`${words} Can you still drive?`]);
-  for (const person of [lee, teen, coOrganizer]) assert.deepEqual(await bodies(person), [words]);
+  for (const person of [lee, teen, coOrganizer])
+    assert.deepEqual(await bodies(person), [`${words} The rides need a driver again.`]);
   for (const person of [dana, bystander]) assert.deepEqual(await bodies(person), []);
+});
+
+test('an alert says what has changed, with the old time and the new', async () => {
+  const { dana, lee, carpool } = await season();
+  for (const [changes, words] of [
+    [{ arriveBy: at(-45) }, 'now needs its riders there by 9:15 AM, not 10:00 AM'],
+    [{ end: at(90) }, 'now ends at 11:30 AM, not 11:00 AM'],
+    [{ end: at(25 * 60) }, 'now ends at Sun, Mar 7, 11:00 AM, not Sat, Mar 6, 11:00 AM'],
+    [{ point: { lat: 48, lng: 9 } }, 'has moved on the map'],
+  ]) {
+    const { event } = await addEvent(dana, carpool, SATURDAY);
+    await dana.put(`/events/${event.id}`, { ...event, ...changes });
+    assert.equal((await alertsOf(lee))[0].body, `Otters: Game on Sat, Mar 6, 10:00 AM ${words}.`);
+  }
 });
 
 test('a rain-out can be undone, but not a ride that was cancelled by itself', async () => {
@@ -117,7 +156,10 @@ test('a rain-out can be undone, but not a ride that was cancelled by itself', as
     ['open', 2, true],
     ['cancelled', 2, false],
   ]);
-  assert.equal((await alertsOf(lee)).length, 2);
+  assert.deepEqual(
+    (await alertsOf(lee)).map(({ title }) => title),
+    ['Game is back on', 'Game is cancelled', 'A ride was cancelled'],
+  );
   assert.ok(
     (await alertsOf(omar)).some(({ body }) => body.endsWith('back on. Can you still drive?')),
   );
@@ -161,7 +203,7 @@ test('a leg that changes direction loses its driver, who is asked again', async 
     (await dana.put(`/legs/${leg.id}`, { ...leg, direction: 'from' })).leg.driverMemberId,
     null,
   );
-  const [{ body }] = await alertsOf(omar, 'leg:moved');
+  const [{ body }] = await alertsOf(omar);
   assert.match(
     body,
     /the ride there on Sat, Mar 6.* is now the ride home .* Can you still drive\?$/,

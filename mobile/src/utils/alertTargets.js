@@ -21,6 +21,7 @@ const TARGETS = {
   'leg:uncovered': [OPEN_LEGS],
   'leg:covered': [{ ...CARPOOL, params: { show: 'mine' } }],
   'leg:released': [OPEN_LEGS],
+  // An inbox may still hold these two from the first release.
   'leg:moved': LEG_IN_CARPOOL,
   'leg:cancelled': LEG_IN_CARPOOL,
   leg: [screen('Ride', 'legId'), CARPOOL, CARPOOLS],
@@ -28,7 +29,7 @@ const TARGETS = {
   schedule: [
     screen('ImportSchedule', 'carpoolId', 'followed'),
     screen('CarpoolDetail', 'carpoolId', 'eventId'),
-    CARPOOL,
+    ...LEG_IN_CARPOOL,
   ],
   'carpool:destination': [screen('CarpoolForm', 'carpoolId')],
   carpool: [CARPOOL, CARPOOLS],

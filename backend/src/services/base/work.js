@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextRound, setTimeout as sleep } from 'node:timers/promises';
 import { isLostRace } from '../../models/dialect.js';
 
 // A service is a function whose first argument, `ctx`, holds the app's parts (see app.js).
@@ -39,8 +39,21 @@ export async function afterCommit(ctx, effect) {
   }
 }
 
-/** Pauses long work for a check-in, which takes several turns of the event loop. */
-export const letCheckInsThrough = () => sleep(1);
+/**
+ * Pauses long work for a check-in. A timer alone can fire before any request is read, so the pause
+ * also lasts one round of the event loop to read a check-in, and another to store it.
+ */
+export const letCheckInsThrough = () => sleep(1).then(nextRound).then(nextRound);
+
+export const UNFINISHED = Symbol('unfinished');
+
+/**
+ * Runs `step(ctx)` in one transaction after another for as long as it returns `UNFINISHED`, for
+ * work that would hold up every check-in if it were done at once. Each step makes its own checks.
+ */
+export async function transactInSteps(ctx, step) {
+  while ((await transact(ctx, step)) === UNFINISHED) await letCheckInsThrough();
+}
 
 /** Work that no caller waits for. Its failures are logged, and shutting down waits for it. */
 export function createBackground(log) {

@@ -4,7 +4,7 @@ import { findJoinedCarpool, listParticipantIds, lockCarpool } from '../../models
 import { findLeg } from '../../models/legs.js';
 import { tellMembers } from '../base/announcements.js';
 import { assertGuardian } from '../base/callers.js';
-import { afterCommit, transact } from '../base/work.js';
+import { afterCommit, transact, transactInSteps } from '../base/work.js';
 
 /** A carpool that the caller's family takes part in. Any other is not found. */
 export async function joinedCarpool(ctx, caller, carpoolId) {
@@ -66,4 +66,11 @@ export function changeCarpool(ctx, caller, carpoolId, change, legs) {
     await tellCarpoolChanged(ctx, carpoolId, legs);
     return result;
   });
+}
+
+/** Does the same for a change that takes one `step` after another, as in `transactInSteps`. */
+export function changeCarpoolInSteps(ctx, caller, carpoolId, step) {
+  const stepOrTell = async (ctx, carpool) =>
+    (await step(ctx, carpool)) ?? tellCarpoolChanged(ctx, carpoolId);
+  return transactInSteps(ctx, (ctx) => withCarpoolLocked(ctx, caller, carpoolId, stepOrTell));
 }

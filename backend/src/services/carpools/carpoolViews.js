@@ -1,12 +1,11 @@
 import { legStateAt } from '@family/common/legs';
 import { toIso } from '@family/common/time';
 import { listJoinedFamilies } from '../../models/carpools.js';
-import { listRidersOfLegs } from '../../models/legAudiences.js';
 import { listLegs } from '../../models/legs.js';
 import { listStandingRiders } from '../../models/riders.js';
-import { groupBy, indexBy } from '../base/groupBy.js';
+import { indexBy } from '../base/groupBy.js';
 import { locationView } from '../base/views.js';
-import { firstName, riderViews } from '../driving/riderViews.js';
+import { firstName, loadRiderViews } from '../driving/riderViews.js';
 import { legViewers } from '../visibility/visibility.js';
 import { carpoolDestination, eventDestination } from './destinations.js';
 
@@ -52,13 +51,7 @@ export function eventView(carpool, event) {
 export async function legViews(ctx, caller, match) {
   const now = ctx.clock.now();
   const legs = await listLegs(ctx.db, match);
-  const riders = groupBy(
-    await listRidersOfLegs(
-      ctx.db,
-      legs.map(({ id }) => id),
-    ),
-    'legId',
-  );
+  const ridersOf = await loadRiderViews(ctx, caller, legs);
   const liveIds = legs.filter((leg) => legStateAt(leg, now) === 'live').map((leg) => leg.id);
   const viewers = liveIds.length > 0 ? await legViewers(ctx, liveIds) : [];
   const seen = indexBy(
@@ -82,7 +75,7 @@ export async function legViews(ctx, caller, match) {
     driverFamilyId: leg.driverFamilyId,
     askedToDriveAgain:
       leg.formerDriverMemberId === caller.memberId && legStateAt(leg, now) === 'open',
-    riders: riderViews(ctx, caller, leg, riders.get(leg.id)),
+    riders: ridersOf(leg),
     driverLocation: seen.has(leg.id) ? locationView(seen.get(leg.id).fix) : null,
   }));
 }

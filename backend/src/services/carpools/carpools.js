@@ -15,7 +15,13 @@ import { assertOrganizer, changeCarpool, organizedCarpool } from './carpoolAcces
 import { joinCarpool } from './carpoolFamilies.js';
 import { carpoolView } from './carpoolViews.js';
 import { alertAllOnLegs } from './changeAlerts.js';
-import { carpoolDestination, eventDestination, keepNamedDestination } from './destinations.js';
+import {
+  carpoolDestination,
+  eventDestination,
+  isSamePoint,
+  keepNamedDestination,
+} from './destinations.js';
+import { wakeDrivers } from './legChanges.js';
 import { indexBy } from '../base/groupBy.js';
 import { issueInvite } from '../family/invites.js';
 import { transact } from '../base/work.js';
@@ -35,11 +41,11 @@ async function destinationColumns(ctx, caller, destinationPlaceId) {
   };
 }
 
-/** With an `id` from the app, a request that is sent twice makes one carpool. */
-export function createCarpool(ctx, caller, { id = randomUUID(), destinationPlaceId, ...fields }) {
+/** With an `id` from the app, a request that is sent twice makes one carpool, as the later says. */
+export function createCarpool(ctx, caller, { id = randomUUID(), ...details }) {
+  const { destinationPlaceId, ...fields } = details;
   return transact(ctx, async (ctx) => {
-    if (await lockCarpool(ctx.db, id))
-      return carpoolView(ctx, caller, await organizedCarpool(ctx, caller, id));
+    if (await lockCarpool(ctx.db, id)) return updateCarpool(ctx, caller, id, details);
     await insertCarpool(ctx.db, {
       ...fields,
       ...(await destinationColumns(ctx, caller, destinationPlaceId)),
@@ -51,30 +57,33 @@ export function createCarpool(ctx, caller, { id = randomUUID(), destinationPlace
   });
 }
 
+/** A field that is left out stays as it is. */
 export function updateCarpool(ctx, caller, id, { destinationPlaceId, ...fields }) {
   return changeCarpool(ctx, caller, id, async (ctx, before) => {
     assertOrganizer(caller, before);
     const changes = { ...fields, ...(await destinationColumns(ctx, caller, destinationPlaceId)) };
     const after = { ...before, ...changes };
-    await updateCarpoolRow(ctx.db, id, changes);
+    if (Object.keys(changes).length > 0) await updateCarpoolRow(ctx.db, id, changes);
     if (before.destinationName !== after.destinationName)
       await keepNamedDestination(ctx, before, after);
-    await alertOfNewDestination(ctx, caller, before, after);
+    await tellOfNewDestination(ctx, caller, before, after);
     return carpoolView(ctx, caller, after);
   });
 }
 
 // The alert does not name the place, since it could outlive the family whose place that is.
-async function alertOfNewDestination(ctx, caller, before, after) {
+async function tellOfNewDestination(ctx, caller, before, after) {
   const [from, to] = [before, after].map(carpoolDestination);
-  if (!from || !to || (from.lat === to.lat && from.lng === to.lng)) return;
-  const goingElsewhere = (await listEvents(ctx.db, { carpoolId: after.id })).filter(
-    (event) => event.lat !== null || !eventDestination(after, event),
+  if (isSamePoint(from, to)) return;
+  const unmoved = (await listEvents(ctx.db, { carpoolId: after.id })).filter((event) =>
+    isSamePoint(eventDestination(before, event), eventDestination(after, event)),
   );
-  const elsewhere = indexBy(goingElsewhere, 'id');
+  const unmovedById = indexBy(unmoved, 'id');
   const legs = (await listComingLegs(ctx.db, after.id, ctx.clock.now())).filter(
-    (leg) => !elsewhere.has(leg.eventId),
+    (leg) => !unmovedById.has(leg.eventId),
   );
+  await wakeDrivers(ctx, legs);
+  if (!from || !to) return;
   await alertAllOnLegs(ctx, caller, after, legs, {
     title: `${after.name} has a new destination`,
     body: 'Open the carpool to see where its rides now go.',

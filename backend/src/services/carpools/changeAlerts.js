@@ -1,16 +1,17 @@
-import { listParticipants, listSeats } from '../../models/legAudiences.js';
+import { listParticipants } from '../../models/carpools.js';
+import { listSeats } from '../../models/seats.js';
 import { raiseAlerts } from '../alerts/alerts.js';
-import { groupBy, indexBy } from '../base/groupBy.js';
+import { groupBy, idsOf, indexBy } from '../base/groupBy.js';
 
 const CHANGES_NAMED = 3;
 const MAX_LOST_LEGS_LISTED = 20;
 
 /**
  * Raises one alert for each person whom any of these changes affects, except the caller. The
- * `changes` come soonest first, each as `{ legs, lostLegs, title, describe, data }`. `legs` are
+ * `changes` come soonest first, each as `{ legs, lostLegs, words, data }`. `legs` are
  * the legs concerned as they were, and `lostLegs` those whose former driver is asked again.
  */
-export async function alertAffected(ctx, caller, carpool, changes, { type, reason }) {
+export async function alertAffected(ctx, caller, carpool, changes, reason) {
   if (changes.length === 0) return;
   const heard = await changesByReader(ctx, carpool, changes);
   heard.delete(caller.memberId);
@@ -19,25 +20,37 @@ export async function alertAffected(ctx, caller, carpool, changes, { type, reaso
     'formerDriverMemberId',
   );
   const alerts = [...heard].map(([memberId, theirs]) => {
-    const [first] = theirs;
+    const named = [...theirs].slice(0, CHANGES_NAMED);
+    const [first] = named;
     const legIds = lost
       .get(memberId)
       ?.slice(0, MAX_LOST_LEGS_LISTED)
       .map(({ id }) => id);
     const sentences = [
-      ...[...theirs].slice(0, CHANGES_NAMED).map((change) => (change.words ??= change.describe())),
+      ...named.map((change) => (change.sentence ??= change.words.describe())),
       theirs.size > CHANGES_NAMED && 'Open the carpool to see the other changes.',
       reason && `Reason: ${reason.replace(/(?<![.!?])$/, '.')}`,
-      legIds && 'Can you still drive?',
+      legIds ? 'Can you still drive?' : lostDriverWords(named),
     ];
     return {
       memberId,
-      title: theirs.size === 1 ? first.title : 'The schedule has changed',
+      title: theirs.size === 1 ? first.words.title : 'The schedule has changed',
       body: `${carpool.name}: ${sentences.filter(Boolean).join(' ')}`,
-      data: { type, carpoolId: carpool.id, ...(theirs.size === 1 && first.data), legIds },
+      data: {
+        type: 'schedule:changed',
+        carpoolId: carpool.id,
+        ...(theirs.size === 1 && first.data),
+        legIds,
+      },
     };
   });
   await raiseAlerts(ctx, alerts);
+}
+
+// Otherwise a rider's family would take it that the same driver comes at the new time.
+function lostDriverWords(changes) {
+  const count = changes.flatMap(({ lostLegs }) => lostLegs).length;
+  return count > 0 && `${count === 1 ? 'A ride needs' : 'The rides need'} a driver again.`;
 }
 
 /** Raises the same alert for everyone whom these legs concern, except the caller. */
@@ -70,24 +83,26 @@ async function changesByReader(ctx, carpool, changes) {
 
   for (let from = 0, to = CHANGES_NAMED + 1; from < changes.length; from = to, to *= 2) {
     const batch = changes.slice(from, to);
-    const legIds = batch.flatMap(({ legs }) => legs.map(({ id }) => id));
     const wanted = people
       .filter(({ id, familyId, rides }) => rides && !(hasEnough(id) && hasEnough(familyId)))
       .map(({ id }) => id);
     const seats = groupBy(
-      wanted.length > 0 ? await listSeats(ctx.db, legIds, wanted) : [],
+      wanted.length > 0
+        ? await listSeats(ctx.db, idsOf(batch.flatMap(({ legs }) => legs)), wanted)
+        : [],
       'legId',
     );
-    for (const [offset, { legs }] of batch.entries()) {
-      const ids = legs.flatMap((leg) => [
-        leg.driverMemberId ?? leg.formerDriverMemberId,
-        ...(seats.get(leg.id) ?? []).flatMap(({ riderMemberId: id }) => [
-          id,
-          byId.get(id)?.familyId,
-        ]),
-      ]);
-      for (const id of [carpool.organizerFamilyId, ...ids]) note(id, from + offset);
-    }
+    batch.forEach(({ legs }, offset) => {
+      const position = from + offset;
+      note(carpool.organizerFamilyId, position);
+      for (const leg of legs) {
+        note(leg.driverMemberId ?? leg.formerDriverMemberId, position);
+        for (const { riderMemberId } of seats.get(leg.id) ?? []) {
+          note(riderMemberId, position);
+          note(byId.get(riderMemberId).familyId, position);
+        }
+      }
+    });
   }
 
   const heard = new Map();

@@ -23,13 +23,17 @@ function namesDestination({ destinationName }, location) {
   return key === name || (key.startsWith(name) && PART_OF_A_GROUND.test(key.slice(name.length)));
 }
 
+/** "TBD" names no place, so two events there need not be at the same one. */
+export const namesAPlace = (location) => location !== '' && !NOT_YET_KNOWN.test(wordsOf(location));
+
 function needsOwnPoint(carpool, location) {
-  return (
-    location !== '' &&
-    !namesDestination(carpool, location) &&
-    !NOT_YET_KNOWN.test(wordsOf(location))
-  );
+  return namesAPlace(location) && !namesDestination(carpool, location);
 }
+
+export const isSameLocation = (a, b) =>
+  a.location === b.location || wordsOf(a.location) === wordsOf(b.location);
+
+export const isSamePoint = (a, b) => a?.lat === b?.lat && a?.lng === b?.lng;
 
 export function carpoolDestination({ destinationName, destinationLat, destinationLng }) {
   if (destinationName === null) return null;

@@ -2,11 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { conflict, notFound } from '../../errors.js';
 import { findEvent, listEvents } from '../../models/events.js';
 import { listLegIds } from '../../models/legs.js';
-import { wordsOf } from '../schedules/text.js';
+import { idsOf } from '../base/groupBy.js';
+import { digest } from '../schedules/text.js';
 import { organizedCarpool, withOrganizedCarpool } from './carpoolAccess.js';
 import { legsWithEvents } from './carpoolPages.js';
 import { eventView } from './carpoolViews.js';
-import { lookUpLocations, pointColumns } from './destinations.js';
+import {
+  isSameLocation,
+  isSamePoint,
+  lookUpLocations,
+  namesAPlace,
+  pointColumns,
+} from './destinations.js';
 import { addEvents, changeEvents } from './events.js';
 import { lastImportedVersion, rememberingSource } from './eventVersions.js';
 import { assertEndIsToCome } from './legs.js';
@@ -14,31 +21,46 @@ import { repeatWeekly } from './repeats.js';
 
 // What an organizer does to events by hand.
 
-/** The first event takes the app's `id`, so a request that is sent twice adds its events once. */
-export async function createEvents(ctx, caller, carpoolId, { id, repeat, point, ...typed }) {
+/**
+ * The first event takes the app's `id`, so a request that is sent twice adds its events once. If the
+ * form was corrected in between, its events are corrected too.
+ */
+export async function createEvents(ctx, caller, carpoolId, form) {
+  const { id, repeat, point, ...typed } = form;
   const carpool = await organizedCarpool(ctx, caller, carpoolId);
   const times = repeat ? repeatWeekly(typed, repeat, carpool.timeZone) : [{}];
-  const where = await findPoint(ctx, carpool, { point, location: typed.location });
+  const where = await findPoint(ctx, carpool, form);
+  const shared = { carpoolId, seriesId: id, sourceKey: digest(form), ...typed, ...where };
+  const events = times.map((time, index) => ({
+    id: index ? randomUUID() : id,
+    ...shared,
+    ...time,
+  }));
   const legs = await withOrganizedCarpool(ctx, caller, carpoolId, async (ctx) => {
-    const earlier = await findEvent(ctx.db, id);
-    if (earlier) return legsOfSeries(ctx, carpoolId, id);
-    assertEndIsToCome(ctx, 'end', times[0].end ?? typed.end);
-    const events = times.map((time, index) => ({
-      ...typed,
-      ...time,
-      ...where,
-      id: index === 0 ? id : randomUUID(),
-      seriesId: id,
-    }));
-    return addEvents(ctx, carpool, events);
+    const series = () => listEvents(ctx.db, { carpoolId, seriesId: id });
+    const earlier = await series();
+    if (earlier.length === 0 && (await findEvent(ctx.db, id))) throw notFound();
+    if (earlier[0]?.sourceKey !== shared.sourceKey) {
+      assertEndIsToCome(ctx, 'end', events[0].end);
+      await replaceSeries(ctx, caller, carpool, earlier, events);
+    }
+    return listLegIds(ctx.db, { eventIds: idsOf(await series()) });
   });
   return legsWithEvents(ctx, caller, carpool, legs);
 }
 
-async function legsOfSeries(ctx, carpoolId, seriesId) {
-  const events = await listEvents(ctx.db, { carpoolId, seriesId });
-  if (events.length === 0) throw notFound();
-  return listLegIds(ctx.db, { eventIds: events.map(({ id }) => id) });
+/** Turns the `earlier` events into these in order, adds any more, and cancels any left over. */
+async function replaceSeries(ctx, caller, carpool, earlier, events) {
+  const { sourceKey } = events[0];
+  const pairs = earlier.map((before, index) => {
+    const cancelledAt = events[index] ? null : ctx.clock.now();
+    return {
+      before,
+      after: { ...before, ...events[index], id: before.id, sourceKey, cancelledAt },
+    };
+  });
+  await changeEvents(ctx, caller, carpool, pairs);
+  await addEvents(ctx, carpool, events.slice(earlier.length));
 }
 
 async function findPoint(ctx, carpool, { point, location }) {
@@ -70,9 +92,7 @@ export async function editEvent(ctx, caller, eventId, { point, reason, ...typed 
   return changeByHand(ctx, caller, { carpoolId: carpool.id, eventId, reason }, (ctx, event) => {
     if (typed.end !== event.end) assertEndIsToCome(ctx, 'end', typed.end);
     const keepsPoint =
-      point === undefined
-        ? wordsOf(typed.location) === wordsOf(event.location)
-        : point?.lat === event.lat && point.lng === event.lng;
+      point === undefined ? isSameLocation(typed, event) : isSamePoint(point, event);
     return keepsPoint ? typed : { ...typed, ...where };
   });
 }
@@ -91,15 +111,15 @@ export async function setEventCancelled(ctx, caller, eventId, isCancelled, { rea
 
 /**
  * Gives the organizer's point to every event at this location. An event whose calendar gave it a
- * point keeps that one, unless it is the event named by `eventId`.
+ * point keeps that one, and one at "TBD" gets none, unless it is the event named by `eventId`.
  */
 export function answerLocation(ctx, caller, carpoolId, { location, point, eventId }) {
-  const key = wordsOf(location);
+  const sharesAnswer = (event) => event.pointSource !== 'calendar' && namesAPlace(location);
   return withOrganizedCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
     const where = pointColumns(carpool, point, 'organizer');
     const pairs = (await listEvents(ctx.db, { carpoolId }))
-      .filter((event) => event.pointSource !== 'calendar' || event.id === eventId)
-      .filter((event) => wordsOf(event.location) === key)
+      .filter((event) => event.id === eventId || sharesAnswer(event))
+      .filter((event) => isSameLocation(event, { location }))
       .map((before) => ({ before, after: { ...before, ...where } }));
     await changeEvents(ctx, caller, carpool, pairs);
   });

@@ -5,7 +5,7 @@ import { groupBy } from '../base/groupBy.js';
 import { tellCarpoolChanged } from './carpoolAccess.js';
 import { alertAffected } from './changeAlerts.js';
 import { eventChangeWords } from './changeWords.js';
-import { lostLegsOf, rewriteLegs, withoutDriver } from './legChanges.js';
+import { lostLegsOf, rewriteLegs, wakeDrivers, withoutDriver } from './legChanges.js';
 import { addLegs, assertRoomForLegs } from './legs.js';
 import { seatStandingRiders } from './standingSeats.js';
 
@@ -14,14 +14,12 @@ import { seatStandingRiders } from './standingSeats.js';
 
 /** Stores these rows of `events` with their legs, and gives the legs. */
 export async function addEvents(ctx, carpool, events) {
+  if (events.length === 0) return [];
   const windows = events.flatMap((event) =>
-    legsOfEvent(event).map((leg) => ({ ...leg, eventId: event.id })),
+    legsOfEvent(event).map((leg) => ({ eventId: event.id, ...leg })),
   );
   await assertRoomForLegs(ctx, carpool, windows.length);
-  await insertEvents(
-    ctx.db,
-    events.map((event) => ({ ...event, carpoolId: carpool.id })),
-  );
+  await insertEvents(ctx.db, events);
   return addLegs(ctx, carpool, windows);
 }
 
@@ -34,41 +32,29 @@ export async function changeEvents(ctx, caller, carpool, pairs, reason) {
   const now = ctx.clock.now();
   const legs = await listLegRows(ctx.db, { eventIds: pairs.map(({ before }) => before.id) });
   const legsByEvent = groupBy(legs, 'eventId');
-  const changes = pairs.map((pair) => {
-    const outcomes = legsByEvent
-      .get(pair.before.id)
-      .map((leg) => ({ before: leg, after: followEvent(leg, pair, now) }));
-    return {
-      ...pair,
-      legChanges: outcomes.filter(({ before, after }) => before !== after),
-      legs: outcomes
-        .filter(({ before, after }) => !isOver(before, now) || !isOver(after, now))
-        .map(({ before }) => before),
-    };
-  });
+  const [legChanges, news] = [[], []];
+  const soonest = ({ before, after }) => Math.min(before.start, after.start);
+  for (const pair of pairs.toSorted((a, b) => soonest(a) - soonest(b))) {
+    const { id: eventId } = pair.before;
+    const [changes, comingLegs] = [[], []];
+    for (const before of legsByEvent.get(eventId)) {
+      const after = followEvent(before, pair, now);
+      if (after !== before) changes.push({ before, after });
+      if (!isOver(before, now) || !isOver(after, now)) comingLegs.push(before);
+    }
+    legChanges.push(...changes);
+    const words = comingLegs.length > 0 && eventChangeWords(carpool, pair.before, pair.after);
+    if (words)
+      news.push({ words, legs: comingLegs, lostLegs: lostLegsOf(changes), data: { eventId } });
+  }
 
   await saveEventChanges(ctx.db, pairs);
-  await rewriteLegs(
-    ctx,
-    changes.flatMap(({ legChanges }) => legChanges),
-  );
+  await rewriteLegs(ctx, legChanges);
   await seatStandingRiders(ctx, carpool.id);
-  await alertAffected(ctx, caller, carpool, worthTelling(carpool, changes), {
-    type: 'schedule:changed',
-    reason,
-  });
+  await alertAffected(ctx, caller, carpool, news, reason);
+  // A driver who keeps a leg has saved its destination, which may have changed.
+  await wakeDrivers(ctx, legs);
   await tellCarpoolChanged(ctx, carpool.id, legs);
-}
-
-function worthTelling(carpool, changes) {
-  const soonest = ({ before, after }) => Math.min(before.start, after.start);
-  return changes
-    .toSorted((a, b) => soonest(a) - soonest(b))
-    .flatMap(({ before, after, legs, legChanges }) => {
-      const words = legs.length > 0 && eventChangeWords(carpool, before, after);
-      if (!words) return [];
-      return { ...words, legs, lostLegs: lostLegsOf(legChanges), data: { eventId: before.id } };
-    });
 }
 
 /** What becomes of a leg when its event changes. It is the same object if nothing does. */

@@ -14,7 +14,7 @@ import {
 import { legView } from './carpoolViews.js';
 import { alertAffected } from './changeAlerts.js';
 import { legChangeWords } from './changeWords.js';
-import { lostLegsOf, rewriteLegs, withoutDriver } from './legChanges.js';
+import { lostLegsOf, rewriteLegs, wakeDrivers, withoutDriver } from './legChanges.js';
 import { seatStandingRiders } from './standingSeats.js';
 
 export async function assertRoomForLegs(ctx, carpool, count) {
@@ -47,12 +47,14 @@ export async function addLegs(ctx, carpool, windows) {
   return legs;
 }
 
-/** With an `id` from the app, a request that is sent twice adds one leg. */
+/** With an `id` from the app, a request that is sent twice adds one leg, with the later times. */
 export function createLeg(ctx, caller, carpoolId, { id = randomUUID(), ...window }) {
   return withOrganizedCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
     const earlier = await findLeg(ctx.db, id);
-    if (earlier && earlier.carpoolId !== carpoolId) throw notFound();
-    if (!earlier) {
+    if (earlier) {
+      if (earlier.carpoolId !== carpoolId) throw notFound();
+      if (!isOver(earlier, ctx.clock.now())) await moveLeg(ctx, caller, carpool, earlier, window);
+    } else {
       assertEndIsToCome(ctx, 'windowEnd', window.windowEnd);
       await assertRoomForLegs(ctx, carpool, 1);
       await addLegs(ctx, carpool, [{ id, ...window }]);
@@ -77,14 +79,18 @@ export function assertNotOver(ctx, leg) {
 }
 
 export function editLeg(ctx, caller, legId, window) {
-  return changeLeg(ctx, caller, legId, async (ctx, leg, carpool) => {
+  return changeLeg(ctx, caller, legId, (ctx, leg, carpool) => {
     assertOrganizer(caller, carpool);
     assertNotOver(ctx, leg);
-    assertEndIsToCome(ctx, 'windowEnd', window.windowEnd);
-    if (Object.entries(window).every(([column, value]) => leg[column] === value)) return;
-    const after = withoutDriver({ ...leg, ...window }, 'open');
-    await rewriteLeg(ctx, caller, carpool, { before: leg, after }, 'leg:moved');
+    return moveLeg(ctx, caller, carpool, leg, window);
   });
+}
+
+async function moveLeg(ctx, caller, carpool, leg, window) {
+  if (Object.entries(window).every(([column, value]) => leg[column] === value)) return;
+  assertEndIsToCome(ctx, 'windowEnd', window.windowEnd);
+  const after = withoutDriver({ ...leg, ...window }, 'open');
+  await rewriteLeg(ctx, caller, carpool, { before: leg, after });
 }
 
 export function cancelLeg(ctx, caller, legId) {
@@ -93,19 +99,20 @@ export function cancelLeg(ctx, caller, legId) {
     if (leg.state === 'cancelled') return;
     assertNotOver(ctx, leg);
     const after = withoutDriver(leg, 'cancelled');
-    await rewriteLeg(ctx, caller, carpool, { before: leg, after }, 'leg:cancelled');
+    await rewriteLeg(ctx, caller, carpool, { before: leg, after });
   });
 }
 
-async function rewriteLeg(ctx, caller, carpool, change, type) {
+async function rewriteLeg(ctx, caller, carpool, change) {
   const { before, after } = change;
   const event = before.eventId && (await findEvent(ctx.db, before.eventId));
   await rewriteLegs(ctx, [change]);
+  await wakeDrivers(ctx, [before]);
   const told = {
-    ...legChangeWords(carpool, before, after, event?.title),
+    words: legChangeWords(carpool, before, after, event?.title),
     legs: [before],
     lostLegs: lostLegsOf([change]),
     data: { legId: before.id },
   };
-  await alertAffected(ctx, caller, carpool, [told], { type });
+  await alertAffected(ctx, caller, carpool, [told]);
 }

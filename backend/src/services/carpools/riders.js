@@ -1,8 +1,7 @@
 import { MAX_RIDERS_PER_LEG } from '@family/common/limits';
 import { conflict, invalid, notFound } from '../../errors.js';
 import { findFamily } from '../../models/families.js';
-import { listLegs } from '../../models/legs.js';
-import { findMember } from '../../models/members.js';
+import { listLegRows } from '../../models/legs.js';
 import {
   deleteStandingRiders,
   insertStandingRiders,
@@ -12,15 +11,14 @@ import {
   hasFullLeg,
   isAboardAny,
   seatRider,
-  seatRiderQuietly,
+  SEATS_AT_ONCE,
   unseatRiders,
-  unseatRidersQuietly,
 } from '../../models/seats.js';
 import { relative } from '../base/callers.js';
+import { UNFINISHED } from '../base/work.js';
 import { alertDrivers } from '../driving/driverAlerts.js';
 import { firstName } from '../driving/riderViews.js';
-import { changeSeatsInChunks } from '../driving/seatChunks.js';
-import { changeCarpool } from './carpoolAccess.js';
+import { changeCarpool, changeCarpoolInSteps } from './carpoolAccess.js';
 import { assertNotOver, changeLeg } from './legs.js';
 
 // Each family picks its own riders: for one leg, for both rides of an event, or for all coming
@@ -29,118 +27,97 @@ import { assertNotOver, changeLeg } from './legs.js';
 const tooManyRiders = () =>
   conflict('TOO_MANY_RIDERS', `A leg can have at most ${MAX_RIDERS_PER_LEG} riders.`);
 
-async function assertMayAdd(ctx, caller, scope, memberId, { shareName }) {
-  const { role } = await relative(ctx, caller, memberId);
-  if (role === 'child' && !shareName) {
-    throw invalid(
-      'shareName',
-      "Agree that the other families will see this child's first name.",
-      'NAME_AGREEMENT_NEEDED',
-    );
-  }
-  if (await hasFullLeg(ctx.db, scope, memberId)) throw tooManyRiders();
+/**
+ * Gives the `step(ctx, carpool, scope)` that adds a rider. It is `UNFINISHED` until it has reached
+ * every leg of a long season, and then tells each driver once.
+ */
+function adding(caller, memberId, { shareName }) {
+  return riderChange(caller, memberId, 'added to', async (ctx, scope, rider) => {
+    if (rider.role === 'child' && !shareName) {
+      throw invalid(
+        'shareName',
+        "Agree that the other families will see this child's first name.",
+        'NAME_AGREEMENT_NEEDED',
+      );
+    }
+    if (await hasFullLeg(ctx.db, scope, memberId)) throw tooManyRiders();
+    return seatRider(ctx.db, scope, memberId);
+  });
 }
 
-async function assertMayRemove(ctx, caller, scope, memberId) {
-  const name = firstName((await relative(ctx, caller, memberId)).displayName);
-  // Their driver would lose their stop, and their guardians the driver, while they are in the car.
-  if (await isAboardAny(ctx.db, { ...scope, now: ctx.clock.now() }, memberId))
-    throw conflict('RIDER_ABOARD', `${name} is in the car. Try again after the drop-off.`);
+/** Gives the same step for taking a rider off. */
+function removing(caller, memberId) {
+  return riderChange(caller, memberId, 'taken off', async (ctx, scope, rider) => {
+    // Their driver would lose their stop, and their guardians the driver, while they are in the car.
+    if (await isAboardAny(ctx.db, scope, memberId, ctx.clock.now())) {
+      const name = firstName(rider.displayName);
+      throw conflict('RIDER_ABOARD', `${name} is in the car. Try again after the drop-off.`);
+    }
+    return unseatRiders(ctx.db, scope, [memberId]);
+  });
 }
 
-async function addRider(ctx, caller, carpool, scope, memberId) {
-  const seats = await seatRider(ctx.db, scope, memberId);
-  await alertDrivers(ctx, carpool, seats, await riderChange(ctx, caller, memberId, 'added to'));
-}
-
-async function removeRider(ctx, caller, carpool, scope, memberId) {
-  const seats = await unseatRiders(ctx.db, scope, [memberId]);
-  await alertDrivers(ctx, carpool, seats, await riderChange(ctx, caller, memberId, 'taken off'));
-}
-
-// The alert gives the family too, since the driver may have two riders with that first name.
-async function riderChange(ctx, caller, memberId, verb) {
-  const { displayName, familyId } = await findMember(ctx.db, memberId);
-  const name = `${firstName(displayName)} (${(await findFamily(ctx.db, familyId)).name})`;
-  return {
-    type: 'leg:riders',
-    except: caller.memberId,
-    aboutMemberId: memberId,
-    title: (rides) => `${name} was ${verb} ${rides} that you drive`,
+function riderChange(caller, memberId, verb, changeSomeSeats) {
+  const changed = [];
+  return async function step(ctx, carpool, scope) {
+    const rider = await relative(ctx, caller, memberId);
+    const seats = await changeSomeSeats(ctx, { ...scope, carpoolId: carpool.id }, rider);
+    changed.push(...seats);
+    if (seats.length === SEATS_AT_ONCE) return UNFINISHED;
+    // The alert gives the family too, since the driver may have two riders with that first name.
+    const family = await findFamily(ctx.db, rider.familyId);
+    const name = `${firstName(rider.displayName)} (${family.name})`;
+    await alertDrivers(ctx, carpool, changed, {
+      type: 'leg:riders',
+      except: caller.memberId,
+      aboutMemberId: memberId,
+      title: (rides) => `${name} was ${verb} ${rides} that you drive`,
+    });
   };
 }
 
 export function addLegRider(ctx, caller, legId, memberId, agreement) {
-  return changeLeg(ctx, caller, legId, async (ctx, leg, carpool) => {
-    const scope = { carpoolId: carpool.id, id: legId };
-    await assertMayAdd(ctx, caller, scope, memberId, agreement);
+  return changeLeg(ctx, caller, legId, (ctx, leg, carpool) => {
     assertNotOver(ctx, leg);
-    await addRider(ctx, caller, carpool, scope, memberId);
+    return adding(caller, memberId, agreement)(ctx, carpool, { id: legId });
   });
 }
 
 export function removeLegRider(ctx, caller, legId, memberId) {
-  return changeLeg(ctx, caller, legId, async (ctx, leg, carpool) => {
-    const scope = { carpoolId: carpool.id, id: legId };
-    await assertMayRemove(ctx, caller, scope, memberId);
-    await removeRider(ctx, caller, carpool, scope, memberId);
-  });
+  const remove = removing(caller, memberId);
+  return changeLeg(ctx, caller, legId, (ctx, leg, carpool) => remove(ctx, carpool, { id: legId }));
 }
 
-async function changeEventLegs(ctx, caller, eventId, change) {
-  const legs = await listLegs(ctx.db, { 'legs.eventId': eventId });
+async function changeEventRiders(ctx, caller, eventId, step) {
+  const legs = await listLegRows(ctx.db, { eventId });
   if (legs.length === 0) throw notFound();
-  const scope = { carpoolId: legs[0].carpoolId, eventId, now: ctx.clock.now() };
-  return changeCarpool(
-    ctx,
-    caller,
-    scope.carpoolId,
-    (ctx, carpool) => change(ctx, carpool, scope),
-    legs,
-  );
+  const change = (ctx, carpool) => step(ctx, carpool, { eventId, now: ctx.clock.now() });
+  return changeCarpool(ctx, caller, legs[0].carpoolId, change, legs);
 }
 
 export function addEventRider(ctx, caller, eventId, memberId, agreement) {
-  return changeEventLegs(ctx, caller, eventId, async (ctx, carpool, scope) => {
-    await assertMayAdd(ctx, caller, scope, memberId, agreement);
-    await addRider(ctx, caller, carpool, scope, memberId);
-  });
+  return changeEventRiders(ctx, caller, eventId, adding(caller, memberId, agreement));
 }
 
 export function removeEventRider(ctx, caller, eventId, memberId) {
-  return changeEventLegs(ctx, caller, eventId, async (ctx, carpool, scope) => {
-    await assertMayRemove(ctx, caller, scope, memberId);
-    await removeRider(ctx, caller, carpool, scope, memberId);
-  });
+  return changeEventRiders(ctx, caller, eventId, removing(caller, memberId));
 }
 
 export function addStandingRider(ctx, caller, carpoolId, memberId, agreement) {
-  const scope = { carpoolId, now: ctx.clock.now() };
-  return changeSeatsInChunks(ctx, caller, carpoolId, {
-    async changeSome(ctx, carpool, limit) {
-      await assertMayAdd(ctx, caller, scope, memberId, agreement);
-      const standing = await listStandingRiders(ctx.db, carpoolId);
-      const others = standing.filter(({ riderMemberId }) => riderMemberId !== memberId);
-      if (others.length >= MAX_RIDERS_PER_LEG) throw tooManyRiders();
-      return seatRiderQuietly(ctx.db, scope, memberId, limit);
-    },
-    async finish(ctx, carpool) {
-      await addRider(ctx, caller, carpool, scope, memberId);
-      await insertStandingRiders(ctx.db, [{ carpoolId, riderMemberId: memberId }]);
-    },
+  const add = adding(caller, memberId, agreement);
+  return changeCarpoolInSteps(ctx, caller, carpoolId, async (ctx, carpool) => {
+    const unfinished = await add(ctx, carpool, { now: ctx.clock.now() });
+    const standing = await listStandingRiders(ctx.db, carpoolId);
+    const others = standing.filter(({ riderMemberId }) => riderMemberId !== memberId);
+    if (others.length >= MAX_RIDERS_PER_LEG) throw tooManyRiders();
+    return unfinished ?? insertStandingRiders(ctx.db, [{ carpoolId, riderMemberId: memberId }]);
   });
 }
 
 export function removeStandingRider(ctx, caller, carpoolId, memberId) {
-  const scope = { carpoolId, now: ctx.clock.now() };
-  return changeSeatsInChunks(ctx, caller, carpoolId, {
-    async changeSome(ctx, carpool, limit) {
-      await assertMayRemove(ctx, caller, scope, memberId);
-      return unseatRidersQuietly(ctx.db, scope, [memberId], limit);
-    },
-    async finish(ctx, carpool) {
-      await removeRider(ctx, caller, carpool, scope, memberId);
-      await deleteStandingRiders(ctx.db, carpoolId, [memberId]);
-    },
+  const remove = removing(caller, memberId);
+  return changeCarpoolInSteps(ctx, caller, carpoolId, async (ctx, carpool) => {
+    const unfinished = await remove(ctx, carpool, { now: ctx.clock.now() });
+    return unfinished ?? deleteStandingRiders(ctx.db, carpoolId, [memberId]);
   });
 }

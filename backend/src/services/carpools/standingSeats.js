@@ -1,20 +1,19 @@
 import { lockCarpool } from '../../models/carpools.js';
 import { listCarpoolsAwaitingRiders, takeLegsAwaitingRiders } from '../../models/legs.js';
 import { insertLegRiders, listStandingRiders } from '../../models/riders.js';
+import { SEATS_AT_ONCE } from '../../models/seats.js';
 import { afterCommit, letCheckInsThrough, transact } from '../base/work.js';
 import { tellCarpoolChanged } from './carpoolAccess.js';
 
 // A season's legs times its standing riders can be more rows than one transaction may write while
 // check-ins wait. So a leg is stored with a mark, and gets its riders in a short transaction.
 
-const SEATS_PER_TRANSACTION = 400;
-
 /** Seats the standing riders on the soonest marked legs, and says whether more may be left. */
 function seatSome(ctx, carpoolId) {
   return transact(ctx, async (ctx) => {
     await lockCarpool(ctx.db, carpoolId);
     const riders = await listStandingRiders(ctx.db, carpoolId);
-    const limit = Math.ceil(SEATS_PER_TRANSACTION / (riders.length + 1));
+    const limit = Math.ceil(SEATS_AT_ONCE / (riders.length + 1));
     const legIds = await takeLegsAwaitingRiders(ctx.db, carpoolId, limit);
     await insertLegRiders(
       ctx.db,

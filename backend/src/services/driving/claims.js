@@ -1,9 +1,10 @@
+import { MAX_LEGS_PER_CARPOOL } from '@family/common/limits';
 import { conflict, forbidden, notFound, Refusal } from '../../errors.js';
-import { listCarpoolLegsById, setDriver } from '../../models/drives.js';
+import { countDrivesOf, listCarpoolLegsById, setDriver } from '../../models/drives.js';
 import { listRidersGuardians } from '../../models/riders.js';
 import { raiseAlerts } from '../alerts/alerts.js';
-import { groupBy, indexBy } from '../base/groupBy.js';
-import { changeCarpool } from '../carpools/carpoolAccess.js';
+import { groupBy, idsOf, indexBy } from '../base/groupBy.js';
+import { tellCarpoolChanged, withCarpoolLocked } from '../carpools/carpoolAccess.js';
 import { wakeDrivers } from '../carpools/legChanges.js';
 import { assertNotOver, changeLeg } from '../carpools/legs.js';
 import { resetLegProgress } from './legProgress.js';
@@ -12,6 +13,9 @@ import { firstName } from './riderViews.js';
 
 // Every change here is made under the carpool's lock, which is what makes claims first come,
 // first served.
+
+// Each of a driver's check-ins reads their coming drives.
+const MAX_COMING_DRIVES = MAX_LEGS_PER_CARPOOL;
 
 export function assertDriver(caller, leg) {
   if (leg.driverMemberId !== caller.memberId)
@@ -38,7 +42,7 @@ export function claimLeg(ctx, caller, legId, shown) {
 /** Claims each leg that is still to be had, and says why each of the others was not. */
 export function claimLegs(ctx, caller, carpoolId, claims) {
   const shownById = indexBy(claims, 'id');
-  return changeCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
+  return withCarpoolLocked(ctx, caller, carpoolId, async (ctx, carpool) => {
     const legs = indexBy(await listCarpoolLegsById(ctx.db, carpoolId, [...shownById.keys()]), 'id');
     const refused = [];
     for (const [legId, shown] of shownById) {
@@ -51,6 +55,7 @@ export function claimLegs(ctx, caller, carpoolId, claims) {
       }
     }
     await takeLegs(ctx, caller, carpool, [...legs.values()]);
+    await tellCarpoolChanged(ctx, carpoolId, [...legs.values()]);
     return { claimed: [...legs.keys()], refused };
   });
 }
@@ -58,6 +63,9 @@ export function claimLegs(ctx, caller, carpoolId, claims) {
 async function takeLegs(ctx, caller, carpool, claimable) {
   const legs = claimable.filter((leg) => !leg.driverMemberId);
   if (legs.length === 0) return;
+  const drives = await countDrivesOf(ctx.db, caller.memberId, ctx.clock.now());
+  if (drives + legs.length > MAX_COMING_DRIVES)
+    throw conflict('TOO_MANY_DRIVES', `You can have at most ${MAX_COMING_DRIVES} coming drives.`);
   await changeDriver(ctx, legs, caller.memberId);
   const readers = await legsByGuardian(ctx, legs);
   readers.delete(caller.memberId);
@@ -102,10 +110,14 @@ export async function releaseLegs(ctx, carpool, legs, releasedBy) {
 }
 
 async function changeDriver(ctx, legs, driverMemberId) {
-  const legIds = legs.map(({ id }) => id);
-  await setDriver(ctx.db, legIds, driverMemberId);
-  await resetLegProgress(ctx, legIds);
-  await wakeDrivers(ctx, [...new Set(legs.map((leg) => driverMemberId ?? leg.driverMemberId))]);
+  await setDriver(ctx.db, idsOf(legs), driverMemberId);
+  // A driver who claims a delayed leg again goes on from where they were.
+  const goesOn = (leg) => driverMemberId !== null && driverMemberId === leg.formerDriverMemberId;
+  await resetLegProgress(
+    ctx,
+    legs.map((leg) => ({ id: leg.id, keepsMarks: goesOn(leg) })),
+  );
+  await wakeDrivers(ctx, [...legs, { driverMemberId }]);
 }
 
 /** A Map from each guardian to those of these legs that they have a rider on, soonest first. */

@@ -1,9 +1,9 @@
 import { advanceLegStates } from '../../models/drives.js';
 import { findLeg } from '../../models/legs.js';
-import { clearLegProgress, listUpdatedRiders } from '../../models/marks.js';
+import { clearLegProgress, clearMarksOfLegs, listUpdatedRiders } from '../../models/marks.js';
 import { listRidersGuardianIds } from '../../models/riders.js';
 import { tellMembers } from '../base/announcements.js';
-import { groupBy } from '../base/groupBy.js';
+import { groupBy, idsOf } from '../base/groupBy.js';
 import { locationView } from '../base/views.js';
 import { tellCarpoolChanged } from '../carpools/carpoolAccess.js';
 import { legViewers, viewersOf } from '../visibility/visibility.js';
@@ -38,17 +38,21 @@ export async function followLeg(ctx, legId) {
   await sendDueUpdates(ctx, legId);
 }
 
-/** Forgets the marks, updates and warnings of legs that have a new time or driver, or none. */
-export async function resetLegProgress(ctx, legIds) {
-  await quietenUpdates(ctx, await listUpdatedRiders(ctx.db, legIds));
-  await clearLegProgress(ctx.db, legIds);
+/**
+ * Forgets the updates and warnings of legs that have a new time or driver, or none. Each is
+ * `{ id, keepsMarks }`, and loses its marks too unless it says so.
+ */
+export async function resetLegProgress(ctx, legs) {
+  await quietenUpdates(ctx, await listUpdatedRiders(ctx.db, idsOf(legs)));
+  await clearLegProgress(ctx.db, idsOf(legs));
+  await clearMarksOfLegs(ctx.db, idsOf(legs.filter(({ keepsMarks }) => !keepsMarks)));
 }
 
 /** Reads follow the clock anyway. This stores each change, and tells the apps that are open. */
 export async function advanceLegs(ctx) {
   const changed = await advanceLegStates(ctx.db, ctx.clock.now());
   for (const [carpoolId, legs] of groupBy(changed, 'carpoolId')) {
-    const endedIds = legs.filter(({ state }) => state === 'done').map(({ id }) => id);
+    const endedIds = idsOf(legs.filter(({ state }) => state === 'done'));
     await quietenUpdates(ctx, await listUpdatedRiders(ctx.db, endedIds));
     await tellCarpoolChanged(ctx, carpoolId, legs);
   }

@@ -73,6 +73,6 @@ export function finishLeg(ctx, caller, legId, { at }) {
     const doneAt = leg.doneAt ?? timeOfTap(ctx, leg, at);
     await updateLegRow(ctx.db, legId, { state: 'done', doneAt });
     await quietenUpdates(ctx, await listRiderProgress(ctx.db, legId));
-    await wakeDrivers(ctx, [caller.memberId]);
+    await wakeDrivers(ctx, [leg]);
   });
 }

@@ -9,11 +9,13 @@ const format = (time, timeZone, parts) =>
 
 export const clockWords = (time, timeZone) => format(time, timeZone, CLOCK);
 
+export const dayAndClockWords = (time, timeZone) => format(time, timeZone, DAY_AND_CLOCK);
+
 export const rideName = ({ direction }) => (direction === 'to' ? 'ride there' : 'ride home');
 
 /** "the ride there, Tue, Mar 2, 5:00 PM" */
-export function rideWords(leg, timeZone) {
-  return `the ${rideName(leg)}, ${format(leg.windowStart, timeZone, DAY_AND_CLOCK)}`;
+function rideWords(leg, timeZone) {
+  return `the ${rideName(leg)}, ${dayAndClockWords(leg.windowStart, timeZone)}`;
 }
 
 /** "a ride" or "14 rides" */

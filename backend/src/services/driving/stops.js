@@ -1,9 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
 import { DAY } from '@family/common/time';
 import { listClaimedLegs } from '../../models/drives.js';
-import { listFamilyRiderIds, listRidersGuardians } from '../../models/riders.js';
+import { listMembers } from '../../models/members.js';
+import { listFamilyRiderIds } from '../../models/riders.js';
+import { listSeats } from '../../models/seats.js';
 import { deleteStopRow, findStop, listStopsOfFamily, saveStopRow } from '../../models/stops.js';
 import { assertGuardian } from '../base/callers.js';
-import { changeCarpool, joinedCarpool } from '../carpools/carpoolAccess.js';
+import { idsOf } from '../base/groupBy.js';
+import { joinedCarpool, tellCarpoolChanged, withCarpoolLocked } from '../carpools/carpoolAccess.js';
+import { wakeDrivers } from '../carpools/legChanges.js';
 import { alertDrivers } from './driverAlerts.js';
 import { firstName } from './riderViews.js';
 
@@ -25,28 +30,31 @@ export async function readOwnStops(ctx, caller) {
 
 /** Saves the family's stop, or with null removes it. */
 export function setOwnStop(ctx, caller, carpoolId, stop) {
-  return changeCarpool(ctx, caller, carpoolId, async (ctx, carpool) => {
+  return withCarpoolLocked(ctx, caller, carpoolId, async (ctx, carpool) => {
     const key = { carpoolId, familyId: caller.familyId };
-    const before = await findStop(ctx.db, key);
+    if (isDeepStrictEqual({ ...(await findStop(ctx.db, key)) }, { ...stop })) return;
     await (stop ? saveStopRow(ctx.db, key, stop) : deleteStopRow(ctx.db, key));
-    if (before && (before.lat !== stop?.lat || before.lng !== stop?.lng))
-      await alertNextDrivers(ctx, caller, carpool);
+    await tellDrivers(ctx, caller, carpool);
+    await tellCarpoolChanged(ctx, carpoolId, []);
   });
 }
 
-// A driver of the coming day may have looked already, and would go to the old stop.
-async function alertNextDrivers(ctx, caller, carpool) {
+// Any driver's phone may have saved the old stop, and a driver of the coming day may have read it.
+async function tellDrivers(ctx, caller, carpool) {
   const now = ctx.clock.now();
   const claimed = await listClaimedLegs(ctx.db, carpool.id, now);
-  const soonIds = claimed.filter(({ windowStart }) => windowStart <= now + DAY).map(({ id }) => id);
-  const seats = (await listRidersGuardians(ctx.db, soonIds)).filter(
-    ({ familyId }) => familyId === caller.familyId,
-  );
+  const isSoon = ({ windowStart }) => windowStart <= now + DAY;
+  const memberIds = idsOf(await listMembers(ctx.db, caller.familyId));
+  const seats = await listSeats(ctx.db, idsOf(claimed.filter(isSoon)), memberIds);
   await alertDrivers(ctx, carpool, seats, {
     type: 'leg:stop',
     except: caller.memberId,
     title: () => 'A stop on your drive has changed',
   });
+  await wakeDrivers(
+    ctx,
+    claimed.filter((leg) => !isSoon(leg)),
+  );
 }
 
 /** The stops at which a member is collected, for a child's export. */

@@ -8,17 +8,12 @@ import { lockFamilyStates } from '../../models/trackingStates.js';
 import { confirmPassword } from '../accounts/passwords.js';
 import { tellFamilyChanged } from '../base/announcements.js';
 import { assertAccount, assertGuardian, relative } from '../base/callers.js';
+import { idsOf } from '../base/groupBy.js';
 import { eraseSomeSeats, withdrawFromCarpools } from '../carpools/carpoolFamilies.js';
 import { revokeDevices } from '../accounts/devices.js';
-import {
-  deleteChunk,
-  deleteHistory,
-  eraseInSteps,
-  finishErasures,
-  noteErasure,
-} from '../upkeep/erasure.js';
+import { deleteChunk, deleteHistory, finishErasures, noteErasure } from '../upkeep/erasure.js';
 import { endPickupsOf } from '../pickups/pickupProgress.js';
-import { afterCommit } from '../base/work.js';
+import { afterCommit, transactInSteps } from '../base/work.js';
 import { applyPause } from '../visibility/sharingControls.js';
 import { alertAccountDeleted, alertRemoved } from './memberAlerts.js';
 
@@ -29,11 +24,11 @@ const HISTORY = [
   ['alerts', 'memberId'],
   ['alerts', 'aboutMemberId'],
 ];
-const idsOf = (rows) => rows.map(({ id }) => id);
 const NAMES = new Intl.ListFormat('en-GB');
 
 export function removeMember(ctx, caller, memberId, { confirmName = '' }) {
-  return eraseInSteps(ctx, async (ctx) => {
+  const lostSeats = [];
+  return transactInSteps(ctx, async (ctx) => {
     await lockEveryone(ctx, caller.familyId);
     const member = await relative(ctx, caller, memberId);
     const members = await listMembers(ctx.db, caller.familyId);
@@ -55,9 +50,9 @@ export function removeMember(ctx, caller, memberId, { confirmName = '' }) {
         throw new Refusal(400, 'NAME_MISMATCH', "Type the child's name to confirm.", 'confirmName');
       }
     }
-    const unfinished = await eraseHistory(ctx, [member]);
+    const unfinished = await eraseHistory(ctx, [member], lostSeats);
     if (unfinished) return unfinished;
-    await eraseMembers(ctx, [member], members.length === 1);
+    await eraseMembers(ctx, [member], { familyGoes: members.length === 1, lostSeats });
     if (member.id !== caller.memberId) await explainRemoval(ctx, [member], 'removed');
     await alertRemoved(ctx, member, caller);
     await scrub(ctx);
@@ -73,7 +68,8 @@ export async function deleteAccount(ctx, caller, { password, deleteFamily }) {
 
 /** Before the last guardian takes the family along, `checkFamilyMayGo(effects)` can throw. */
 export function eraseAccount(ctx, accountId, checkFamilyMayGo) {
-  return eraseInSteps(ctx, async (ctx) => {
+  const lostSeats = [];
+  return transactInSteps(ctx, async (ctx) => {
     await lockAccount(ctx.db, accountId);
     const member = await findMemberOfAccount(ctx.db, accountId);
     if (member) {
@@ -83,9 +79,9 @@ export function eraseAccount(ctx, accountId, checkFamilyMayGo) {
       const familyGoes = isLastGuardian(member, members);
       if (familyGoes) checkFamilyMayGo(effectsOn(others));
       const going = familyGoes ? members : [member];
-      const unfinished = await eraseHistory(ctx, going);
+      const unfinished = await eraseHistory(ctx, going, lostSeats);
       if (unfinished) return unfinished;
-      await eraseMembers(ctx, going, familyGoes);
+      await eraseMembers(ctx, going, { familyGoes, lostSeats });
       if (familyGoes) await explainRemoval(ctx, others, 'familyDeleted');
       else await alertAccountDeleted(ctx, member);
     }
@@ -131,11 +127,12 @@ function isLastGuardian(member, members) {
 }
 
 /** Stops a child's device at once, and deletes one chunk of what the members leave behind. */
-async function eraseHistory(ctx, members) {
+async function eraseHistory(ctx, members, lostSeats) {
   for (const { id, role } of members) {
     if (role === 'child') await revokeDevices(ctx, { memberId: id });
   }
-  const unfinished = await deleteSomeHistory(ctx, members);
+  const unfinished =
+    (await deleteSomeHistory(ctx, members)) ?? (await eraseSomeSeats(ctx, members, lostSeats));
   // A deletion that needs more steps hides the pins now, and lets no new point in.
   if (unfinished) for (const member of members) await applyPause(ctx, member, { paused: true });
   return unfinished;
@@ -150,16 +147,15 @@ async function deleteSomeHistory(ctx, members) {
       deleteSomeDeliveries(ctx.db, devices('active', 'revoked'), limit),
     )) ??
     (await deleteHistory(ctx, [['devices', 'id']], devices('revoked'))) ??
-    (await deleteHistory(ctx, HISTORY, ids)) ??
-    deleteChunk((limit) => eraseSomeSeats(ctx, members, limit))
+    deleteHistory(ctx, HISTORY, ids)
   );
 }
 
-async function eraseMembers(ctx, members, familyGoes) {
+async function eraseMembers(ctx, members, { familyGoes, lostSeats }) {
   const { familyId } = members[0];
   const ids = idsOf(members);
   await endPickupsOf(ctx, members);
-  await withdrawFromCarpools(ctx, members, { familyGoes });
+  await withdrawFromCarpools(ctx, members, { familyGoes, lostSeats });
   // Teens and guardians stay signed in, and their phones have to learn that they are out.
   const deviceIds = idsOf(await listActiveDevices(ctx.db, ids));
   await afterCommit(ctx, ({ sockets }) => {

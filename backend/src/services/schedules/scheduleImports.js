@@ -6,10 +6,10 @@ import { groupBy, indexBy } from '../base/groupBy.js';
 import { letCheckInsThrough } from '../base/work.js';
 import { organizedCarpool, withOrganizedCarpool } from '../carpools/carpoolAccess.js';
 import { legsWithEvents } from '../carpools/carpoolPages.js';
-import { lookUpLocations, pointColumns } from '../carpools/destinations.js';
+import { isSameLocation, lookUpLocations, pointColumns } from '../carpools/destinations.js';
 import { addEvents, changeEvents } from '../carpools/events.js';
 import { lastImportedVersion, rememberingSource, versionOf } from '../carpools/eventVersions.js';
-import { duplicateKey, wordsOf } from './text.js';
+import { duplicateKey } from './text.js';
 
 const STALE = 'The carpool has changed since this preview. Read the schedule again.';
 
@@ -37,10 +37,12 @@ export async function importSchedule(ctx, caller, carpoolId, ticked) {
         : [];
     });
     const added = withoutDuplicates(events, [...stored.values()]).map((row) => ({
+      id: randomUUID(),
+      carpoolId,
+      seriesId: null,
+      sourceKey: row.key ?? null,
       ...eventColumns(row),
       ...pointOf(row),
-      id: randomUUID(),
-      sourceKey: row.key ?? null,
     }));
     if (pairs.length + added.length === 0) return [];
 
@@ -53,10 +55,10 @@ export async function importSchedule(ctx, caller, carpoolId, ticked) {
       rowsFailed,
       at: ctx.clock.now(),
     });
-    return added.length > 0 ? addEvents(ctx, carpool, added) : [];
+    return addEvents(ctx, carpool, added);
   });
   legs.sort((a, b) => a.windowStart - b.windowStart);
-  return legsWithEvents(ctx, caller, carpool, legs).legs;
+  return (await legsWithEvents(ctx, caller, carpool, legs)).legs;
 }
 
 function eventColumns({ title, location, start, end, arriveBy }) {
@@ -75,8 +77,7 @@ function applyChange(ctx, event, { kind, before, after, inFile, restores }, poin
     return rememberingSource(cancelled, { ...lastImportedVersion(event), cancelled: true });
   }
   const keepsPoint =
-    wordsOf(after.location) === wordsOf(event.location) &&
-    (!after.point || event.pointSource === 'organizer');
+    isSameLocation(after, event) && (!after.point || event.pointSource === 'organizer');
   const changed = {
     ...event,
     ...eventColumns(after),

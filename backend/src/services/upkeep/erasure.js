@@ -4,11 +4,10 @@ import { deletePoints } from '../../models/points.js';
 import { clearValue, findValue, setValue } from '../../models/serverValues.js';
 import { deleteRowsOf, truncateLog, vacuum } from '../../models/upkeep.js';
 import { createBatcher } from '../base/batcher.js';
-import { letCheckInsThrough, transact } from '../base/work.js';
+import { letCheckInsThrough, UNFINISHED } from '../base/work.js';
 import { renewBackup } from './backups.js';
 
 const ROWS_PER_CHUNK = 1000;
-const UNFINISHED = Symbol('unfinished');
 
 /** Calls `deleteSome(limit)` until it deletes fewer, letting check-ins in between. Gives the total. */
 export async function inChunks(deleteSome) {
@@ -22,16 +21,12 @@ export async function inChunks(deleteSome) {
   return total;
 }
 
-/**
- * Runs a deletion as a series of transactions, since one cascade over a long history would hold up
- * every check-in. `step(ctx)` makes its checks, returns what `deleteHistory` gave if that is
- * anything, and otherwise deletes the row that owned the history.
- */
-export async function eraseInSteps(ctx, step) {
-  while ((await transact(ctx, step)) === UNFINISHED) await letCheckInsThrough();
-}
+export { transactInSteps as eraseInSteps } from '../base/work.js';
 
-/** Deletes one chunk of the rows that name `ids` in any `[table, column]` of `history`. */
+/**
+ * Deletes one chunk of the rows that name `ids` in any `[table, column]` of `history`, since one
+ * cascade over a long history would hold up every check-in. It gives `UNFINISHED` if more are left.
+ */
 export async function deleteHistory(ctx, history, ids) {
   let limit = ROWS_PER_CHUNK;
   for (const [table, column] of history) {

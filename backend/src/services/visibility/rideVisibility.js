@@ -12,7 +12,7 @@ export function maySeeStops(viewer, leg, now) {
 export function maySeeMark(viewer, leg, rider) {
   return (
     viewer.memberId === leg.driverMemberId ||
-    viewer.memberId === rider.riderMemberId ||
+    viewer.memberId === rider.id ||
     (viewer.role === 'guardian' && viewer.familyId === rider.familyId)
   );
 }
