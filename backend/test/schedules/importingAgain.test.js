@@ -99,6 +99,11 @@ const CASES = {
     calendar(game(2, 'P', '02T19')),
     ['new P', 'missing P?'],
   ],
+  'a new key, on the day of an event from another calendar': [
+    calendar(game(1, 'P', '02T17'), game(2, 'P', '09T17')),
+    calendar(game(1, 'P', '02T17'), game(3, 'P', '09T19')),
+    ['new P', 'missing P?'],
+  ],
   'an id that another file also uses': [table('02,17,A,,1'), table('09,17,B,,1'), ['moved A?']],
   'ids that shift when a row is added': [
     table('09,17,B,,1'),

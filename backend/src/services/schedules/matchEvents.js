@@ -30,20 +30,16 @@ export function matchEvents({ events, traces }, storedEvents, { timeZone, now })
   const isInside = ({ day }) => day >= firstDay && day <= lastDay;
 
   // Another file may use the same keys for other events, so a key alone comes after a title and start.
-  const keysHold = pair(
-    rows,
-    imported,
-    byKey,
-    (row, event) => row.title === event.title || row.day === event.day,
-  );
+  pair(rows, imported, byKey, (row, event) => row.title === event.title || row.day === event.day);
   const asTheyAreNow = (side) =>
     side.item.id ? `${side.item.start} ${wordsOf(side.item.title)}` : byStart(side);
   pair(liveRows, stored, (side) => `${byStart(side)}\n${side.place}`);
   pair(liveRows, stored, byStart, isSameGame);
-  // Different keys suggest another team's file, unless other rows show that it is the same one.
+  // Different keys mean different events, unless other rows show that this source changes its keys.
   const isKnownFile = rows.some((row) => row.match);
+  const keysChange = rows.some((row) => row.match && differInKey(row, row.match));
   const isLikely = (row, event) =>
-    isKnownFile || (isSameGame(row, event) && !(row.key && event.key));
+    differInKey(row, event) ? keysChange : isKnownFile || isSameGame(row, event);
   pair(liveRows, stored, asTheyAreNow, isSameGame);
   pair(otherRows, stored, byStart, isSameGame);
   pair(rows, imported, byKey);
@@ -54,7 +50,7 @@ export function matchEvents({ events, traces }, storedEvents, { timeZone, now })
     withUniqueTitles(rows).filter(({ item }) => item.end),
     withUniqueTitles(imported.filter((event) => isInside(event) && event.item.end > now)),
     ({ title }) => title,
-    (row, event) => isLikely(row, event) && !(keysHold && row.key && event.key),
+    isLikely,
   );
 
   return {
@@ -66,6 +62,8 @@ export function matchEvents({ events, traces }, storedEvents, { timeZone, now })
 const byKey = ({ key }) => key;
 const byStart = ({ start, title }) => start && `${start} ${title}`;
 const byDay = ({ day, title }) => day && `${day} ${title}`;
+
+const differInKey = (row, event) => Boolean(row.key && event.key) && row.key !== event.key;
 
 /** A made-up title that names no sides, such as "Game", needs the same location too. */
 function isSameGame(row, event) {
