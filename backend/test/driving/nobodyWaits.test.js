@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { MAX_RIDERS_PER_LEG } from '@family/common/limits';
+import { MAX_LEGS_PER_CARPOOL, MAX_RIDERS_PER_LEG } from '@family/common/limits';
 import { DAY, toIso } from '@family/common/time';
+import { insertAll } from '../../src/models/inserts.js';
 import { addLeg, addPendingChild, createCarpool, invite, PASSWORD } from '../support/index.js';
 import { addRider, alertsOf, practiceDay, stillBackend, titlesOf } from './scene.js';
 
@@ -76,6 +77,22 @@ test('claims made together are one alert, and each leg is first come, first serv
   ]);
   assert.deepEqual(await titlesOf(dana, /leg:covered/), ['Omar will drive 14 rides']);
   assert.equal((await omar.get('/drives')).drives.length, 14);
+});
+
+test('a driver cannot have more coming drives than one carpool has legs', async () => {
+  const { omar, there, timeAt } = await practiceDay(backend);
+  const { id: carpoolId } = await createCarpool([omar]);
+  const drive = { carpoolId, direction: 'to', state: 'claimed', driverMemberId: omar.id };
+  const window = { windowStart: timeAt(0), windowEnd: timeAt(30) };
+  const drives = Array.from({ length: MAX_LEGS_PER_CARPOOL }, () => ({
+    id: randomUUID(),
+    ...drive,
+    ...window,
+  }));
+  await insertAll(backend.db, 'legs', drives);
+  assert.deepEqual(await omar.refusal('POST', `${there}/claim`), [409, 'TOO_MANY_DRIVES']);
+  await omar.post(`/legs/${drives[0].id}/release`);
+  await omar.post(`${there}/claim`);
 });
 
 test('a driver is told once of each change of riders', async () => {
