@@ -14,21 +14,21 @@ const timesOn = (day) => {
   return { title: 'Game', start: toIso(start), end: toIso(start + HOUR) };
 };
 
+async function gamesOnEachDay(days, show) {
+  await saveCredentials(organizer);
+  const details = { name: show, kind: 'season', timeZone: 'UTC' };
+  const { carpool } = await organizer.post('/carpools', details);
+  const path = `/carpools/${carpool.id}`;
+  const made = [];
+  for (let day = 0; day < days; day++)
+    made.push(await organizer.post(`${path}/events`, { id: newId(), ...timesOn(day) }));
+  return { path, made, pages: createCarpoolPages(carpool.id, { show }) };
+}
+
 test.each(['all', 'needsDriver'])(
   "through any changes, the view %s is the start of the server's list",
   async (show) => {
-    await saveCredentials(organizer);
-    const { carpool } = await organizer.post('/carpools', {
-      name: show,
-      kind: 'season',
-      timeZone: 'UTC',
-    });
-    const path = `/carpools/${carpool.id}`;
-    const made = [];
-    for (let day = 0; day < 30; day++)
-      made.push(await organizer.post(`${path}/events`, { id: newId(), ...timesOn(day) }));
-
-    const pages = createCarpoolPages(carpool.id, { show });
+    const { path, made, pages } = await gamesOnEachDay(30, show);
     let list = await pages.refresh();
     const step = fc.record({
       index: fc.nat(29),
@@ -50,6 +50,16 @@ test.each(['all', 'needsDriver'])(
     }
   },
 );
+
+test("a page's last entry is listed again when it comes back", async () => {
+  const { path, pages } = await gamesOnEachDay(8, 'needsDriver');
+  const { legs } = await pages.refresh();
+  const { id, eventId } = legs.at(-1);
+  await organizer.post(`${path}/claims`, { legs: legs.slice(-2) });
+  await pages.refresh([eventId]);
+  await organizer.post(`/legs/${id}/release`);
+  expect((await pages.refresh([eventId])).legs.at(-1).id).toBe(id);
+});
 
 describe('the loader', () => {
   function heldLoader() {

@@ -22,6 +22,7 @@ export function createCarpoolPages(carpoolId, { show, eventId, legId }) {
   let list = null;
   let isOutdated = true;
   let endingAfter;
+  let lastPagedLeg;
   let lastIndexOnScreen = 0;
 
   function get(params) {
@@ -32,6 +33,7 @@ export function createCarpoolPages(carpoolId, { show, eventId, legId }) {
 
   async function withNextPage(loaded, limit) {
     const page = await get({ limit, after: loaded?.next });
+    lastPagedLeg = page.legs.at(-1);
     return loaded ? merged(loaded, page, page.legs.map(entryIdOf), show) : page;
   }
 
@@ -54,8 +56,7 @@ export function createCarpoolPages(carpoolId, { show, eventId, legId }) {
   async function withChanges(ids) {
     const reply = await get({ ids: ids.join() });
     // An entry beyond the last page would hide a gap, so it waits for its own page.
-    const last = list.legs.at(-1);
-    const isInReach = (leg) => !list.next || (last && compare(leg, last, show) <= 0);
+    const isInReach = (leg) => !list.next || compare(leg, lastPagedLeg, show) <= 0;
     const isListed = (leg) => list.legs.some((other) => entryIdOf(other) === entryIdOf(leg));
     const comingIds = reply.legs.filter((leg) => leg.windowEnd > endingAfter).map(entryIdOf);
     const isInView = (leg) =>
