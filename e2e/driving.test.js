@@ -62,6 +62,9 @@ test('the Carpools tab leads to a drive, whose saved stops go when it is release
   await page.getByRole('button', { name: /^Release \w+$/ }).click();
   await shown(page, 'Needs driver');
   await eventually(async () => !(await hasSaved(page, 'Ring the top bell')));
+  await press(page, 'Open the carpool');
+  await seen(page, /Choose All to see the rest/);
+  await page.getByRole('button', { name: /^Claim: Ride home/ }).waitFor();
 });
 
 test('a paused driver is told that nobody can see them, and the parent why there is no ETA', async (t) => {

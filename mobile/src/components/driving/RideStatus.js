@@ -64,7 +64,9 @@ export default function RideStatus({ leg, now }) {
         <Button
           variant={isGuardian && leg.state === 'open' ? 'main' : 'link'}
           label={t('rides.openCarpool')}
-          onPress={() => navigation.navigate('CarpoolDetail', { carpoolId: leg.carpoolId })}
+          onPress={() =>
+            navigation.navigate('CarpoolDetail', { carpoolId: leg.carpoolId, legId: leg.id })
+          }
         />
       )}
     </>
