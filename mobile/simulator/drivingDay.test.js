@@ -49,7 +49,7 @@ async function threeFamilies(world, [oneKind, otherKind]) {
 }
 
 /** Plays the day, and gives the true time of each thing that happened. */
-async function playDay(world, { dana, sam, mia, omar: { phone }, path }) {
+async function playDay(world, { dana, sam, priya, mia, omar: { phone }, path }) {
   const times = {};
   const waitUntil = (clock) => world.run(at(clock) - Date.now());
   const savedStops = () => JSON.stringify([...phone.storage]).match(/\d km stop/g) ?? [];
@@ -83,10 +83,16 @@ async function playDay(world, { dana, sam, mia, omar: { phone }, path }) {
   const [there, home] = legs;
   await waitUntil('15:00');
   await inApp((app) => app.queueRequest({ method: 'post', url: `${path}/claims`, body: { legs } }));
-  await inApp(async (app) => app.renewSavedDrives((await app.api.get('/agenda')).legs));
   await waitUntil('15:30');
   await dana.call('DELETE', `/legs/${home.id}/riders/${sam.id}`, {});
+  // His phone is out of reach when Priya adds a note, and still saves it before he opens the app.
+  await waitUntil('15:40');
+  phone.setNetwork('offline');
+  await priya.call('PUT', `${path}/stop`, { label: '8 km stop', ...km(8), note: 'Side gate' });
+  await waitUntil('15:50');
+  phone.setNetwork('up');
   await waitUntil('16:25');
+  assert.match(JSON.stringify([...phone.storage]), /Side gate/);
   assert.deepEqual(savedStops(), ['8 km stop', '3 km stop', '8 km stop']);
 
   await inApp();
@@ -163,7 +169,7 @@ for (const kinds of [
       ['leg:2', arrival - 2 * MINUTE],
     ];
     const expected = {
-      omar: [...warnings, ['leg:riders', at('15:30')]],
+      omar: [...warnings, ['leg:riders', at('15:30')], ['leg:stop', at('15:40'), at('15:50')]],
       sam: approach(times.atSam),
       mia: [...approach(times.atMia), ...approach(times.backAtPool)],
       dana: [

@@ -107,9 +107,9 @@ test("a later driver's phone is asked to renew its copy when a stop or the desti
     () => dana.put(`${path}/locations`, { location: 'Elkmoor', point: km(30) }),
   ]) {
     await change();
-    await phone.next('tracking:sync');
+    await phone.next('drives:changed');
   }
-  assert.equal(phone.received('tracking:sync').length, 4);
+  assert.equal(phone.received('drives:changed').length, 4);
 });
 
 test('a stop goes when its family leaves', async () => {

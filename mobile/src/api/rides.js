@@ -1,14 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api } from './client';
-import { withoutPosition } from './driving';
+import { fetchAgenda, SAVED_AGENDA, withoutPosition } from './driving';
 import { createLoader, isWithdrawn } from './loader';
 import { listPendingRequests, queueRequest } from './queue';
+import { fetchIdentity } from './session';
 import { readStored, writeStored } from './storage';
 
 // A ride is `{ leg, plan }`. The plan holds the stops, so only the leg's driver has one. Their phone
 // saves the ride, to work with no signal, until the leg ends or is released.
 
 const SAVED_PREFIX = 'saved:/drives/';
+const DRIVES_SAVED_AHEAD = 3;
+const CHANGES_A_DRIVE = /^(leg:(riders|stop|released)|schedule:changed|carpool:(left|removed))$/;
 const TAP = 'driverTap';
 
 export const isDriving = (leg, memberId) =>
@@ -83,8 +86,22 @@ export async function forgetEndedDrives() {
   return legs;
 }
 
+/** Saves a member's next drives in an agenda, since they may first be opened with no signal. */
+export function saveNextDrives({ legs }, memberId) {
+  const drives = legs.filter((leg) => isDriving(leg, memberId));
+  return renewSavedDrives(drives.slice(0, DRIVES_SAVED_AHEAD));
+}
+
+/** Does the same with no screen open, and saves the agenda that leads to them too. */
+export async function saveWeek() {
+  const { member } = await fetchIdentity();
+  if (!member) return;
+  const onLoaded = (agenda) => saveNextDrives(agenda, member.id);
+  await createLoader({ fetch: fetchAgenda, onLoaded, savedCopy: SAVED_AGENDA }).load();
+}
+
 /** Saves the drives of `ownLegs`, and renews those already saved, so that a released one goes. */
-export async function renewSavedDrives(ownLegs = []) {
+async function renewSavedDrives(ownLegs) {
   const legs = new Map([...(await forgetEndedDrives()), ...ownLegs].map((leg) => [leg.id, leg]));
   for (const { id, driverMemberId } of legs.values()) {
     const fetch = () => fetchRide(id, driverMemberId);
@@ -94,4 +111,9 @@ export async function renewSavedDrives(ownLegs = []) {
         if (!isWithdrawn(error)) throw error;
       });
   }
+}
+
+/** A socket event is lost on a phone that is out of reach, but the alert of the same change is not. */
+export async function renewDrivesAfter(alerts) {
+  if (alerts.some(({ data }) => CHANGES_A_DRIVE.test(data.type))) await renewSavedDrives([]);
 }

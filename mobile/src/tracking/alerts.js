@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { logFailure } from '../api/logFailure';
+import { renewDrivesAfter } from '../api/rides';
 import { readStored, writeStored } from '../api/storage';
 import { isForeground } from './appState';
 import { clearNotifications, notifyIfAllowed } from './notifications';
@@ -20,6 +21,7 @@ export function receiveAlerts(alerts) {
     const ids = alerts.map(({ id }) => id).filter((id) => !unacked.includes(id));
     if (ids.length === 0) return;
     await writeStored(SEEN_KEY, { acked, unacked: [...unacked, ...ids] });
+    renewDrivesAfter(alerts).catch(logFailure('renew the saved drives'));
     await show(alerts.filter(({ id, quiet }) => !quiet && ids.includes(id) && !acked.includes(id)));
   });
 }

@@ -5,7 +5,7 @@ import { onConnectivityChange } from '../api/connectivity';
 import { loadCredentials, onBeforeWipe } from '../api/credentials';
 import { logFailure } from '../api/logFailure';
 import { countQueued, onQueueChanged, queueRequest } from '../api/queue';
-import { forgetEndedDrives, renewSavedDrives } from '../api/rides';
+import { forgetEndedDrives, saveWeek } from '../api/rides';
 import {
   onBackgroundBeat,
   onBackgroundBeatLost,
@@ -149,10 +149,8 @@ onBackgroundBeatLost(() => wake(noteLostBeat));
 onSocketEvent('disconnect', () => wake());
 // Whatever was said while the socket was down has to be asked for.
 onSocketEvent('connect', () => wake(hurry));
-onSocketEvent('tracking:sync', () => {
-  wake(hurry);
-  renewSavedDrives().catch(logFailure('renew the saved drives'));
-});
+onSocketEvent('tracking:sync', () => wake(hurry));
+onSocketEvent('drives:changed', () => saveWeek().catch(logFailure('save the next drives')));
 onSocketEvent('tracking:mode', (message) =>
   wake((state, now) => {
     noteMode(state, message, now);

@@ -29,9 +29,15 @@ export function tellFamilyChanged(ctx, familyId) {
   });
 }
 
-/** Has these members' phones check in now, in the background too, to learn what changed. */
-export function requestCheckIn(ctx, memberIds) {
+/** Sends an event to these members' phones, in the background too. */
+function tellPhones(ctx, memberIds, event) {
   return afterCommit(ctx, async (ctx) => {
-    ctx.sockets.toDevices(idsOf(await listActiveDevices(ctx.db, memberIds)), 'tracking:sync', {});
+    ctx.sockets.toDevices(idsOf(await listActiveDevices(ctx.db, memberIds)), event, {});
   });
 }
+
+/** Has these members' phones check in now, to learn what changed. */
+export const requestCheckIn = (ctx, memberIds) => tellPhones(ctx, memberIds, 'tracking:sync');
+
+/** Has these drivers' phones save their next drives again. */
+export const tellDrivesChanged = (ctx, memberIds) => tellPhones(ctx, memberIds, 'drives:changed');

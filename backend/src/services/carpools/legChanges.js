@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@family/common/time';
 import { saveLegChanges } from '../../models/legs.js';
-import { requestCheckIn } from '../base/announcements.js';
+import { requestCheckIn, tellDrivesChanged } from '../base/announcements.js';
 import { resetLegProgress } from '../driving/legProgress.js';
 import { announceModes } from '../location/trackingModes.js';
 
@@ -50,4 +50,5 @@ export async function wakeDrivers(ctx, legs) {
   if (memberIds.length === 0) return;
   await announceModes(ctx, memberIds);
   await requestCheckIn(ctx, memberIds);
+  await tellDrivesChanged(ctx, memberIds);
 }

@@ -1,5 +1,5 @@
 import { raiseAlerts } from '../alerts/alerts.js';
-import { requestCheckIn } from '../base/announcements.js';
+import { tellDrivesChanged } from '../base/announcements.js';
 import { legsByDriver } from './driverAlerts.js';
 import { countRides } from './rideWords.js';
 
@@ -21,7 +21,7 @@ export async function alertOfDeparture(ctx, carpool, departure) {
   });
   await raiseAlerts(ctx, alerts);
   // The drivers' phones drop the family's stop from what they have saved.
-  await requestCheckIn(ctx, [...drivers.keys()]);
+  await tellDrivesChanged(ctx, [...drivers.keys()]);
 }
 
 const typeOf = ({ wasRemoved }) => (wasRemoved ? 'carpool:removed' : 'carpool:left');

@@ -1,6 +1,6 @@
 import { listClaimedLegs } from '../../models/drives.js';
 import { raiseAlerts } from '../alerts/alerts.js';
-import { requestCheckIn } from '../base/announcements.js';
+import { tellDrivesChanged } from '../base/announcements.js';
 import { groupBy, indexBy } from '../base/groupBy.js';
 import { aboutRides, countRides } from './rideWords.js';
 
@@ -22,8 +22,7 @@ export async function legsByDriver(ctx, carpool, seats) {
 export async function alertDrivers(ctx, carpool, seats, change) {
   const { type, title, except, aboutMemberId = null } = change;
   const drivers = await legsByDriver(ctx, carpool, seats);
-  // Their phones renew the stops that they have saved, even with the app closed.
-  await requestCheckIn(ctx, [...drivers.keys()]);
+  await tellDrivesChanged(ctx, [...drivers.keys()]);
   drivers.delete(except);
   await raiseAlerts(
     ctx,
