@@ -47,7 +47,7 @@ export default function EntryListHeader({ pages, now, show, onShow }) {
           <OwnStopRow carpoolId={carpool.id} />
         </>
       )}
-      {show === 'one' && <Text variant="supporting">{t('legs.fromAlert')}</Text>}
+      {show === 'one' && <Text variant="supporting">{t('legs.oneEntry')}</Text>}
       {carpool.timeZone !== phoneTimeZone() && (
         <Text variant="supporting">{t('schedule.zone', { zone: zoneName(carpool.timeZone) })}</Text>
       )}

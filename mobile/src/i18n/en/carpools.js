@@ -105,7 +105,7 @@ export default {
       past: { title: 'No past rides', message: 'Rides move here half a day after they end.' },
       one: { title: 'This is no longer listed', message: 'Choose All to see what is coming.' },
     },
-    fromAlert: 'This is what the alert was about. Choose All to see the rest.',
+    oneEntry: 'This is only part of the schedule. Choose All to see the rest.',
     showMore: 'Show more',
     arriveBy: 'be there by %{time}',
     editEvent: 'Edit event',
