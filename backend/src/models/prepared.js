@@ -33,7 +33,7 @@ export function prepared(build) {
 
 /**
  * Gives `(db, rows) => void`, which inserts any number of rows, and throws unless each has exactly
- * these columns. `finish` may add a conflict rule. Off a point's way, use `insertAll`.
+ * these columns. `finish` may add a conflict rule. Where speed is no concern, use `insertAll`.
  */
 export function preparedInsert(table, columns, finish = (query) => query) {
   const byShape = new Map();
