@@ -1,23 +1,24 @@
 import { sql } from 'kysely';
 import { MAX_RIDERS_PER_LEG } from '@family/common/limits';
 import { idsIn } from './dialect.js';
-import { legMatches } from './legs.js';
-import { legIsSeen } from './legWindows.js';
+import { legEndsAfter, legIsSeen } from './legWindows.js';
 
 // A seat is one rider on one leg. A `scope` is `{ carpoolId, id?, eventId?, now? }`: the legs with
-// those columns, and with `now` only the ones that have not ended. Cancelled legs are among them,
-// since they may be restored.
+// those columns, and with `now` only the ones that have not ended. A cancelled event's legs count
+// even after their day, since it may be played on another.
 
 /** One transaction writes no more seats than this, since check-ins wait for it. */
 export const SEATS_AT_ONCE = 500;
 const FEW_MEMBERS = 10;
 
 function legsIn(db, { now, ...columns }) {
+  const mayBeDriven = (eb) =>
+    eb.or([legEndsAfter(eb, now).and('state', '!=', 'done'), eb('cancelledWithEvent', '=', 1)]);
   return db
     .selectFrom('legs')
     .select('legs.id')
-    .where(legMatches(db, { ...columns, endingAfter: now }))
-    .$if(now !== undefined, (legs) => legs.where('state', '!=', 'done'));
+    .where((eb) => eb.and(columns))
+    .$if(now !== undefined, (legs) => legs.where(mayBeDriven));
 }
 
 /** A subquery for the seats of the row of `legs` at hand. */

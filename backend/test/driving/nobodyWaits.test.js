@@ -116,11 +116,13 @@ test('a driver is told once of each change of riders', async () => {
   ]);
 });
 
-test('a change of standing riders reaches an event that is cancelled and then restored', async () => {
-  const { dana, mia, path, event, there } = await practiceDay(backend);
+test('a change of standing riders reaches an event that is rained out and played later', async () => {
+  const { dana, mia, path, practice, event, there, timeAt, goTo } = await practiceDay(backend);
   await dana.post(`${event}/cancel`);
+  goTo(600);
   await dana.delete(`${path}/riders/${mia.id}`);
   await addRider(dana, path, await addPendingChild(dana, 'Leo'));
+  await dana.put(event, { ...practice, start: toIso(timeAt(1440)), end: toIso(timeAt(1500)) });
   await dana.post(`${event}/restore`);
   assert.deepEqual((await dana.get(there)).leg.riders.map(({ name }) => name).sort(), [
     'Leo',
