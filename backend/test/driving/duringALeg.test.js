@@ -46,6 +46,22 @@ test('on the way home, the updates and the ETA are to the event, and then the ET
   ]);
 });
 
+test('a stop that is driven past on the way out keeps its turn, and an undo brings one back', async () => {
+  const { dana, omar, noah, there, drive, mark } = await drivenDay();
+  for (const distance of [0, 2, 4]) await drive(distance - 40, distance);
+  assert.deepEqual(
+    (await omar.get(`${there}/stops`)).stops.map(({ label }) => label),
+    ['Elm Street', 'Oak Avenue'],
+  );
+  assert.deepEqual(await etaOf(dana, there), ['stop', 6 * 90]);
+  await drive(-33, 6);
+  await mark(there, noah, 'absent');
+  await drive(-31, 5);
+  assert.deepEqual(await etaOf(dana, there), ['stop', 3 * 90]);
+  await mark(there, noah, 'waiting');
+  assert.deepEqual(await etaOf(dana, there), ['stop', 5 * 90]);
+});
+
 test('each guardian and rider gets each update once, however many riders the family has', async () => {
   const { dana, omar, path, drive } = await drivenDay();
   const [lee, sam, kim] = [

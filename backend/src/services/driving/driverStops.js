@@ -6,7 +6,7 @@ import { joinedLeg } from '../carpools/carpoolAccess.js';
 import { legView } from '../carpools/carpoolViews.js';
 import { maySeeStops } from '../visibility/rideVisibility.js';
 import { visibleFix } from '../visibility/visibility.js';
-import { loadDrive, planRest, ridersDueAt, stopOf } from './itinerary.js';
+import { loadDrive, planRest, stopOf } from './itinerary.js';
 
 const TIME_AT_A_STOP_MS = 2 * MINUTE;
 // The window of a ride there ends this long after its riders are due.
@@ -20,7 +20,7 @@ export async function describeStops(ctx, caller, legId) {
   const { leg, carpool } = await drivenLeg(ctx, caller, legId);
   const drive = await loadDrive(ctx, carpool, leg);
   const position = await positionToStartFrom(ctx, caller, leg);
-  const plan = await planRest(ctx, drive, position ?? drive.home);
+  const plan = await planRest(ctx, drive, position ?? drive.home, { untilMarked: drive.stops });
   // The leg may have been released, or a rider taken off, while the route was being worked out.
   await drivenLeg(ctx, caller, legId);
   const view = await legView(ctx, caller, legId);
@@ -55,12 +55,9 @@ async function positionToStartFrom(ctx, { memberId }, leg) {
   return fix && isUsableFix(fix) && now - fix.recordedAt < OLDEST_POSITION_MS ? fix : null;
 }
 
-// Those that are dealt with come in the order of their marks, and then any with a rider unmarked.
+// The stops that are dealt with come in the order of their marks.
 function stopsBehind(drive, plan) {
-  const settledAt = (stop) =>
-    ridersDueAt(drive, stop).length > 0
-      ? Number.MAX_SAFE_INTEGER
-      : Math.max(...stop.riders.map(({ markedAt }) => markedAt));
+  const settledAt = (stop) => Math.max(...stop.riders.map(({ markedAt }) => markedAt));
   return drive.stops
     .filter((stop) => !plan.stops.includes(stop))
     .sort((a, b) => settledAt(a) - settledAt(b));

@@ -8,7 +8,7 @@ import { legDestination } from '../carpools/destinations.js';
 import { estimateTimes } from '../region/eta.js';
 import { shortestOrder } from './shortestOrder.js';
 
-// The driver's list, each ETA and each update all come from `planRest`, so they agree on the order.
+// The driver's list, each ETA and each update all come from `planRest`.
 
 /** What a claimed leg's drive is made of. `home` is the stop of the driver's own family. */
 export async function loadDrive(ctx, carpool, leg) {
@@ -39,16 +39,14 @@ export function endsOfRide(drive, familyId) {
     : { pickup: destination, dropOff: stop };
 }
 
-/** The riders whom the driver has still to mark at this stop. */
-export function ridersDueAt(drive, stop) {
+// A driver who has been to a stop and left a rider unmarked either forgot or was only driving past.
+function isAhead(drive, stop, untilMarked) {
   const isRideHome = drive.leg.direction === 'from';
-  return stop.riders.filter((rider) => isWaiting(rider) || (isRideHome && isAboard(rider)));
-}
-
-// A driver who forgets to mark a rider is not sent back, so a stop that they have been to is behind.
-function isAhead(drive, stop) {
-  const reached = drive.leg.direction === 'to' ? 'reachedPickup' : 'reachedDropOff';
-  return ridersDueAt(drive, stop).some((rider) => !rider[reached]);
+  const isDue = (rider) => isWaiting(rider) || (isRideHome && isAboard(rider));
+  const wasReached = (rider) => (isRideHome ? rider.reachedDropOff : rider.reachedPickup);
+  return stop.riders.some(
+    (rider) => isDue(rider) && (untilMarked.includes(stop) || !wasReached(rider)),
+  );
 }
 
 function hasYetToCollect({ riders }) {
@@ -59,9 +57,10 @@ function hasYetToCollect({ riders }) {
 /**
  * The rest of a drive from `origin`, or from its first call when that is null. Gives the `stops`
  * that are still ahead in the order of the shortest whole drive, and `secTo(place)`, the seconds to
- * a stop or the destination by way of the calls before it. Call it outside a transaction.
+ * a stop or the destination by way of the calls before it. A stop that the driver has been to is
+ * behind, except that those in `untilMarked` wait for their marks. Call it outside a transaction.
  */
-export async function planRest(ctx, drive, origin) {
+export async function planRest(ctx, drive, origin, { untilMarked = [] } = {}) {
   const { leg, destination, home } = drive;
   const places = [...drive.stops, destination, home].filter(Boolean);
   const { secBetween, approximate } = await roadTimes(ctx, origin, places);
@@ -69,7 +68,7 @@ export async function planRest(ctx, drive, origin) {
   const first = !isRideThere && hasYetToCollect(drive) ? destination : null;
   const end = isRideThere ? destination : home;
 
-  const ahead = drive.stops.filter((stop) => isAhead(drive, stop));
+  const ahead = drive.stops.filter((stop) => isAhead(drive, stop, untilMarked));
   const stops = shortestOrder({
     fromStart: ahead.map((stop) => secBetween(first ?? origin, stop)),
     between: ahead.map((from) => ahead.map((to) => secBetween(from, to))),

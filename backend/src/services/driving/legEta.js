@@ -38,7 +38,7 @@ async function etaFrom(ctx, caller, drive, fix) {
   const { pickup, dropOff } = endsOfRide(drive, caller.familyId);
   const place = stop && riders.some(isWaiting) ? pickup : dropOff;
   if (!place) return noEta('noDestination');
-  const { secTo, approximate } = await planRest(ctx, drive, fix);
+  const { secTo, approximate } = await planRest(ctx, drive, fix, { untilMarked: [stop] });
   const target = place === stop ? 'stop' : 'destination';
   return {
     eta: { etaSec: secTo(place), approximate, target },

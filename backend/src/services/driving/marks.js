@@ -42,7 +42,12 @@ export function markRider(ctx, caller, legId, riderMemberId, { state, at }) {
     // A mark that is sent again, or that a later one has overtaken, changes nothing.
     if (state === rider.mark || markedAt < rider.markedAt) return;
 
-    await updateRiderProgress(ctx.db, legId, [riderMemberId], { mark: state, markedAt });
+    const goesBack = state === 'waiting' && { reachedPickup: 0 };
+    await updateRiderProgress(ctx.db, legId, [riderMemberId], {
+      mark: state,
+      markedAt,
+      ...goesBack,
+    });
     await quietenUpdates(ctx, [rider]);
     const wording = rider.mark === 'dropped' && state === 'aboard' ? 'stillAboard' : state;
     const time = clockWords(markedAt, carpool.timeZone);
