@@ -130,6 +130,7 @@ test('in one town, a name alone is clear, unless the text may mean somewhere els
     '200 W Oak Ave',
     'Elementary School',
     'Old Riverside Park',
+    'Riverside Park Academy',
     'Riverside Park, 9 Zebra Rd',
     'TBD',
   ]) {
@@ -152,6 +153,7 @@ test('real addresses in Baltimore are found as schedules write them', needsField
     ['Joseph Lee Rec Ctr', 'Joseph Lee Recreation Center'],
     ["St Elizabeth's School", 'Saint Elizabeth School'],
     ['Utz Field', 'Utz-Twardowicz Stadium'],
+    ['Zebra Middle School, 9 Thames St', 'Thames Street, Baltimore'],
     ['Canton, Baltimore, MD', 'Canton'],
   ]) {
     assert.equal((await best(dana, text)).label, label);

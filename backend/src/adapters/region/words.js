@@ -7,16 +7,18 @@ const DIRECTIONS =
 const STREET_TYPES = `st/street/saint ave/av/avenue rd/road dr/drive/doctor ln/lane ct/court
   blvd/boulevard hwy/highway pkwy/pky/parkway pl/place cir/circle ter/terr/terrace trl/trail
   sq/square way/wy aly/alley rte/rt/route expy/expressway tpke/turnpike`;
-const SMALL_WORDS = 'mt/mount ft/fort st/sankt jr/junior the of and at in';
+const SMALL_WORDS = 'mt/mount ft/fort st/sankt strasse/str jr/junior the of and at in';
 const OTHER_SPELLINGS = `1st/first 2nd/second 3rd/third 4th/fourth 5th/fifth 6th/sixth 7th/seventh
   8th/eighth 9th/ninth 10th/tenth center/centre/ctr heights/hts field/fld park/pk school/sch
-  recreation/rec strasse/str`;
+  recreation/rec`;
 
 // These say what sort of place it is, and not which one.
-const VENUE_WORDS = new Set(
-  `home away field fields pitch diamond rink gym pool stadium arena park school elementary middle
-  high center complex main lot parking gate door upper lower`.split(/\s+/),
-);
+const INSTITUTIONS = 'school elementary middle high academy church library'.split(' ');
+const VENUE_WORDS = new Set([
+  ...INSTITUTIONS,
+  ...`home away field fields pitch diamond rink gym pool stadium arena park center complex main lot
+  parking gate door upper lower recreation community sports soccer athletic`.split(/\s+/),
+]);
 
 const groupsIn = (...lists) =>
   lists
@@ -64,8 +66,17 @@ export function isStreetType(word) {
   return STREET_TYPE_WORDS.has(word);
 }
 
+export function isInstitution(word) {
+  return INSTITUTIONS.includes(word);
+}
+
 export function isVenueWord(word) {
   return VENUE_WORDS.has(word);
+}
+
+/** Whether a word says which place is meant, as "Lincoln" does and "School" or "Street" do not. */
+export function isTelling(word) {
+  return !isCommon(word) && !isVenueWord(word);
 }
 
 /** Whether a word is in so many names, as "Street" is, that it cannot pick one out alone. */

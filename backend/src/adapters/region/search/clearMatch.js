@@ -1,6 +1,6 @@
 import { distanceM } from '@family/common/geo';
 import { KIND } from '../kinds.js';
-import { isCommon, isVenueWord } from '../words.js';
+import { isCommon, isInstitution, isTelling } from '../words.js';
 import { metresToClosest } from './candidates.js';
 
 // A team travels about this far, so two matches within it leave room for doubt.
@@ -47,20 +47,21 @@ function isInReach({ place, areas }, near) {
 }
 
 function isExact({ place, name, used, areas }, words) {
-  const isVague = (text) => isCommon(text) || isVenueWord(text);
   const ignored = words.filter((word) => !used.includes(word) && !word.isAside);
   const [first, last] = [name.used[0], name.used.at(-1)];
-  // An ignored word that touches the name changes it, as the "S" of "123 S Main St" does.
+  // An ignored word that touches the name changes it, as the "S" of "123 S Main St" does, or the
+  // "School" of "Oak Park School".
   const changesName = ({ at, part, isNumber, standard }) =>
     part === first.part &&
-    (at === first.at - 1 || (at === last.at + 1 && !isNumber && isCommon(standard)));
+    (at === first.at - 1 ||
+      (at === last.at + 1 && !isNumber && (isCommon(standard) || isInstitution(standard))));
   if (ignored.some(changesName)) return false;
 
   // Any other telling word may name a town or a street that the region lacks. The exceptions are
   // the venue before a full address, and the state after a town.
   const telling = ignored.filter(
     ({ at, standard }) =>
-      standard.length > 1 && !isVague(standard) && !areas.some((area) => area.words[0].at < at),
+      standard.length > 1 && isTelling(standard) && !areas.some((area) => area.words[0].at < at),
   );
   if (place.kind === KIND.house) {
     return name.untyped.every(isCommon) && telling.every(({ at }) => at < first.at);
@@ -69,7 +70,7 @@ function isExact({ place, name, used, areas }, words) {
     place.kind === KIND.spot &&
     telling.length === 0 &&
     name.used.length > 1 &&
-    name.untyped.every(isVague) &&
-    name.used.some(({ standard }) => !isVague(standard))
+    !name.untyped.some(isTelling) &&
+    name.used.some(({ standard }) => isTelling(standard))
   );
 }

@@ -1,5 +1,5 @@
 import { KIND } from '../kinds.js';
-import { isCommon, isVenueWord, numberKey, standardForm, wordsOf } from '../words.js';
+import { isCommon, isTelling, isVenueWord, numberKey, standardForm, wordsOf } from '../words.js';
 
 // These are the points for each typed word that a match accounts for.
 export const WORD_POINTS = 10;
@@ -7,6 +7,8 @@ const VENUE_WORD_POINTS = 8.5;
 const COMMON_WORD_POINTS = 4;
 // A word that is only cut short or plural, such as "Elem" or "Leo's", earns this share of them.
 const LOOSE_WORD_SHARE = 0.7;
+// "Lincoln Middle School" hardly means any other middle school, which keeps only this share.
+const OTHER_VENUE_SHARE = 0.4;
 // A number beside a street's name earns the first of these, and a house on the map the second too.
 const NUMBERED_STREET_POINTS = 2;
 const HOUSE_POINTS = 4;
@@ -34,9 +36,10 @@ function matchName(text, words) {
   let best = null;
   for (let start = 0; start < words.length; start += 1) {
     const run = matchRun(nameWords, words.slice(start));
+    if (namesAnotherVenue(run, words[start - 1])) run.points *= OTHER_VENUE_SHARE;
     // "Fort Ave" has only common words, but is most of "East Fort Avenue".
     const saysEnough =
-      run.isTelling || run.used.length === words.length || isMostOfACommonName(run);
+      run.isUncommon || run.used.length === words.length || isMostOfACommonName(run);
     // In "Oak Park, 200 Oak" the street is the second Oak.
     const beatsBest = !best || run.points + (words[start - 1]?.isNumber ? 0.1 : 0) > best.points;
     if (run.used.length > 0 && saysEnough && beatsBest) best = run;
@@ -44,12 +47,17 @@ function matchName(text, words) {
   return best;
 }
 
+function namesAnotherVenue({ used }, wordBefore) {
+  const isOnlyItsSort = used.length > 0 && !used.some(({ standard }) => isTelling(standard));
+  return isOnlyItsSort && wordBefore?.part === used[0].part && isTelling(wordBefore.standard);
+}
+
 function isMostOfACommonName({ used, untyped }) {
   return used.length > untyped.length && untyped.every(isCommon);
 }
 
 function matchRun(nameWords, words) {
-  const run = { used: [], untyped: [...nameWords], points: 0, isTelling: false };
+  const run = { used: [], untyped: [...nameWords], points: 0, isUncommon: false };
   for (const word of words) {
     if (word.isAside || word.part !== words[0].part) break;
     const wholeAt = run.untyped.findIndex((other) => standardForm(other) === word.standard);
@@ -60,10 +68,10 @@ function matchRun(nameWords, words) {
     const [nameWord] = run.untyped.splice(at, 1);
     run.used.push(word);
     run.points += pointsFor(word) * (wholeAt < 0 ? LOOSE_WORD_SHARE : 1);
-    run.isTelling ||= !isCommon(nameWord);
+    run.isUncommon ||= !isCommon(nameWord);
   }
   const telling = run.untyped.filter(
-    (other) => !isCommon(other) && !isVenueWord(other) && !words.some(({ text }) => text === other),
+    (other) => isTelling(other) && !words.some(({ text }) => text === other),
   );
   run.points -= UNTYPED_WORD_COST * Math.min(3, run.untyped.length + telling.length);
   return run;
