@@ -12,7 +12,7 @@ export class Refusal extends Error {
   }
 }
 
-/** Also the answer for someone else's id, so that nobody learns which ids exist. */
+/** This is also the answer for someone else's id, so that nobody learns which ids exist. */
 export function notFound() {
   return new Refusal(404, 'NOT_FOUND', 'That was not found. It may have been removed.');
 }

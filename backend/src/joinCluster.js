@@ -23,13 +23,14 @@ export function joinCluster(io, databaseUrl, log) {
   return () => Promise.all([listening.end(), publishing.end()]);
 }
 
-// Not a pool: the adapter hands back neither a lost connection nor one that is still opening.
+// This stands in for a pool. A real one could never end, because the adapter does not hand back a
+// connection that was lost or is still opening.
 function createListener(databaseUrl, log) {
   let client;
   let hasEnded = false;
   return {
     async connect() {
-      // A refusal would have the adapter try again for ever.
+      // This never resolves, because the adapter would answer a rejection by retrying for ever.
       if (hasEnded) return new Promise(() => {});
       client = Object.assign(createClient(databaseUrl, log), { release() {} });
       await client.connect();

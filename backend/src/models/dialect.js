@@ -13,7 +13,8 @@ export function locking(db, table) {
 
 /** The right side of an `in`, from a JSON array of ids: one parameter however long the list. */
 export function idsIn(db, json) {
-  // PostgreSQL expects 100 rows from JSON, enough to scan whole tables, and 10 from an array.
+  // PostgreSQL's planner guesses 100 rows for a JSON list, and then scans whole tables. It guesses
+  // 10 for an array and uses the index, so the list is turned into an array first.
   return isPostgres(db)
     ? sql`(select unnest(array(select json_array_elements_text(${json}::json))))`
     : sql`(select value from json_each(${json}))`;

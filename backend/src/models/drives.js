@@ -27,7 +27,9 @@ export function listCarpoolLegsById(db, carpoolId, ids) {
     .execute();
 }
 
-/** Gives these legs a driver, or with null takes theirs away. Hold the carpool's lock. */
+/**
+ * Gives these legs a driver, or with null takes theirs away. The caller holds the carpool's lock.
+ */
 export async function setDriver(db, legIds, driverMemberId) {
   await db
     .updateTable('legs')

@@ -19,7 +19,8 @@ export const selectPoints = prepared((db, slots) =>
 
 export const SPANS_PER_COUNT = 7;
 
-// Span n runs from slot n + 1 up to slot n, and its count is column n.
+// The slots 0, 1, 2 and so on hold times, newest first. The result's column n counts the points
+// between the times in slots n + 1 and n.
 const selectSpanCounts = prepared((db, slots) =>
   db.selectNoFrom(
     Array.from({ length: SPANS_PER_COUNT }, (_, span) =>
@@ -30,7 +31,7 @@ const selectSpanCounts = prepared((db, slots) =>
   ),
 );
 
-/** How many points lie after each of `times`, newest first, and up to the time before it. */
+/** Counts the points between each two neighbours in `times`, which are listed newest first. */
 export async function countPointsBetween(db, memberId, times) {
   const padded = Array.from({ length: SPANS_PER_COUNT + 1 }, (_, at) => times[at] ?? times.at(-1));
   const [counts] = await selectSpanCounts(db, { ...padded, memberId });

@@ -7,7 +7,8 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 const connecting = (connectionString) => ({ connectionString, connectionTimeoutMillis: 5000 });
 
-// Unheard, the error of a connection that PostgreSQL drops would end the process.
+// A connection that PostgreSQL drops emits an error, which would end the process without a
+// listener.
 const loggingLoss = (client, log) =>
   client.on('error', (error) => log.warn({ err: error }, 'Lost a database connection'));
 

@@ -100,7 +100,10 @@ export function saveStates(db, rows) {
   return upsertStates(db, rows.map(ownColumns));
 }
 
-/** Dates the last contact with a sharing device, unless that is after `unlessAfter` already. */
+/**
+ * Records that a sharing device was heard from now, unless it was already heard after
+ * `unlessAfter`.
+ */
 export function markHeardFrom(db, deviceId, { now, unlessAfter }) {
   const sharer = db
     .selectFrom('devices')
@@ -130,7 +133,10 @@ export function listSilentChildren(db, since) {
     .execute();
 }
 
-/** Marks the silence that began at `lastHeardAt` as judged. Only one caller is answered true. */
+/**
+ * Records that the silence which began at `lastHeardAt` has been dealt with. When several servers
+ * try at once, only one gets true.
+ */
 export async function markSilenceJudged(db, { memberId, lastHeardAt }) {
   const { numUpdatedRows } = await db
     .updateTable('trackingStates')

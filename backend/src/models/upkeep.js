@@ -74,7 +74,7 @@ export async function truncateLog(db) {
 export async function vacuum(db) {
   if (isPostgres(db)) return void (await sql`vacuum`.execute(db));
   await db.connection().execute(async (connection) => {
-    // It makes a temporary copy of the whole database, which may not fit in memory.
+    // VACUUM makes a temporary copy of the whole database, which may not fit in memory.
     await sql`pragma temp_store = file`.execute(connection);
     try {
       await sql`vacuum`.execute(connection);

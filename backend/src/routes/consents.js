@@ -55,7 +55,7 @@ export default async function consentRoutes(api, { ctx }) {
     '/consents/:id/return',
     {
       access: 'member',
-      // Like a start, each return spends one of the operator's reads at once.
+      // Each return reads the processor at once, as a start does, so the two share one limit.
       limit: 'consentStart',
       about:
         '`consent`. Says that the guardian is back in the app, for this call only. It ends a declined page only for its payer',

@@ -28,7 +28,10 @@ export async function shareJsonDownload(path, fileName, signal) {
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }
 
-/** This is no part of sharing, since the app that was chosen may read the file after the sheet closes. */
+/**
+ * Deletes the downloaded files. It is not done straight after sharing, because the app that was
+ * chosen may read the file after the share sheet closes.
+ */
 export async function discardDownloads() {
   if (folder().exists) folder().delete();
 }

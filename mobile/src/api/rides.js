@@ -32,7 +32,7 @@ export function withTaps(leg, taps) {
 
 /** The ride as this member may see it, with the taps that the server has not had yet. */
 export async function fetchRide(legId, memberId) {
-  // Read first, since a tap may leave the queue while the reply is on its way.
+  // The queue is read before the request, since a tap may leave it while the reply is on its way.
   const earlierTaps = await listPendingRequests();
   const { leg } = await api.get(`/legs/${legId}`);
   const plan = isDriving(leg, memberId) ? await fetchPlan(legId) : null;

@@ -14,7 +14,7 @@ import { useResource } from './useResource';
 export function useClaiming({ carpool, legs }, refresh) {
   const { confirm } = useFeedback();
   const pending = useClaims(listPendingClaims);
-  // A driver who loses a leg is always alerted.
+  // Losing a leg always raises an alert, so each new alert reloads the list of drives.
   const drives = useResource(fetchOwnDrives, { events: ['alert:new'], savedCopy: SAVED_DRIVES });
   const [chosen, setChosen] = useState([]);
   const { id: carpoolId, timeZone } = carpool;
@@ -59,7 +59,10 @@ export function useClaiming({ carpool, legs }, refresh) {
     };
   }
 
-  /** With `timesShown`, the screen has already said when the driver is seen, so only a clash asks. */
+  /**
+   * Claims legs after asking for confirmation. With `timesShown`, the screen has already said when
+   * the driver will be seen, so it asks only if the legs clash with another drive.
+   */
   const claim = useAction(async (unordered, { timesShown } = {}) => {
     const wanted = [...unordered].sort(
       (a, b) => Date.parse(a.windowStart) - Date.parse(b.windowStart),

@@ -30,7 +30,8 @@ export function useConsentCheck(memberId) {
   const { reload } = resource;
   const show = useLatest((newer) => resource.setData((last) => ({ ...last, consent: newer })));
 
-  // Each arrival (cold start, foreground, a closed page) is a return, and then it polls.
+  // After a cold start, on coming to the foreground and when the payment page closes, the app tells
+  // the server that the guardian is back. It then polls until the consent is final.
   useEffect(() => {
     if (!openId || !onScreen) return undefined;
     let isStopped = false;
@@ -57,7 +58,8 @@ export function useConsentCheck(memberId) {
   const start = useAction(async () => show(await startConsent(memberId)));
   const isPayer = consent?.payerMemberId === me.id;
   const pay = useAction(async () => {
-    // A start makes this guardian the payer. A browser would block a popup that waited for it.
+    // Starting again makes this guardian the payer. The page opens without waiting for that call,
+    // because a browser blocks a popup that does not follow the tap at once.
     await Promise.all([openPaymentPage(consent.paymentUrl), isPayer || start.run()]);
     setPagesClosed((count) => count + 1);
   });

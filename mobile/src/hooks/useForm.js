@@ -23,7 +23,7 @@ export function useForm({ schema, initial, onSubmit, prepare = (typed) => typed,
 
   function showProblems(problems) {
     const placed = problems.filter(({ field }) => field in values);
-    // Reversed, so that each field keeps its first problem.
+    // The list is reversed, so that each field keeps its first problem.
     setErrors(Object.fromEntries(placed.reverse().map(({ field, message }) => [field, message])));
     const unplaced = problems.find(({ field }) => !(field in values));
     if (unplaced) throw unplaced;

@@ -18,7 +18,8 @@ export function useLinkCode(child, onCancel) {
   const { member: me } = useSession();
   const { members } = useFamily();
   const [code, setCode] = useState(null);
-  // With a new key, an answer from before the code was made cannot be taken for its end.
+  // Each code has its own key, so that a reply about an earlier code is never read as ending this
+  // one.
   const link = useResource(() => fetchLink(child.id), {
     key: code?.id,
     events: ['family:changed'],

@@ -29,7 +29,8 @@ export default function OnMyWayScreen({ navigation }) {
   const others = members.filter(({ id }) => id !== me.id);
   const addSomeone = { label: t('map.addMember'), onPress: () => navigation.navigate('AddMember') };
 
-  // One tap starts a pickup, so the riders come with the cards above, which would move them.
+  // The riders are drawn together with the pickups above them. If the pickups loaded later they
+  // would move the riders under a finger, and one tap starts a pickup.
   function renderPickups(list) {
     const riders = others.filter((member) => !list.some((pickup) => isDriving(pickup, me, member)));
     return (

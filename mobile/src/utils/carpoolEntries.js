@@ -23,7 +23,10 @@ export function entriesOf({ events = [], legs }) {
 
 export const isStillOn = (leg, now) => !['done', 'cancelled'].includes(legAt(leg, now).state);
 
-/** The last moment at which the clock changed this entry. Drawn as of then, it looks as it does now. */
+/**
+ * The last moment at which one of this entry's legs opened, started or ended. The entry has looked
+ * the same since, so it needs drawing again only when this value changes.
+ */
 export function lastChangeOf({ legs }, now) {
   const moments = legs.flatMap(({ windowStart, windowEnd }) => {
     const start = Date.parse(windowStart);

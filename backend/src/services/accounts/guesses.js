@@ -31,7 +31,8 @@ export function guessFromAddress(ctx, guesser, isRight) {
   const target = targetOf(email, account);
   return counted(`${target} ${address}`, TRIES_OF_ONE, () =>
     counted(`${target} ${groupOf(ctx, guesser)}`, TRIES_OF_A_GROUP, async () => {
-      // It is marked first, or all the guesses that it sends at once would be its first.
+      // The address is marked before the slow check. Otherwise every guess in a burst from it would
+      // count as its first.
       triedAddresses.set(`${email} ${address}`, true);
       await ctx.limits.spend('signIn', address);
       return isRight();

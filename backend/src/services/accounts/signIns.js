@@ -42,7 +42,7 @@ export async function openSignIn(ctx, accountId, { id: requestId, platform, addr
   const spare = others.filter(({ id }) => id !== member?.deviceId);
   const excess = Math.max(0, others.length + 1 - MAX_SIGN_INS);
   for (const { id } of spare.slice(0, excess)) await revokeDevices(ctx, { id });
-  // The family was being shown "Signed out".
+  // With no other sign-in, the family's apps were showing this member as "Signed out".
   if (member && others.length === 0) await tellFamilyChanged(ctx, member.familyId);
 
   const id = idForRequest(ctx, accountId, earlier ? undefined : requestId);

@@ -51,7 +51,7 @@ export function withCarpoolLocked(ctx, caller, carpoolId, work) {
   });
 }
 
-/** Does the same for work that only the organizer may do. */
+/** Runs `work` under the carpool's lock, for a guardian of the organizing family only. */
 export function withOrganizedCarpool(ctx, caller, carpoolId, work) {
   return withCarpoolLocked(ctx, caller, carpoolId, (ctx, carpool) => {
     assertOrganizer(caller, carpool);
@@ -59,7 +59,10 @@ export function withOrganizedCarpool(ctx, caller, carpoolId, work) {
   });
 }
 
-/** Does the same for any guardian's `change`, and then tells everyone in the carpool, naming any `legs`. */
+/**
+ * Runs any guardian's `change` under the carpool's lock, and then tells the carpool's open apps.
+ * Pass the `legs` that it changes, and they fetch only those.
+ */
 export function changeCarpool(ctx, caller, carpoolId, change, legs) {
   return withCarpoolLocked(ctx, caller, carpoolId, async (ctx, carpool) => {
     const result = await change(ctx, carpool);

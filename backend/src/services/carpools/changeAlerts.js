@@ -74,7 +74,7 @@ export async function alertAllOnLegs(ctx, caller, carpool, legs, alert) {
 async function changesByReader(ctx, carpool, changes) {
   const people = await listParticipants(ctx.db, carpool.id);
   const byId = indexBy(people, 'id');
-  // These are the positions in `changes` that concern a member's id or a family's id.
+  // This maps each member's or family's id to the indexes of the changes that concern them.
   const concerns = new Map();
   const hasEnough = (id) => concerns.get(id)?.size > CHANGES_NAMED;
   function note(id, position) {

@@ -21,7 +21,7 @@ export function lostLegsOf(changes) {
     .filter((leg) => leg.state === 'open' && leg.formerDriverMemberId);
 }
 
-/** Stores these changes. Hold the carpool's lock. */
+/** Stores these changes. The caller holds the carpool's lock. */
 export async function rewriteLegs(ctx, changes) {
   await saveLegChanges(ctx.db, changes);
   // Only a leg of the coming day has any marks or warnings. One that was driven keeps them.

@@ -76,7 +76,8 @@ export async function describeLink(ctx, caller, memberId) {
 async function isResend(ctx, linkCode, child, requestHash) {
   if (!requestHash || requestHash !== linkCode.requestHash) return false;
   if (linkCode.expiresAt <= ctx.clock.now() || child.deviceId !== linkCode.deviceId) return false;
-  // Any other call has cleared the hash. A check-in takes a quicker path, and leaves only its time.
+  // A device that has made a call already has its token. Most calls clear the request's hash, but a
+  // check-in only records its time, so that is looked at too.
   const [{ lastHeardAt }] = await listStates(ctx.db, [child.id]);
   return lastHeardAt === null || lastHeardAt < linkCode.usedAt;
 }

@@ -132,8 +132,9 @@ function factsOf(consent, { url, intent }) {
 }
 
 /**
- * Calls the processor and has the caller read again whatever the answer: an error may mean that it
- * was done already, or that only the reply was lost. Being needed twice shows that it failed.
+ * Calls the processor, and then has the caller read it again whatever the answer was. An error may
+ * only mean that the action was done already, or that its reply was lost. If the same action is
+ * still needed after that read, it really has failed, and this throws.
  */
 async function attempt({ attempts }, name, call) {
   if (attempts.has(name)) throw attempts.get(name);
@@ -174,7 +175,8 @@ function save(ctx, consent, changes) {
 }
 
 function fail(ctx, consent, failureReason, changes) {
-  // A retry may own the child's status by now.
+  // The child may have a newer consent by now, so one that has already failed leaves their status
+  // alone.
   if (consent.state === 'failed') return save(ctx, consent, { watched: 0 });
   return conclude(ctx, consent, { state: 'failed', failureReason, ...changes });
 }

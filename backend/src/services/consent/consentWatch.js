@@ -13,7 +13,8 @@ import { chooseForSweep, isDueForPoll, isDueForReturnPage, SWEEP } from './readS
 import { noteErasure } from '../upkeep/erasure.js';
 import { transact } from '../base/work.js';
 
-// These are the prompts to look at the processor. None is believed: each only leads to a reconcile.
+// This file handles the webhook, the return page and the timer. What they report is never trusted:
+// each only makes the server read the processor and reconcile the consent.
 
 /** Reconciles, unless some server has taken a turn at this consent since its row was read. */
 async function takeTurn(ctx, consent) {

@@ -91,8 +91,9 @@ export function releaseLeg(ctx, caller, legId) {
 }
 
 /**
- * Takes legs from their drivers, with one alert for each of their riders' guardians and for a
- * driver who `releasedBy` choice. It names nobody, so it outlives a driver who is being erased.
+ * Takes legs from their drivers, and alerts each of their riders' guardians once. `releasedBy` is a
+ * driver who gave them up by choice, and is alerted too. The alert names nobody, so it outlives a
+ * driver who is being erased.
  */
 export async function releaseLegs(ctx, carpool, legs, releasedBy) {
   if (legs.length === 0) return;

@@ -26,7 +26,7 @@ export async function followLeg(ctx, legId) {
   const driverLocation = locationView(fix);
   const viewerIds = viewers.map((viewer) => viewer.viewerMemberId);
   await tellMembers(ctx, viewerIds, 'leg:live', { ...about, driverLocation });
-  // The driver's own family has had its update, if it may have one.
+  // The driver's own family has already been sent this position, where they may see it.
   const family = new Set(
     (await viewersOf(ctx, [driverMemberId])).map((viewer) => viewer.viewerMemberId),
   );

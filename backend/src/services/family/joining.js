@@ -17,7 +17,7 @@ import { carpoolView } from '../carpools/carpoolViews.js';
 import { admitAccount } from './families.js';
 import { alertJoined } from './memberAlerts.js';
 
-// This is an invite from the side of whoever was sent it: signing up, looking and accepting.
+// This file covers what the person who is sent an invite does: sign up, look at it and accept it.
 
 /** The invite with this code, if any. Its `kind` is teen, guardian, carpool or firstFamily. */
 async function findInvite(ctx, code) {

@@ -49,8 +49,8 @@ export function admissiblePoints(points, { offsetMs, pauses, now }) {
 }
 
 /**
- * The time that a point has to be after to move the pin. That is the pin's own, unless the pin is
- * dated a little in the future and the phone has since sent a point that is not.
+ * A point moves the pin only if it is newer than the time that this gives. That is normally the
+ * pin's own time. A pin that is dated a little in the future gives way to a correctly dated point.
  */
 export function pinTime({ recordedAt, lastHeardAt }, newest, now) {
   const isOvertaken = recordedAt > now && newest?.recordedAt <= now;

@@ -38,8 +38,9 @@ function afterGoodRead(ctx, differences) {
 }
 
 /**
- * Follows a link, in place of any other. What it differs in now is what the organizer has just
- * left unticked, unless it has changed since the preview with that `version`.
+ * Follows a link, in place of any other. The organizer has just seen how it differs from the
+ * carpool and left those differences unticked, so they raise no alert. They do raise one if the
+ * calendar has changed since the preview with that `version`.
  */
 export async function followLink(ctx, caller, carpoolId, { url, version, ...answers }) {
   const carpool = await organizedCarpool(ctx, caller, carpoolId);

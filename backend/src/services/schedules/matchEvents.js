@@ -29,7 +29,8 @@ export function matchEvents({ events, traces }, storedEvents, { timeZone, now })
   const [firstDay, lastDay] = [Math.min(...days), Math.max(...days)];
   const isInside = ({ day }) => day >= firstDay && day <= lastDay;
 
-  // Another file may use the same keys for other events, so a key alone comes after a title and start.
+  // Another file may use the same keys for other events. So a key counts at first only with the
+  // same title or day, and on its own only after matching on title and start.
   pair(rows, imported, byKey, (row, event) => row.title === event.title || row.day === event.day);
   const asTheyAreNow = (side) =>
     side.item.id ? `${side.item.start} ${wordsOf(side.item.title)}` : byStart(side);
@@ -101,7 +102,10 @@ function pair(rows, events, labelOf, mayPair = () => true) {
   return hasPaired;
 }
 
-/** Equal numbers, as in a double-header that slips, keep their order. Else the nearest are paired. */
+/**
+ * Pairs rows with events in order when there are as many of each, as when both games of a
+ * double-header slip. Otherwise each is paired with the one nearest in time.
+ */
 function pairByTime(rows, events) {
   if (rows.length === events.length) return rows.map((row, index) => [row, events[index]]);
   if (rows.length > events.length) return pairByTime(events, rows).map((both) => both.reverse());

@@ -27,7 +27,8 @@ export default function ConsentFlow({ child, resumedId }) {
 
   const { id: memberId, displayName: name } = child;
   const isVerified = consent?.state === 'verified';
-  // Only the payer goes on, because a second guardian's code would end the first one's.
+  // Only the guardian who paid goes on to the QR code, because a second code would cancel the
+  // first.
   const goesOn = onScreen && isVerified && isPayer && (wasOpen || consent.id === resumedId);
 
   useEffect(() => {
@@ -37,7 +38,7 @@ export default function ConsentFlow({ child, resumedId }) {
     return () => clearTimeout(timer);
   }, [goesOn, navigation, memberId]);
 
-  // Nobody reaches the payment page on another guardian's yes, or on one that was taken back.
+  // Each guardian agrees to the notice before paying, and agrees again after a withdrawal.
   function needsNotice() {
     if (!consent || consent.withdrawnAt) return true;
     const isMine = consent.guardianMemberId === me.id && consent.noticeVersion === NOTICE_VERSION;

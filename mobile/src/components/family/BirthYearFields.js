@@ -4,7 +4,10 @@ import { t } from '../../i18n';
 import CheckRow from '../ui/CheckRow';
 import Field from '../ui/Field';
 
-/** For a form with `birthYear`. If it has `hasTurned13`, that is asked only when it decides. */
+/**
+ * The birth year field of a form. In the year that a child turns 13, it also asks whether the
+ * birthday has passed, if the form has a `hasTurned13` value.
+ */
 export default function BirthYearFields({ form }) {
   const now = useNow();
   return (

@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     borderWidth: 1,
   },
-  // Below 16, Safari zooms the page when a field takes focus. The box shows focus, not an outline.
+  // Safari zooms the page when a field with text under 16 px takes focus. The browser's outline is
+  // off because the box around the field shows the focus.
   input: {
     flex: 1,
     minWidth: 0,
