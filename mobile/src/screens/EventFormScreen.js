@@ -1,4 +1,4 @@
-import EventForm from '../components/events/EventForm';
+import EventForm from '../components/carpools/EventForm';
 import Button from '../components/ui/Button';
 import Loaded from '../components/ui/Loaded';
 import Screen from '../components/ui/Screen';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { answerLocation, fetchCarpoolEntry, fetchUnknownLocations } from '../api/events';
-import LocationQuestion from '../components/events/LocationQuestion';
+import LocationQuestion from '../components/carpools/LocationQuestion';
 import FamilyLoaded from '../components/family/FamilyLoaded';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
