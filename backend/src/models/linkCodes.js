@@ -39,10 +39,16 @@ export async function forgetLinkRequest(db, memberId, deviceId) {
     .execute();
 }
 
+const revoking = (db) =>
+  db.updateTable('deviceLinkCodes').set({ revoked: 1 }).where('revoked', '=', 0);
+
 export async function revokeLinkCodes(db, memberId) {
-  await db
-    .updateTable('deviceLinkCodes')
-    .set({ revoked: 1 })
-    .where('memberId', '=', memberId)
+  await revoking(db).where('memberId', '=', memberId).execute();
+}
+
+export async function revokeUnusedCodesBy(db, makerIds) {
+  await revoking(db)
+    .where('createdByMemberId', 'in', makerIds)
+    .where('usedAt', 'is', null)
     .execute();
 }

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { insertAll } from '../../src/models/inserts.js';
 import {
   addLinkedChild,
+  createClient,
   createGuardian,
   invite,
   PASSWORD,
@@ -42,6 +43,20 @@ test('guardians hear who left or was removed, and the removed person learns why'
   assert.deepEqual([await reasonGiven(sam), await reasonGiven(kim)], [null, 'removed']);
   await kim.post('/families', { name: 'Elsewhere' });
   assert.equal(await reasonGiven(kim), null);
+});
+
+test("a removed guardian's invite and setup code let nobody in", async () => {
+  const { dana, lee } = await createFamily();
+  const mia = await addLinkedChild(backend, dana, 'Mia');
+  const { invite } = await lee.post('/invites', { role: 'guardian' });
+  const { code } = await lee.post(`/members/${mia.id}/link-codes`);
+  await dana.delete(`/members/${lee.id}`);
+
+  assert.deepEqual(await lee.refusal('POST', '/invites/accept', invite), [404, 'CODE_UNKNOWN']);
+  assert.deepEqual(await createClient(backend).refusal('POST', '/devices/link', { code }), [
+    410,
+    'CODE_REVOKED',
+  ]);
 });
 
 test('no alert names a deleted child or account, not even one from when they left', async () => {

@@ -3,6 +3,7 @@ import { conflict, forbidden, Refusal } from '../../errors.js';
 import { deleteAccountRow, lockAccount, updateAccount } from '../../models/accounts.js';
 import { deleteSomeDeliveries, deviceIdsOf, listActiveDevices } from '../../models/devices.js';
 import { deleteFamilyRow, lockFamily } from '../../models/families.js';
+import { revokeUnusedCodesBy } from '../../models/linkCodes.js';
 import { deleteMemberRows, findMemberOfAccount, listMembers } from '../../models/members.js';
 import { lockFamilyStates } from '../../models/trackingStates.js';
 import { confirmPassword } from '../accounts/passwords.js';
@@ -23,6 +24,11 @@ const HISTORY = [
   ['placeEvents', 'memberId'],
   ['alerts', 'memberId'],
   ['alerts', 'aboutMemberId'],
+  ['pickups', 'driverMemberId'],
+  ['pickups', 'riderMemberId'],
+  ['hiddenSpans', 'subjectMemberId'],
+  ['deviceLinkCodes', 'memberId'],
+  ['invites', 'createdByMemberId'],
 ];
 const NAMES = new Intl.ListFormat('en-GB');
 
@@ -126,11 +132,14 @@ function isLastGuardian(member, members) {
   return members.every(({ id, role }) => (role === 'guardian') === (id === member.id));
 }
 
-/** Stops a child's device at once, and deletes one chunk of what the members leave behind. */
+/** Stops what the members have under way at once, and deletes one chunk of what they leave behind. */
 async function eraseHistory(ctx, members, lostSeats) {
   for (const { id, role } of members) {
     if (role === 'child') await revokeDevices(ctx, { memberId: id });
   }
+  // With a child's setup code, a guardian who is out could go on seeing the family.
+  await revokeUnusedCodesBy(ctx.db, idsOf(members));
+  await endPickupsOf(ctx, members);
   const unfinished =
     (await deleteSomeHistory(ctx, members)) ?? (await eraseSomeSeats(ctx, members, lostSeats));
   // A deletion that needs more steps hides the pins now, and lets no new point in.
@@ -154,7 +163,6 @@ async function deleteSomeHistory(ctx, members) {
 async function eraseMembers(ctx, members, { familyGoes, lostSeats }) {
   const { familyId } = members[0];
   const ids = idsOf(members);
-  await endPickupsOf(ctx, members);
   await withdrawFromCarpools(ctx, members, { familyGoes, lostSeats });
   // Teens and guardians stay signed in, and their phones have to learn that they are out.
   const deviceIds = idsOf(await listActiveDevices(ctx.db, ids));

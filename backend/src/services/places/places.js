@@ -20,8 +20,8 @@ import { requestCheckIn, tellFamilyChanged, tellMembers } from '../base/announce
 import { assertGuardian } from '../base/callers.js';
 import { indexBy } from '../base/groupBy.js';
 import { placeView } from '../base/views.js';
-import { transact } from '../base/work.js';
-import { deleteHistory, eraseInSteps } from '../upkeep/erasure.js';
+import { transact, transactInSteps } from '../base/work.js';
+import { deleteHistory } from '../upkeep/erasure.js';
 import { whatViewerSees } from '../visibility/visibility.js';
 import { alertToggles } from './placeAlerts.js';
 import { keepVisits } from './placeEvents.js';
@@ -91,7 +91,7 @@ export function updatePlace(ctx, caller, id, { alerts, ...fields }) {
 }
 
 export function deletePlace(ctx, caller, id) {
-  return eraseInSteps(ctx, async (ctx) => {
+  return transactInSteps(ctx, async (ctx) => {
     const place = await editablePlace(ctx, caller, id);
     await lockFamilyStates(ctx.db, caller.familyId);
     const more = await deleteHistory(ctx, HISTORY_OF_A_PLACE, [id]);

@@ -21,8 +21,6 @@ export async function inChunks(deleteSome) {
   return total;
 }
 
-export { transactInSteps as eraseInSteps } from '../base/work.js';
-
 /**
  * Deletes one chunk of the rows that name `ids` in any `[table, column]` of `history`, since one
  * cascade over a long history would hold up every check-in. It gives `UNFINISHED` if more are left.
