@@ -65,10 +65,15 @@ test('with no region a place is picked on the map, then edited and deleted', asy
   await page.getByText('No places yet').waitFor();
 });
 
-test('with a region an address is found, on a map with streets and their credit', async (t) => {
+test('with a region the map opens on it, and an address is found among its streets', async (t) => {
   const { backend, phone } = await stage(t, browser, { prepare: installTown });
   const dana = await createGuardian(backend);
   const { page } = await phone({ as: dana, path: 'place' });
+  await page
+    .getByTestId('map')
+    .last()
+    .getByText(/^[125] km$/)
+    .waitFor();
   const tile = page.waitForResponse(/\/streets\/14\//);
   await page.getByLabel('Name').fill('Museum');
   await page.getByLabel('Search for an address').fill('1934 EASTERN AVE');
@@ -77,6 +82,28 @@ test('with a region an address is found, on a map with streets and their credit'
   await page.getByRole('link', { name: '© OpenStreetMap contributors' }).waitFor();
   await tap(page, 'Save place');
   await eventually(async () => distanceM((await savedPlaces(dana))[0], SPOTS.home) < 20);
+});
+
+test("with nothing known the form offers the device's position, and not a world map", async (t) => {
+  const { backend, phone } = await stage(t, browser);
+  const dana = await createGuardian(backend);
+  await dana.put(`/members/${dana.id}/pause`, { paused: true });
+  const { page, moveTo } = await phone({
+    as: dana,
+    at: { ...HERE, accuracyM: 3000 },
+    path: 'place',
+  });
+  await page.getByText('Start from where you are now.').waitFor();
+  assert.equal(await page.getByLabel('Map for choosing the place').count(), 0);
+  await tap(page, 'Use my position');
+  await page.getByText(/tap the map to zoom in/).waitFor();
+
+  await moveTo(HERE);
+  await tap(page, 'Use my position');
+  await page.getByText('Tap the map to move the place.').waitFor();
+  await page.getByLabel('Name').fill('Home');
+  await tap(page, 'Save place');
+  await eventually(async () => distanceM((await savedPlaces(dana))[0], HERE) < 1);
 });
 
 test('with no known position a tap zooms in, and a save whose reply is lost makes one place', async (t) => {
@@ -90,6 +117,7 @@ test('with no known position a tap zooms in, and a save whose reply is lost make
       .click({ position: { x: 200, y: 60 } });
   await tap(page, 'Add a place');
   await page.getByLabel('Name').fill('Cabin');
+  await tap(page, 'Find it on a world map');
   await page
     .getByTestId('map')
     .last()
@@ -97,7 +125,7 @@ test('with no known position a tap zooms in, and a save whose reply is lost make
     .waitFor();
   await tapMap();
   await tap(page, 'Save place');
-  await page.getByText('Tap the map or search for an address to say where it is.').waitFor();
+  await page.getByText('Choose where it is.').waitFor();
 
   await eventually(async () => {
     await tapMap();

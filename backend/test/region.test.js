@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fallbackEtaSec } from '@family/common/geo';
+import { distanceM, fallbackEtaSec } from '@family/common/geo';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { installTown, SPOTS, TOWN_CENTRE } from '../made-up-town/index.js';
@@ -35,6 +35,12 @@ test('with a region', async (t) => {
       Array.from({ length: layers[name]?.length }, (_, at) => layers[name].feature(at));
   }
   const namesOf = (features) => features.map(({ properties }) => properties.name);
+
+  await t.test('a map with nothing else to show can open on its middle', async () => {
+    const { middle } = await dana.get('/streets');
+    assert.ok(distanceM(middle, TOWN_CENTRE) < middle.radiusM, JSON.stringify(middle));
+    assert.ok(middle.radiusM < 10_000);
+  });
 
   await t.test('an ETA follows the roads, and falls back off their edge', async () => {
     const { etaSec, approximate } = await dana.get(etaPath(work, home));

@@ -31,9 +31,14 @@ export default async function regionRoutes(api, { ctx }) {
     },
   );
 
-  api.get('/streets', { access: 'signedIn', about: '`available`' }, async () => ({
-    available: ctx.region.hasTiles,
-  }));
+  api.get(
+    '/streets',
+    {
+      access: 'signedIn',
+      about: '`available`, and with a region its `middle: { lat, lng, radiusM }`',
+    },
+    async () => ({ available: ctx.region.hasTiles, middle: ctx.region.middle?.() }),
+  );
 
   api.get(
     '/streets/:z/:x/:y',

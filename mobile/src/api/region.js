@@ -15,6 +15,11 @@ export async function fetchHasStreets() {
   return (await api.get('/streets')).available;
 }
 
+/** The `{ lat, lng, radiusM }` around the middle of the server's region, or null if it has none. */
+export async function fetchRegionMiddle() {
+  return (await api.get('/streets')).middle ?? null;
+}
+
 /** `zxy` is a tile's path, such as 14/8625/5753. */
 export function fetchStreetTile(zxy, signal) {
   return api.get(`/streets/${zxy}`, { responseType: 'arraybuffer', signal });

@@ -14,10 +14,11 @@ export async function openAddresses(files, log) {
   const upgrader = threadFor('./build/upgradeWorker.js', files, { idleTimeout: 0 });
   const inTurn = createQueues();
   let isReady = false;
+  let middle;
 
   async function getReady() {
     if (!existsSync(files.search)) await upgrader.run(files);
-    await thread.run(null, { name: 'open' });
+    middle = await thread.run(null, { name: 'open' });
     isReady = true;
   }
 
@@ -41,6 +42,8 @@ export async function openAddresses(files, log) {
     clearMatch: (text, near) => ask('clearMatch', { text, near }, 'schedules'),
     /** A label, or null, for each `{ lat, lng, detail }`. */
     describe: (points, asker) => ask('describe', { points }, asker),
+    /** The `{ lat, lng, radiusM }` around the middle of the region, once it is ready. */
+    middle: () => middle,
     close: () => Promise.all([thread.destroy(), upgrader.destroy()]),
   };
 }

@@ -1,52 +1,75 @@
+import { isUsableFix } from '@family/common/arrivals';
 import { PLACE_RADIUS_M } from '@family/common/limits';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { fetchRegionMiddle } from '../../api/region';
 import { useAppearance } from '../../context/AppearanceContext';
 import { useFamily } from '../../context/FamilyContext';
+import { useOwnPosition } from '../../hooks/useOwnPosition';
+import { useResource } from '../../hooks/useResource';
 import { t } from '../../i18n';
 import { radius, spacing } from '../../theme';
 import AddressSearch from '../region/AddressSearch';
 import Button from '../ui/Button';
 import FieldError from '../ui/FieldError';
+import LoadingState from '../ui/LoadingState';
 import MapCanvas from '../map/MapCanvas';
 import Text from '../ui/Text';
+import WhereToStart from './WhereToStart';
 
 // On a map that is further out than this, a fingertip covers a whole neighbourhood.
 const COARSEST_PICK_M_PER_PIXEL = 20;
 const FINGERTIP_PIXELS = 12;
+const MAP_HEIGHT = 240;
 
 /**
- * Sets a form's `lat` and `lng` from an address, a tap on the map or the user's pin, and tells
+ * Sets a form's `lat` and `lng` from an address, a tap on the map or the user's position, and tells
  * `onPicked`. With `exact`, the point is drawn as a marker and not as a circle.
  */
 export default function PlacePicker({ form, exact, onPicked }) {
   const { colors } = useAppearance();
   const { me, members, places } = useFamily();
+  const region = useResource(fetchRegionMiddle);
   const [view, setView] = useState({ fitKey: 0 });
+  const ownPosition = useOwnPosition((fix) =>
+    isUsableFix(fix) ? jumpTo(fix) : zoomTo(fix, fix.accuracyM),
+  );
   const { name, lat, lng, radiusM } = form.values;
   const hasPoint = lat !== null;
-  const somewhereKnown = me?.location ?? places[0] ?? members.find((one) => one.location)?.location;
-  const isZoomingIn = Boolean(view.focus) || (!hasPoint && !somewhereKnown);
+  const nearFamily = me?.location ?? places[0] ?? members.find((one) => one.location)?.location;
+  const center = nearFamily ?? region.data;
+  const showsMap = hasPoint || Boolean(center) || view.fitKey > 0;
+  const isZoomingIn = Boolean(view.focus) || (!hasPoint && !nearFamily);
   const usualHint = hasPoint ? 'placeForm.moveHint' : 'placeForm.pickHint';
   const chosen = { id: 'chosen', lat, lng };
   const drawn = exact
     ? { markers: [{ ...chosen, label: t('placeForm.chosenPoint'), icon: 'flag' }] }
     : { circles: [{ ...chosen, name, radiusM: drawable(radiusM) }] };
 
-  function pick(point, fitKey) {
+  function refit(focus) {
+    setView(({ fitKey }) => ({ fitKey: fitKey + 1, focus }));
+  }
+
+  function zoomTo(point, radiusM) {
+    refit([{ ...point, radiusM }]);
+  }
+
+  function pick(point) {
     form.set('lat', point.lat);
     form.set('lng', point.lng);
-    setView({ fitKey });
+    setView(({ fitKey }) => ({ fitKey }));
     onPicked?.(point);
   }
 
-  const jumpTo = (point) => pick(point, view.fitKey + 1);
+  function jumpTo(point) {
+    pick(point);
+    refit();
+  }
 
   function tap(point, camera) {
     const metresPerPixel = camera?.metresPerPixel ?? 0;
-    if (metresPerPixel <= COARSEST_PICK_M_PER_PIXEL) return pick(point, view.fitKey);
-    const around = { ...point, radiusM: metresPerPixel * FINGERTIP_PIXELS };
-    setView({ fitKey: view.fitKey + 1, focus: [around] });
+    if (metresPerPixel <= COARSEST_PICK_M_PER_PIXEL) pick(point);
+    else zoomTo(point, metresPerPixel * FINGERTIP_PIXELS);
   }
 
   return (
@@ -58,33 +81,37 @@ export default function PlacePicker({ form, exact, onPicked }) {
           { borderColor: form.errors.lat ? colors.danger : colors.fieldBorder },
         ]}
       >
-        <MapCanvas
-          label={t('placeForm.map')}
-          {...(hasPoint && drawn)}
-          focus={view.focus}
-          center={somewhereKnown}
-          fitKey={view.fitKey}
-          onPick={tap}
-          style={styles.map}
-        />
+        {showsMap && (
+          <MapCanvas
+            label={t('placeForm.map')}
+            {...(hasPoint && drawn)}
+            focus={view.focus}
+            center={center}
+            fitKey={view.fitKey}
+            onPick={tap}
+            style={styles.map}
+          />
+        )}
+        {!showsMap && region.loading && <LoadingState />}
+        {!showsMap && !region.loading && (
+          <WhereToStart ownPosition={ownPosition} onOpenMap={() => refit()} />
+        )}
       </View>
-      <View style={styles.below}>
-        <View style={styles.hint}>
-          {form.errors.lat ? (
-            <FieldError message={t('placeForm.pointMissing')} />
-          ) : (
-            <Text variant="supporting">{t(isZoomingIn ? 'placeForm.zoomHint' : usualHint)}</Text>
-          )}
-        </View>
-        {me?.location && (
+      {Boolean(form.errors.lat) && <FieldError message={t('placeForm.pointMissing')} />}
+      {showsMap && (
+        <View style={styles.below}>
+          <Text variant="supporting" style={styles.hint}>
+            {t(isZoomingIn ? 'placeForm.zoomHint' : usualHint)}
+          </Text>
           <Button
             compact
             variant="link"
             label={t('placeForm.useMyPosition')}
-            onPress={() => jumpTo(me.location)}
+            busy={ownPosition.busy}
+            onPress={ownPosition.run}
           />
-        )}
-      </View>
+        </View>
+      )}
     </>
   );
 }
@@ -96,8 +123,14 @@ function drawable(typedRadius) {
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radius.card, borderWidth: 1, overflow: 'hidden' },
-  map: { height: 240 },
+  frame: {
+    minHeight: MAP_HEIGHT,
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  map: { height: MAP_HEIGHT },
   below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   hint: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 });

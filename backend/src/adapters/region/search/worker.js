@@ -3,6 +3,7 @@ import { distanceM } from '@family/common/geo';
 import { Piscina } from 'piscina';
 import { KIND } from '../kinds.js';
 import { openShapeFile } from '../shapeFile.js';
+import { middleOf } from './middle.js';
 import { clearMatchAmong } from './clearMatch.js';
 import { labelOfMatch, labelOfPosition } from './labels.js';
 import { phrasesOf, readQuery } from './query.js';
@@ -25,6 +26,7 @@ export function open() {
   const files = Piscina.workerData;
   store = openStore(files.search);
   shapesIn = existsSync(files.shapes) ? openShapeFile(files.shapes) : null;
+  return middleOf(store);
 }
 
 export function search({ text, near, deadline }) {
