@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { destination } from '@family/common/geo';
-import { browserForFile, createGuardian, eventually, invite, stage } from './support/index.js';
+import {
+  browserForFile,
+  createGuardian,
+  eventually,
+  invite,
+  signInAgain,
+  stage,
+} from './support/index.js';
 
 const browser = await browserForFile();
 const HOME = { lat: 47.14, lng: 9.52 };
@@ -32,6 +39,20 @@ test('a pause with no signal holds at once, and the family hears nothing of the 
   await flip(page, 'Pause sharing');
   await eventually(async () => (await dana.sees(sam)).currentPlace?.name === 'Mall');
   assert.deepEqual((await dana.get(`/members/${sam.id}/place-events`)).events, []);
+});
+
+test('a pause with no signal on a second device says that the first still shares', async (t) => {
+  const { backend, phone } = await stage(t, browser);
+  const dana = await createGuardian(backend);
+  await dana.checkIn([HOME]);
+  const { page, context } = await phone({
+    as: await signInAgain(backend, dana),
+    path: 'visibility',
+  });
+  await page.getByRole('switch', { name: 'Pause sharing' }).waitFor();
+  await context.setOffline(true);
+  await flip(page, 'Pause sharing');
+  await page.getByText('Your other device goes on sharing').waitFor();
 });
 
 test('on a slow network both taps hold, and a tap that cannot be saved is undone', async (t) => {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { setPaused } from '../../api/sharing';
 import { useFamily } from '../../context/FamilyContext';
+import { useSession } from '../../context/SessionContext';
 import { useAction } from '../../hooks/useAction';
 import { useTrackingStatus } from '../../hooks/useTrackingStatus';
 import { t } from '../../i18n';
@@ -12,6 +13,7 @@ import RowGroup from '../ui/RowGroup';
 /** Pauses `member`. One's own pause goes through this phone's queue, so it works with no signal. */
 export default function PauseSwitch({ member, mayChange }) {
   const { me, offline, refreshFamily } = useFamily();
+  const { device } = useSession();
   const tracking = useTrackingStatus();
   const isOwn = member.id === me?.id;
   const queued = isOwn ? (tracking?.pendingPause ?? null) : null;
@@ -24,6 +26,10 @@ export default function PauseSwitch({ member, mayChange }) {
   });
 
   const isWaiting = queued !== null && offline;
+  const sharesElsewhere = Boolean(member.deviceId) && member.deviceId !== device.id;
+  const pauseQueued = sharesElsewhere
+    ? 'visibility.pauseQueuedElsewhere'
+    : 'visibility.pauseQueued';
   return (
     <>
       {mayChange && (
@@ -40,7 +46,7 @@ export default function PauseSwitch({ member, mayChange }) {
       {isWaiting && (
         <Banner
           icon="cloud-offline"
-          message={t(paused ? 'visibility.pauseQueued' : 'visibility.resumeQueued')}
+          message={t(paused ? pauseQueued : 'visibility.resumeQueued')}
         />
       )}
       {paused && queued === null && <Banner icon="pause-circle" message={t('visibility.paused')} />}

@@ -17,6 +17,7 @@ export default {
     paused: 'Sharing is paused. No positions are recorded, and nobody sees the pin.',
     pauseQueued:
       'This device has stopped recording. Your family still sees your last position until you are back online.',
+    pauseQueuedElsewhere: 'Your other device goes on sharing until this one is back online.',
     resumeQueued: 'Your family sees you again once you are back online.',
     notSaved: 'That switch was not changed. %{reason}',
     neverCovert: 'Someone who is turned off sees “Not sharing with you”.',
