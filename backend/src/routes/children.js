@@ -38,8 +38,9 @@ export default async function childRoutes(api, { ctx }) {
     '/members/:id',
     {
       access: 'member',
-      body: childProfileInput,
-      about: '`member`, a child. 400 `TOO_OLD` for a changed year that is no child’s',
+      body: childProfileInput.partial(),
+      about:
+        '`member`, a child. What is left out stays as it is. 400 `TOO_OLD` for a changed year that is no child’s',
     },
     async ({ caller, params, body }) => ({
       member: await editChild(ctx, caller, params.id, body),

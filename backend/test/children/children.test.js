@@ -71,6 +71,14 @@ test('a correction that is sent under the same id holds', async () => {
   assert.deepEqual([displayName, birthYear], ['Sam', YEAR - 7]);
 });
 
+test("an edit of the year leaves another guardian's new name alone", async () => {
+  const dana = await createGuardian(backend);
+  const { id } = await addPendingChild(dana, 'Smaa');
+  await dana.put(`/members/${id}`, { displayName: 'Sam' });
+  const { member } = await dana.put(`/members/${id}`, { birthYear: YEAR - 7 });
+  assert.deepEqual([member.displayName, member.birthYear], ['Sam', YEAR - 7]);
+});
+
 test('a year is edited only to a child’s, and one who has since turned 13 can be renamed', async (t) => {
   const own = await backendFor(t, { jobs: false });
   const first = await createGuardian(own);

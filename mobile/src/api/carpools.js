@@ -1,4 +1,5 @@
 import { api } from './client';
+import { deleteIfThere } from './deleting';
 
 // With the most riders on each, this many legs stay under Android's 2 MB for one stored value.
 const SAVED_LEGS = 150;
@@ -25,7 +26,7 @@ export async function createCarpoolInvite(carpoolId, id) {
 }
 
 export function removeCarpoolFamily(id, familyId) {
-  return api.delete(`/carpools/${id}/families/${familyId}`);
+  return deleteIfThere(`/carpools/${id}/families/${familyId}`);
 }
 
 /** `action` is release or cancel. A claim goes through the queue. */

@@ -1,15 +1,16 @@
 import { api } from './client';
+import { deleteIfThere } from './deleting';
 
 export async function addChild(input) {
   return (await api.post('/members', input)).member;
 }
 
-export function editChild(memberId, profile) {
-  return api.put(`/members/${memberId}`, profile);
+export function editChild(memberId, changes) {
+  return api.put(`/members/${memberId}`, changes);
 }
 
 export function deleteChild(memberId, confirmName) {
-  return api.delete(`/members/${memberId}`, { data: { confirmName } });
+  return deleteIfThere(`/members/${memberId}`, { confirmName });
 }
 
 /** Gives `{ consentStatus, deviceId, code }`, where `code` is the child's newest, or null. */

@@ -1,4 +1,5 @@
 import { api } from './client';
+import { deleteIfThere } from './deleting';
 
 export function createFamily({ id, name }) {
   return api.post('/families', { id, name });
@@ -10,11 +11,6 @@ export async function fetchMembersAndPlaces() {
 }
 
 /** Leaves the family when the member is the caller. */
-export async function removeMember(memberId) {
-  try {
-    await api.delete(`/members/${memberId}`);
-  } catch (error) {
-    // They are already out: a first reply was lost, or another guardian was quicker.
-    if (!['NOT_FOUND', 'NO_FAMILY'].includes(error.code)) throw error;
-  }
+export function removeMember(memberId) {
+  return deleteIfThere(`/members/${memberId}`);
 }

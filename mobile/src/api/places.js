@@ -1,4 +1,5 @@
 import { api } from './client';
+import { deleteIfThere } from './deleting';
 
 const MOST_EVENTS_SHOWN = 500;
 
@@ -10,11 +11,8 @@ export function updatePlace(placeId, changes) {
   return api.put(`/places/${placeId}`, changes);
 }
 
-/** A place that is already gone, as it is after a lost reply, counts as deleted. */
 export function deletePlace(placeId) {
-  return api.delete(`/places/${placeId}`).catch((error) => {
-    if (error.code !== 'NOT_FOUND') throw error;
-  });
+  return deleteIfThere(`/places/${placeId}`);
 }
 
 /** The member's newest arrivals and departures of the last 7 days, oldest first. */

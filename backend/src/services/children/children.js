@@ -40,9 +40,11 @@ export function addChild(ctx, caller, { id, hasTurned13, ...profile }) {
 }
 
 /** Only a changed year is checked, so a child who has since turned 13 can still be renamed. */
-export function editChild(ctx, caller, memberId, profile) {
+export function editChild(ctx, caller, memberId, changes) {
   return transact(ctx, async (ctx) => {
+    await lockFamily(ctx.db, caller.familyId);
     const child = await ownChild(ctx, caller, memberId);
+    const profile = { ...child, ...changes };
     if (profile.birthYear !== child.birthYear) assertChildsYear(ctx, profile);
     return saveProfile(ctx, child, profile);
   });

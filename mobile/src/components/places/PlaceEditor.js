@@ -1,11 +1,12 @@
 import { placeInput } from '@family/common/placeInputs';
 import { PLACE_RADIUS_M } from '@family/common/limits';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { createPlace, deletePlace, updatePlace } from '../../api/places';
 import { useFamily } from '../../context/FamilyContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAction } from '../../hooks/useAction';
+import { useChangesOnly } from '../../hooks/useChangesOnly';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { newId } from '../../utils/newId';
@@ -24,16 +25,7 @@ export default function PlaceEditor({ title, place }) {
   const { refreshFamily } = useFamily();
   const { toast, confirm } = useFeedback();
   const [newPlaceId] = useState(newId);
-  const [opened] = useState(place);
-  const sentKeys = useRef([]);
-
-  // Only what was changed here is sent, so that another guardian's edit is not undone. Whatever an
-  // earlier try sent goes again, because that try may have been saved although its reply was lost.
-  function changesIn(input) {
-    const isChanged = (key) => input[key] !== opened[key] || sentKeys.current.includes(key);
-    sentKeys.current = EDITABLE_PARTS.filter((keys) => keys.some(isChanged)).flat();
-    return Object.fromEntries([...sentKeys.current, 'alerts'].map((key) => [key, input[key]]));
-  }
+  const saveChanges = useChangesOnly(place, EDITABLE_PARTS);
 
   async function finish(message) {
     await refreshFamily();
@@ -66,7 +58,9 @@ export default function PlaceEditor({ title, place }) {
     guard: !removal.busy,
     async onSubmit(input) {
       await (place
-        ? updatePlace(place.id, changesIn(input))
+        ? saveChanges(input, (changes) =>
+            updatePlace(place.id, { ...changes, alerts: input.alerts }),
+          )
         : createPlace({ ...input, id: newPlaceId }));
       await finish(t('placeForm.saved', { name: input.name }));
     },
