@@ -77,6 +77,12 @@ test('a word such as "Game" or "Approx." before a heading changes nothing', asyn
   }
 });
 
+test('a row whose cells look like headings does not replace the real ones', async () => {
+  const file = 'Date,Time,Event,Where\nSat Apr 10,TBD,Game Day,Home\nSat Apr 17,9-10am,Final,Away';
+  const { events, failed } = await read(file);
+  assert.deepEqual([events[0].title, failed[0].row], ['Final', 2]);
+});
+
 test('calendar entries with no title repeat each other only at the same ground', async () => {
   const at = (ground) => ['DTSTART:20270914T173000', 'DURATION:PT1H', `LOCATION:${ground}`];
   const { events, skipped } = await read(calendar(at('Oak Park'), at('Elm Park'), at('Elm Park')));

@@ -78,7 +78,6 @@ function toKey(heading) {
 
 /** Each role's column, as `{ index, heading, remark }`, if this row is a row of headings. */
 export function findColumns(cells) {
-  // The cells "Game Day" and "Home" are not headings in a row that has a date or a time.
   if (cells.some((cell) => DATE_OR_TIME.test(cell))) return null;
   const headings = cells.map((cell) => cell.normalize('NFKC'));
   const keys = headings.map(toKey);

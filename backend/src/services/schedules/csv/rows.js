@@ -23,7 +23,7 @@ export function findRows(text) {
   let headings = null;
   eachRow(text, delimiter, 0, ({ row, rawCells, cells }) => {
     // Files joined end to end bring their headings along, perhaps in another order.
-    const columns = findColumns(cells);
+    const columns = headings && isDated(cells, headings.columns) ? null : findColumns(cells);
     if (columns) headings = { columns, width: cells.length };
     if (columns || !headings || isBlankOrCaption(cells, headings.columns)) return;
 
@@ -34,6 +34,11 @@ export function findRows(text) {
   if (!headings) throw new FileProblem(NO_HEADINGS);
   if (rows.length === 0) throw new FileProblem('This file has headings, but no rows under them.');
   return rows;
+}
+
+/** "Game Day" and "Home" could both be headings, but not in a row that has a date. */
+function isDated(cells, { date, start }) {
+  return /\b\d/.test(cells[(date ?? start).index]);
 }
 
 /** Picks the delimiter that finds the most headings, since commas in addresses mislead a count. */
