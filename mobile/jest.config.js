@@ -27,5 +27,4 @@ function project(platform) {
 module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 120_000,
-  maxWorkers: 2,
 };

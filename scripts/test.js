@@ -51,11 +51,18 @@ const SUITES = {
     (await import('./chromium.js')).ensureChromium();
     return nodeTests('browser', 'e2e', { lane: inBrowser });
   },
-  screens: () => run('screens', 'npx jest', { cwd: MOBILE }),
+  // Jest and Metro get no workers of their own, each of which would compile much the same code.
+  screens: () =>
+    allPass(
+      ['iOS', 'Android'].map((phone) =>
+        run(`screens: ${phone}`, `npx jest --runInBand --selectProjects ${phone}`, { cwd: MOBILE }),
+      ),
+    ),
   bundles() {
     const folder = mkdtempSync(join(tmpdir(), 'family-bundles-'));
-    const platforms = '--platform ios --platform android --no-bytecode';
-    return run('bundles', `npx expo export ${platforms} --output-dir "${folder}"`, {
+    // A release build is not minified either, since Hermes compiles it.
+    const flags = '--platform ios --platform android --no-bytecode --no-minify --max-workers 1';
+    return run('bundles', `npx expo export ${flags} --output-dir "${folder}"`, {
       cwd: MOBILE,
     }).finally(() => rmSync(folder, { recursive: true, force: true }));
   },
