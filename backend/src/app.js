@@ -15,6 +15,7 @@ import { createTokens, loadSigningKey } from './services/accounts/tokens.js';
 import { createBackground } from './services/base/work.js';
 import { createReaderPool } from './services/schedules/readerPool.js';
 import { createCleanUp } from './services/upkeep/erasure.js';
+import { createUptime } from './services/upkeep/uptime.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -38,6 +39,7 @@ export async function buildApp(parts) {
     background: createBackground(log),
     scheduleReader: createReaderPool(),
     cleanUp: createCleanUp(parts),
+    uptimeAgo: createUptime(parts),
   };
   http.addHook('onClose', ctx.scheduleReader.close);
 

@@ -64,6 +64,21 @@ test("an hour's silence outside every place alerts once for each episode", async
   assert.deepEqual(await typesOf(dana), Array(2).fill('phone:silent'));
 });
 
+test('time in which the server was down is not silence', async () => {
+  const { dana, mia } = await familyWithChild();
+  await goTo(mia, ELSEWHERE);
+  for (const downMs of [3 * HOUR, 0, 20 * MINUTE]) {
+    await wait(19 * MINUTE);
+    await backend.stop();
+    clock.advance(downMs);
+    await backend.start();
+    await wait(0);
+  }
+  assert.deepEqual(await typesOf(dana), []);
+  await wait(3 * MINUTE);
+  assert.deepEqual(await typesOf(dana), ['phone:silent']);
+});
+
 test('a phone at a place, a paused phone and a browser are never called silent', async () => {
   const { dana, mia } = await familyWithChild();
   const pause = (paused) => dana.put(`/members/${mia.id}/pause`, { paused });

@@ -74,9 +74,10 @@ export async function raisePhoneAlert(ctx, state, problem) {
 /** Reports each child's phone that has been silent for an hour outside every place. */
 export async function reportSilentPhones(ctx) {
   const now = ctx.clock.now();
-  for (const state of await listSilentChildren(ctx.db, now - SILENCE_MS)) {
-    // Time spent paused is not silence.
-    if (resumedBetween(JSON.parse(state.pauses), now - SILENCE_MS, now)) continue;
+  // Time in which no server was running is not silence, and neither is time spent paused.
+  const since = await ctx.uptimeAgo(SILENCE_MS);
+  for (const state of await listSilentChildren(ctx.db, since)) {
+    if (resumedBetween(JSON.parse(state.pauses), since, now)) continue;
     await transact(ctx, async (ctx) => {
       if (!(await markSilenceJudged(ctx.db, state)) || !keptFix(state, now)) return;
       if (!(await wasLastAtPlace(ctx, state))) await raisePhoneAlert(ctx, state, 'silent');
