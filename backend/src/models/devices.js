@@ -22,13 +22,28 @@ export async function updateDevice(db, id, changes) {
   await db.updateTable('devices').set(changes).where('id', '=', id).execute();
 }
 
-/** An active device and the member who uses it, if there is one. */
+/**
+ * An active device and the member who uses it, if there is one. `mayResendLink` says that it is a
+ * child's device, and that the request which linked it is still remembered.
+ */
 export const selectCaller = prepared((db, { deviceId }) =>
   db
     .selectFrom('devices')
     .leftJoin('members', 'members.id', 'devices.memberId')
     .select(['devices.id as deviceId', 'devices.platform', 'devices.accountId', 'devices.memberId'])
     .select(['members.familyId', 'members.role', 'members.displayName'])
+    .select((eb) =>
+      eb
+        .exists(
+          eb
+            .selectFrom('deviceLinkCodes as code')
+            .select('code.id')
+            .whereRef('code.memberId', '=', 'devices.memberId')
+            .whereRef('code.deviceId', '=', 'devices.id')
+            .where('code.requestHash', 'is not', null),
+        )
+        .as('mayResendLink'),
+    )
     .where('devices.id', '=', deviceId)
     .where('devices.status', '=', 'active'),
 );

@@ -8,10 +8,11 @@ import { findMember } from '../../models/members.js';
  * displayName }`. A child has no account, and the last four are null outside a family.
  */
 export async function identify(ctx, deviceId) {
-  const [caller] = await selectCaller(ctx.db, { deviceId });
-  if (!caller) throw deviceRemoved();
+  const [row] = await selectCaller(ctx.db, { deviceId });
+  if (!row) throw deviceRemoved();
+  const { mayResendLink, ...caller } = row;
   // A call shows that a child's device got its token, so the link may not be asked for again.
-  if (caller.role === 'child') await forgetLinkRequest(ctx.db, caller.memberId, deviceId);
+  if (mayResendLink) await forgetLinkRequest(ctx.db, caller.memberId, deviceId);
   return caller;
 }
 
