@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import { DAY, MINUTE } from '@family/common/time';
+import { zoneOffset } from '../base/timeZones.js';
 
 // A wall time is what a clock on the wall shows, kept as the milliseconds of that reading in UTC.
 // A zone is a function from an instant to its offset in minutes. Neither uses the server's zone.
@@ -18,12 +18,12 @@ const NORTH_AMERICAN = [
 export function ianaZone(name) {
   const atMidnight = new Map();
   function offsetOn(day) {
-    if (!atMidnight.has(day)) atMidnight.set(day, tzOffset(name, new Date(day * DAY)));
+    if (!atMidnight.has(day)) atMidnight.set(day, zoneOffset(name, day * DAY));
     return atMidnight.get(day);
   }
   return (instant) => {
     const day = Math.floor(instant / DAY);
-    return offsetOn(day) === offsetOn(day + 1) ? offsetOn(day) : tzOffset(name, new Date(instant));
+    return offsetOn(day) === offsetOn(day + 1) ? offsetOn(day) : zoneOffset(name, instant);
   };
 }
 
