@@ -126,3 +126,20 @@ phoneTest(
     }
   },
 );
+
+phoneTest(
+  'a child who sets location to "Ask Next Time" has turned it off',
+  { platform: 'ios', places: [], ...SLOW_JOBS },
+  async ({ world, guardian, map, platform }) => {
+    const child = await addChild(world, guardian);
+    const phone = await giveClosedPhone(world, child, { platform, start: WORK });
+    assert.deepEqual(map.alerts, []);
+    phone.setPermission('undetermined');
+    phone.open();
+    await world.run(5 * SECOND);
+    assert.deepEqual(
+      map.alerts.map(({ data }) => data.type),
+      ['phone:locationOff'],
+    );
+  },
+);

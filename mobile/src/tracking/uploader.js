@@ -7,7 +7,7 @@ import { drainQueue, listPendingRequests, reviseQueuedPoints } from '../api/queu
 import { noteServerReached } from '../api/socket';
 import { listAlertsToAck, noteAlertsAcked, receiveAlerts } from './alerts';
 import { isForeground } from './appState';
-import { noteCheckIn, noteFailedCheckIn } from './engine/checkIns';
+import { noteCheckIn, noteFailedCheckIn, permissionToReport } from './engine/checkIns';
 import { corrected, keepOldOffset, measuredOffset } from './engine/clock';
 import { isLive } from './engine/plan';
 import { noteReply } from './engine/state';
@@ -93,7 +93,7 @@ async function checkIn(points, isCurrent) {
     .post('/check-ins', {
       points: points.map((point) => corrected(point, known.pointOffsetMs)),
       expectedServerTime: points.length > 0 ? toIso(sentAt - known.pointOffsetMs) : null,
-      permission: known.permission,
+      permission: permissionToReport(known),
       batteryPct,
       placesVersion: known.placesVersion,
       ackAlertIds,

@@ -32,6 +32,11 @@ export function noteFailedCheckIn(state, now, foreground) {
   state.failures += 1;
 }
 
+/** On iOS, "Ask Next Time" takes access away, yet reads like a phone that is still being set up. */
+export function permissionToReport({ permission, lastFix }) {
+  return permission === 'undetermined' && lastFix ? 'denied' : permission;
+}
+
 function waitBetweenCheckIns(state, now, { hasQueued, connected, radioOn, foreground }) {
   if (state.news > 0) return 0;
   // While a phone lingers after its last viewer, nobody is waiting for its fixes.
