@@ -1,7 +1,7 @@
 import { insidePlaceIds, isUsableFix } from '@family/common/arrivals';
 import { distanceM } from '@family/common/geo';
 import { MINUTE, SECOND } from '@family/common/time';
-import { liveUntil, sharingOf } from './state';
+import { liveUntil, openWindows, sharingOf } from './state';
 
 /** The levels that use high accuracy, and how often each takes a fix. */
 export const FIX_INTERVAL_MS = { live: 15 * SECOND, burst: 5 * SECOND };
@@ -12,6 +12,7 @@ const RESTING_SPOT_RADIUS_M = 300;
 const TRAVEL_WAKES_MS = [4 * MINUTE, 90 * SECOND, 30 * SECOND];
 const RETRY_WAKE_MS = MINUTE;
 const PROMPT_RETRIES = 4;
+const CUT_OFF_MS = MINUTE;
 const JUST_LEFT_MS = 5 * MINUTE;
 const WALKING_MPS = 1.5;
 const MAX_REGIONS = 20;
@@ -66,6 +67,14 @@ function isBlocked(state) {
   return BLOCKING_PERMISSIONS.includes(state.permission);
 }
 
+// A pickup or a leg stays live offline, but with no signal either GPS would search for hours. The
+// phone then waits for a cheap fix or an answer from the server, and either makes it live again.
+function isCutOff(state, now) {
+  if (state.failures === 0 || !isLive(state, now)) return false;
+  const openings = openWindows(state, now).map(({ from }) => from);
+  return now - Math.max(state.heardAt, state.lastFix?.recordedAt ?? 0, ...openings) > CUT_OFF_MS;
+}
+
 function levelFor(state, now) {
   // A queued pause has yet to be sent, and a paused child has to hear when a guardian resumes them.
   const listening = state.pendingPause || (state.sharing === 'paused' && state.isChildDevice);
@@ -73,6 +82,7 @@ function levelFor(state, now) {
   if (isBlocked(state)) return 'blocked';
   if (listening) return 'listen';
   if (state.permission !== 'approximate') {
+    if (isCutOff(state, now)) return 'travel';
     if (isLive(state, now)) return 'live';
     if (state.burst) return 'burst';
   }
@@ -82,7 +92,7 @@ function levelFor(state, now) {
 function wakeIntervalFor(state, now, isReconnecting) {
   const isRetrying = isReconnecting || (state.failures > 0 && state.failures <= PROMPT_RETRIES);
   const intervalMs = Math.min(
-    isRetrying || state.lookAt > now ? RETRY_WAKE_MS : Infinity,
+    isRetrying || isCutOff(state, now) || state.lookAt > now ? RETRY_WAKE_MS : Infinity,
     state.settleAt !== null && state.lastFix ? travelIntervalFor(state, now) : Infinity,
   );
   return intervalMs === Infinity ? null : intervalMs;
