@@ -28,6 +28,8 @@ export class Phone {
   repliesToLose = 0;
   /** When false, no fix of any kind comes. */
   hasSignal = true;
+  /** The share of network fixes that find no Wi-Fi, and so are too rough for a place. */
+  cellOnlyShare = 0.15;
   clockOffsetMs = 0;
   /** How far its receiver's dates are from its clock. */
   fixDateOffsetMs = 0;

@@ -8,7 +8,6 @@ export const NETWORK_FIX_MS = 2 * SECOND;
 const ACCURACY_M = { gps: [5, 15], wifi: [20, 65], cell: [500, 1500], approximate: [2000, 5000] };
 const UNKNOWN_SPEED = { ios: -1, android: 0 };
 const SPEED_ERROR_MPS = 0.5;
-const CELL_ONLY_SHARE = 0.15;
 // A reported accuracy is the radius that holds 68% of fixes: 1.51 standard deviations in a plane.
 const ACCURACY_IN_DEVIATIONS = 1.51;
 
@@ -16,7 +15,7 @@ const ACCURACY_IN_DEVIATIONS = 1.51;
 export function sense(phone, source) {
   const { random } = phone;
   let kind = source;
-  if (source === 'network') kind = random() < CELL_ONLY_SHARE ? 'cell' : 'wifi';
+  if (source === 'network') kind = random() < phone.cellOnlyShare ? 'cell' : 'wifi';
   if (phone.permission === 'approximate') kind = 'approximate';
   const accuracyM = Math.round(between(random, ...ACCURACY_M[kind]));
   const errorM = (accuracyM / ACCURACY_IN_DEVIATIONS) * Math.sqrt(-2 * Math.log(1 - random()));

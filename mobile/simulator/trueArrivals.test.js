@@ -51,6 +51,19 @@ phoneTest(
   },
 );
 
+phoneTest(
+  'a walk in after a false alarm is told, even when every cheap fix is too rough to show it',
+  { platform: 'ios', places: [SCHOOL], start: destination(SCHOOL, 260, 0), ...SLOW_JOBS },
+  async ({ world, phone, map }) => {
+    phone.close();
+    phone.feedFix({ ...destination(SCHOOL, 140, 0), accuracyM: 60 });
+    await world.run(10 * MINUTE);
+    phone.cellOnlyShare = 1;
+    await world.run(phone.journeys.goTo(destination(SCHOOL, 60, 0), 1.4) + 2 * MINUTE);
+    assert.deepEqual(typesOf(map), ['place:arrive']);
+  },
+);
+
 const FALSE_READINGS = {
   'one reading 25 km away': [WILD],
   'two readings at 0, 0': [0, 1].map(() => ({ lat: 0, lng: 0, accuracyM: 0 })),
@@ -78,6 +91,23 @@ for (const [name, readings] of Object.entries(FALSE_READINGS)) {
     );
   });
 }
+
+phoneTest('one wrong reading from a few streets away is no departure', SLOW_JOBS, async (scene) => {
+  const { world, phone, map } = scene;
+  const north = (metres, accuracyM) => ({ ...destination(HOME, metres, 0), accuracyM });
+  phone.close();
+  await world.run(10 * MINUTE);
+  map.alerts.length = 0;
+  // The last reading is too rough to say whether the one before it was right.
+  for (const readings of [[north(250, 12)], [north(500, 12)], [north(900, 12), north(600, 1000)]]) {
+    for (const reading of readings) {
+      phone.feedFix(reading);
+      await world.run(SECOND);
+    }
+    await world.run(15 * MINUTE);
+  }
+  assert.deepEqual(typesOf(map), []);
+});
 
 phoneTest(
   'a true jump is believed within seconds, on a second reading',

@@ -29,11 +29,12 @@ export function noteFix(state, reading, now, { polled = false, trusted = false }
   const fix = withTrueDate(reading, now);
   if (fix.recordedAt <= ((state.heldFix ?? state.lastFix)?.recordedAt ?? 0)) return [];
 
+  if (isUsableFix(fix) && isLastLookDue(state, now)) state.doubtedCrossing = null;
   const isSecondReading = Boolean(state.heldFix);
   const fixes = releaseHeldFix(state, fix, now);
   if (!polled && !isWorthKeeping(state, fix, now)) return fixes;
   if (!trusted && isJump(state, fix)) holdBack(state, fix, now, isSecondReading);
-  else if (!trusted && wouldArriveInPassing(state, fix)) startBurst(state, now);
+  else if (!trusted && isDoubtfulCrossing(state, fix)) startBurst(state, now);
   else fixes.push(keep(state, fix, now));
   return fixes;
 }
@@ -41,13 +42,15 @@ export function noteFix(state, reading, now, { polled = false, trusted = false }
 /** A geofence event is only a wake-up. The OS also repeats it at each registration and start. */
 export function noteRegion(state, { placeId, inside }, now) {
   if (placeId === RESTING_SPOT_ID && !inside) state.settleAt ??= now + SETTLE_MS;
+  if (placeId === state.doubtedCrossing?.placeId) state.doubtedCrossing = null;
   const known = state.places.some((place) => place.id === placeId);
-  if (!isCapturing(state) || !known || inside === Boolean(state.visits[placeId]?.inside)) return;
+  if (!isCapturing(state) || !known || agreesWithFixes(state, { placeId, inside })) return;
+  state.doubtedCrossing = { placeId, inside };
   if (!state.hadFalseAlarm) return startBurst(state, now);
   // A phone lying near an edge flaps across it, so after one false alarm a cheap fix goes first.
-  // That fix may be too poor to show an arrival, so another follows.
+  // That fix may be too poor to show the crossing, so another follows.
   state.lookAt = now;
-  if (inside) state.settleAt = now + SECOND_LOOK_MS;
+  state.settleAt = now + SECOND_LOOK_MS;
 }
 
 /** Ends a burst that has run out of time. */
@@ -58,9 +61,20 @@ export function expireBurst(state, now) {
 /** The single fix that was due has been tried for, whether or not it came. */
 export function noteLook(state, askedAt) {
   if (state.lookAt <= askedAt) state.lookAt = null;
-  if (state.settleAt === null || state.settleAt > askedAt) return;
-  state.settleAt = null;
-  state.speedMps = 0;
+  if (!isLastLookDue(state, askedAt)) return;
+  const { doubtedCrossing } = state;
+  Object.assign(state, { settleAt: null, speedMps: 0, doubtedCrossing: null });
+  // The OS will not report it again, so if this look was too rough to judge it, GPS has to.
+  if (doubtedCrossing && !agreesWithFixes(state, doubtedCrossing)) startBurst(state, askedAt);
+}
+
+// A phone takes one more look before it rests.
+function isLastLookDue({ settleAt }, time) {
+  return settleAt !== null && settleAt <= time;
+}
+
+function agreesWithFixes({ visits }, { placeId, inside }) {
+  return inside === Boolean(visits[placeId]?.inside);
 }
 
 function keep(state, fix, now) {
@@ -85,6 +99,17 @@ function releaseHeldFix(state, fix, now) {
   const isConfirmed = heldFix && confirmsJump(state, fix);
   state.heldFix = null;
   return isConfirmed ? [keep(state, heldFix, now)] : [];
+}
+
+function isDoubtfulCrossing(state, fix) {
+  return wouldLeaveFromRest(state, fix) || wouldArriveInPassing(state, fix);
+}
+
+// The server takes one good fix as a departure, but the phone has had no other sign of moving.
+function wouldLeaveFromRest(state, fix) {
+  if (state.burst || state.settleAt !== null) return false;
+  const after = visitsAfter(state, fix);
+  return insidePlaceIds(state.visits).some((id) => !after[id]?.inside);
 }
 
 // The server takes a fix with no speed as slow, but the phone knows that it was just moving fast.

@@ -26,9 +26,8 @@ export function isJump({ lastFix, speedMps }, fix) {
 
 /** Whether a second fix bears out the one that was held back, rather than the one before that. */
 export function confirmsJump({ lastFix, heldFix }, fix) {
-  return (
-    couldReach(heldFix, fix, TOP_SPEED_MPS) && distanceM(heldFix, fix) < distanceM(lastFix, fix)
-  );
+  const nearerByM = distanceM(lastFix, fix) - distanceM(heldFix, fix);
+  return nearerByM > (fix.accuracyM ?? 0) && couldReach(heldFix, fix, TOP_SPEED_MPS);
 }
 
 /** How far apart two fixes are, beyond what their accuracies allow for. */

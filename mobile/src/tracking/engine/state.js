@@ -41,6 +41,8 @@ export function initialState() {
     visits: {},
     burst: null,
     hadFalseAlarm: false,
+    // The OS's last `{ placeId, inside }` that the fixes did not agree with.
+    doubtedCrossing: null,
     lookAt: null,
     settleAt: null,
     owesFix: false,
