@@ -56,6 +56,15 @@ test('a search works again after a failure, and shows the words it ignored', asy
   await shown(page, 'Ignored: Apt 4, IL');
 });
 
+test('a new family’s map opens on the streets of the region', async (t) => {
+  const { backend, phone } = await stage(t, browser, { prepare: installTown });
+  const { page } = await phone({ as: await createGuardian(backend) });
+  await page
+    .getByTestId('map-scale')
+    .getByText(/^(\d+ m|\d km)$/)
+    .waitFor();
+});
+
 test('with no region the home map says so, and other maps do not repeat it', async (t) => {
   const { maya, open } = await atHome(t);
   const { page } = await open();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fetchRegionMiddle } from '../api/region';
 import AddSomeoneCard from '../components/family/AddSomeoneCard';
 import AlertsButton from '../components/alerts/AlertsButton';
 import Card from '../components/ui/Card';
@@ -20,6 +21,7 @@ import { useFamily } from '../context/FamilyContext';
 import { useSession } from '../context/SessionContext';
 import { useNow } from '../hooks/useNow';
 import { usePresence } from '../hooks/usePresence';
+import { useResource } from '../hooks/useResource';
 import { t } from '../i18n';
 import { column, radius, spacing, TOUCH_TARGET } from '../theme';
 import { memberPin, memberStatus } from '../utils/memberStatus';
@@ -50,6 +52,12 @@ export default function MapScreen({ navigation }) {
     .filter(({ status }) => status.location)
     .map(({ member, status, onPress }) => ({ ...memberPin(member, status), onPress }));
 
+  // With nothing to show yet, the map opens on the server's region and not on a blank world.
+  const isEmpty = loaded && pins.length + places.length === 0;
+  const region = useResource(async () => (isEmpty ? fetchRegionMiddle() : null), {
+    variant: isEmpty,
+  });
+
   const addSomeone = () => navigation.navigate('AddMember');
   const cover = (edge, height) => setInsets((last) => ({ ...last, [edge]: height }));
 
@@ -60,6 +68,7 @@ export default function MapScreen({ navigation }) {
         pins={pins}
         circles={places}
         focus={pins}
+        center={region.data}
         fitKey={fitKey}
         insets={insets}
         coveredCorner={FIT_BUTTON_CORNER}

@@ -96,6 +96,7 @@ export function judgeStatus(status) {
 /** Notes mention other days' cancellations too, so only their opening words count. */
 export function judgeNote(note) {
   const [opening] = note.slice(0, 200).split(/\n|\. /);
+  if (!MENTIONS_OFF.test(opening) && !MENTIONS_NO_EVENT.test(opening)) return null;
   const remark = opening.replace(
     /^(?:this )?(?:game|practice|event|match) (?:is |has been )?/i,
     '',
