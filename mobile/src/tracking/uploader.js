@@ -48,7 +48,7 @@ export function checkInIfDue(link) {
   });
 }
 
-// It always ends with a check-in, whose reply shows what the requests before it have changed.
+// An upload always ends with a check-in, whose reply shows what the earlier requests changed.
 async function uploadQueue(isCurrent) {
   let owesCheckIn = true;
   const senders = {

@@ -21,7 +21,10 @@ export function nextCheckInAt(state, now, link) {
   return Math.max(wait === 0 ? 0 : state.checkedInAt + wait, state.retryAt);
 }
 
-/** `reported` is how many urgent things the check-in set out with. Any since then are still owed. */
+/**
+ * Records a successful check-in. `reported` counts the urgent changes that it carried. Any that
+ * happened while it was on its way still call for another.
+ */
 export function noteCheckIn(state, reported, now) {
   Object.assign(state, { news: state.news - reported, checkedInAt: now, failures: 0, retryAt: 0 });
 }

@@ -58,7 +58,7 @@ export function expireBurst(state, now) {
   if (state.burst && now >= state.burst.until) endFruitlessBurst(state, now);
 }
 
-/** The single fix that was due has been tried for, whether or not it came. */
+/** Records that the phone has asked for the single fix that was due, whether or not one came. */
 export function noteLook(state, askedAt) {
   if (state.lookAt <= askedAt) state.lookAt = null;
   if (!isLastLookDue(state, askedAt)) return;
@@ -200,7 +200,7 @@ function noteCrossings(state, fix, now) {
   else if (state.burst.goodFixes >= BURST_GOOD_FIXES) endFruitlessBurst(state, now);
 }
 
-// It starts during live mode too, which may end before the crossing is settled.
+// A burst starts in live mode too, because that mode may end before the crossing is settled.
 function startBurst(state, now) {
   state.burst ??= { until: now + BURST_MS, goodFixes: 0 };
 }

@@ -154,7 +154,10 @@ export function noteReply(state, reply, { sentAt, sentFixAt }) {
   noteMode(state, reply, sentAt);
 }
 
-/** Windows that have opened since the server last spoke; it has ruled on the earlier ones. */
+/**
+ * The legs' windows that are open now and opened after the server's last word. That word already
+ * covers any that opened earlier.
+ */
 export function openWindows(state, now) {
   return state.windows.filter(
     ({ from, until }) => from > state.heardAt && from <= now && now < until,
