@@ -56,6 +56,15 @@ test('a label stands above its dot, unless that would hide someone', () => {
   expect(slotsOf([HOME, destination(HOME, 70, 0)])[0].y).toBeGreaterThan(0);
 });
 
+test('a tag slides only as far as it must to stay in view', () => {
+  expect(slotsOf([destination(HOME, 250, 90)])[0]).toMatchObject({ x: -14, width: 156 });
+});
+
+test('a tag with no battery level is narrower', () => {
+  const widthOf = (pin) => slotsOf([{ ...HOME, title: 'Omar', ...pin }])[0].width;
+  expect(widthOf({ batteryPct: null })).toBeLessThan(widthOf({ batteryPct: 0 }));
+});
+
 test('a label at the top edge hangs down into view', () => {
   expect(slotsOf([destination(HOME, 390, 0)])[0].y).toBeGreaterThan(0);
 });

@@ -1,13 +1,15 @@
 import { offsetM } from './geometry';
 
 export const TAG = { width: 156, height: 44 };
-export const AVATAR = { width: 44, height: 44 };
+const AVATAR = { width: 44, height: 44 };
 export const DOT_SIZE = 14;
 export const MARKER_SIZE = 28;
 export const NAME = { maxWidth: 140, height: 20, padding: 8, letterWidth: 7.5 };
 
 const GAP = DOT_SIZE - 2;
 const UP = -(TAG.height / 2 + GAP);
+// A tag may slide sideways. At 1 or -1, its rounded end is straight over the dot.
+const SLIDES = [0, -0.25, 0.25, -0.5, 0.5, -0.75, 0.75, -1, 1];
 const NARROWEST_TAG = 120;
 const BELOW_NAME = -UP + NAME.height + 6;
 
@@ -25,7 +27,7 @@ const AVATAR_SLOTS = [1, 2, 3].flatMap((ring) => {
 
 function tagSlotsOf(pin) {
   const width = tagWidthOf(pin);
-  const slides = [0, -0.25, 0.25, -0.5, 0.5].map((share) => share * (width - TAG.height));
+  const slides = SLIDES.map((share) => (share * (width - TAG.height)) / 2);
   return [
     ...[UP, -UP].flatMap((y) => slides.map((x) => ({ x, y }))),
     ...[-1, 1].map((side) => ({ x: side * (width / 2 + GAP), y: 0 })),
