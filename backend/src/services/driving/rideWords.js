@@ -1,15 +1,14 @@
+import { formatInZone } from '../base/timeZones.js';
+
 // How alerts speak of legs. Times are in the carpool's zone.
 
 const CLOCK = { hour: 'numeric', minute: '2-digit' };
 const DAY_AND_CLOCK = { weekday: 'short', month: 'short', day: 'numeric', ...CLOCK };
 const RIDES_NAMED = 3;
 
-const format = (time, timeZone, parts) =>
-  new Date(time).toLocaleString('en-US', { ...parts, timeZone });
+export const clockWords = (time, timeZone) => formatInZone(time, timeZone, CLOCK);
 
-export const clockWords = (time, timeZone) => format(time, timeZone, CLOCK);
-
-export const dayAndClockWords = (time, timeZone) => format(time, timeZone, DAY_AND_CLOCK);
+export const dayAndClockWords = (time, timeZone) => formatInZone(time, timeZone, DAY_AND_CLOCK);
 
 export const rideName = ({ direction }) => (direction === 'to' ? 'ride there' : 'ride home');
 
