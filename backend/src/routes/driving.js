@@ -41,7 +41,7 @@ export default async function drivingRoutes(api, { ctx }) {
       access: 'member',
       body: claimInput,
       about:
-        '`leg`. Send the times that the driver saw. 409 `LEG_TAKEN`, `LEG_MOVED`, `LEG_OVER` or `LEG_CANCELLED`',
+        '`leg`. Send the times that the driver saw. 409 `LEG_TAKEN`, `LEG_MOVED`, `LEG_OVER`, `LEG_CANCELLED` or `TOO_MANY_DRIVES`',
     },
     async ({ caller, params, body }) => ({ leg: await claimLeg(ctx, caller, params.id, body) }),
   );

@@ -1,9 +1,10 @@
-import { setImmediate as nextRound, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextRound } from 'node:timers/promises';
 import { isLostRace } from '../../models/dialect.js';
 
 // A service is a function whose first argument, `ctx`, holds the app's parts (see app.js).
 
 const MAX_ATTEMPTS = 4;
+const ROUNDS_IN_A_PAUSE = 16;
 
 /**
  * Runs `work(tx)` in one transaction, where `tx` is `ctx` with its `db` replaced. Call it `ctx`
@@ -40,10 +41,12 @@ export async function afterCommit(ctx, effect) {
 }
 
 /**
- * Pauses long work for a check-in. A timer alone can fire before any request is read, so the pause
- * also lasts one round of the event loop to read a check-in, and another to store it.
+ * Pauses long work for check-ins. Each takes a few rounds of the event loop, and Node accepts only
+ * one new connection in a round, so one that is behind a burst of others needs more.
  */
-export const letCheckInsThrough = () => sleep(1).then(nextRound).then(nextRound);
+export async function letCheckInsThrough() {
+  for (let round = 0; round < ROUNDS_IN_A_PAUSE; round++) await nextRound();
+}
 
 export const UNFINISHED = Symbol('unfinished');
 
