@@ -18,6 +18,7 @@ const LAYERS = {
     ['hooks', 'context'],
     ['tracking'],
     ['api'],
+    ['utils', 'theme', 'i18n'],
   ],
 };
 
