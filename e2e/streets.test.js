@@ -20,8 +20,10 @@ test('a tile that is cancelled or fails raises no error in the page', async (t) 
   const { maya, open } = await atHome(t, { prepare: installTown });
   const { page, context, pageErrors } = await open('settings');
   const TILES = /\/streets\/\d/;
-  await context.route(TILES, () => {});
-  await Promise.all([page.waitForRequest(TILES), page.getByRole('tab', { name: 'Map' }).click()]);
+  const held = [];
+  await context.route(TILES, (route) => held.push(route));
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await eventually(() => assert.ok(held.length > 0));
 
   // The map follows Maya, and so gives up on the tiles that it was waiting for.
   await context.route(TILES, (route) => route.fulfill({ status: 500 }));
