@@ -64,12 +64,13 @@ export async function listEntries(db, carpoolId, { limit, after, past, endingAft
   const eventRows = db.selectFrom('events').select(['id', 'start']);
   const events = page(eventRows, 'events', 'start', (eb, condition) => {
     const legs = eb.selectFrom('legs').where(condition);
-    if (!isPostgres(db) || filter?.show === 'mine')
-      return hasRow(eb, legs.whereRef('eventId', '=', 'events.id'));
-    // Unless it has to look up riders, PostgreSQL tests all of a carpool's legs sooner than it finds
-    // those of a few hundred events. The `is true` keeps it from joining them instead.
+    const isFound = hasRow(eb, legs.whereRef('eventId', '=', 'events.id'));
+    if (!isPostgres(db) || filter?.show === 'mine') return isFound;
+    // PostgreSQL tests all of a carpool's legs sooner than it looks up those of many events that are
+    // past or covered. The `is true` keeps it from joining the two tables instead.
     const eventIds = legs.select('eventId').where('carpoolId', '=', carpoolId);
-    return eb.parens(eb.parens('events.id', 'in', eventIds), 'is', true);
+    const isListed = eb.parens(eb.parens('events.id', 'in', eventIds), 'is', true);
+    return filter ? isListed : eb.or([eb('start', '>', endingAfter).and(isFound), isListed]);
   });
   const loneLegs = page(
     db.selectFrom('legs').selectAll().where('eventId', 'is', null),

@@ -17,8 +17,9 @@ export function createClient(databaseUrl, log) {
 }
 
 export function createPool(databaseUrl, log, size = 10) {
-  const pool = new pg.Pool({ ...connecting(databaseUrl), max: size });
-  pool.on('connect', (client) => loggingLoss(client, log));
+  // Until it has counted a new season, PostgreSQL may spend 300 ms compiling a query that takes 3.
+  const onConnect = (client) => loggingLoss(client, log).query('set jit = off');
+  const pool = new pg.Pool({ ...connecting(databaseUrl), max: size, onConnect });
   // The pool repeats the error of an idle connection.
   pool.on('error', (error) => log.debug({ err: error }, 'Replaced an idle database connection'));
   return pool;
