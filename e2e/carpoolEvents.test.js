@@ -74,10 +74,10 @@ test('several legs take a tick each and one confirmation, which warns of a clash
   await showView(page, 'Needs driver');
   for (const { id } of [there, home, next.there])
     await page.getByTestId(`leg-${id}`).getByRole('checkbox').click();
-  await button(page, 'Claim 3 selected legs').click();
+  await button(page, 'Claim 3 selected rides').click();
   await page.getByText('This clashes with your drive for Chess, 9:50 AM – 10:20 AM.').waitFor();
   assert.equal(await page.getByText(/will see where you are \d/).count(), 3);
-  await button(page, 'Claim 3 legs').click();
+  await button(page, 'Claim 3 rides').click();
 
   await page.getByTestId(`leg-${there.id}`).waitFor({ state: 'detached' });
   await page.getByTestId(`leg-${next.there.id}`).getByText('You drive').waitFor();
@@ -119,7 +119,7 @@ test('offline, the filters work and a pending claim can be withdrawn', async (t)
   await showView(page, 'Needs driver');
   await page.getByTestId(`leg-${taken.id}`).waitFor({ state: 'detached' });
   await button(page, /^Claim:/).click();
-  await button(page, 'Claim leg').click();
+  await button(page, 'Claim ride').click();
   await button(page, /^Withdraw:/).click();
   await button(page, /^Claim:/).waitFor();
 

@@ -33,7 +33,7 @@ test('a carpool is created, joined, edited and given a rider through the screens
   const [carpool] = (await dana.get('/carpools')).carpools;
   await addEvent(dana, carpool, Date.parse('2035-07-02T20:30Z'));
   await button(page, /^Ride there ·/).click();
-  await button(page, 'Edit leg').click();
+  await button(page, 'Edit ride').click();
   await page.getByLabel('Ends').fill('14:00');
   await button(page, 'Save').click();
   await page.getByText(/has to end after it starts/).waitFor();
@@ -68,7 +68,7 @@ test('acceptance check 8: of two families who claim at once, one wins', async (t
     await button(page, /^Claim:/).click();
     await page.getByText(/will see where you are \d+:\d\d .M – \d+:\d\d .M/).waitFor();
   }
-  await Promise.all(pages.map((page) => button(page, 'Claim leg').click()));
+  await Promise.all(pages.map((page) => button(page, 'Claim ride').click()));
 
   await pages[0].getByText(/^(You drive|Omar drives)$/).waitFor();
   const { driverMemberId, driverName } = await legSeenBy(dana, leg);
@@ -79,7 +79,7 @@ test('acceptance check 8: of two families who claim at once, one wins', async (t
   await loser.getByText(`${driverName} drives`).waitFor();
 
   await button(winner, /^Release:/).click();
-  await button(winner, 'Release leg').click();
+  await button(winner, 'Release ride').click();
   await needsDriver(loser).waitFor();
 });
 
@@ -126,7 +126,7 @@ test('an offline claim shows as pending, and says so when it loses', async (t) =
   await needsDriver(page).waitFor();
   await context.setOffline(true);
   await button(page, /^Claim:/).click();
-  await button(page, 'Claim leg').click();
+  await button(page, 'Claim ride').click();
   await page.getByText('Pending').waitFor();
   assert.equal(await page.getByText('You drive').count(), 0);
 

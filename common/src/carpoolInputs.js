@@ -35,7 +35,7 @@ export const carpoolPageInput = z
       .regex(/^\d{1,14}_[\da-f-]{36}$/, CURSOR_MESSAGE)
       .transform((text) => ({ at: parseInt(text, 10), id: text.split('_')[1] })),
     past: z.stringbool('Use true or false.'),
-    show: z.enum(['mine', 'needsDriver'], 'Choose your own legs, or those that need a driver.'),
+    show: z.enum(['mine', 'needsDriver'], 'Choose your own rides, or those that need a driver.'),
     ids: z
       .string(PAGE_MESSAGE)
       .transform((text) => text.split(',').filter(Boolean))
@@ -50,11 +50,11 @@ export const legInput = z
     windowEnd: scheduleTimeField,
   })
   .refine((leg) => leg.windowEnd > leg.windowStart, {
-    error: 'A leg has to end after it starts.',
+    error: 'A ride has to end after it starts.',
     path: ['windowEnd'],
   })
   .refine((leg) => leg.windowEnd - leg.windowStart <= MAX_WINDOW_MS, {
-    error: 'A leg can last 3 hours at most.',
+    error: 'A ride can last 3 hours at most.',
     path: ['windowEnd'],
   });
 

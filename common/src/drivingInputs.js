@@ -11,7 +11,7 @@ export const claimInput = z
   })
   .partial();
 
-const CLAIMS_MESSAGE = `Claim 1 to ${MAX_CLAIMS_AT_ONCE} legs at a time.`;
+const CLAIMS_MESSAGE = `Claim 1 to ${MAX_CLAIMS_AT_ONCE} rides at a time.`;
 export const claimsInput = z.object({
   legs: z
     .array(claimInput.extend({ id: idField }), CLAIMS_MESSAGE)

@@ -22,9 +22,9 @@ const POLICY = {
   ],
   'What a carpool shares': [
     'Other families in a carpool see its events and destination, the family name, how many drives the family has taken, and the first names of drivers and riders. A child’s first name is shown only after a guardian agrees to that separately. They never see a rider’s position.',
-    'A family may give each carpool one stop: a point, a label, and an optional note and phone number. Outside that family, only the driver of a leg that one of its riders is on sees the stop, from the claim until the leg ends or is released. The driver’s phone keeps a copy for that long, to work with no signal. The guardians of the other riders see the driver stop there.',
+    'A family may give each carpool one stop: a point, a label, and an optional note and phone number. Outside that family, only the driver of a ride that one of its riders is on sees the stop, from the claim until the ride ends or is released. The driver’s phone keeps a copy for that long, to work with no signal. The guardians of the other riders see the driver stop there.',
     'The driver marks each rider as aboard, dropped off or absent. Only that driver, the rider and the rider’s guardians see the mark and its time.',
-    'The guardians of a leg’s riders see its driver’s position from 15 minutes before the leg’s window until it ends. In that time they and their riders are also told how far away the driver is.',
+    'The guardians of a ride’s riders see its driver’s position from 15 minutes before the ride’s window until it ends. In that time they and their riders are also told how far away the driver is.',
     'If the organizer follows a calendar link, this server keeps the link and reads it every hour. The app shows only the name of its site.',
   ],
   'Consent for a child': [

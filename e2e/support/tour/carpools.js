@@ -32,11 +32,11 @@ export default async function carpoolsStops({ backend, dana, carpool }) {
     carpool: stop(dana, path, 'To your stop:'),
     'carpool-open-legs': stop(dana, `${path}?show=needsDriver`, 'Ride there ·'),
     'carpool-changed': stop(changed.driver, changed.path, 'Can you still drive?'),
-    'leg-claim': stop(dana, `${path}?show=needsDriver`, 'Drive these 2 legs?', async (page) => {
+    'leg-claim': stop(dana, `${path}?show=needsDriver`, 'Drive these 2 rides?', async (page) => {
       for (const index of [0, 1]) await page.getByRole('checkbox').nth(index).click();
-      await tap('Claim 2 selected legs')(page);
+      await tap('Claim 2 selected rides')(page);
     }),
-    'leg-sheet': stop(dana, path, 'Your riders on this leg', tap(/^Ride (there|home) ·/)),
+    'leg-sheet': stop(dana, path, 'Your riders on this ride', tap(/^Ride (there|home) ·/)),
     'event-sheet': stop(dana, path, 'Your riders for this event', tap(/Swim practice/)),
     'event-cancel': stop(changed.organizer, changed.path, 'Cancel this event?', async (page) => {
       await tap(/Away game/)(page);

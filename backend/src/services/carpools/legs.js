@@ -19,7 +19,7 @@ import { seatStandingRiders } from './standingSeats.js';
 
 export async function assertRoomForLegs(ctx, carpool, count) {
   if ((await countLegs(ctx.db, carpool.id)) + count > MAX_LEGS_PER_CARPOOL)
-    throw conflict('TOO_MANY_LEGS', `A carpool can have at most ${MAX_LEGS_PER_CARPOOL} legs.`);
+    throw conflict('TOO_MANY_LEGS', `A carpool can have at most ${MAX_LEGS_PER_CARPOOL} rides.`);
 }
 
 /** A time that is typed in the past is a slip, and would vanish from the list once saved. */
@@ -74,8 +74,8 @@ export async function changeLeg(ctx, caller, legId, change) {
 }
 
 export function assertNotOver(ctx, leg) {
-  if (leg.state === 'cancelled') throw conflict('LEG_CANCELLED', 'This leg was cancelled.');
-  if (isOver(leg, ctx.clock.now())) throw conflict('LEG_OVER', 'This leg is over.');
+  if (leg.state === 'cancelled') throw conflict('LEG_CANCELLED', 'This ride was cancelled.');
+  if (isOver(leg, ctx.clock.now())) throw conflict('LEG_OVER', 'This ride is over.');
 }
 
 export function editLeg(ctx, caller, legId, window) {

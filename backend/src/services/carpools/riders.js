@@ -25,7 +25,7 @@ import { assertNotOver, changeLeg } from './legs.js';
 // legs. A `scope` says which, as models/seats.js describes.
 
 const tooManyRiders = () =>
-  conflict('TOO_MANY_RIDERS', `A leg can have at most ${MAX_RIDERS_PER_LEG} riders.`);
+  conflict('TOO_MANY_RIDERS', `A ride can have at most ${MAX_RIDERS_PER_LEG} riders.`);
 
 /**
  * Gives the `step(ctx, carpool, scope)` that adds a rider. It is `UNFINISHED` until it has reached

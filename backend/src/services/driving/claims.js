@@ -19,7 +19,7 @@ const MAX_COMING_DRIVES = MAX_LEGS_PER_CARPOOL;
 
 export function assertDriver(caller, leg) {
   if (leg.driverMemberId !== caller.memberId)
-    throw forbidden("Only this leg's driver can do this.");
+    throw forbidden("Only this ride's driver can do this.");
 }
 
 /** Refuses a claim that cannot stand. `shown` is what the driver saw of the leg. */
@@ -29,7 +29,7 @@ function assertClaimable(ctx, caller, leg, shown) {
   if (leg.driverMemberId === caller.memberId) return;
   if (leg.driverMemberId) throw conflict('LEG_TAKEN', 'Someone else took this leg');
   if (Object.entries(shown).some(([column, value]) => leg[column] !== value))
-    throw conflict('LEG_MOVED', "This leg's time has changed. Look at it again.");
+    throw conflict('LEG_MOVED', "This ride's time has changed. Look at it again.");
 }
 
 export function claimLeg(ctx, caller, legId, shown) {
@@ -85,7 +85,7 @@ export function releaseLeg(ctx, caller, legId) {
     assertDriver(caller, leg);
     assertNotOver(ctx, leg);
     if (ctx.clock.now() >= leg.windowStart)
-      throw conflict('LEG_STARTED', 'This leg has started, so it cannot be released.');
+      throw conflict('LEG_STARTED', 'This ride has started, so it cannot be released.');
     return releaseLegs(ctx, carpool, [leg], caller.memberId);
   });
 }

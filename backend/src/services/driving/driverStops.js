@@ -44,7 +44,7 @@ export async function describeStops(ctx, caller, legId) {
 async function drivenLeg(ctx, caller, legId) {
   const joined = await joinedLeg(ctx, caller, legId);
   if (!maySeeStops(caller, joined.leg, ctx.clock.now()))
-    throw forbidden("Only this leg's driver can see its stops, and only until it ends.");
+    throw forbidden("Only this ride's driver can see its stops, and only until it ends.");
   return joined;
 }
 

@@ -26,7 +26,7 @@ const MARK_TITLES = {
 function timeOfTap(ctx, leg, at = Infinity) {
   const now = ctx.clock.now();
   if (legStateAt(leg, now) === 'claimed')
-    throw conflict('LEG_NOT_STARTED', 'This leg has not started yet.');
+    throw conflict('LEG_NOT_STARTED', 'This ride has not started yet.');
   return Math.min(Math.max(at, seenFrom(leg)), now);
 }
 
@@ -38,7 +38,7 @@ export function markRider(ctx, caller, legId, riderMemberId, { state, at }) {
     if (!rider) throw notFound();
     const markedAt = timeOfTap(ctx, leg, at);
     const isAfterDone = leg.doneAt !== null && (at ?? Infinity) > leg.doneAt;
-    if (markedAt >= leg.windowEnd || isAfterDone) throw conflict('LEG_OVER', 'This leg is over.');
+    if (markedAt >= leg.windowEnd || isAfterDone) throw conflict('LEG_OVER', 'This ride is over.');
     // A mark that is sent again, or that a later one has overtaken, changes nothing.
     if (state === rider.mark || markedAt < rider.markedAt) return;
 

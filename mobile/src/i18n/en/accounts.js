@@ -116,7 +116,7 @@ export default {
     title: 'Delete account',
     warningTitle: 'This cannot be undone',
     warning:
-      'Your account, your location history and your alerts are erased, and any legs you claimed are released.',
+      'Your account, your location history and your alerts are erased, and any rides you claimed are released.',
     password: 'Your password',
     action: 'Delete my account',
     familyTitle: 'Delete the family too?',

@@ -60,7 +60,7 @@ export default {
       title: 'Join %{carpool}',
       subtitle: '%{family} invites your family to this carpool.',
       sharing:
-        'The other families will see your family’s name and the first names of your drivers and riders. They see a driver’s position only during a leg that the driver claimed.',
+        'The other families will see your family’s name and the first names of your drivers and riders. They see a driver’s position only during a ride that the driver claimed.',
     },
     signUp: 'Create an account to join',
     signIn: 'I already have an account',

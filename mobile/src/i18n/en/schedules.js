@@ -2,7 +2,7 @@ export default {
   schedule: {
     title: 'Import schedule',
     intro:
-      'Each event gets a ride there and a ride home. Import a schedule again when it changes. You check the list before anything happens.',
+      'Each event gets two legs: a ride there and a ride home. Import a schedule again when it changes. You check the list before anything happens.',
     fileHeading: 'From a file',
     fileHint:
       'A calendar file (.ics), or a CSV with the columns date, start, end, location and title.',
