@@ -110,6 +110,21 @@ phoneTest('one wrong reading from a few streets away is no departure', SLOW_JOBS
 });
 
 phoneTest(
+  'a watched phone keeps its pace as it walks out of a place, even with no geofences',
+  { start: destination(HOME, 130, 0), permission: 'whileUsing', ...SLOW_JOBS },
+  async ({ world, phone, map }) => {
+    map.watch();
+    await world.run(8 * MINUTE);
+    map.positions.length = 0;
+    await world.run(phone.journeys.goTo(destination(HOME, 350, 0), 1.4));
+    const times = [...map.positions.map(({ heardAt }) => heardAt), Date.now()];
+    const gaps = times.slice(1).map((time, index) => time - times[index]);
+    assert.ok(Math.max(...gaps) <= 16 * SECOND, `The gaps were ${gaps} ms.`);
+    assert.deepEqual(typesOf(map).slice(-1), ['place:leave']);
+  },
+);
+
+phoneTest(
   'a true jump is believed within seconds, on a second reading',
   SLOW_JOBS,
   async (scene) => {

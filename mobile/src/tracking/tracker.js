@@ -120,14 +120,16 @@ export function recordFixes(readings, { polled } = {}) {
   };
 }
 
-/** iOS streams a fix each second in high accuracy. Most can be dropped without touching the disk. */
+/** iOS streams a fix each second in high accuracy. One that changes nothing need not touch the disk. */
 export function canIgnore(readings) {
-  if (!FIX_INTERVAL_MS[outlook?.plan.level] || state.heldFix) return false;
+  if (!FIX_INTERVAL_MS[outlook?.plan.level]) return false;
   const now = Date.now();
   const dueAt = Math.min(outlook.plan.changesAt, outlook.checkInAt);
   if (now < state.seenAt || now >= dueAt) return false;
-  const trial = JSON.parse(JSON.stringify(state));
-  return readings.every((reading) => noteFix(trial, reading, now).length === 0 && !trial.heldFix);
+  const before = JSON.stringify(state);
+  const trial = JSON.parse(before);
+  for (const reading of readings) noteFix(trial, reading, now);
+  return JSON.stringify(trial) === before;
 }
 
 export async function readBattery() {

@@ -19,6 +19,7 @@ const JITTER_MS = SECOND / 2;
 const BRAKING_MS = 20 * SECOND;
 const NOISE_MARGIN_M = 40;
 const TRAVEL_M = 150;
+const SLOW_WALK_MPS = 0.75;
 
 /**
  * Takes `{ lat, lng, accuracyM, speedMps?, recordedAt }` and returns the fixes to upload. `polled`
@@ -64,7 +65,7 @@ export function noteLook(state, askedAt) {
   if (!isLastLookDue(state, askedAt)) return;
   const { doubtedCrossing } = state;
   Object.assign(state, { settleAt: null, speedMps: 0, doubtedCrossing: null });
-  // The OS will not report it again, so if this look was too rough to judge it, GPS has to.
+  // The OS will not report a crossing again, so GPS settles one that is still in doubt.
   if (doubtedCrossing && !agreesWithFixes(state, doubtedCrossing)) startBurst(state, askedAt);
 }
 
@@ -107,7 +108,7 @@ function isDoubtfulCrossing(state, fix) {
 
 // The server takes one good fix as a departure, but the phone has had no other sign of moving.
 function wouldLeaveFromRest(state, fix) {
-  if (state.burst || state.settleAt !== null) return false;
+  if (state.burst || state.settleAt !== null || fix.speedMps >= SLOW_WALK_MPS) return false;
   const after = visitsAfter(state, fix);
   return insidePlaceIds(state.visits).some((id) => !after[id]?.inside);
 }
