@@ -4,13 +4,14 @@ const ANCHOR = '    reactNativeFactory = factory\n';
 
 // The wait lets a scene that is about to connect start React Native itself, with the link that
 // opened the app. A development build is left alone, since its launcher picks the JavaScript.
+// `RCTDevMenuConfiguration.default()` would crash, because a release build returns nil from it.
 const START_WITHOUT_SCENE = `#if !DEBUG
     DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
       if application.connectedScenes.isEmpty {
         factory.rootViewFactory.initializeReactHost(
           launchOptions: nil,
           bundleConfiguration: factory.bundleConfiguration,
-          devMenuConfiguration: RCTDevMenuConfiguration.default())
+          devMenuConfiguration: RCTDevMenuConfiguration())
       }
     }
 #endif

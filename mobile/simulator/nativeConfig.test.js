@@ -114,6 +114,8 @@ test('iOS has the scene life cycle, and starts JavaScript even when no scene con
     delegate,
     /connectedScenes\.isEmpty \{\s*factory\.rootViewFactory\.initializeReactHost/,
   );
+  // A release build's default is nil, and Swift stops the app rather than pass that.
+  assert.match(delegate, /devMenuConfiguration: RCTDevMenuConfiguration\(\)/);
   assert.equal(delegate.match(/^#if/gm).length, delegate.match(/^#endif/gm).length);
 
   // Nothing here compiles Swift, so this notices if React Native changes the call.
