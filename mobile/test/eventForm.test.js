@@ -6,13 +6,30 @@ import { api } from '../src/api/client';
 import { formatInZone } from '../src/utils/carpoolTimes';
 import { openApp, tour } from './support/app';
 
-async function pick(label, date) {
-  if (Platform.OS === 'android') fireEvent.press(screen.getByText(label));
-  const picker = screen
-    .UNSAFE_getAllByType(DateTimePicker)
-    .find(({ props }) => props.accessibilityLabel === label);
-  await act(async () => picker.props.onValueChange({}, date));
+function pickerProps(label) {
+  const pickers = screen.UNSAFE_getAllByType(DateTimePicker);
+  return pickers.find(({ props }) => props.accessibilityLabel === label).props;
 }
+
+function openPicker(label) {
+  if (Platform.OS === 'android') fireEvent.press(screen.getByText(label));
+  return pickerProps(label);
+}
+
+async function pick(label, date) {
+  const { onValueChange } = openPicker(label);
+  await act(async () => onValueChange({}, date));
+}
+
+test('an open picker keeps its handlers when the form is drawn again, or it would reset', async () => {
+  await openApp(tour['event-new']);
+  const tuesday = await screen.findByLabelText('Tuesday');
+  const { onValueChange, onDismiss } = openPicker('Starts');
+  fireEvent.press(tuesday);
+  await screen.findByText('First date');
+  expect(pickerProps('Starts').onValueChange).toBe(onValueChange);
+  expect(pickerProps('Starts').onDismiss).toBe(onDismiss);
+});
 
 test('the phone’s pickers set up a weekly practice on the carpool’s clock', async () => {
   const { as, path } = tour['event-new'];

@@ -4,6 +4,7 @@ import { parse } from 'date-fns/parse';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import { useLatest } from '../../hooks/useLatest';
 import FieldError from './FieldError';
 import Row from './Row';
 
@@ -17,17 +18,20 @@ export default function DateTimeField({ label, mode, value, error, onChangeText 
   const { isDark } = useAppearance();
   const [picking, setPicking] = useState(false);
   const date = parse(value, PATTERNS[mode].value, new Date());
+  // Android's open dialog jumps back to `value` whenever it is given a new handler.
+  const stopPicking = useLatest(() => setPicking(false));
+  const pick = useLatest((_, picked) => {
+    stopPicking();
+    onChangeText(format(picked, PATTERNS[mode].value));
+  });
   const picker = (
     <DateTimePicker
       mode={mode}
       value={date}
       accessibilityLabel={label}
       themeVariant={isDark ? 'dark' : 'light'}
-      onDismiss={() => setPicking(false)}
-      onValueChange={(_, picked) => {
-        setPicking(false);
-        onChangeText(format(picked, PATTERNS[mode].value));
-      }}
+      onDismiss={stopPicking}
+      onValueChange={pick}
     />
   );
   // iOS draws its picker in place, and Android opens a dialog.
