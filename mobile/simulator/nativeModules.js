@@ -97,7 +97,7 @@ function taskManagerModule({ location, alarm }, process) {
 
 function notificationsModule(phone, process) {
   return {
-    AndroidImportance: { HIGH: 6 },
+    AndroidImportance: { NONE: 2, HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     ...nativeFunctions(process, notificationFunctions(phone)),
   };

@@ -20,14 +20,15 @@ export function notificationFunctions(phone) {
   return {
     getPermissionsAsync: permission,
     requestPermissionsAsync() {
-      const canPrompt = !isAndroid || phone.hasNotificationChannel;
+      const canPrompt = !isAndroid || phone.notificationChannel;
       if (canPrompt && phone.notificationPermission === 'undetermined') {
         phone.notificationPermission = 'granted';
       }
       return permission();
     },
-    setNotificationChannelAsync() {
-      phone.hasNotificationChannel = true;
+    getNotificationChannelAsync: () => phone.notificationChannel,
+    setNotificationChannelAsync(id, channel) {
+      phone.notificationChannel ??= channel;
     },
     scheduleNotificationAsync({ identifier: id, content, trigger }) {
       const show = () => {

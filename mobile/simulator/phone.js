@@ -42,7 +42,7 @@ export class Phone {
   /** Called with `(key, text)` after each write to storage. */
   onWrite = null;
   scheduledNotifications = new Map();
-  hasNotificationChannel = false;
+  notificationChannel = null;
   notifications = [];
   toasts = [];
   logs = [];
@@ -180,11 +180,11 @@ export class Phone {
     this.process?.emit('network', this.networkInfo);
   }
 
-  /** iOS tells a running app of each change. Android tells it only when the battery turns low. */
+  /** iOS tells a running app of each change. Android tells only an open one, of turning low. */
   setBattery(pct) {
     const turnedLow = pct <= ANDROID_LOW_BATTERY_PCT && this.batteryPct > ANDROID_LOW_BATTERY_PCT;
     this.batteryPct = pct;
-    if (this.platform === 'ios' || turnedLow)
+    if (this.platform === 'ios' || (turnedLow && this.foreground))
       this.process?.emit('battery', { batteryLevel: pct / 100 });
   }
 

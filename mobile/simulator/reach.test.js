@@ -100,8 +100,11 @@ phoneTest(
   },
 );
 
-const CHILD_PHONE_TROUBLES = [
-  ['phone:lowBattery', (phone) => phone.setBattery(15), 10 * SECOND],
+// A closed Android app is told nothing of its battery, and reads it at its next alarm.
+const LOW_BATTERY_TOLD_MS = { ios: 10 * SECOND, android: 18 * MINUTE };
+
+const childPhoneTroubles = (platform) => [
+  ['phone:lowBattery', (phone) => phone.setBattery(15), LOW_BATTERY_TOLD_MS[platform]],
   ['phone:locationOff', (phone) => phone.setServices(false), 20 * MINUTE],
   ['phone:silent', (phone) => phone.setNetwork('silent'), 70 * MINUTE],
 ];
@@ -116,7 +119,7 @@ phoneTest(
       start: WORK,
     });
     await world.run(6 * HOUR);
-    for (const [type, strike, withinMs] of CHILD_PHONE_TROUBLES) {
+    for (const [type, strike, withinMs] of childPhoneTroubles(platform)) {
       strike(phone);
       await world.run(withinMs);
       assert.deepEqual(

@@ -8,6 +8,7 @@ const CHANNEL_ID = 'alerts';
 
 export async function readNotificationPermission() {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (await isChannelBlocked()) return 'denied';
   // A fresh install on Android 13 or later reads as denied, although it has never been asked.
   return status === 'denied' && canAskAgain ? 'undetermined' : status;
 }
@@ -57,6 +58,13 @@ export function onNotificationTap(listener) {
 
 export function dismissShown() {
   return Notifications.dismissAllNotificationsAsync();
+}
+
+// Android lets its owner turn off one kind of notification, and the permission still reads granted.
+async function isChannelBlocked() {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
 }
 
 async function ensureChannel() {
