@@ -4,7 +4,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
+import { APP_SCHEME } from '../src/utils/links';
 import { openApp, setLocationAccess, tour } from './support/app';
 
 const REACHABLE = 'Alerts reach this phone while the app is closed';
@@ -21,10 +22,17 @@ const tap = async (text) => void fireEvent.press(await screen.findByText(text));
 const setNotificationAccess = (answer) =>
   Notifications.getPermissionsAsync.mockResolvedValue(answer);
 
+// These reach only what listens as the bundle loads, which is all that runs with no screen.
+const [sendUrl, sendAppState] = [Linking, AppState].map(({ addEventListener }) => {
+  const listeners = addEventListener.mock.calls.map(([, listener]) => listener);
+  return (event) => Promise.all(listeners.map((listener) => listener(event)));
+});
+
 beforeEach(async () => {
   await AsyncStorage.multiRemove(['pref:standby', 'pref:notifications']);
   Constants.expoConfig.extra.lacksAndroidMapsKey = false;
   setNotificationAccess({ status: 'granted' });
+  Notifications.getNotificationChannelAsync.mockResolvedValue(null);
   Notifications.requestPermissionsAsync.mockImplementation(async () => {
     setNotificationAccess({ status: 'granted' });
   });
@@ -69,6 +77,14 @@ test('with notifications refused, Settings says so and leads to the phone’s se
   await waitFor(() => expect(Linking.openSettings).toHaveBeenCalledTimes(1));
 });
 
+test('with only the alerts’ channel turned off, Android does not claim that they get through', async () => {
+  const importance = Notifications.AndroidImportance.NONE;
+  Notifications.getNotificationChannelAsync.mockResolvedValue({ importance });
+  await openApp(ownSettings);
+  const line = Platform.select({ android: UNREACHABLE, ios: REACHABLE });
+  expect(await screen.findByText(line)).toBeVisible();
+});
+
 test('without location, Settings says why alerts do not reach the closed app', async () => {
   setLocationAccess('denied');
   await openApp(ownSettings);
@@ -96,6 +112,13 @@ test('a notification that launches the app opens what it is about, once', async 
   await openApp(tour.map);
   expect((await screen.findAllByText(/Arrived at School/))[0]).toBeVisible();
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+test('a link is followed when it opens an app that was running with no screen', async () => {
+  await sendUrl({ url: APP_SCHEME + ownSettings.path });
+  await openApp(ownMap);
+  expect(await screen.findByText(REACHABLE)).toBeVisible();
+  await sendAppState('background');
 });
 
 test('a build with no maps key says so on Android, and still has its map on iOS', async () => {

@@ -1,4 +1,3 @@
-import { Linking } from 'react-native';
 import { onConnectivityChange } from '../api/connectivity';
 import {
   loadCredentials,
@@ -12,6 +11,7 @@ import { createListeners } from '../api/listeners';
 import { createLoader } from '../api/loader';
 import { logFailure } from '../api/logFailure';
 import { fetchIdentity } from '../api/session';
+import { readLaunchUrl } from '../utils/launchUrl';
 import { readLink } from '../utils/links';
 import { holdInvite } from './heldInvite';
 
@@ -82,7 +82,7 @@ export function createSessionStore() {
         onCredentialsEnded((status) => publish({ status, revoked: true })),
         onConnectivityChange((isOnline) => isOnline && finishSignOuts()),
       ];
-      Linking.getInitialURL()
+      readLaunchUrl()
         .then((url) => (launchLink = readLink(url ?? '')))
         .catch(logFailure('read the launch link'));
       restore().catch((error) => publish({ status: 'unreachable', error }));

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { readLaunchUrl } from '../utils/launchUrl';
 import { APP_SCHEME, WEB_FOLDER } from '../utils/links';
 import { HOME_ROUTES, screensFor } from './registry';
 
@@ -7,6 +8,7 @@ export function linkingFor(status) {
   const { tabs, stacked } = screensFor(status);
   return {
     prefixes: [APP_SCHEME],
+    getInitialURL: readLaunchUrl,
     config: {
       path: Platform.OS === 'web' ? WEB_FOLDER : undefined,
       initialRouteName: HOME_ROUTES[status],
