@@ -10,6 +10,8 @@ const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/gu;
 // Spaces, lone accents, fillers, and the few symbols that are drawn as a blank.
 const ALL_INVISIBLE = /^[\p{Z}\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\ufffc\u{1d159}]+$/u;
 
+export const isInvisible = (text) => ALL_INVISIBLE.test(text);
+
 /** One line of text, trimmed, counted in characters and not in UTF-16 units. */
 export function textField(min, max, message = `Use ${min} to ${max} characters.`) {
   return oneLine(z.string(message), min, max, message);
@@ -21,6 +23,7 @@ function oneLine(string, min, max, message) {
     .trim()
     .refine((text) => text.length <= max * 2 && within([...text].length, min, max), message)
     .refine((text) => !NOT_ONE_LINE.test(text), 'Use one line of ordinary text.')
+    .refine((text) => !isInvisible(text), 'Use characters that can be seen.')
     .meta({ minLength: min, maxLength: max });
 }
 
@@ -39,9 +42,7 @@ const undirectedName = z
     (name) => name.search(DIRECTION_CONTROLS) === -1,
     'This name has a hidden character that reverses text. Type it again.',
   );
-export const nameField = oneLine(undirectedName, 1, MAX_NAME_LENGTH, NAME_MESSAGE)
-  .refine((name) => !ALL_INVISIBLE.test(name), 'Use a name that can be seen.')
-  .meta({ minLength: 1, maxLength: MAX_NAME_LENGTH });
+export const nameField = oneLine(undirectedName, 1, MAX_NAME_LENGTH, NAME_MESSAGE);
 
 export const idField = z.guid('Use an id in UUID form.').toLowerCase();
 export const flagField = z.boolean('Use true or false.');

@@ -83,6 +83,15 @@ test('a phone number is taken as people type or paste it', async () => {
   assert.equal((await save('ask Dana')).status, 400);
 });
 
+test('a stop needs a label that can be seen', async () => {
+  const { priya, path } = await practiceDay(backend);
+  const { status, body } = await priya.request('PUT', `${path}/stop`, {
+    label: '\u200b',
+    ...km(7),
+  });
+  assert.deepEqual([status, body.field], [400, 'label']);
+});
+
 test("the next day's driver is told of each change to a stop, and not when it is saved again", async () => {
   const { priya, omar, path, there, goTo } = await practiceDay(backend);
   await omar.post(`${there}/claim`);

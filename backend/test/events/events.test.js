@@ -66,6 +66,8 @@ test('an event that cannot be meant is refused beside its field, and nothing is 
   const { dana, path } = await season();
   const faults = [
     [{ start: toIso(NOW - HOUR), end: toIso(NOW) }, 'end', /in the past/],
+    [{ title: '\u3164\u200b' }, 'title', /can be seen/],
+    [{ location: '\u2800' }, 'location', /can be seen/],
     [{ end: at(0) }, 'end', /end after it starts/],
     [{ arriveBy: at(1) }, 'arriveBy', /up to the start/],
     [{ repeat: { weekdays: [1], until: '2027-03-07' } }, 'repeat', /None of those days/],

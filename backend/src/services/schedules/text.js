@@ -1,15 +1,17 @@
 import { createHash } from 'node:crypto';
+import { isInvisible } from '@family/common/inputs';
 import { MAX_EVENT_LOCATION_LENGTH, MAX_EVENT_TITLE_LENGTH } from '@family/common/schedules';
 
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 /** One line with single spaces and nothing invisible. */
 export function tidy(text) {
-  return text
+  const line = text
     .replace(INVISIBLE, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize();
+  return isInvisible(line) ? '' : line;
 }
 
 function shorten(text, max) {
