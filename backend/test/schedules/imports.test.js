@@ -79,6 +79,24 @@ test('confirming again, or many times at once, creates nothing twice', async (t)
   assert.deepEqual(await counts(), [9, 18, 1]);
 });
 
+test('untitled games at two grounds are both kept when only their plain fields come back', async (t) => {
+  const { preview, confirm } = await organize(t);
+  const rows = ['2027-04-03,10:00,11:00,North Park,', '2027-04-03,10:00,11:00,South Park,\u3164'];
+  const read = await preview(Buffer.from(['date,start,end,location,title', ...rows].join('\n')));
+  const events = read.events.map(({ title, location, start, end }) => ({
+    title,
+    location,
+    start,
+    end,
+  }));
+  const legs = await confirm({ source: 'csv', events });
+  assert.deepEqual(
+    legs.map(({ title }) => title),
+    Array(4).fill('Untitled event'),
+  );
+  assert.deepEqual(await confirm({ source: 'csv', events }), []);
+});
+
 test('a later preview skips what the carpool already has', async (t) => {
   const { preview, confirm } = await organize(t);
   const { source, events } = await preview(SEASON);

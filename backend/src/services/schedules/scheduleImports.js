@@ -101,10 +101,22 @@ function withoutDuplicates(rows, storedEvents) {
     .filter(({ start }) => starts.has(start))
     .forEach(remember);
   const byKey = groupBy(storedEvents, 'sourceKey');
-  return rows.filter((row) => {
+  return withMadeUpTitlesMarked(rows).filter((row) => {
     const hasMoved = !row.isAnother && byKey.get(row.key)?.some(({ title }) => title === row.title);
     const isKnown = hasMoved || known.has(duplicateKey(row));
     known.add(duplicateKey(row));
     return !isKnown;
   });
+}
+
+// A caller may leave `madeUpTitle` out. A preview repeats a start and title only if it made that up.
+function withMadeUpTitlesMarked(rows) {
+  const labelled = rows.map((row) => ({
+    row,
+    label: duplicateKey({ start: row.start, title: row.title }),
+  }));
+  const byLabel = groupBy(labelled, 'label');
+  return labelled.map(({ row, label }) =>
+    byLabel.get(label).length > 1 ? { ...row, madeUpTitle: true } : row,
+  );
 }
