@@ -46,6 +46,15 @@ export async function revokeCarpoolInvites(db, carpoolId, familyId) {
     .execute();
 }
 
+export async function passOnUsedInvites(db, makerIds, heirId) {
+  await db
+    .updateTable('invites')
+    .set({ createdByMemberId: heirId })
+    .where('createdByMemberId', 'in', makerIds)
+    .where('usedAt', 'is not', null)
+    .execute();
+}
+
 export async function updateInvite(db, id, changes) {
   await db.updateTable('invites').set(changes).where('id', '=', id).execute();
 }

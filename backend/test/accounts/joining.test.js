@@ -142,6 +142,19 @@ test('a member can reopen or resend their own link, but not come back with it', 
   }
 });
 
+test('a used link outlives the guardian who made it, and an unused one does not', async () => {
+  const dana = await createGuardian(backend);
+  const [used, unused] = [await inviteFrom(dana), await inviteFrom(dana)];
+  const lee = await signUp(backend, 'Lee');
+  await lee.post('/invites/accept', used);
+  await dana.delete(`/members/${dana.id}`);
+  assert.equal((await preview(lee, used)).joined, true);
+
+  const omar = await signUp(backend, 'Omar');
+  assert.deepEqual(await omar.refusal('POST', '/invites/accept', used), [410, 'CODE_USED']);
+  assert.deepEqual(await omar.refusal('POST', '/invites/accept', unused), [404, 'CODE_UNKNOWN']);
+});
+
 test('a teen invite refuses an adult, and a year still to come', async () => {
   const dana = await createGuardian(backend);
   const year = new Date(backend.clock.now()).getUTCFullYear();

@@ -3,6 +3,7 @@ import { conflict, forbidden, Refusal } from '../../errors.js';
 import { deleteAccountRow, lockAccount, updateAccount } from '../../models/accounts.js';
 import { deleteSomeDeliveries, deviceIdsOf, listActiveDevices } from '../../models/devices.js';
 import { deleteFamilyRow, lockFamily } from '../../models/families.js';
+import { passOnUsedInvites } from '../../models/invites.js';
 import { revokeUnusedCodesBy } from '../../models/linkCodes.js';
 import { deleteMemberRows, findMemberOfAccount, listMembers } from '../../models/members.js';
 import { lockFamilyStates } from '../../models/trackingStates.js';
@@ -140,11 +141,20 @@ async function eraseHistory(ctx, members, lostSeats) {
   // With a child's setup code, a guardian who is out could go on seeing the family.
   await revokeUnusedCodesBy(ctx.db, idsOf(members));
   await endPickupsOf(ctx, members);
+  await keepUsedInvites(ctx, members);
   const unfinished =
     (await deleteSomeHistory(ctx, members)) ?? (await eraseSomeSeats(ctx, members, lostSeats));
   // A deletion that needs more steps hides the pins now, and lets no new point in.
   if (unfinished) for (const member of members) await applyPause(ctx, member, { paused: true });
   return unfinished;
+}
+
+// An invite is erased with its maker, but whoever joined with one may still open that link again.
+async function keepUsedInvites(ctx, members) {
+  const ids = idsOf(members);
+  const family = await listMembers(ctx.db, members[0].familyId);
+  const heir = family.find(({ id, role }) => role === 'guardian' && !ids.includes(id));
+  if (heir) await passOnUsedInvites(ctx.db, ids, heir.id);
 }
 
 async function deleteSomeHistory(ctx, members) {
