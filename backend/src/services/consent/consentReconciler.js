@@ -73,7 +73,8 @@ const STEPS = {
     return attempt(run, 'void', () => ctx.processor.voidHold(intent.id));
   },
 
-  async countDeclines(ctx, consent, { intent }) {
+  async countDeclines(ctx, consent, checkout, run) {
+    const { intent } = checkout;
     const declines = await ctx.processor.countDeclines(intent.id);
     const counted = await save(ctx, consent, {
       declines,
@@ -83,7 +84,8 @@ const STEPS = {
     if (declines < MAX_DECLINES) return STEPS.wait(ctx, counted);
     const facts = { consentId: consent.id, memberId: payerOf(consent), declines };
     ctx.log.warn(facts, 'A payment page has declined too many cards, and is being closed');
-    return READ_AGAIN;
+    // The page takes more cards until it is closed, so no further read comes first.
+    return STEPS.expireCheckout(ctx, counted, checkout, run);
   },
 
   expireCheckout: (ctx, consent, { id }, run) =>
