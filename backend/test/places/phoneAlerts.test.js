@@ -79,6 +79,21 @@ test('time in which the server was down is not silence', async () => {
   assert.deepEqual(await typesOf(dana), ['phone:silent']);
 });
 
+test('time in which the server could not read its database is not silence', async () => {
+  const { dana, mia } = await familyWithChild();
+  const rename = (from, to) => backend.db.schema.alterTable(from).renameTo(to).execute();
+  await goTo(mia, ELSEWHERE);
+  await wait(30 * MINUTE);
+  await rename('serverValues', 'outOfReach');
+  await assert.rejects(backend.runJob('silentPhones'));
+  await rename('outOfReach', 'serverValues');
+  await wait(2 * HOUR);
+  await wait(29 * MINUTE);
+  assert.deepEqual(await typesOf(dana), []);
+  await wait(2 * MINUTE);
+  assert.deepEqual(await typesOf(dana), ['phone:silent']);
+});
+
 test('a phone at a place, a paused phone and a browser are never called silent', async () => {
   const { dana, mia } = await familyWithChild();
   const pause = (paused) => dana.put(`/members/${mia.id}/pause`, { paused });
