@@ -23,7 +23,7 @@ async function season() {
   const carpool = await createCarpool([dana, omar], { destinationPlaceId: place.id });
   const mia = await addPendingChild(dana, 'Mia Reyes');
   await dana.put(`/carpools/${carpool.id}/riders/${mia.id}`, { shareName: true });
-  const start = backend.clock.now() + DAY;
+  const start = backend.clock.now() + 2 * DAY;
   return { dana, omar, mia, place, carpool, start, leg: await addLeg(dana, carpool, start) };
 }
 

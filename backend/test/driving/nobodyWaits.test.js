@@ -51,6 +51,26 @@ test('near legs are one warning at once, again after a release or a move, and no
   ]);
 });
 
+test('a near leg that loses its driver is one alert for each guardian, at once', async () => {
+  const { dana, priya, omar, path, there, home, goTo } = await practiceDay(backend);
+  await priya.post(`${home}/claim`);
+  goTo(-180);
+  const counts = () =>
+    Promise.all(
+      [dana, priya, omar].map(async (one) => (await alertsOf(one, /released|uncovered/)).length),
+    );
+  await omar.post(`${there}/claim`);
+  await omar.post(`${there}/release`);
+  assert.deepEqual(await counts(), [1, 1, 1]);
+  await warn();
+  assert.deepEqual(await counts(), [1, 1, 1]);
+
+  await omar.post(`${there}/claim`);
+  await omar.delete(`${path}/families/${omar.familyId}`);
+  await warn();
+  assert.deepEqual(await counts(), [2, 2, 1]);
+});
+
 test('claims made together are one alert, and each leg is first come, first served', async () => {
   const { dana, priya, omar, carpool, path, legs, timeAt } = await practiceDay(backend);
   const later = [];

@@ -4,12 +4,14 @@ import { countDrivesOf, listCarpoolLegsById, setDriver } from '../../models/driv
 import { listRidersGuardians } from '../../models/riders.js';
 import { raiseAlerts } from '../alerts/alerts.js';
 import { groupBy, idsOf, indexBy } from '../base/groupBy.js';
+import { afterCommit } from '../base/work.js';
 import { tellCarpoolChanged, withCarpoolLocked } from '../carpools/carpoolAccess.js';
 import { wakeDrivers } from '../carpools/legChanges.js';
 import { assertNotOver, changeLeg } from '../carpools/legs.js';
 import { resetLegProgress } from './legProgress.js';
 import { aboutRides, countRides, needsDriverTitle } from './rideWords.js';
 import { firstName } from './riderViews.js';
+import { isNearEnoughToWarn, warnCarpool } from './uncoveredLegs.js';
 
 // Every change here is made under the carpool's lock, which is what makes claims first come,
 // first served.
@@ -99,15 +101,23 @@ export async function releaseLegs(ctx, carpool, legs, releasedBy) {
   if (legs.length === 0) return;
   await changeDriver(ctx, legs, null);
   const readers = await legsByGuardian(ctx, legs);
-  if (releasedBy) readers.set(releasedBy, legs);
-  await raiseAlerts(
-    ctx,
-    [...readers].map(([memberId, theirLegs]) => ({
-      memberId,
-      title: needsDriverTitle(theirLegs),
-      ...aboutRides('leg:released', carpool, theirLegs),
-    })),
+  // The whole carpool is warned of a near leg with riders, in the same words, so that does instead.
+  const now = ctx.clock.now();
+  const urgent = new Set(
+    [...readers.values()].flat().filter((leg) => isNearEnoughToWarn(leg, now)),
   );
+  if (urgent.size > 0) await afterCommit(ctx, (ctx) => warnCarpool(ctx, carpool.id));
+  if (releasedBy) readers.set(releasedBy, legs);
+  const alerts = [...readers].flatMap(([memberId, theirLegs]) => {
+    const rest = theirLegs.filter((leg) => !urgent.has(leg));
+    if (rest.length === 0) return [];
+    return {
+      memberId,
+      title: needsDriverTitle(rest),
+      ...aboutRides('leg:released', carpool, rest),
+    };
+  });
+  await raiseAlerts(ctx, alerts);
 }
 
 async function changeDriver(ctx, legs, driverMemberId) {

@@ -8,15 +8,22 @@ import { aboutRides, needsDriverTitle } from './rideWords.js';
 // The nearer comes first, so that a leg which is already that near is warned of only once.
 const WARNING_HOURS = [2, 24];
 
-/** Warns every guardian in a carpool, in one alert, of its near legs with riders and no driver. */
-export async function warnOfUncoveredLegs(ctx) {
-  const now = ctx.clock.now();
-  const warnings = WARNING_HOURS.map((hours) => ({ now, hours, startsBy: now + hours * HOUR }));
-  const due = await Promise.all(warnings.map((warning) => listCarpoolIdsToWarn(ctx.db, warning)));
-  for (const carpoolId of new Set(due.flat())) await warnCarpool(ctx, carpoolId, warnings);
+const warningsAt = (now) =>
+  WARNING_HOURS.map((hours) => ({ now, hours, startsBy: now + hours * HOUR }));
+
+export function isNearEnoughToWarn(leg, now) {
+  return warningsAt(now).some(({ startsBy }) => leg.windowStart <= startsBy);
 }
 
-function warnCarpool(ctx, carpoolId, warnings) {
+export async function warnOfUncoveredLegs(ctx) {
+  const warnings = warningsAt(ctx.clock.now());
+  const due = await Promise.all(warnings.map((warning) => listCarpoolIdsToWarn(ctx.db, warning)));
+  for (const carpoolId of new Set(due.flat())) await warnCarpool(ctx, carpoolId);
+}
+
+/** Warns every guardian in a carpool, in one alert, of its near legs with riders and no driver. */
+export function warnCarpool(ctx, carpoolId) {
+  const warnings = warningsAt(ctx.clock.now());
   return transact(ctx, async (ctx) => {
     const carpool = await lockCarpool(ctx.db, carpoolId);
     const legs = [];
