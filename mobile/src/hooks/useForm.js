@@ -7,15 +7,19 @@ import { useAction } from './useAction';
 /**
  * A form whose rules are a zod `schema`. `prepare` turns what was typed into the schema's input.
  * A problem that names a field lands in `errors`, and any other in `error`.
+ *
+ * A save must not undo another guardian's edit. So a field follows `initial` until it is edited,
+ * and `onSubmit(input, typed, changes)` gets the edited part of the input as `changes`.
  */
 export function useForm({ schema, initial, onSubmit, prepare = (typed) => typed, guard = true }) {
   const navigation = useNavigation();
   const { confirm } = useFeedback();
-  const [saved, setSaved] = useState(initial);
-  const [values, setValues] = useState(initial);
+  const [saved, setSaved] = useState({});
+  const [edits, setEdits] = useState({});
   const [errors, setErrors] = useState({});
   const submitting = useRef(false);
-  const dirty = JSON.stringify(values) !== JSON.stringify(saved);
+  const values = { ...initial, ...saved, ...edits };
+  const dirty = JSON.stringify(values) !== JSON.stringify({ ...initial, ...saved });
 
   usePreventRemove(guard && dirty, async ({ data }) => {
     if (submitting.current || (await confirm(discardQuestion()))) navigation.dispatch(data.action);
@@ -34,10 +38,12 @@ export function useForm({ schema, initial, onSubmit, prepare = (typed) => typed,
       const { data, error: invalid } = schema.safeParse(prepare(values));
       showProblems(invalid?.issues.map(({ path, message }) => ({ field: path[0], message })) ?? []);
       if (invalid) return;
+      const changes = Object.fromEntries(Object.keys(edits).map((name) => [name, data[name]]));
       submitting.current = true;
       try {
-        await onSubmit(data, values);
-        setSaved(values);
+        await onSubmit(data, values, changes);
+        setSaved({ ...saved, ...edits });
+        setEdits((latest) => (latest === edits ? {} : latest));
       } catch (refusal) {
         showProblems([refusal]);
       } finally {
@@ -48,13 +54,13 @@ export function useForm({ schema, initial, onSubmit, prepare = (typed) => typed,
   );
 
   function set(name, value) {
-    setValues((last) => ({ ...last, [name]: value }));
+    setEdits((last) => ({ ...last, [name]: value }));
     setErrors((last) => ({ ...last, [name]: undefined }));
   }
 
-  function reset(next = initial) {
-    setSaved(next);
-    setValues(next);
+  function reset(kept = {}) {
+    setSaved(kept);
+    setEdits({});
     setErrors({});
   }
 
@@ -66,7 +72,7 @@ export function useForm({ schema, initial, onSubmit, prepare = (typed) => typed,
     return { checked: values[name], error: errors[name], onChange: (ticked) => set(name, ticked) };
   }
 
-  return { values, errors, error, busy, dirty, set, field, check, reset, submit: run };
+  return { values, errors, error, busy, set, field, check, reset, submit: run };
 }
 
 function discardQuestion() {

@@ -9,7 +9,10 @@ import { t } from '../i18n';
 
 export default function StopFormScreen({ route }) {
   const { carpoolId } = route.params;
-  const resource = useResource(() => fetchOwnStop(carpoolId), { key: carpoolId });
+  const resource = useResource(() => fetchOwnStop(carpoolId), {
+    key: carpoolId,
+    events: ['carpool:changed'],
+  });
   // The picker offers the member's own position, which would move the fields if it came later.
   const { loaded } = useFamily();
   if (resource.data && loaded)

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { saveCarpool } from '../../api/events';
 import { useFamily } from '../../context/FamilyContext';
-import { useChangesOnly } from '../../hooks/useChangesOnly';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { phoneTimeZone } from '../../utils/carpoolTimes';
@@ -17,7 +16,6 @@ import Segmented from '../ui/Segmented';
 import Text from '../ui/Text';
 
 const KINDS = ['season', 'one_off'];
-const EDITABLE_PARTS = [['name'], ['kind'], ['destinationPlaceId']];
 
 export default function CarpoolDetailsForm({ carpool, onSaved }) {
   const { places } = useFamily();
@@ -26,22 +24,20 @@ export default function CarpoolDetailsForm({ carpool, onSaved }) {
   const copy = carpool?.destination;
   const isAsCopied = (place) =>
     ['name', 'lat', 'lng'].every((part) => place[part] === copy?.[part]);
-  const initial = {
-    name: carpool?.name ?? '',
-    kind: carpool?.kind ?? 'season',
-    destinationPlaceId: undefined,
-  };
-  const saveChanges = useChangesOnly(initial, EDITABLE_PARTS);
-  const save = (fields) => saveCarpool(carpool?.id, fields);
   const form = useForm({
     schema: newCarpoolInput,
-    initial,
+    initial: {
+      name: carpool?.name ?? '',
+      kind: carpool?.kind ?? 'season',
+      destinationPlaceId: undefined,
+    },
     prepare: (values) => ({
       ...values,
       id: carpool?.id ?? newCarpoolId,
       timeZone: carpool?.timeZone ?? phoneTimeZone(),
     }),
-    onSubmit: async (input) => onSaved(await (carpool ? saveChanges(input, save) : save(input))),
+    onSubmit: async (input, _, changes) =>
+      onSaved(await saveCarpool(carpool?.id, carpool ? changes : input)),
   });
   const chosenId = form.values.destinationPlaceId;
   const keepsCopy =

@@ -2,7 +2,6 @@ import { childProfileInput } from '@family/common/childInputs';
 import { useNavigation } from '@react-navigation/native';
 import { editChild } from '../../api/children';
 import { useFamily } from '../../context/FamilyContext';
-import { useChangesOnly } from '../../hooks/useChangesOnly';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import BirthYearFields from '../family/BirthYearFields';
@@ -15,13 +14,12 @@ import Screen from '../ui/Screen';
 export default function ChildProfileForm({ child }) {
   const navigation = useNavigation();
   const { refreshFamily } = useFamily();
-  const saveChanges = useChangesOnly(child, [['displayName'], ['birthYear']]);
   const form = useForm({
     schema: childProfileInput,
     initial: { displayName: child.displayName, birthYear: String(child.birthYear) },
     prepare: (typed) => ({ ...typed, birthYear: Number(typed.birthYear) }),
-    async onSubmit(profile) {
-      await saveChanges(profile, (changes) => editChild(child.id, changes));
+    async onSubmit(_input, _typed, changes) {
+      await editChild(child.id, changes);
       await refreshFamily();
       navigation.goBack();
     },

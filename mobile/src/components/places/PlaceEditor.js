@@ -6,7 +6,6 @@ import { createPlace, deletePlace, updatePlace } from '../../api/places';
 import { useFamily } from '../../context/FamilyContext';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAction } from '../../hooks/useAction';
-import { useChangesOnly } from '../../hooks/useChangesOnly';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { newId } from '../../utils/newId';
@@ -17,15 +16,12 @@ import PlaceAlertToggles from './PlaceAlertToggles';
 import PlacePicker from './PlacePicker';
 import Screen from '../ui/Screen';
 
-const EDITABLE_PARTS = [['name'], ['lat', 'lng'], ['radiusM']];
-
 /** The form for `place`, or for a new place without one. */
 export default function PlaceEditor({ title, place }) {
   const navigation = useNavigation();
   const { refreshFamily } = useFamily();
   const { toast, confirm } = useFeedback();
   const [newPlaceId] = useState(newId);
-  const saveChanges = useChangesOnly(place, EDITABLE_PARTS);
 
   async function finish(message) {
     await refreshFamily();
@@ -56,12 +52,8 @@ export default function PlaceEditor({ title, place }) {
     },
     prepare: (typed) => ({ ...typed, radiusM: Number(typed.radiusM) }),
     guard: !removal.busy,
-    async onSubmit(input) {
-      await (place
-        ? saveChanges(input, (changes) =>
-            updatePlace(place.id, { ...changes, alerts: input.alerts }),
-          )
-        : createPlace({ ...input, id: newPlaceId }));
+    async onSubmit(input, _, changes) {
+      await (place ? updatePlace(place.id, changes) : createPlace({ ...input, id: newPlaceId }));
       await finish(t('placeForm.saved', { name: input.name }));
     },
   });
