@@ -30,7 +30,9 @@ test('Tuesdays and Thursdays, 5:30 to 7, take four taps and two pickers, and are
   const page = await open();
   await loseNextReply(page, '/events');
   await press(page, 'Add event');
-  await page.getByLabel('Starts').fill('17:30');
+  await page.getByLabel('Starts').click();
+  await page.keyboard.type('0630');
+  await page.locator('input[type=time]:focus').fill('17:30');
   await tick(page, 'Tuesday');
   await tick(page, 'Thursday');
   const firstDate = Date.parse(await page.getByLabel('First date').inputValue());

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useEventForm } from '../../hooks/useEventForm';
 import { t } from '../../i18n';
 import { zoneName } from '../../utils/carpoolTimes';
@@ -17,9 +18,12 @@ export default function EventForm({ carpool, event, hasDriver, onSaved }) {
   const form = useEventForm(carpool, event, onSaved);
   const { destination, timeZone } = carpool;
   const repeats = form.values.weekdays?.length > 0;
+  // A browser's time field is empty while it is half typed.
+  const lastStart = useRef();
 
   function moveStart(start) {
-    form.set('end', endAfterMove(form.values, start));
+    lastStart.current = form.values.start || lastStart.current;
+    form.set('end', endAfterMove({ start: lastStart.current, end: form.values.end }, start));
     form.set('start', start);
   }
 

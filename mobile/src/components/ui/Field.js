@@ -8,7 +8,16 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function Field({ label, error, hint, icon, secureTextEntry, style, ...input }) {
+export default function Field({
+  label,
+  error,
+  hint,
+  icon,
+  secureTextEntry,
+  Input = TextInput,
+  style,
+  ...input
+}) {
   const { colors, isDark } = useAppearance();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
@@ -21,7 +30,7 @@ export default function Field({ label, error, hint, icon, secureTextEntry, style
       </Text>
       <View style={[styles.box, { backgroundColor: colors.field, borderColor }]}>
         {icon && <Icon name={icon} size={18} tone={focused ? 'accent' : 'supporting'} />}
-        <TextInput
+        <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
