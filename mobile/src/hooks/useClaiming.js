@@ -68,15 +68,16 @@ export function useClaiming({ carpool, legs }, refresh) {
       (a, b) => Date.parse(a.windowStart) - Date.parse(b.windowStart),
     );
     const items = wanted.map((leg) => describe(leg, wanted));
+    const clashing = items.filter(({ warning }) => warning);
     const count = wanted.length;
     const question = {
       title: t('claims.title', { count }),
       message: drives.data ? undefined : t('claims.unchecked'),
-      items,
+      items: [...clashing, ...items.filter(({ warning }) => !warning)],
       confirmLabel: t('claims.confirm', { count }),
       cancelLabel: t('legs.questions.no'),
     };
-    const isSettled = timesShown && !items.some(({ warning }) => warning);
+    const isSettled = timesShown && clashing.length === 0;
     if (!isSettled && !(await confirm(question))) return;
     await queueClaims(
       wanted.map((leg) => ({
