@@ -41,6 +41,8 @@ export default function SignInScreen({ navigation, route }) {
     prepare: (typed) => ({ ...typed, id, platform: Platform.OS }),
     guard: isNew,
     async onSubmit({ isTeenOrOlder, ...input }, { link }) {
+      // The invite is taken from the route, which outlives a browser's reload.
+      if (givenCode) holdInvite(route.params.next === 'join' ? { code: givenCode } : null);
       if (!isNew) return startSession(await signIn(input));
       const invite = asksForInvite ? inviteIn(link) : { code: givenCode };
       if (!(await chooseServer(invite.server))) return;

@@ -35,8 +35,8 @@ export default function InviteAnswer({ invite, code }) {
   if (status === 'signedOut') {
     const signIn = (mode) => {
       // The operator's invite leaves nothing to accept afterwards.
-      if (invite.kind === 'firstFamily') holdInvite(null);
-      navigation.navigate('SignIn', { mode, invite: code });
+      const next = invite.kind === 'firstFamily' ? 'start' : 'join';
+      navigation.navigate('SignIn', { mode, invite: code, next });
     };
     return (
       <>
