@@ -12,7 +12,7 @@ const STATES_WITH_A_TIME = ['live', 'resting', 'silent', 'lastKnown'];
 export default function MemberRow({ member, status, isMe, onPress }) {
   const { tone, icon, label, location, muted, hidden, place, state, updated } = status;
   // A pin that has shrunk to its avatar does not say how old it is, so the row always does.
-  const age = !STATES_WITH_A_TIME.includes(state) && updated;
+  const ago = !STATES_WITH_A_TIME.includes(state) && updated?.toLowerCase();
   return (
     <Touchable testID={`member-${member.id}`} onPress={onPress} style={styles.row}>
       <Avatar member={member} muted={muted || hidden} />
@@ -34,7 +34,7 @@ export default function MemberRow({ member, status, isMe, onPress }) {
           <Icon name={icon} size={13} tone={tone} />
           <Text variant="supporting" tone={tone} style={styles.label}>
             {label}
-            {age && <Text variant="supporting">{` · ${age}`}</Text>}
+            {ago && <Text variant="supporting">{t('member.seen', { ago })}</Text>}
           </Text>
         </View>
       </View>

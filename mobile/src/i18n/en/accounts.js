@@ -73,8 +73,8 @@ export default {
   signOut: {
     title: 'Sign out anyway?',
     unsent: {
-      one: 'One position or claim has not reached the server, and will be lost.',
-      other: '%{count} positions or claims have not reached the server, and will be lost.',
+      one: 'One position or change has not reached the server, and will be lost.',
+      other: '%{count} positions or changes have not reached the server, and will be lost.',
     },
     unreachable: 'The server cannot be told right now. This device will be wiped all the same.',
     anyway: 'Sign out anyway',

@@ -1,7 +1,8 @@
 export default {
   child: {
     addTitle: 'Add a child',
-    addHint: 'Next you read what is collected and give consent. No location is taken before that.',
+    addHint:
+      'Next you read what is collected and give consent. No location is taken before that. A child who only rides in carpools can skip that step.',
     editTitle: 'Edit profile',
     firstName: 'First name',
     section: 'Child profile',

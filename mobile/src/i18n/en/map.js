@@ -20,6 +20,7 @@ export default {
     me: '%{name} (you)',
     atPlace: ' · at %{place}',
     lastAtPlace: ' · last at %{place}',
+    seen: ' · seen %{ago}',
     batteryLevel: '%{percent}% battery',
     percent: '%{percent}%',
     map: 'Map showing %{name}',
