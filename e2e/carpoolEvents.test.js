@@ -11,7 +11,9 @@ import {
   createCarpool,
   eventually,
   legSeenBy,
+  ZOOMED_PHONE,
 } from './support/index.js';
+import { doubleTap } from './support/steps.js';
 
 const browser = await browserForFile();
 // This is 10 in the morning in Chicago, where the carpool is.
@@ -77,7 +79,10 @@ test('several legs take a tick each and one confirmation, which warns of a clash
   await button(page, 'Claim 3 selected rides').click();
   await page.getByText('This clashes with your drive for Chess, 9:50 AM – 10:20 AM.').waitFor();
   assert.equal(await page.getByText(/will see where you are \d/).count(), 3);
-  await button(page, 'Claim 3 rides').click();
+  await page.setViewportSize(ZOOMED_PHONE);
+  const confirm = button(page, 'Claim 3 rides');
+  await eventually(async () => (await confirm.boundingBox()).y < ZOOMED_PHONE.height - 100);
+  await confirm.click();
 
   await page.getByTestId(`leg-${there.id}`).waitFor({ state: 'detached' });
   await page.getByTestId(`leg-${next.there.id}`).getByText('You drive').waitFor();
@@ -101,7 +106,7 @@ test('the alert about a moved game opens it, and one tap claims the ride again',
   await button(page, title).first().click();
   await page.getByText(/will see where you are 10:15 AM – 11:10 AM/).waitFor();
   assert.equal(await page.getByTestId(/^entry-/).count(), 1);
-  await button(page, /^Claim again:/).click();
+  await doubleTap(page, /^Claim again:/, 'Withdraw');
   await page.getByText('You drive', { exact: true }).waitFor();
   await showView(page, 'All');
   await page.getByText('Practice', { exact: true }).waitFor();

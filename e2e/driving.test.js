@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { destination } from '@family/common/geo';
 import { createDemoFamily } from '../demo/family.js';
 import { browserForFile, eventually, stage } from './support/index.js';
-import { press, shown } from './support/steps.js';
+import { doubleTap, press, shown } from './support/steps.js';
 import { acknowledgeAlerts } from './support/alerts.js';
 
 const browser = await browserForFile();
@@ -37,7 +37,9 @@ test('a driver works through the stops with no signal, and the waiting parent th
   await page.getByRole('button', { name: /^You are driving/ }).click();
   await shown(page, 'Side gate, by the blue door');
   await page.getByRole('button', { name: 'Call 555-0142' }).waitFor();
-  for (const action of ['Absent', 'Undo', 'Aboard']) await press(page, `${action}: Mia`);
+  await doubleTap(page, 'Absent: Mia', 'Undo: Mia');
+  await doubleTap(page, 'Undo: Mia', 'Absent: Mia');
+  await press(page, 'Aboard: Mia');
   const noahs = ['Noah (Demo neighbours)', 'Noah (Demo friends)'];
   for (const name of noahs) await press(page, `Aboard: ${name}`);
   for (const name of ['Mia', ...noahs]) await press(page, `Dropped off: ${name}`);
@@ -58,8 +60,8 @@ test('the Carpools tab leads to a drive, whose saved stops go when it is release
   await page.getByRole('button', { name: /^Ride home.*You drive/s }).click();
   await seen(page, /^Leave by \d+:\d\d/);
   await eventually(() => hasSaved(page, 'Ring the top bell'));
-  await press(page, 'Release');
-  await page.getByRole('button', { name: /^Release \w+$/ }).click();
+  await doubleTap(page, 'Release', 'Release ride');
+  await press(page, 'Release ride');
   await shown(page, 'Needs driver');
   await eventually(async () => !(await hasSaved(page, 'Ring the top bell')));
   await press(page, 'Open the carpool');

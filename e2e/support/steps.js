@@ -5,6 +5,19 @@ export function press(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Presses a button, and then taps the button `next` in the instant that it appears. */
+export async function doubleTap(page, button, next) {
+  await page.evaluate((name) => {
+    new MutationObserver((_, observer) => {
+      const box = document.querySelector(`[aria-label^="${name}"]`)?.getBoundingClientRect();
+      if (!box) return;
+      observer.disconnect();
+      document.elementFromPoint(box.x + box.width / 2, box.y + 10).click();
+    }).observe(document.body, { subtree: true, childList: true });
+  }, next);
+  await press(page, button);
+}
+
 /** Waits until the text can be seen. Screens underneath the present one do not count. */
 export function shown(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();

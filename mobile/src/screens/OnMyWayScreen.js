@@ -1,4 +1,5 @@
 import { isRecentForPickup } from '@family/common/pickups';
+import DoubleTapShield from '../components/ui/DoubleTapShield';
 import EmptyState from '../components/ui/EmptyState';
 import FamilyLoaded from '../components/family/FamilyLoaded';
 import Loaded from '../components/ui/Loaded';
@@ -71,6 +72,7 @@ export default function OnMyWayScreen({ navigation }) {
             <Text variant="supporting">{t('pickup.explanation')}</Text>
           </>
         )}
+        <DoubleTapShield key={list.filter(({ state }) => state === 'active').length} />
       </>
     );
   }

@@ -8,6 +8,7 @@ import { formatSeenWindow, formatWindow, legLabel } from '../../utils/carpoolTim
 import { driverPill, legAt, rideName, riderNames } from '../../utils/rideWords';
 import Button from '../ui/Button';
 import CheckRow from '../ui/CheckRow';
+import DoubleTapShield from '../ui/DoubleTapShield';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -87,6 +88,7 @@ export default function LegRow({
             onPress={presses[action] ?? (() => onAction(leg, action))}
           />
         ))}
+        {state === 'pending' && <DoubleTapShield />}
       </View>
     </View>
   );

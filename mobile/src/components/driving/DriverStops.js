@@ -8,6 +8,7 @@ import { riderNames } from '../../utils/rideWords';
 import SharingBanners from '../location/SharingBanners';
 import Banner from '../ui/Banner';
 import Card from '../ui/Card';
+import DoubleTapShield from '../ui/DoubleTapShield';
 import Row from '../ui/Row';
 import RowGroup from '../ui/RowGroup';
 import SectionLabel from '../ui/SectionLabel';
@@ -75,6 +76,7 @@ export default function DriverStops({ leg, plan, onTap }) {
       ) : (
         <Text tone="supporting">{t('drive.noRiders')}</Text>
       )}
+      <DoubleTapShield key={next?.id} />
     </>
   );
 }

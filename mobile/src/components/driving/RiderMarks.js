@@ -4,14 +4,14 @@ import { spacing } from '../../theme';
 import { stateBefore } from '../../utils/driveVisits';
 import { MARK_LOOKS, markWords, riderName } from '../../utils/rideWords';
 import Button from '../ui/Button';
+import DoubleTapShield from '../ui/DoubleTapShield';
 import Text from '../ui/Text';
 
 /** A rider with the buttons for the pickup or drop-off that they are `dueFor`, or else with Undo. */
-export default function RiderMarks({ leg, rider, dueFor, disabled, onMark }) {
+export default function RiderMarks({ leg, rider, dueFor, onMark }) {
   const button = (action, state = action) => ({
     label: t(`drive.actions.${action}`),
     accessibilityLabel: `${t(`drive.actions.${action}`)}: ${riderName(rider)}`,
-    disabled,
     onPress: () => onMark(rider, state),
   });
   return (
@@ -28,6 +28,7 @@ export default function RiderMarks({ leg, rider, dueFor, disabled, onMark }) {
           )}
           {dueFor === 'pickup' && <Button {...button('absent')} variant="plain" />}
           {!dueFor && <Button {...button('undo', stateBefore(rider.state))} variant="plain" />}
+          <DoubleTapShield key={rider.state} />
         </View>
       )}
     </View>

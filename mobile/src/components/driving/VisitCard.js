@@ -1,5 +1,4 @@
 import { dialableNumber } from '@family/common/drivingInputs';
-import { useEffect, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
@@ -11,17 +10,9 @@ import Card from '../ui/Card';
 import Text from '../ui/Text';
 import RiderMarks from './RiderMarks';
 
-// The second half of a double tap must not mark a rider at the stop that has just appeared.
-const DOUBLE_TAP_MS = 600;
-
 /** One stop of a drive, large. Its riders can be marked when there is an `onMark`. */
 export default function VisitCard({ leg, visit, isNext, onMark }) {
   const { kind, label, point, note, phone, riders } = visit;
-  const [isNew, setIsNew] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const calling = useAction(() =>
     Linking.openURL(`tel:${dialableNumber(phone)}`).catch((cause) => {
@@ -61,7 +52,6 @@ export default function VisitCard({ leg, visit, isNext, onMark }) {
           leg={leg}
           rider={rider}
           dueFor={isDue(visit, rider) ? kind : undefined}
-          disabled={isNew}
           onMark={onMark}
         />
       ))}

@@ -7,10 +7,8 @@ import { useAppearance } from '../../context/AppearanceContext';
 import { useFocusTrap } from '../../hooks/useFocusTrap';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
+import DoubleTapShield from './DoubleTapShield';
 import KeyboardFrame from './KeyboardFrame';
-
-// The second half of a double tap lands on the backdrop of the panel that the first half opened.
-const DOUBLE_TAP_MS = 500;
 
 /** A panel over a dimmed screen, which stays above the keyboard. Unlike native modals, these stack. */
 export default function Overlay({ label, onDismiss, width, frameStyle, panelStyle, children }) {
@@ -19,7 +17,6 @@ export default function Overlay({ label, onDismiss, width, frameStyle, panelStyl
   const panel = useFocusTrap(onDismiss);
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  const [openedAt] = useState(() => performance.now());
   // On iOS, Paper's panel is two nested views that do not shrink together, so its size is measured.
   const [height, setHeight] = useState(useWindowDimensions().height);
   const maxHeight = height - insets.top - insets.bottom - spacing.xl;
@@ -34,7 +31,7 @@ export default function Overlay({ label, onDismiss, width, frameStyle, panelStyl
         >
           <Modal
             visible
-            onDismiss={() => performance.now() - openedAt > DOUBLE_TAP_MS && onDismiss()}
+            onDismiss={onDismiss}
             overlayAccessibilityLabel={t('common.dismiss')}
             style={[styles.frame, frameStyle]}
             contentContainerStyle={[styles.panel, look, panelStyle]}
@@ -58,6 +55,7 @@ export default function Overlay({ label, onDismiss, width, frameStyle, panelStyl
               </ScrollView>
             </View>
           </Modal>
+          <DoubleTapShield />
         </View>
       </KeyboardFrame>
     </Portal>
