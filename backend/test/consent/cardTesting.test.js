@@ -21,7 +21,10 @@ test('an account gets 20 checks a day, whatever it withdraws, deletes or signs i
   const { backend, clock, guardian, holds, tick } = scene;
   for (let count = 1; count < MAX_CARD_CHECKS_PER_DAY; count++) {
     const child = await addPendingChild(guardian, 'Leo');
+    // Leaving the page unpaid and opening it again does not bring a refusal any sooner.
+    await guardian.post(`/consents/${(await startCheck(guardian, child)).id}/return`);
     const consent = await giveConsent(guardian, child);
+    await guardian.post(`/consents/${consent.id}/return`);
     if (count % 2) await guardian.post(`/consents/${consent.id}/withdraw`);
     else await guardian.delete(`/members/${child.id}`, { confirmName: 'Leo' });
   }

@@ -12,7 +12,8 @@ const LIMITS = {
   passwordUse: [60, 600, 'requests that need your password'],
   code: [100, 600, 'tries of a code'],
   invite: [60, 600, 'invites'],
-  consentStart: [60, 600, 'card checks'],
+  // One card check takes several of these calls, and has a daily limit of its own.
+  consentStart: [120, 600, 'requests about card checks'],
   import: [60, 600, 'schedule imports'],
   export: [20, 600, 'exports'],
   // Each of these two adds a row that is kept for 90 days, and that an export reads.
