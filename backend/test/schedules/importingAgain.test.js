@@ -120,6 +120,11 @@ const CASES = {
     table('02,17,A', '09,10,B'),
     ['moved B'],
   ],
+  'a unique title that is cancelled on a new day': [
+    table('02,17,A', '06,10,Cup'),
+    table('02,17,A', '09,10,Cup (cancelled)'),
+    ['cancelled Cup'],
+  ],
   'a unique title outside the file’s dates': [table('02,17,A'), table('09,17,A'), ['new A']],
   'a common title on a new day': [
     table('02,17,P', '09,17,P'),

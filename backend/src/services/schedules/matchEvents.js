@@ -48,7 +48,7 @@ export function matchEvents({ events, traces }, storedEvents, { timeZone, now })
   pair(otherRows, imported, byDay, isLikely);
   pair(liveRows, stored, byDay, (row, event) => !isImported(event.item) && isSameGame(row, event));
   pair(
-    withUniqueTitles(rows).filter(({ item }) => item.end),
+    withUniqueTitles(rows).filter(({ item }) => item.end || item.cancelled),
     withUniqueTitles(imported.filter((event) => isInside(event) && event.item.end > now)),
     ({ title }) => title,
     isLikely,
