@@ -39,8 +39,10 @@ function isSeatOf(eb, memberIds) {
   return eb(isFew ? 'riderMemberId' : eb.cast('riderMemberId', 'text'), 'in', memberIds);
 }
 
+// With `not exists`, PostgreSQL expects a new rider to have one seat, and rereads them all for each leg.
 function legsWithout(db, scope, memberId) {
-  return legsIn(db, scope).where((eb) => eb.not(eb.exists(seatOf(eb, memberId))));
+  const seated = db.selectFrom('legRiders').select('legId').where('riderMemberId', '=', memberId);
+  return legsIn(db, scope).where('legs.id', 'not in', seated);
 }
 
 /** Which of these members ride on these legs, as `{ legId, riderMemberId }`. */
