@@ -13,7 +13,7 @@ const REPEAT_GAP_MS = 5 * MINUTE;
 //   toldInside     Whether the last event said that they were inside.
 //   firstSeenAt    The time of a fix that crossed the edge and still needs a second one in a row.
 //   duringPause    That crossing happened while sharing was paused, so it raises no event.
-//   goodFix        The last good fix, which is kept while they are in or near the place.
+//   goodFix        The last good fix, which is kept while it lies just outside the place.
 //   arrive, leave  When the last event of that type happened.
 
 export function isUsableFix(fix) {
@@ -111,9 +111,11 @@ function forgetCrossing(visit) {
   delete visit.duringPause;
 }
 
-// From further out, no usable fix can both touch the place and hold the good fix in its circle.
+// From inside the place or from further out, no usable fix can both hold the good fix in its circle
+// and disagree with it.
 function keepGoodFix(visits, place, { lat, lng, accuracyM }, metres) {
-  const isNear = metres <= place.radiusM + 2 * WORST_USABLE_ACCURACY_M;
+  const beyondEdgeM = metres - place.radiusM;
+  const isNear = beyondEdgeM > 0 && beyondEdgeM <= 2 * WORST_USABLE_ACCURACY_M;
   if (isNear) visitTo(visits, place).goodFix = { lat, lng, accuracyM };
   else delete visits[place.id]?.goodFix;
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { idsIn, locking } from './dialect.js';
+import { idsIn, isPostgres } from './dialect.js';
 import { overwriting } from './inserts.js';
 import { prepared, preparedInsert } from './prepared.js';
 import { hasConsent } from './visibility.js';
@@ -33,8 +33,9 @@ function states(db) {
     .select(['members.familyId', 'members.role', 'members.deviceId', 'members.sharingPaused']);
 }
 
-// Rows are always locked in one order, so that two servers cannot deadlock.
-const locked = (db, query) => query.orderBy('state.memberId').$call(locking(db, 'state'));
+// Rows are always locked in one order, so that two servers cannot deadlock. SQLite has one writer.
+const locked = (db, query) =>
+  isPostgres(db) ? query.orderBy('state.memberId').forUpdate('state') : query;
 
 /** One row for each of these devices that is active and may share: its member's state, locked. */
 export const lockStatesOfDevices = prepared((db, { deviceIds }) =>
