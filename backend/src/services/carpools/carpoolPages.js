@@ -5,6 +5,7 @@ import { listParticipants } from '../../models/carpools.js';
 import { listEvents } from '../../models/events.js';
 import { countDrivesByFamily, hasLegsEndedBy, listLegIds } from '../../models/legs.js';
 import { listMembers } from '../../models/members.js';
+import { idsOf } from '../base/groupBy.js';
 import { inTurn } from '../base/turns.js';
 import { joinedCarpool } from './carpoolAccess.js';
 import { carpoolView, eventView, legViews } from './carpoolViews.js';
@@ -46,14 +47,14 @@ function describeCarpool(ctx, caller, carpoolId, query, readEntries) {
 async function filterFor(ctx, caller, show) {
   if (show !== 'mine') return show && { show, now: ctx.clock.now() };
   const members = await listMembers(ctx.db, caller.familyId);
-  return { show, memberIds: members.map(({ id }) => id) };
+  return { show, memberIds: idsOf(members) };
 }
 
 async function readPage(ctx, caller, carpool, { limit = USUAL_ENTRIES_PER_PAGE, show, ...range }) {
   const filter = await filterFor(ctx, caller, show);
   const found = await listEntries(ctx.db, carpool.id, { ...range, filter, limit: limit + 1 });
   const entries = found.slice(0, limit);
-  const entryIds = entries.map(({ id }) => id);
+  const entryIds = idsOf(entries);
   return {
     ...(await entryViews(ctx, caller, carpool, { entryIds, past: range.past })),
     next: found.length > limit ? `${entries.at(-1).at}_${entries.at(-1).id}` : null,
@@ -105,10 +106,8 @@ export async function legsWithEvents(ctx, caller, carpool, legs) {
   }
   return {
     events: inParts(eventIds, rowsPerPart(0), (ids) => eventViews(ctx, carpool, ids)),
-    legs: inParts(
-      legs.map(({ id }) => id),
-      rowsPerPart(Math.min(riders.length, MAX_RIDERS_PER_LEG)),
-      (legIds) => legViews(ctx, caller, { legIds }),
+    legs: inParts(idsOf(legs), rowsPerPart(Math.min(riders.length, MAX_RIDERS_PER_LEG)), (legIds) =>
+      legViews(ctx, caller, { legIds }),
     ),
   };
 }

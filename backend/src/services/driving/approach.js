@@ -23,7 +23,7 @@ import { firstName } from './riderViews.js';
 
 // The updates at 10 and at 2 minutes before a rider gets in.
 
-const idsOf = (riders) => riders.map(({ riderMemberId }) => riderMemberId);
+const riderIdsOf = (riders) => riders.map(({ riderMemberId }) => riderMemberId);
 const topicOf = ({ legId, familyId }) => `${legId}:${familyId}`;
 const driverFix = async (ctx, legId) => (await legViewers(ctx, [legId]))[0]?.fix;
 
@@ -72,7 +72,7 @@ async function notePlacesReached(ctx, drive, fix) {
   };
   for (const [flag, isReached] of Object.entries(tests)) {
     const riders = drive.riders.filter((rider) => !rider[flag] && isReached(rider));
-    await updateRiderProgress(ctx.db, drive.leg.id, idsOf(riders), { [flag]: 1 });
+    await updateRiderProgress(ctx.db, drive.leg.id, riderIdsOf(riders), { [flag]: 1 });
     for (const rider of riders) rider[flag] = 1;
   }
 }
@@ -92,9 +92,9 @@ function sendUpdates(ctx, { carpool, leg, driver, etasByFamily }) {
       );
       if (riders.length === 0) continue;
       const update = dueUpdate(riders[0], eta.etaSec);
-      await updateRiderProgress(ctx.db, leg.id, idsOf(riders), { [`sent${update}`]: 1 });
+      await updateRiderProgress(ctx.db, leg.id, riderIdsOf(riders), { [`sent${update}`]: 1 });
       const guardianIds = guardians.get(familyId).map(({ guardianId }) => guardianId);
-      const readers = new Set([...guardianIds, ...idsOf(riders)]);
+      const readers = new Set([...guardianIds, ...riderIdsOf(riders)]);
       readers.delete(driver.id);
       const { title, body } = updateWords(update, firstName(driver.displayName), eta);
       await raiseAlerts(
